@@ -1,0 +1,85 @@
+import { builtinModules } from 'node:module';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
+
+const phoneLibraries = [
+  'axios',
+  '@react-native-async-storage/*',
+  'expo-{asset,calendar,clipboard,constants,crypto,file-system,image-manipulator,image-picker}',
+  'expo-{linking,network,notifications,print,secure-store,sharing,sms}',
+  'react-native-{blob-util,maps,pdf,vision-camera}',
+];
+
+const layers = {
+  nativeLibrary: {
+    regex: `^(${phoneLibraries.map(globToRegex).join('|')})(/|$)`,
+    message: 'Only an adapter imports a native library.',
+  },
+  moduleInternals: {
+    regex: '^(@/modules/[^/]+/|\\.\\./(?!\\.\\./)[^/]+/)',
+    message: "Reach another module through that module's index.ts.",
+  },
+  modules: { regex: '(^|/)modules/', message: 'Only modules, routes and the shell use modules.' },
+  shell: { regex: '(^|/)shell/', message: 'Only routes use the shell.' },
+  platform: {
+    regex: `^(node:|react|expo|@tandem/|(${builtinModules.join('|')})$)`,
+    message: 'Core is plain TypeScript: no platform, and nothing else of ours.',
+  },
+};
+
+function globToRegex(glob) {
+  return glob.replace('*', '.*').replace('{', '(').replace('}', ')').replaceAll(',', '|');
+}
+
+function forbid(files, ...patterns) {
+  return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'apps/mobile/{android,ios}/']),
+  { files: ['apps/mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strict],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/{src,app}/**/*.{ts,tsx}'],
+    ignores: tests,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unnecessary-condition': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  {
+    // These repeat what tsc checks, and cannot follow .native and .web twins.
+    files: ['apps/mobile/**'],
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  forbid(['packages/core/src/**'], layers.platform),
+  forbid(['apps/server/src/modules/**'], layers.moduleInternals),
+  forbid(['apps/server/src/adapters/**'], layers.modules),
+  forbid(['apps/mobile/{app,src/shell}/**'], layers.nativeLibrary),
+  forbid(
+    ['apps/mobile/src/modules/**'],
+    layers.nativeLibrary,
+    layers.moduleInternals,
+    layers.shell,
+  ),
+  forbid(['apps/mobile/src/theme/**'], layers.nativeLibrary, layers.modules, layers.shell),
+  forbid(['apps/mobile/src/adapters/**'], layers.modules, layers.shell),
+);
