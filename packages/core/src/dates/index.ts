@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './schemas';
+export * from './wording';
+export * from './zones';

@@ -1,0 +1,14 @@
+/** Lower case without accents, so that "cebelar" finds "Čebelar". */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/đ/g, 'd')
+    .replace(/ł/g, 'l');
+}
+
+/** `1 flight`, `3 flights`. */
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,47 @@
+import type { Flight } from '../api/flights';
+import { csvWriter, type CsvColumn, type CsvDialect } from '../csv';
+import { wallClock } from '../dates';
+import { CONDITION_LABELS, PAYMENT_LABELS, SOURCE_LABELS } from './labels';
+import { earningsOf } from './rules';
+
+type Column = CsvColumn<Flight>;
+
+const text = (title: string, value: Column['value']): Column => ({ title, kind: 'text', value });
+const number = (title: string, value: Column['value']): Column => ({
+  title,
+  kind: 'number',
+  value,
+});
+
+/** `names` holds the names of sites, operators and equipment by id. */
+export function logbookCsv(names: ReadonlyMap<string, string>, dialect: CsvDialect) {
+  const nameOf = (id: string | null) => id && names.get(id);
+  return csvWriter(
+    [
+      text('Date', (flight) => flight.localDate),
+      text('Time', (flight) => wallClock(flight.startAt, flight.timezone).time),
+      text('Site', (flight) => nameOf(flight.siteId)),
+      text('Operator', (flight) => nameOf(flight.operatorId)),
+      number('Minutes', (flight) => flight.durationMin),
+      text('Passenger', (flight) => flight.passengerName),
+      text('Phone', (flight) => flight.passengerPhone),
+      text('Source', (flight) => SOURCE_LABELS[flight.passengerSource]),
+      number('Price (EUR)', (flight) => flight.price),
+      number('Pilot fee (EUR)', (flight) => flight.pilotFee),
+      number('Earnings (EUR)', earningsOf),
+      text('Payment', (flight) => PAYMENT_LABELS[flight.paymentMethod]),
+      text('Conditions', (flight) => CONDITION_LABELS[flight.conditions]),
+      number('Wind (km/h)', (flight) => flight.windKmh),
+      number('Wind from (deg)', (flight) => flight.windDirDeg),
+      number('Temperature (C)', (flight) => flight.tempC),
+      text('Weather estimated', (flight) => (flight.weatherEstimated ? 'yes' : 'no')),
+      text('Wing', (flight) => nameOf(flight.wingId)),
+      text('Harness', (flight) => nameOf(flight.harnessId)),
+      text('Notes', (flight) => flight.notes),
+      text('Start (UTC)', (flight) => flight.startAt),
+      text('Timezone', (flight) => flight.timezone),
+      text('Id', (flight) => flight.id),
+    ],
+    dialect,
+  );
+}
