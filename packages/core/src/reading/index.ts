@@ -1,0 +1,3 @@
+export { boxAround, grown, turned, type Box, type Point } from './geometry';
+export { cheapest, clamp, mean, median, quantile, sum } from './numbers';
+export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './recognised-page';
