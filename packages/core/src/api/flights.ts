@@ -112,7 +112,7 @@ export const flightsApi = {
   exportCsv: endpoint({
     method: 'GET',
     path: '/flights/export.csv',
-    summary: 'The whole log as CSV, oldest first',
+    summary: 'The whole log as CSV, newest first',
     access: 'signedIn',
     query: z.object({ dialect: z.enum(CSV_DIALECTS).default('comma') }),
     download: 'text/csv',

@@ -1,0 +1,183 @@
+CREATE TABLE "equipment" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"operator_id" uuid,
+	"type" text NOT NULL,
+	"make" text NOT NULL,
+	"model" text DEFAULT '' NOT NULL,
+	"serial" text DEFAULT '' NOT NULL,
+	"last_inspection" date,
+	"next_inspection" date,
+	"retired" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "equipment" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deleted_flights" (
+	"pilot_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "deleted_flights_pilot_id_id_pk" PRIMARY KEY("pilot_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "deleted_flights" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pilot_id" uuid,
+	"site_id" uuid NOT NULL,
+	"operator_id" uuid,
+	"start_at" timestamp(3) with time zone NOT NULL,
+	"timezone" text NOT NULL,
+	"local_date" date NOT NULL,
+	"duration_min" integer NOT NULL,
+	"passenger_name" text NOT NULL,
+	"passenger_search" text NOT NULL,
+	"passenger_phone" text,
+	"passenger_source" text NOT NULL,
+	"price" numeric(12, 2) NOT NULL,
+	"pilot_fee" numeric(12, 2),
+	"payment_method" text NOT NULL,
+	"conditions" text NOT NULL,
+	"wind_kmh" double precision,
+	"wind_dir_deg" integer,
+	"temp_c" double precision,
+	"weather_estimated" boolean NOT NULL,
+	"wing_id" uuid,
+	"harness_id" uuid,
+	"notes" text NOT NULL,
+	"invoice_line_id" uuid,
+	"operator_invoice_line_id" uuid,
+	"review_asked_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "flights" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"operator_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	CONSTRAINT "memberships_operator_id_email_pk" PRIMARY KEY("operator_id","email")
+);
+--> statement-breakpoint
+ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"address" jsonb,
+	"iban" text,
+	"vat_id" text,
+	"tax_number" text,
+	"charges_vat" boolean DEFAULT true NOT NULL,
+	"invoice_footer" text DEFAULT '' NOT NULL,
+	"contact_owner_id" uuid,
+	"usual_fee" numeric(12, 2),
+	"archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "operators" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"timezone" text DEFAULT 'Europe/Ljubljana' NOT NULL,
+	"default_price" numeric(12, 2),
+	"review_url" text,
+	"review_text" text,
+	"opening_flights" integer DEFAULT 0 NOT NULL,
+	"opening_minutes" integer DEFAULT 0 NOT NULL,
+	"address" jsonb,
+	"iban" text,
+	"vat_id" text,
+	"tax_number" text,
+	"charges_vat" boolean DEFAULT true NOT NULL,
+	"invoice_footer" text DEFAULT '' NOT NULL,
+	"trial_ends_at" timestamp(3) with time zone NOT NULL,
+	"paid_until" timestamp(3) with time zone,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"email" text NOT NULL,
+	"ip_hash" text NOT NULL,
+	"wrong_codes" integer DEFAULT 0 NOT NULL,
+	"used" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"operator_id" uuid,
+	"name" text NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"altitude_m" integer,
+	"timezone" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_flights" ADD CONSTRAINT "deleted_flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_wing_id_equipment_id_fk" FOREIGN KEY ("wing_id") REFERENCES "public"."equipment"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_harness_id_equipment_id_fk" FOREIGN KEY ("harness_id") REFERENCES "public"."equipment"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operators" ADD CONSTRAINT "operators_contact_owner_id_profiles_id_fk" FOREIGN KEY ("contact_owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "flights_site_id_local_date_start_at_id_index" ON "flights" USING btree ("site_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "flights_operator_id_local_date_start_at_id_index" ON "flights" USING btree ("operator_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "operators_contact_owner_id_index" ON "operators" USING btree ("contact_owner_id");--> statement-breakpoint
+CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "sign_in_links_ip_hash_index" ON "sign_in_links" USING btree ("ip_hash");--> statement-breakpoint
+CREATE INDEX "sign_ins_profile_id_index" ON "sign_ins" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sites_operator_id_index" ON "sites" USING btree ("operator_id");--> statement-breakpoint
+CREATE POLICY "system" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("equipment"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "equipment"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "equipment" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("equipment"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "equipment"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "equipment"."created_at"));--> statement-breakpoint
+CREATE POLICY "system" ON "deleted_flights" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "deleted_flights" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("deleted_flights"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "flights" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "flights" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("flights"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "reader" ON "flights" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("flights"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "system" ON "memberships" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "reader" ON "memberships" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("memberships"."user_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "memberships"."email" = (select nullif(current_setting('tandem.caller_email', true), '')::text) or "memberships"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "system" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("operators"."contact_owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "operators"."id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "operators" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING (exists (select from memberships m where m.operator_id = "operators"."id" and m.email = (select nullif(current_setting('tandem.caller_email', true), '')::text)));--> statement-breakpoint
+CREATE POLICY "system" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("profiles"."id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "sign_in_links" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system" ON "sign_ins" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "sign_ins" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("sign_ins"."profile_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "sites" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "sites" AS PERMISSIVE FOR ALL TO "tandem_caller" USING (("sites"."operator_id" is null and "sites"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid)) or "sites"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "sites" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("sites"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "sites"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "sites"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "sites"."created_at"));

@@ -1,0 +1,1 @@
+-- The database itself keeps issued invoices from changing.

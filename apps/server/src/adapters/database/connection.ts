@@ -1,0 +1,17 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Settings } from '../../settings';
+
+/** An open transaction. Every query runs in one, under one of the roles in `rights.ts`. */
+export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
+
+export interface Database {
+  transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+/** Opens the database and brings its tables up to date. Only the driver in use is loaded. */
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+  return DATABASE_URL
+    ? (await import('./postgres')).openPostgres(DATABASE_URL)
+    : (await import('./embedded')).openEmbedded(DATA_DIR);
+}

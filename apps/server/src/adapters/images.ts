@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+import { ApiError } from '@tandem/core/api/errors';
+
+export const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
+const MAX_IMAGE_PIXELS = 50_000_000;
+
+// JPEG, PNG and WebP. sharp opens many more formats, SVG among them, and none of those is a photo.
+const PHOTO_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+/** Refuses anything but a photo within the limits, from its header alone. */
+export async function assertPhoto(bytes: Buffer): Promise<void> {
+  if (!PHOTO_SIGNATURE.test(bytes.toString('hex', 0, 12))) throw new ApiError('notAnImage');
+  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(damagedPhoto);
+  if (width * height > MAX_IMAGE_PIXELS) {
+    throw new ApiError('tooLarge', { message: 'That picture has more than 50 megapixels' });
+  }
+}
+
+export function damagedPhoto(): never {
+  throw new ApiError('notAnImage', { message: 'That picture is damaged or cut short' });
+}

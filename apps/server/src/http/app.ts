@@ -1,0 +1,61 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { MAX_IMAGE_BYTES } from '../adapters/images';
+import type { Services } from '../services';
+import { createApi } from './api';
+import { handleError } from './errors';
+import { FEATURES } from './features';
+import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
+
+const MAX_BODY_BYTES = 4 * 1024 * 1024;
+const MAX_CALLS_A_MINUTE = 6000;
+
+async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
+  await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 1, parts: 8 } });
+  await app.register(rateLimit, {
+    max: MAX_CALLS_A_MINUTE,
+    keyGenerator: (request) => request.claims?.profileId ?? request.ip,
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+
+  const api = createApi(app, services);
+  for (const addRoutes of FEATURES) addRoutes(api, services);
+}
+
+/** The whole server, not yet listening. Closing it leaves the database open. */
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: 'warn', stream: process.stderr },
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: services.settings.TRUST_PROXY ?? false,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Tandem Logbook', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register((scope) => serveApi(scope, services), { prefix: '/api' });
+  await serveWebApp(app);
+  return app;
+}

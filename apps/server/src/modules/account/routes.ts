@@ -1,0 +1,3 @@
+export function accountRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,3 @@
+export function documentRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,3 @@
+export function equipmentRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,45 @@
+import { eq, inArray, or } from 'drizzle-orm';
+import { MAX_PAGE_SIZE } from '@tandem/core/api/endpoint';
+import type { CsvDialect } from '@tandem/core/csv';
+import { equipmentName } from '@tandem/core/equipment';
+import { logbookCsv } from '@tandem/core/flights';
+import type { Call, Transact } from '../../http/api';
+import { findContacts } from '../contacts';
+import { equipment } from '../equipment';
+import { listSites } from '../sites';
+import { listFlights } from './queries';
+
+async function namesById(call: Call): Promise<Map<string, string>> {
+  const contacts = await findContacts(call);
+  const gear = await call.db
+    .select()
+    .from(equipment)
+    .where(
+      or(
+        eq(equipment.ownerId, call.caller.id),
+        inArray(
+          equipment.operatorId,
+          contacts.map(({ id }) => id),
+        ),
+      ),
+    );
+  return new Map([
+    ...[...contacts, ...(await listSites(call))].map(({ id, name }) => [id, name] as const),
+    ...gear.map((item) => [item.id, equipmentName(item)] as const),
+  ]);
+}
+
+/** A page at a time, each in its own transaction, so a slow download holds neither memory nor a connection. */
+export async function* streamLogbookCsv(
+  transact: Transact,
+  dialect: CsvDialect,
+): AsyncGenerator<string> {
+  const csv = logbookCsv(await transact(namesById), dialect);
+  yield csv.header;
+  let cursor: string | undefined;
+  do {
+    const page = await transact((call) => listFlights(call, { limit: MAX_PAGE_SIZE, cursor }));
+    yield csv.records(page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

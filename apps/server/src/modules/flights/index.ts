@@ -1,0 +1,3 @@
+export { streamLogbookCsv } from './csv';
+export { flightEarnings, logOrder } from './queries';
+export { flights } from './tables';

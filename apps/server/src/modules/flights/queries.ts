@@ -1,0 +1,68 @@
+import { and, count, eq, gte, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Flight, FlightFilter } from '@tandem/core/api/flights';
+import { instant, isoDate } from '@tandem/core/dates';
+import { foldForSearch, id } from '@tandem/core/fields';
+import { addTotals } from '@tandem/core/flights';
+import { keyset } from '../../adapters/database/paging';
+import { onlyRow } from '../../adapters/database/rows';
+import type { Call } from '../../http/api';
+import { flights } from './tables';
+
+export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
+  columns: [flights.localDate, flights.startAt, flights.id],
+  positionOf: (flight) => [flight.localDate, flight.startAt, flight.id],
+  position: z.tuple([isoDate, instant, id]),
+});
+
+/** Core's `earningsOf`, for sums in the database. */
+export const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price})`;
+
+function matching({ caller }: Call, { from, to, siteId, operatorId, passenger }: FlightFilter) {
+  return and(
+    eq(flights.pilotId, caller.id),
+    from ? gte(flights.localDate, from) : undefined,
+    to ? lte(flights.localDate, to) : undefined,
+    siteId ? eq(flights.siteId, siteId) : undefined,
+    operatorId ? eq(flights.operatorId, operatorId) : undefined,
+    passenger
+      ? sql`strpos(${flights.passengerSearch}, ${foldForSearch(passenger)}) > 0`
+      : undefined,
+  );
+}
+
+export async function listFlights(
+  call: Call,
+  query: FlightFilter & { limit: number; cursor?: string },
+) {
+  const rows = await call.db
+    .select()
+    .from(flights)
+    .where(and(matching(call, query), logOrder.after(query.cursor)))
+    .orderBy(...logOrder.order)
+    .limit(query.limit + 1);
+  return logOrder.page(rows, query.limit);
+}
+
+export async function findFlight(call: Call, flightId: string): Promise<Flight> {
+  return onlyRow(
+    await call.db
+      .select()
+      .from(flights)
+      .where(and(matching(call, {}), eq(flights.id, flightId))),
+  );
+}
+
+export async function flightTotals(call: Call, filter: FlightFilter) {
+  const wings = await call.db
+    .select({
+      wingId: flights.wingId,
+      flights: count(),
+      minutes: sql`sum(${flights.durationMin})`.mapWith(Number),
+      earnings: sql<string>`sum(${flightEarnings})`,
+    })
+    .from(flights)
+    .where(matching(call, filter))
+    .groupBy(flights.wingId);
+  return { ...addTotals(wings), wings: wings.sort((a, b) => b.minutes - a.minutes) };
+}

@@ -1,0 +1,116 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { ApiError } from '@tandem/core/api/errors';
+import type { Flight, FlightChanges, NewFlight } from '@tandem/core/api/flights';
+import { foldForSearch } from '@tandem/core/fields';
+import { changedFlight, isBilled, lockedChanges, loggedFlight } from '@tandem/core/flights';
+import { updateById } from '../../adapters/database/rows';
+import type { Call } from '../../http/api';
+import { changedReferences, findReferences } from './references';
+import { deletedFlights, flights } from './tables';
+
+const stored = (flight: Flight) => ({
+  ...flight,
+  passengerSearch: foldForSearch(flight.passengerName),
+});
+
+const own = ({ caller }: Call, ids: string[]) =>
+  and(eq(flights.pilotId, caller.id), inArray(flights.id, ids));
+
+async function deletedAmong({ db, caller }: Call, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ id: deletedFlights.id })
+    .from(deletedFlights)
+    .where(and(eq(deletedFlights.pilotId, caller.id), inArray(deletedFlights.id, ids)));
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Saves the entries that are new and gives back each as it is stored, in order. One that was
+ * deleted stays deleted and is left out. `pathOf` names an entry in a field error.
+ */
+export async function logFlights(
+  call: Call,
+  entries: NewFlight[],
+  pathOf: (index: number) => string,
+): Promise<Flight[]> {
+  const { db, caller, now } = call;
+  const references = await findReferences(call, entries);
+  const logged = entries.map((entry, index) => {
+    references.assertVisible(entry, pathOf(index));
+    const siteTimezone = references.timezoneOf(entry.siteId) ?? caller.profile.timezone;
+    const flight = loggedFlight(entry, { pilotId: caller.id, siteTimezone, at: now.toISOString() });
+    return references.withoutLeftOperator(flight);
+  });
+  const ids = logged.map(({ id }) => id);
+  const inserted = await db
+    .insert(flights)
+    .values(logged.map(stored))
+    .onConflictDoNothing()
+    .returning({ id: flights.id });
+
+  // Asked after the insert, which waits for a delete of the same flight that is under way.
+  const deleted = await deletedAmong(call, ids);
+  if (deleted.length === 0 && inserted.length === ids.length) return logged;
+
+  await db.delete(flights).where(own(call, deleted));
+  const saved = new Map(
+    (await db.select().from(flights).where(own(call, ids))).map((row) => [row.id, row]),
+  );
+  return ids
+    .filter((id) => !deleted.includes(id))
+    .map((id) => {
+      const flight = saved.get(id);
+      if (!flight) throw new ApiError('idTaken');
+      return flight;
+    });
+}
+
+/** Locks the flight against other edits and against invoicing. Null once it is deleted. */
+async function lockFlight(call: Call, id: string): Promise<Flight | null> {
+  const [flight] = await call.db
+    .select()
+    .from(flights)
+    .where(own(call, [id]))
+    .for('update');
+  if (flight) return flight;
+  if ((await deletedAmong(call, [id])).length > 0) return null;
+  throw new ApiError('notFound');
+}
+
+export async function reviseFlight(
+  call: Call,
+  id: string,
+  revise: (flight: Flight) => Flight | Promise<Flight>,
+): Promise<Flight> {
+  const before = await lockFlight(call, id);
+  if (!before) throw new ApiError('flightDeleted');
+  const after = await revise(before);
+
+  const locked = lockedChanges(before, after).map((name) =>
+    name === 'localDate' ? 'startAt' : name,
+  );
+  if (locked.length > 0) {
+    const fields = Object.fromEntries(locked.map((name) => [name, 'Locked by an issued invoice']));
+    throw new ApiError('flightBilled', { fields });
+  }
+  return updateById(call.db, flights, id, stored({ ...after, updatedAt: call.now.toISOString() }));
+}
+
+export function editFlight(call: Call, id: string, changes: FlightChanges): Promise<Flight> {
+  return reviseFlight(call, id, async (flight) => {
+    const changed = changedReferences(flight, changes);
+    const references = await findReferences(call, [changed]);
+    references.assertVisible(changed);
+    const siteTimezone = references.timezoneOf(changed.siteId) ?? flight.timezone;
+    const at = call.now.toISOString();
+    return references.withoutLeftOperator(changedFlight(flight, changes, { siteTimezone, at }));
+  });
+}
+
+export async function deleteFlight(call: Call, id: string): Promise<void> {
+  const flight = await lockFlight(call, id);
+  if (!flight) return;
+  if (isBilled(flight)) throw new ApiError('flightBilled');
+  await call.db.delete(flights).where(eq(flights.id, id));
+  await call.db.insert(deletedFlights).values({ id, pilotId: call.caller.id });
+}

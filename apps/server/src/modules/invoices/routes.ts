@@ -1,0 +1,3 @@
+export function invoiceRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,2 @@
+export { assertAdmin, assertMayRunOperator, assertMember } from './access';
+export { memberships, operators, sharedWithCaller } from './tables';

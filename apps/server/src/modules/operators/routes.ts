@@ -1,0 +1,3 @@
+export function operatorRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,3 @@
+export function planRoutes(): void {
+  // No routes yet.
+}

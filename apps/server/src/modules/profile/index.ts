@@ -1,0 +1,2 @@
+export { profiles, type StoredProfile } from './tables';
+export { profileReply } from './reply';

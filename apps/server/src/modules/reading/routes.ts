@@ -1,0 +1,3 @@
+export function readingRoutes(): void {
+  // No routes yet.
+}

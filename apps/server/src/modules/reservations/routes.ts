@@ -1,0 +1,3 @@
+export function reservationRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,3 @@
+export function shiftRoutes(): void {
+  // No routes yet.
+}

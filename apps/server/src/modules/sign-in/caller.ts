@@ -1,0 +1,41 @@
+import { eq, sql } from 'drizzle-orm';
+import { ApiError } from '@tandem/core/api/errors';
+import type { Db } from '../../adapters/database/connection';
+import { actAsCaller, describeCaller } from '../../adapters/database/rights';
+import { memberships } from '../operators';
+import { profiles, type StoredProfile } from '../profile';
+import { signIns } from './tables';
+import type { TokenClaims } from './tokens';
+
+export interface Caller {
+  id: string;
+  signInId: string;
+  profile: StoredProfile;
+  /** Operators of which the caller is an active member, in any role. */
+  memberOf: string[];
+  adminOf: string[];
+}
+
+const operatorIds = (condition = sql`true`) =>
+  sql`array(select ${memberships.operatorId} from ${memberships}
+    where ${memberships.userId} = ${profiles.id} and ${memberships.status} = 'active' and ${condition})`;
+
+/** Puts the rest of the transaction under the rights of whoever holds the token. */
+export async function identifyCaller(db: Db, claims: TokenClaims | undefined): Promise<Caller> {
+  if (!claims) throw new ApiError('signedOut');
+  await actAsCaller(db, claims.profileId);
+  const [found] = await db
+    .select({
+      profile: profiles,
+      ...describeCaller({
+        email: profiles.email,
+        memberOf: operatorIds(),
+        adminOf: operatorIds(sql`${memberships.role} = 'admin'`),
+      }),
+    })
+    .from(signIns)
+    .innerJoin(profiles, eq(profiles.id, signIns.profileId))
+    .where(eq(signIns.id, claims.signInId));
+  if (!found) throw new ApiError('signedOut');
+  return { ...found, id: claims.profileId, signInId: claims.signInId };
+}

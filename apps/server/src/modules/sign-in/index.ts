@@ -1,0 +1,5 @@
+export { admit } from './admit';
+export { identifyCaller, type Caller } from './caller';
+export { oneTimeLinks } from './links';
+export { signInLinks } from './tables';
+export { readToken, signToken, type TokenClaims } from './tokens';

@@ -1,0 +1,2 @@
+export { listSites } from './queries';
+export { sites } from './tables';

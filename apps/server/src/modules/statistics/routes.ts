@@ -1,0 +1,3 @@
+export function statisticsRoutes(): void {
+  // No routes yet.
+}

@@ -1,0 +1,24 @@
+import { openDatabase, type Database } from './adapters/database/connection';
+import { deriveKeys, storedSecret, type Keys } from './adapters/keys';
+import { createMailer, type Mailer } from './adapters/mail';
+import type { Settings } from './settings';
+
+/** What the routes need from outside the process. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  keys: Keys;
+  mailer: Mailer;
+  now: () => Date;
+}
+
+export async function openServices(settings: Settings): Promise<Services> {
+  const database = await openDatabase(settings);
+  return {
+    settings,
+    database,
+    keys: deriveKeys(settings.SECRET ?? (await storedSecret(settings.DATA_DIR))),
+    mailer: createMailer(settings),
+    now: () => new Date(),
+  };
+}

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+interface Answer {
+  status: number;
+  body: string;
+}
+
+export function hourlyAnswer(
+  tempC: number | null,
+  windKmh: number | null,
+  windDirDeg: number | null,
+) {
+  return (query: URLSearchParams): Answer => ({
+    status: 200,
+    body: JSON.stringify({
+      hourly: {
+        time: [query.get('start_hour')],
+        temperature_2m: [tempC],
+        wind_speed_10m: [windKmh],
+        wind_direction_10m: [windDirDeg],
+      },
+    }),
+  });
+}
+
+/** Speaks Open-Meteo's forecast protocol: 21 °C and 14 km/h from 225°, until `answer` is replaced. */
+export async function startWeatherSource() {
+  const source = { answer: hourlyAnswer(21, 14, 225), requests: [] as URL[] };
+  const server = createServer((request, response) => {
+    const url = new URL(request.url ?? '', 'http://localhost');
+    source.requests.push(url);
+    const { status, body } = source.answer(url.searchParams);
+    response
+      .writeHead(status, { 'content-type': 'application/json', connection: 'close' })
+      .end(body);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return Object.assign(source, {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => void server.close(),
+  });
+}
