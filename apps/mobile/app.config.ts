@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+import type * as Tokens from './src/theme/tokens';
+
+// Expo compiles this file alone, not what it imports.
+const { skins }: typeof Tokens = requireTypeScript(
+  './src/theme/tokens.ts',
+  require.resolve('./package.json'),
+);
+
+const identifier = process.env.APP_ID ?? 'app.tandemlogbook';
+const androidMapKey = process.env.ANDROID_MAP_KEY;
+const cameraPermission = 'Photograph your licences and medical certificates.';
+
+const config: ExpoConfig = {
+  name: 'Tandem Logbook',
+  slug: 'tandem-logbook',
+  scheme: 'tandemlogbook',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: skins.light.page,
+  ios: {
+    bundleIdentifier: identifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSCameraUsageDescription: cameraPermission },
+  },
+  android: {
+    package: identifier,
+    // Passengers' names and numbers are cached on the phone.
+    allowBackup: false,
+    permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-sharing',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { color: skins.light.accent }],
+    [
+      'expo-splash-screen',
+      { backgroundColor: skins.light.page, dark: { backgroundColor: skins.dark.page } },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Add expiry dates to your calendar, and move them when you renew.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo of a licence or medical certificate.',
+        cameraPermission,
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+  ],
+  extra: { serverUrl: process.env.SERVER_URL, hasAndroidMapKey: Boolean(androidMapKey) },
+};
+
+export default config;

@@ -1,0 +1,38 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { raised } from './tokens';
+import { type PressHandler, usePress } from './use-press';
+
+interface Props {
+  children: ReactNode;
+  /** Makes the whole card one button, so it must hold no other control. */
+  onPress?: PressHandler;
+  accessibilityLabel?: string;
+  /** Leaves padding and gaps to the caller. */
+  bare?: boolean;
+  className?: string;
+}
+
+export function Card({ children, onPress, accessibilityLabel, bare, className }: Props) {
+  const press = usePress(onPress);
+  const classes = clsx('rounded-card bg-card', !bare && 'gap-3 p-4', className);
+  if (!onPress) {
+    return (
+      <View className={classes} style={raised}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      className={clsx(classes, 'active:opacity-70')}
+      style={{ ...raised, ...press.style }}
+      onPress={press.onPress}
+    >
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,59 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { hideToast, useToast } from './toast';
+import { raised } from './tokens';
+import { usePress } from './use-press';
+
+const CLEAR_OF_ACTIONS = 92;
+
+export function ToastHost() {
+  const { toast } = useToast();
+  const { bottom } = useSafeAreaInsets();
+  const undo = usePress(() => {
+    hideToast();
+    return toast?.undo?.();
+  });
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.undo || toast.failed ? 8000 : 3500);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      role="status"
+      className="absolute w-full max-w-column self-center px-4"
+      style={{ bottom: bottom + CLEAR_OF_ACTIONS, pointerEvents: toast?.undo ? 'auto' : 'none' }}
+    >
+      {toast && (
+        <View
+          className="min-h-14 flex-row items-center gap-3 rounded-card border border-edge bg-lead px-4"
+          style={raised}
+        >
+          <Icon icon={toast.failed ? WarningCircleIcon : CheckCircleIcon} colour="lead-label" />
+          <Text colour="on-lead" className="flex-1 py-3">
+            {toast.message}
+          </Text>
+          {toast.undo && (
+            <Pressable
+              role="button"
+              onPress={undo.onPress}
+              className="min-h-12 justify-center px-2 active:opacity-60"
+            >
+              <Text variant="button" colour="lead-label">
+                Undo
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
