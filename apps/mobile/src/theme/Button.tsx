@@ -54,7 +54,11 @@ export function Button({ label, variant = 'primary', icon, compact, disabled, ..
     >
       <View className={clsx('max-w-full flex-row items-center gap-2', busy && 'opacity-0')}>
         {icon && <Icon icon={icon} colour={colour} />}
-        <Text variant={compact ? 'strong' : 'button'} colour={colour} className="shrink text-center">
+        <Text
+          variant={compact ? 'strong' : 'button'}
+          colour={colour}
+          className="shrink text-center"
+        >
           {label}
         </Text>
       </View>

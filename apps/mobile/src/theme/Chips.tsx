@@ -51,7 +51,12 @@ interface ChipsProps<Value extends string> {
 }
 
 /** One choice out of a few. */
-export function Chips<Value extends string>({ label, options, value, onChange }: ChipsProps<Value>) {
+export function Chips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipsProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => (

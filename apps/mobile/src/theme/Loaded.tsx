@@ -37,7 +37,7 @@ export function Loaded<Data>({ query, empty, isEmpty = isEmptyArray, children }:
       <Empty
         icon={offline ? CloudSlashIcon : WarningCircleIcon}
         title={offline ? 'No connection' : 'This did not load'}
-        message={offline ? 'This will load when you are back online.' : (describeFailure(error) ?? '')}
+        message={offline ? 'This will load when you are back online.' : describeFailure(error)}
         action={{ label: 'Try again', onPress: () => refetch() }}
       />
     );

@@ -1,3 +1,4 @@
+import { isApiError } from '@tandem/core/api/errors';
 import { create } from 'zustand';
 import { describeFailure } from './failure';
 
@@ -15,8 +16,9 @@ export function showToast(message: string, options?: Pick<Toast, 'undo'>) {
 }
 
 export function showFailure(error: unknown) {
-  const message = describeFailure(error);
-  if (message) useToast.setState({ toast: { message, failed: true } });
+  // These two open a screen that explains them.
+  if (isApiError(error, 'signedOut', 'planRequired')) return;
+  useToast.setState({ toast: { message: describeFailure(error), failed: true } });
 }
 
 export function hideToast() {

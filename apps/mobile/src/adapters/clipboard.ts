@@ -1,0 +1,9 @@
+import * as Clipboard from 'expo-clipboard';
+
+export async function copyText(text: string) {
+  await Clipboard.setStringAsync(text);
+}
+
+export function pasteText() {
+  return Clipboard.getStringAsync();
+}

@@ -1,0 +1,29 @@
+import { type Profile, profileApi } from '@tandem/core/api/profile';
+import type { z } from 'zod';
+import { accountStorage } from '@/adapters/storage';
+import { useAccount } from './account';
+import { callInBackground } from './client';
+
+interface KeptProfile {
+  profile: Profile;
+  clockOffsetMs: number;
+}
+
+export const keptProfile = (accountId: string) =>
+  accountStorage<KeptProfile>(accountId, 'cache/profile', 1);
+
+/** Takes in a profile that the server has just sent. */
+export async function acceptProfile(profile: Profile) {
+  const kept = { profile, clockOffsetMs: Date.parse(profile.serverTime) - Date.now() };
+  useAccount.setState({ ...kept, status: 'signedIn', ending: null });
+  // On a full phone the app still works; it only cannot start offline.
+  await Promise.allSettled([keptProfile(profile.id).write(kept)]);
+}
+
+export async function refreshProfile() {
+  await acceptProfile(await callInBackground(profileApi.get));
+}
+
+export async function updateProfile(body: z.input<typeof profileApi.update.body>) {
+  await acceptProfile(await callInBackground(profileApi.update, { body }));
+}

@@ -1,0 +1,3 @@
+export const ExpiryWarnings = () => null;
+export const NotificationsBanner = () => null;
+export const useAlertSchedule = () => {};

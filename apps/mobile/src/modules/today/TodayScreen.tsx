@@ -1,0 +1,39 @@
+import { formatDate } from '@tandem/core/dates';
+import { router } from 'expo-router';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { refresh } from '@/data/api';
+import { useToday } from '@/data/clock';
+import { ExpiryWarnings, NotificationsBanner } from '@/modules/alerts';
+import { LogActions, TodayFigures, TodayFlights } from '@/modules/flights';
+import { InvitationPrompt } from '@/modules/operators';
+import { PlanNotice } from '@/modules/plan';
+import { ReviewPrompt } from '@/modules/reviews';
+import { useNextShiftFact } from '@/modules/shifts';
+import { IconButton } from '@/theme/IconButton';
+import { Screen } from '@/theme/Screen';
+import { Destinations } from './Destinations';
+
+export function TodayScreen() {
+  const nextShift = useNextShiftFact();
+  return (
+    <Screen
+      title="Today"
+      aside={formatDate(useToday(), 'weekday')}
+      back={false}
+      tools={
+        <IconButton icon={GearSixIcon} label="Settings" onPress={() => router.push('/settings')} />
+      }
+      actions={<LogActions />}
+      onRefresh={() => refresh()}
+    >
+      <TodayFigures extraFacts={nextShift ? [nextShift] : []} />
+      <PlanNotice />
+      <InvitationPrompt />
+      <ExpiryWarnings />
+      <ReviewPrompt />
+      <TodayFlights />
+      <Destinations />
+      <NotificationsBanner />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { watchNetwork } from '@/adapters/network';
+import { queryClient } from '@/data/cache';
+import { ConfirmHost } from '@/theme/confirm';
+import { useFontsSettled } from '@/theme/fonts';
+import { KeyboardProvider } from '@/theme/keyboard';
+import { restoreSkinChoice, SkinScope } from '@/theme/skin';
+import { ToastHost } from '@/theme/ToastHost';
+import { SystemSkin } from './SystemSkin';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** What every screen stands on. The splash stays until the typefaces and the skin are known. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const [skinKnown, setSkinKnown] = useState(false);
+  const ready = useFontsSettled() && skinKnown;
+
+  useEffect(() => {
+    void restoreSkinChoice().finally(() => setSkinKnown(true));
+    return watchNetwork();
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <SystemSkin />
+          <SkinScope>
+            <View className="flex-1 bg-page">{children}</View>
+            <ToastHost />
+            <ConfirmHost />
+          </SkinScope>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+import { useColours } from '@/theme/skin';
+
+export function ScreenStack() {
+  const { page } = useColours();
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />;
+}
