@@ -72,7 +72,9 @@ describe('logging', () => {
         body: { flights: Array.from({ length }, () => flightEntry(site.id)) },
       });
     expect((await save(500)).items).toHaveLength(500);
-    await expect(save(501)).rejects.toMatchObject({ fields: { flights: /At most 500/ } });
+    await expect(save(501)).rejects.toMatchObject({
+      fields: { flights: expect.stringMatching(/At most 500/) },
+    });
   });
 
   test('flights queued in the trial sync a day after it ends; a new one meets the paywall', async () => {
@@ -191,15 +193,13 @@ describe('other people', () => {
     const operatorId = await seedOperator(server, { admins: [owner.pilot] });
     const wingId = randomUUID();
     await server.seed((db) =>
-      db
-        .insert(equipment)
-        .values({
-          id: wingId,
-          ownerId: owner.pilot.id,
-          type: 'wing',
-          make: 'Ozone',
-          createdAt: flight.createdAt,
-        }),
+      db.insert(equipment).values({
+        id: wingId,
+        ownerId: owner.pilot.id,
+        type: 'wing',
+        make: 'Ozone',
+        createdAt: flight.createdAt,
+      }),
     );
 
     for (const reference of [
