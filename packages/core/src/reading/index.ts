@@ -1,3 +1,4 @@
-export { boxAround, grown, turned, type Box, type Point } from './geometry';
+export { boxAround, distance, grown, turned, type Box, type Point } from './geometry';
 export { cheapest, clamp, mean, median, quantile, sum } from './numbers';
 export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './recognised-page';
+export { readDocument } from './read-document';

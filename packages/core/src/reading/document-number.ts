@@ -1,0 +1,112 @@
+import { captionsOf, cuesOf, type Captions } from './captions';
+import { means, type Cue } from './cues';
+import type { DocumentKind } from './document-type';
+import { countDigits, countLetters, overlap } from './letters';
+import { cheapest } from './numbers';
+import type { Excerpt, Passage } from './passages';
+import type { Meaning } from './vocabulary';
+
+/** The words that name each kind's own number, the best first, and those that name another's. */
+const OWNERS: Record<DocumentKind, { own: Meaning[]; foreign: Meaning[] }> = {
+  medical: { own: ['certificate', 'medical'], foreign: ['licence', 'member', 'policy'] },
+  insurance: {
+    own: ['policy', 'certificate', 'insurance'],
+    foreign: ['licence', 'member', 'flying'],
+  },
+  licence: {
+    own: ['licence', 'certificate', 'member', 'flying'],
+    foreign: ['policy', 'insurance', 'medical'],
+  },
+};
+
+// Capitals and digits, in groups. The small letters are those that look like a capital or a digit.
+const GROUP = String.raw`[A-Z\d](?:[A-Z\d]|(?:[ol](?![a-km-np-z])|[cksuvxz](?![a-z])))*`;
+const JOINT = String.raw`(?: ?[./\-] ?|(?<=\d|\b[A-Z]{1,4}) (?=\d)|(?<=\b[A-Z]{1,3}) (?=[A-Z]{1,3}[ .\-]?\d))`;
+const IDENTIFIER = new RegExp(
+  String.raw`${GROUP}(?:${JOINT}${GROUP})*(?:(?![a-z])|(?<=\d|[A-Z]{2}))`,
+  'g',
+);
+const LEAST_DIGITS = 3;
+const LONGEST = 40;
+const AMOUNT = /^ ?(,\d\d|EUR|CHF|GBP|USD|€|kg)/i;
+
+/** Mends 0 and O, and 1 and I, by the company they keep. */
+export function tidyNumber(text: string): string {
+  return text
+    .replace(/ ?([./-]) ?/g, '$1')
+    .replace(/(?<=\d)[oO]+(?=\d)|(?<=[./-])[oO]+(?=\d\d)|o/g, (run) => '0'.repeat(run.length))
+    .replace(/(?<=\d)l|l(?=\d)/g, '1')
+    .replaceAll('l', 'I')
+    .replace(/^0(?=[A-Z])/, 'O')
+    .toUpperCase();
+}
+
+/** The passage's text with its dates and number labels blanked out, such as the "N." of "N.123". */
+function withoutLabels({ text, cues, dates }: Passage): string {
+  const isLabelWord = (cue: Cue) =>
+    cue.misreadLetters === 0 &&
+    (cue.meaning === 'number'
+      ? !/^[-\d/]/.test(text.slice(cue.end)) &&
+        !/[-./]$/.test(text.slice(0, cue.start).replace(/\p{L}{4}.$/u, ''))
+      : cue.end - cue.start > 4);
+  // The raised "o" of "n.º" is read as a 9 or a 0.
+  const withRaisedO = ({ start, end }: Cue) => ({
+    start,
+    end: end + (/^\.?[09] /.exec(text.slice(end))?.[0].length ?? 0),
+  });
+  const blanked = [
+    ...dates.filter((date) => date.day !== undefined),
+    ...cues.filter(isLabelWord).map(withRaisedO),
+  ];
+  return Array.from(text, (character, at) =>
+    blanked.some((span) => overlap(span, { start: at, end: at + 1 })) ? '\t' : character,
+  ).join('');
+}
+
+function identifiersIn(passage: Passage): Excerpt[] {
+  return [...withoutLabels(passage).matchAll(IDENTIFIER)]
+    .filter(([text]) => countDigits(text) >= LEAST_DIGITS && text.length <= LONGEST)
+    .map((match) => ({ passage, start: match.index, end: match.index + match[0].length }))
+    .filter(
+      ({ start, end }) => !AMOUNT.test(passage.text.slice(end)) && passage.text[start - 1] !== '+',
+    );
+}
+
+function labelCues(value: Excerpt, { inline, row, column }: Captions): Cue[] {
+  if (inline) {
+    const reach = value.passage.isProse ? 28 : 60;
+    return cuesOf(inline).filter((cue) => value.start - cue.end < reach);
+  }
+  const sides = (column?.snug ? [column, row] : [row, column]).filter((side) => side?.adjacent);
+  const lists = sides.map(cuesOf);
+  return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists[0] ?? [];
+}
+
+function score(text: string, cues: readonly Cue[], kind: DocumentKind): number {
+  const { own, foreign } = OWNERS[kind];
+  const owner = cues.findLast((cue) => means([cue], ...own, ...foreign));
+  const rank = own.findIndex((meaning) => means(cues, meaning));
+  const isForeign = owner && foreign.includes(owner.meaning) && rank !== 0;
+  if (isForeign || means(cues, 'otherNumber', 'birth', 'expiry')) return 0;
+  const label = (rank < 0 ? 0 : 3 - 0.6 * rank) + (means(cues, 'number') ? 2.5 : 0);
+  const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
+  const isYear = /^(19|20)\d\d$/.test(text);
+  return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0);
+}
+
+/** The document's own number, among those of phones, customers and other documents. */
+export function findNumber(passages: readonly Passage[], kind: DocumentKind) {
+  const candidates = passages.flatMap((passage) =>
+    identifiersIn(passage).map((excerpt, index, all) => {
+      const number = tidyNumber(passage.text.slice(excerpt.start, excerpt.end));
+      const cues = labelCues(excerpt, captionsOf(excerpt, passages, all[index - 1]?.end));
+      const standsAlone = excerpt.end - excerpt.start >= passage.text.length - 1;
+      const points = score(number, cues, kind);
+      return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
+    }),
+  );
+  return cheapest(
+    candidates.filter(({ points }) => points > 0),
+    ({ points }) => -points,
+  );
+}

@@ -1,0 +1,156 @@
+import { addDays, addMonths, type IsoDate } from '../dates';
+import { cuesOf } from './captions';
+import { means } from './cues';
+import type { DocumentKind } from './document-type';
+import { bottomOf, grown, intersects, rightOf } from './geometry';
+import { isLetter } from './letters';
+import { classOf } from './medical-class';
+import type { PageDate } from './page-dates';
+import { boxInPhoto, glyphsOf, type Passage } from './passages';
+import type { RecognisedPage } from './recognised-page';
+
+/** All that is known of a page when its expiry is chosen. */
+export interface Evidence {
+  page: RecognisedPage;
+  passages: Passage[];
+  dates: PageDate[];
+  kind: DocumentKind;
+  today: IsoDate;
+}
+
+type Check = (date: PageDate, evidence: Evidence) => boolean;
+
+const CONFIDENT = 0.9;
+const CONFIDENT_LETTER = 0.7;
+const SHORT_NAME = 6;
+const SHORTEST_VALIDITY_DAYS = 25;
+const LONGEST_VALIDITY_MONTHS: Record<DocumentKind, number> = {
+  medical: 63,
+  insurance: 40,
+  licence: 123,
+};
+
+const othersOf = (date: PageDate, { dates }: Evidence) =>
+  dates.filter((other) => other !== date && other.day !== undefined);
+
+const faintCharacter: Check = (date) => {
+  const glyphs = glyphsOf(date);
+  const letters = glyphs.filter(({ text }) => isLetter(text));
+  const digits = glyphs.filter(({ text }) => /\d/.test(text));
+  const isFaint = (some: typeof glyphs, least: number) =>
+    some.some(({ confidence }) => confidence < least);
+  if (date.style !== 'name') return isFaint([...digits, ...letters], CONFIDENT);
+  // One wrong letter turns JUN into JUL, but a long name into no month at all.
+  return (
+    isFaint(digits, CONFIDENT) ||
+    (letters.length <= SHORT_NAME && isFaint(letters, CONFIDENT_LETTER))
+  );
+};
+
+const touchesGlare: Check = (date, { page }) => {
+  const reach = grown(boxInPhoto(date), 0.8 * date.passage.lineHeight, 0);
+  return page.glare.some((patch) => intersects(patch, reach));
+};
+
+const touchesFrame: Check = (date, { page }) => {
+  const reach = grown(boxInPhoto(date), 0.6 * date.passage.lineHeight, 0);
+  return reach.x < 0 || reach.y < 0 || rightOf(reach) > page.width || bottomOf(reach) > page.height;
+};
+
+/** A covered digit leaves a shorter date that reads perfectly: 27/07/2028 becomes 7/07/2028. */
+const mayBeCovered: Check = (date) => {
+  const [first, last] = [date.passage.glyphs[date.start], date.passage.glyphs[date.end - 1]];
+  const mayGoOn =
+    date.year.length === 2 ||
+    (date.passage.text.startsWith(date.year, date.start) && date.day?.length === 1);
+  return (first?.covered === true && date.day?.length !== 2) || (last?.covered === true && mayGoOn);
+};
+
+const isPadded = ({ day, month }: PageDate) => [day, month].some((part) => part?.startsWith('0'));
+const isUnpadded = ({ day, month }: PageDate) => [day, month].some((part) => part?.length === 1);
+
+const unlikeOtherDates: Check = (date, evidence) => {
+  const alike = othersOf(date, evidence).filter(
+    (other) => (other.style === 'name') === (date.style === 'name'),
+  );
+  if (date.day === undefined) {
+    const isSpeltOut = means(date.captions.flatMap(cuesOf), 'endOfMonth');
+    return !isSpeltOut && alike.some((other) => other.style === date.style);
+  }
+  const pagePads =
+    isPadded(date) || alike.filter(isPadded).length > alike.filter(isUnpadded).length;
+  const lacksCentury = date.year.length === 2 && alike.some((other) => other.year.length === 4);
+  return (pagePads && isUnpadded(date)) || lacksCentury;
+};
+
+/** A stray digit or letter before a short day or a bare month may be the rest of the day. */
+const strayCharacter: Check = ({ passage, start, day }) => {
+  const isLabelled = passage.cues.some((cue) => cue.end <= start && start - cue.end <= 4);
+  return (
+    day?.length !== 2 &&
+    !isLabelled &&
+    /(\d|(?<!\p{L})\p{L})[ .]{0,2}$/u.test(passage.text.slice(0, start))
+  );
+};
+
+const implausible: Check = ({ date }, { dates, kind, today }) => {
+  const beginnings = dates.filter((other) => other.role === 'beginning' && other.day !== undefined);
+  const latest = beginnings
+    .map((other) => other.date)
+    .sort()
+    .at(-1);
+  const months = LONGEST_VALIDITY_MONTHS[kind];
+  if (date > addMonths(today, months) || date < addMonths(today, -LONGEST_VALIDITY_MONTHS.licence))
+    return true;
+  if (latest === undefined) return false;
+  // A licence is renewed many times after its issue.
+  const tooFar = kind !== 'licence' && date > addMonths(latest, months);
+  return tooFar || date < addDays(latest, SHORTEST_VALIDITY_DAYS);
+};
+
+/** A date that has passed may be the start, or may have been extended by a stamp. */
+const mayBeSuperseded: Check = (date, evidence) => {
+  const hasLater = othersOf(date, evidence).some(
+    (other) => other.role === undefined && other.date > date.date,
+  );
+  const isPast = date.date <= evidence.today;
+  return date.role === 'likelyExpiry'
+    ? isPast || hasLater
+    : isPast && hasLater && evidence.kind !== 'medical';
+};
+
+/** Whether a part of the date is visibly gone, so that the rest is not even worth offering. */
+export const isMutilated: Check = (date, evidence) => {
+  const isObstructed = [touchesGlare, touchesFrame, mayBeCovered].some((check) =>
+    check(date, evidence),
+  );
+  return isObstructed && (unlikeOtherDates(date, evidence) || implausible(date, evidence));
+};
+
+/** Under the heading "Class 2", a row whose own label was not understood may be the next ECG. */
+const unknownRow: Check = ({ role, captions }) => {
+  const inRow = captions.filter(({ side }) => side !== 'column');
+  return role === undefined && inRow.length > 0 && !classOf(inRow);
+};
+
+const CHECKS = {
+  faintCharacter,
+  touchesGlare,
+  touchesFrame,
+  mayBeCovered,
+  unlikeOtherDates,
+  strayCharacter,
+  implausible,
+  mayBeSuperseded,
+  unknownRow,
+  contestedLabel: (date) => date.contested,
+  twoMeanings: (date) => date.alternatives.length > 0 || date.againstOrder,
+} satisfies Record<string, Check>;
+
+export type Doubt = keyof typeof CHECKS | 'rival';
+
+/** Every reason not to fill this date in unasked. */
+export function doubtsAbout(date: PageDate, evidence: Evidence): Doubt[] {
+  const names = Object.keys(CHECKS) as (keyof typeof CHECKS)[];
+  return names.filter((name) => CHECKS[name](date, evidence));
+}

@@ -1,0 +1,41 @@
+import { cuesIn, type Caption } from './captions';
+import { means } from './cues';
+import type { Excerpt } from './passages';
+
+export type MedicalClass = 'Class 2' | 'LAPL' | 'Class 1' | 'Class 1, single pilot' | 'Class 3';
+
+const NUMBER_AFTER =
+  /^[a-z]?[ .:]{0,2}(?<first>[123]|I{1,3}(?!\p{L})|l(?!\p{L}))(?: ?[/,+&] ?(?<second>[23])(?!\d))?/u;
+const NUMBER_BEFORE = /(?<![\p{L}\d])(?<first>[123]|I{1,3})(?:\.|st|nd|rd|a|e|°)? ?$/u;
+
+function classNumbered(numeral: string | undefined): MedicalClass[] {
+  if (numeral === undefined) return [];
+  const number = Number(numeral) || numeral.length;
+  return [number === 1 ? 'Class 1' : number === 2 ? 'Class 2' : 'Class 3'];
+}
+
+export function classesIn(line: Excerpt): MedicalClass[] {
+  const { text } = line.passage;
+  const classes = cuesIn(line).flatMap((cue): MedicalClass[] => {
+    if (cue.meaning === 'lapl') return ['LAPL'];
+    if (cue.meaning !== 'class') return [];
+    const numerals =
+      NUMBER_AFTER.exec(text.slice(cue.end, line.end)) ??
+      NUMBER_BEFORE.exec(text.slice(line.start, cue.start));
+    return [numerals?.groups?.first, numerals?.groups?.second].flatMap(classNumbered);
+  });
+  return [...new Set(classes)];
+}
+
+/** The class that a date's captions name. A list of every class held names none. */
+export function classOf(captions: readonly Caption[]): MedicalClass | undefined {
+  for (const { lines } of captions) {
+    const classes = lines.map(classesIn).find(({ length }) => length > 0) ?? [];
+    const isSinglePilot = means(lines.flatMap(cuesIn), 'singlePilot');
+    if (isSinglePilot && classes.every((one) => one === 'Class 1')) return 'Class 1, single pilot';
+    if (classes.length === 1) return classes[0];
+    if (classes.length === 2 && classes.includes('Class 2') && classes.includes('LAPL'))
+      return 'Class 2';
+  }
+  return undefined;
+}

@@ -1,0 +1,91 @@
+import { captionsOf, cuesOf } from './captions';
+import { means } from './cues';
+import type { Evidence } from './doubts';
+import { boxAround, grown, intersects } from './geometry';
+import { countDigits } from './letters';
+import { classesIn } from './medical-class';
+import { isBlank, nextBelow, nextRight } from './neighbours';
+import { median } from './numbers';
+import type { Passage } from './passages';
+
+/** A value may lie this many line heights beyond the last text that was read. */
+const BEYOND_TEXT = { x: 6, y: 1.5 };
+
+export function hasGlareOnText({ page }: Pick<Evidence, 'page'>): boolean {
+  if (page.lines.length === 0) return false;
+  const height = median(page.lines.map((line) => line.height));
+  const text = boxAround(page.lines.flatMap((line) => line.characters));
+  const area = grown(text, BEYOND_TEXT.x * height, BEYOND_TEXT.y * height);
+  return page.glare.some((patch) => intersects(patch, area));
+}
+
+/** Whether an expiry label stands on the page with neither a date nor "unlimited" to it. */
+export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean {
+  const unlimited = passages.flatMap((passage) =>
+    passage.cues
+      .filter(({ meaning }) => meaning === 'noExpiry')
+      .map((cue) => ({ ...cue, passage })),
+  );
+  const answered = new Set(
+    [
+      ...dates.flatMap(({ captions }) => captions),
+      ...unlimited.flatMap((value) => Object.values(captionsOf(value, passages))),
+    ].flatMap(cuesOf),
+  );
+  return passages.some(({ cues }) =>
+    cues.some((cue) => cue.meaning === 'expiry' && !answered.has(cue)),
+  );
+}
+
+function isClassTwoLabel(passage: Passage): boolean {
+  const classes = classesIn({ passage, start: 0, end: passage.text.length });
+  return (
+    classes.length === 1 &&
+    classes[0] === 'Class 2' &&
+    !means(passage.cues, 'medical', 'certificate')
+  );
+}
+
+/** What stands where a medical's Class 2 date would be, when no such date was read. */
+export function classTwoCell({
+  passages,
+  dates,
+}: Evidence): 'absent' | 'struckOut' | 'unreadable' | 'empty' {
+  const isField = (label: Passage) =>
+    passages.some(
+      (other) =>
+        other !== label &&
+        means(other.cues, 'lapl', 'class') &&
+        dates.some(({ captions }) =>
+          captions.some(({ lines }) => lines.some((line) => line.passage === other)),
+        ),
+    );
+  const labels = passages.filter(isClassTwoLabel).filter(isField);
+  if (labels.length === 0) return 'absent';
+  const cells = labels
+    .flatMap((label) => [nextRight(label.box, passages), nextBelow(label.box, passages, 1)])
+    .filter((cell) => cell !== undefined);
+  const isGarbled = (cell: Passage) => cell.dates.length === 0 && countDigits(cell.text) >= 4;
+  if ([...labels, ...cells].some(isGarbled)) return 'unreadable';
+  return cells.some(isBlank) || labels.some(({ text }) => /(n\/a|--)$/i.test(text))
+    ? 'struckOut'
+    : 'empty';
+}
+
+/** Whether the document shows that it does not expire. Silence alone is no proof: it has a back. */
+export function showsNoExpiry(evidence: Evidence): boolean {
+  const { passages, dates, kind, today } = evidence;
+  if (kind === 'medical' || hasGlareOnText(evidence)) return false;
+  if (dates.some(({ date, role }) => date > today && role !== 'unrelated')) return false;
+  const cues = passages.flatMap((passage) => passage.cues);
+  // "Unlimited" on an insurance letter is usually a sum.
+  const isStated = passages.some(
+    (passage) =>
+      means(passage.cues, 'noExpiry') &&
+      (kind === 'licence' || means(passage.cues, 'expiry', 'validity')),
+  );
+  return (
+    (isStated || (kind === 'licence' && means(cues, 'lifelong'))) &&
+    !hasUnansweredExpiryLabel(evidence)
+  );
+}

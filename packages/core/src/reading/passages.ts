@@ -1,0 +1,145 @@
+import type { IsoDate } from '../dates';
+import { findCues, type Cue } from './cues';
+import { boxAround, centreOf, grown, rightOf, type Box, type Point } from './geometry';
+import { overlap, type Span } from './letters';
+import { pageLeveller } from './level-page';
+import { cheapest, mean } from './numbers';
+import { findPrintedDates, type PrintedDate } from './printed-dates';
+import type { RecognisedCharacter, RecognisedLine } from './recognised-page';
+
+interface Glyph extends RecognisedCharacter {
+  /** Its place on the levelled page. `x` and `y` stay those of the photo. */
+  level: Point;
+  height: number;
+  /** Whether something lies on the page right beside it. */
+  covered: boolean;
+}
+
+/** Text that is read in one go: a label, a value, a line with both, or a paragraph. */
+export interface Passage {
+  text: string;
+  glyphs: Glyph[];
+  /** On the levelled page. */
+  box: Box;
+  lineHeight: number;
+  isProse: boolean;
+  cues: Cue[];
+  dates: PrintedDate[];
+}
+
+/** A stretch of a passage. */
+export interface Excerpt extends Span {
+  passage: Passage;
+}
+
+// Distances are in line heights, here and throughout this folder.
+const HALF_LETTER = 0.2;
+const WORD_GAP = 0.55;
+const PROSE_WORDS = 5;
+const PROSE_LETTERS = 40;
+const LONGEST_LABEL = 66;
+
+const heightOf = (glyphs: readonly Glyph[]) => mean(glyphs.map(({ height }) => height));
+const textOf = (glyphs: readonly Glyph[]) => glyphs.map(({ text }) => text).join('');
+
+function levelBox(glyphs: readonly Glyph[]): Box {
+  const height = heightOf(glyphs);
+  return grown(boxAround(glyphs.map(({ level }) => level)), HALF_LETTER * height, height / 2);
+}
+
+export const glyphsOf = ({ passage, start, end }: Excerpt) => passage.glyphs.slice(start, end);
+export const boxOnPage = (excerpt: Excerpt) => levelBox(glyphsOf(excerpt));
+
+export function boxInPhoto(excerpt: Excerpt): Box {
+  const glyphs = glyphsOf(excerpt);
+  const height = heightOf(glyphs);
+  return grown(boxAround(glyphs), HALF_LETTER * height, 0.35 * height);
+}
+
+function glyphsOfLine(line: RecognisedLine, level: (point: Point) => Point): Glyph[] {
+  const places = line.characters.map(level);
+  const y = mean(places.map((place) => place.y));
+  return line.characters.map((character, index) => ({
+    ...character,
+    level: { x: places[index]?.x ?? 0, y },
+    height: line.height,
+    covered: (index === 0 && line.coveredStart) || (index === places.length - 1 && line.coveredEnd),
+  }));
+}
+
+function joined(lines: readonly Glyph[][]): Glyph[] {
+  return lines.flatMap((line, index) => {
+    const last = line.at(-1);
+    const isFinal = index === lines.length - 1;
+    return last && !isFinal ? [...line, { ...last, text: ' ', confidence: 1 }] : line;
+  });
+}
+
+/** Strings the pieces, taken in order, into chains in which each `follows` the one before. */
+function chain(pieces: Glyph[][], follows: (before: Glyph[], after: Glyph[]) => boolean) {
+  const chains: Glyph[][][] = [];
+  for (const piece of pieces) {
+    const open = chains.filter((links) => follows(links.at(-1) ?? [], piece));
+    const rise = (links: Glyph[][]) => Math.abs(levelBox(links.at(-1) ?? []).y - levelBox(piece).y);
+    const nearest = cheapest(open, rise);
+    if (nearest) nearest.push(piece);
+    else chains.push([piece]);
+  }
+  return chains;
+}
+
+function continuesLine(before: Glyph[], after: Glyph[]): boolean {
+  const [left, right] = [levelBox(before), levelBox(after)];
+  const height = Math.min(left.height, right.height);
+  const gap = right.x - rightOf(left);
+  const rise = Math.abs(centreOf(left).y - centreOf(right).y);
+  return gap > -height && gap < WORD_GAP * height && rise < 0.35 * height;
+}
+
+function readsAsProse(text: string): boolean {
+  const smallWords = text.match(/(?<!\p{L})\p{Ll}+/gu) ?? [];
+  const isWordy = text.length >= PROSE_LETTERS && smallWords.length >= PROSE_WORDS;
+  const isBilingualLabel = /\p{L} ?\/ \p{Lu}|\p{L} \/\p{Lu}/u.test(text);
+  return (isWordy || text.length >= LONGEST_LABEL) && !isBilingualLabel;
+}
+
+function continuesParagraph(before: Glyph[], after: Glyph[]): boolean {
+  const [upper, lower] = [levelBox(before), levelBox(after)];
+  const height = heightOf(before);
+  const step = centreOf(lower).y - centreOf(upper).y;
+  return (
+    step > 0.5 * height &&
+    step < 1.6 * height &&
+    Math.abs(lower.x - upper.x) < height &&
+    readsAsProse(textOf(before)) &&
+    !/\p{L}{3}[.!]$/u.test(textOf(before)) &&
+    (/^[\p{Ll}\d]/u.test(textOf(after)) || /( \p{Ll}{1,3}|\d\.?)$/u.test(textOf(before)))
+  );
+}
+
+function toPassage(lines: Glyph[][], today: IsoDate): Passage {
+  const glyphs = joined(lines);
+  const text = textOf(glyphs);
+  const dates = findPrintedDates(text, today);
+  const isInDate = (cue: Cue) =>
+    dates.some((date) => overlap(date, cue) && cue.start >= date.start);
+  return {
+    text,
+    glyphs,
+    box: levelBox(glyphs),
+    lineHeight: heightOf(glyphs),
+    isProse: lines.length > 1 || readsAsProse(text),
+    cues: findCues(text).filter((cue) => !isInDate(cue)),
+    dates,
+  };
+}
+
+/** Levels the page, and mends lines and paragraphs that recognition gave in pieces. */
+export function toPassages(lines: readonly RecognisedLine[], today: IsoDate): Passage[] {
+  const level = pageLeveller(lines);
+  const pieces = lines.map((line) => glyphsOfLine(line, level)).filter(({ length }) => length > 0);
+  const leftToRight = pieces.sort((a, b) => levelBox(a).x - levelBox(b).x);
+  const whole = chain(leftToRight, continuesLine).map(joined);
+  const topToBottom = whole.sort((a, b) => levelBox(a).y - levelBox(b).y);
+  return chain(topToBottom, continuesParagraph).map((paragraph) => toPassage(paragraph, today));
+}

@@ -1,0 +1,122 @@
+import { monthRange, type IsoDate } from '../dates';
+import { overlap, type Span } from './letters';
+import { monthsNamed } from './month-names';
+import type { Language } from './vocabulary';
+
+export type DayOrder = 'dayFirst' | 'monthFirst';
+
+/** One way to understand a printed date, and what the page must be like for it to hold. */
+export interface Interpretation {
+  date: IsoDate;
+  order?: DayOrder;
+  language?: Language;
+}
+
+export interface PrintedDate extends Span {
+  interpretations: Interpretation[];
+  /** The digits as printed. A month alone has no day, and a named month has no digits. */
+  day: string | undefined;
+  month: string | undefined;
+  year: string;
+  /** What stands between the numbers, or `name` for a month in words. */
+  style: string;
+}
+
+/** A two-digit year further ahead than this belongs to the last century. */
+const YEARS_AHEAD = 20;
+
+// A label's last character may be glued to a date, and be a digit: "Class227/07/2028".
+const START = String.raw`(?:(?<!\d|\d[./])|(?<=\p{L}\d)(?=\d\d))`;
+const GAP = String.raw` ?[./\-,:·] ?`;
+const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?!\d)`;
+const YEAR = String.raw`(?<year>${LONG_YEAR}|\d\d(?![\d]|[:./]\d))`;
+const DAY = String.raw`(?<day>\d\d?)`;
+const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°o](?!\p{L})))?`;
+const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}\p{L})`;
+const OF = String.raw`(?:(?:del?|of) )?`;
+
+const PATTERNS = [
+  String.raw`(?<!\d)(?<year>${LONG_YEAR})(?<gap>${GAP})(?<month>\d\d?)\k<gap>${DAY}(?!\d|[./]\d)`,
+  String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
+  String.raw`${START}(?<first>\d\d?)(?<gap>${GAP}| )(?<second>\d\d?)(?:${GAP}| )(?<year>${LONG_YEAR})`,
+  String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,
+  String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-]{0,3}${OF}${YEAR}`,
+  String.raw`${START}${DAY} ?de(?<name>\p{L}{4,10}?) ?de ?(?<year>${LONG_YEAR})`,
+  String.raw`(?<!\p{L})${NAME}[ .]{0,2}${DAY}${ORDINAL}[ ,.]{1,3}(?<year>${LONG_YEAR})`,
+  String.raw`(?<!\d)(?<year>${LONG_YEAR})[ .\-]{1,2}${NAME}[ .\-]{1,2}${DAY}(?!\d)`,
+  String.raw`(?<!\p{L})${NAME}[ .,/\-]{0,2}${OF}(?<year>${LONG_YEAR})`,
+  String.raw`(?<![\d./\-]|[\d][./\-] )(?<month>\d\d?)(?<gap> ?[./\-] ?)(?<year>${LONG_YEAR})(?![/\-]\d)`,
+  String.raw`(?<![\d./\-])(?<month>\d\d)(?<gap> ?/ ?)(?<year>\d\d)(?![\d./\-])`,
+].map((pattern) => new RegExp(pattern, 'giu'));
+
+/** Puts back a 0 or a 1 that was read as a letter in the midst of digits. Keeps every place. */
+function withDigitsRestored(text: string): string {
+  return text
+    .replace(/(?<!\p{L})[oOlI]{1,2}(?=\d|[./]\d)|(?<=\d|\d[./])[oOlI]{1,2}(?!\p{L})/gu, (run) =>
+      run.replace(/o/gi, '0').replace(/[lI]/g, '1'),
+    )
+    .replace(/(?<!\p{L})[lI](?=er(?!\p{L}))/gu, '1');
+}
+
+function fullYear(digits: string, today: IsoDate): number {
+  if (digits.length === 4) return Number(digits);
+  const inThisCentury = 2000 + Number(digits);
+  return inThisCentury > Number(today.slice(0, 4)) + YEARS_AHEAD
+    ? inThisCentury - 100
+    : inThisCentury;
+}
+
+/** Nothing for a day that does not exist; the month's last day when there is no day. */
+function dateOf(year: number, month: number | string, day: string | undefined): IsoDate[] {
+  if (Number(month) < 1 || Number(month) > 12) return [];
+  const yearAndMonth = `${year}-${String(month).padStart(2, '0')}`;
+  const { from, to } = monthRange(yearAndMonth);
+  const date = day === undefined ? to : `${yearAndMonth}-${day.padStart(2, '0')}`;
+  return date >= from && date <= to ? [date] : [];
+}
+
+function interpret(parts: Partial<Record<string, string>>, year: number): Interpretation[] {
+  const { first, second, day, month = '', name, gap = '' } = parts;
+  if (name) {
+    return monthsNamed(name, { misread: day !== undefined }).flatMap((named) =>
+      dateOf(year, named.month, day).map((date) => ({ date, language: named.language })),
+    );
+  }
+  if (!first || !second) return dateOf(year, month, day).map((date) => ({ date }));
+  const dayFirst = dateOf(year, second, first);
+  // Nobody puts the month first between dots.
+  if (!/[/-]/.test(gap)) return dayFirst.map((date) => ({ date }));
+  return [
+    ...dayFirst.map((date) => ({ date, order: 'dayFirst' as const })),
+    ...dateOf(year, first, second).map((date) => ({ date, order: 'monthFirst' as const })),
+  ];
+}
+
+/** Finds the dates in a text, in reading order. */
+export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
+  const digits = withDigitsRestored(text);
+  const dates: PrintedDate[] = [];
+  for (const pattern of PATTERNS) {
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(digits); match; match = pattern.exec(digits)) {
+      const parts: Partial<Record<string, string>> = match.groups ?? {};
+      const span = { start: match.index, end: match.index + match[0].length };
+      const year = (parts.year ?? '').replaceAll(' ', '');
+      const interpretations = interpret(parts, fullYear(year, today));
+      if (interpretations.length === 0 || dates.some((date) => overlap(date, span))) {
+        pattern.lastIndex = span.start + 1;
+        continue;
+      }
+      const [day, month] = [parts.first ?? parts.day, parts.second ?? parts.month];
+      dates.push({
+        ...span,
+        interpretations,
+        day,
+        month,
+        year,
+        style: parts.gap?.trim() ?? 'name',
+      });
+    }
+  }
+  return dates.sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,81 @@
+import type { DateChoice, PhotoBox, PhotoProblem, Reading } from '../api/reading';
+import type { IsoDate } from '../dates';
+import { findNumber } from './document-number';
+import { documentKind } from './document-type';
+import { findExpiry, guessExpiry, type Offer } from './expiry';
+import { bottomOf, grown, rightOf } from './geometry';
+import { showsNoExpiry } from './missing-values';
+import { clamp } from './numbers';
+import { findPageDates } from './page-dates';
+import { boxInPhoto, toPassages, type Excerpt } from './passages';
+import { photoProblems } from './photo-problems';
+import type { RecognisedPage } from './recognised-page';
+
+export type DocumentFields = Omit<Reading, 'rotation' | 'corners' | 'size'>;
+
+function fractionsOf(excerpt: Excerpt, page: RecognisedPage): PhotoBox {
+  const { lineHeight } = excerpt.passage;
+  const box = grown(boxInPhoto(excerpt), 0.35 * lineHeight, 0.2 * lineHeight);
+  const across = (pixels: number) => clamp(pixels / page.width, 0, 1);
+  const down = (pixels: number) => clamp(pixels / page.height, 0, 1);
+  const [x, y] = [across(box.x), down(box.y)];
+  return { x, y, width: across(rightOf(box)) - x, height: down(bottomOf(box)) - y };
+}
+
+function choicesOf(offers: readonly Offer[], page: RecognisedPage): DateChoice[] {
+  const choices = offers.flatMap(({ printed, label }) =>
+    [printed.date, ...printed.alternatives].map((date) => ({
+      date,
+      label,
+      box: fractionsOf(printed, page),
+    })),
+  );
+  return choices.filter(
+    ({ date }, index) => choices.findIndex((other) => other.date === date) === index,
+  );
+}
+
+const UNREAD: DocumentFields = {
+  type: null,
+  number: null,
+  expiresOn: null,
+  sure: false,
+  noExpiry: false,
+  choices: [],
+  problems: [],
+  expiryBox: null,
+  numberBox: null,
+};
+
+/** Chooses a document's type, number and expiry date from the text that was recognised on it. */
+export function readDocument(page: RecognisedPage, today: IsoDate): DocumentFields {
+  const passages = toPassages(page.lines, today);
+  const dates = findPageDates(passages);
+  const kind = documentKind(passages);
+  const problems = photoProblems(page);
+  if (!kind) {
+    const isPoorPhoto = problems.includes('dark') || problems.includes('blurry');
+    if (!isPoorPhoto) return { ...UNREAD, problems: [...problems, 'notADocument'] };
+    return { ...UNREAD, problems, choices: choicesOf(guessExpiry({ dates, today }).offers, page) };
+  }
+
+  const evidence = { page, passages, dates, kind, today };
+  const { offers, expiry, doubts } = findExpiry(evidence);
+  const number = findNumber(passages, kind);
+  const sure = expiry !== undefined && doubts.length === 0;
+  const noExpiry =
+    [offers, doubts, problems].every(({ length }) => length === 0) && showsNoExpiry(evidence);
+  const cutOff: PhotoProblem[] = doubts.includes('touchesFrame') ? ['cutOff'] : [];
+  return {
+    type: kind,
+    number: number?.number ?? null,
+    expiresOn: expiry?.date ?? null,
+    sure,
+    noExpiry,
+    choices: choicesOf(offers, page),
+    // A photo that gave everything needs no retake, however it looks.
+    problems: sure && number ? [] : [...new Set([...cutOff, ...problems])],
+    expiryBox: expiry ? fractionsOf(expiry, page) : null,
+    numberBox: number ? fractionsOf(number.excerpt, page) : null,
+  };
+}

@@ -1,0 +1,41 @@
+import type { Language } from './language';
+
+export const english: Language = {
+  locales: ['en-GB', 'en-US'],
+  phrases: {
+    expiry:
+      'expiry, expires, expire, expiration, expiring, exp, valid until, valid till, valid to, valid thru, valid through, good through, good thru, end date, ends, renewal date, renewal due, renew by, renew before, current until',
+    validity: 'valid, validity, period, in force, duration, term, cover, coverage',
+    until: 'to, until, till, thru, through, ending',
+    from: 'from, since, effective, start, starts, inception, commencing, commencement, beginning',
+    filler: 'the, on, date, midnight, noon, and including, of',
+    endOfMonth: 'end, end of, last day of',
+    noExpiry:
+      'no expiry, no expiration, does not expire, never expires, non-expiring, unlimited validity, unlimited, indefinite, lifetime, for life, permanent',
+    lifelong: 'IPPI',
+    issue: 'issue, issued, awarded, granted, signed, dated, printed, joined, qualified, obtained',
+    birth: 'birth, born, DOB',
+    exam: 'examination, examined, exam, assessment, check flight',
+    next: 'next',
+    unrelated:
+      'previous, last, ECG, EKG, electrocardiogram, audiogram, audiometry, ophthalmological, payable, payment, premium, paid, instalment, first aid, repack, language proficiency, radio',
+    medical: 'medical, aeromedical, fitness, Part-MED',
+    insurance: 'insurance, insured, insurer, liability, underwriting, cover note',
+    licence: 'licence, license, proficiency, rating card, pilot card, pilot certificate, permit',
+    flying: 'pilot, paraglider, paragliding, hang gliding, free flight, ratings, rating, Para Pro',
+    tandem: 'tandem, dual, passenger, two-seater',
+    otherRating: 'solo, instructor, coach, tow, winch, cross country, paramotor',
+    class: 'class',
+    lapl: 'LAPL',
+    singlePilot: 'single pilot, commercial',
+    number: 'number, no, nr, num, ID, ref, reference',
+    certificate: 'certificate, cert, card',
+    policy: 'policy, contract',
+    member: 'member, membership',
+    otherNumber:
+      'tel, phone, telephone, fax, mobile, emergency, VAT, tax, IBAN, account, customer, client, invoice, passport, AME, examiner, PO Box, form, serial, company, registered, claims, sum insured, limit',
+    monthFirst: 'United States, USA, USHPA, FAA, mm/dd/yy',
+    dayFirst:
+      'United Kingdom, British, BHPA, European, EASA, Ireland, Australia, New Zealand, dd/mm/yy',
+  },
+};

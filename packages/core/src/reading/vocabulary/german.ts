@@ -1,0 +1,39 @@
+import type { Language } from './language';
+
+export const german: Language = {
+  locales: ['de', 'de-AT'],
+  phrases: {
+    expiry:
+      'gültig bis, Ablaufdatum, Ablauf, läuft ab, endet, befristet bis, Versicherungsende, Vertragsende, Ende der Gültigkeit, Gültigkeitsende, verlängert bis, tauglich bis, Verfalldatum, Ende',
+    validity:
+      'gültig, Gültigkeit, Laufzeit, Dauer, Zeitraum, Versicherungsperiode, Versicherungsschutz',
+    until: 'bis',
+    from: 'vom, von, ab, seit, Beginn',
+    filler: 'zum, dem, am, einschließlich, einschl, Uhr',
+    noExpiry: 'unbefristet, unbegrenzt, unbeschränkt gültig, lebenslang, ohne Befristung',
+    lifelong: 'Luftfahrerschein, Paragleiterschein',
+    issue:
+      'ausgestellt, Ausstellung, Ausstellungsdatum, erteilt, Erteilung, erworben, Erstausstellung',
+    birth: 'geboren, Geburtsdatum, Geburtstag, geb',
+    exam: 'Untersuchung, untersucht, Prüfung, Checkflug, Überprüfungsflug',
+    next: 'nächste, nächstes, nächster',
+    unrelated:
+      'vorherigen, vorherige, vorheriges, vorangegangenen, bisherigen, letzte, letztes, letzten, Audiogramm, zahlbar, Zahlung, Beitrag, Prämie, Erste Hilfe',
+    medical:
+      'Tauglichkeit, Tauglichkeitszeugnis, ärztlich, ärztliches, fliegerärztlich, medizinisch, flugmedizinisch',
+    insurance: 'Versicherung, Haftpflicht, Versicherungsnehmer, Deckung',
+    licence:
+      'Lizenz, Luftfahrerschein, Paragleiterschein, Pilotenschein, Ausweis, Erlaubnis, Befähigungsnachweis, Schein',
+    flying: 'Gleitschirm, Gleitsegel, Paragleiter, Hängegleiter, Luftsport, Berechtigung',
+    tandem: 'Passagier, Passagierberechtigung, Doppelsitzer, doppelsitzig',
+    otherRating: 'Grundberechtigung, Überland, Fluglehrer, Lehrberechtigung, Windenschlepp',
+    class: 'Klasse',
+    singlePilot: 'gewerblich, ein Pilot',
+    number: 'Nummer',
+    certificate: 'Zeugnis, Bescheinigung, Bestätigung, Referenz',
+    policy: 'Versicherungsschein, Police, Polizze, Vertrag',
+    member: 'Mitglied, Mitglieds',
+    otherNumber:
+      'Kunden, Kundennummer, Telefon, Steuer, Rechnung, Postfach, Konto, HRB, Deckungssumme, Versicherungssumme',
+  },
+};

@@ -1,0 +1,32 @@
+import type { Language } from './language';
+
+export const italian: Language = {
+  locales: ['it'],
+  phrases: {
+    expiry:
+      'scadenza, scade, valido fino, valida fino, valido sino, valida sino, fine validità, termine',
+    validity: 'valido, valida, validità, durata, periodo, copertura',
+    until: 'al, fino al, sino al, alle',
+    from: 'dal, dalle, decorrenza, effetto, inizio',
+    filler: 'il, ore, del, giorno',
+    noExpiry: 'illimitata, senza scadenza, nessuna scadenza, permanente',
+    issue: 'rilascio, rilasciato, rilasciata, emissione, emesso, emessa, conseguito, conseguita',
+    birth: 'nascita, nato, nata',
+    exam: 'visita, esame',
+    next: 'prossimo, prossima',
+    unrelated: 'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma',
+    medical: 'medico, medica, psicofisica, sanitario',
+    insurance: 'assicurazione, assicurazioni, assicurativa, assicurato, responsabilità civile',
+    licence: 'licenza, attestato, brevetto, tessera',
+    flying: 'parapendio, volo libero, volo da diporto, VDS, abilitazioni, pilota',
+    tandem: 'biposto, passeggero',
+    otherRating: 'istruttore, monoposto',
+    class: 'classe',
+    singlePilot: 'pilota singolo',
+    number: 'numero, n',
+    certificate: 'certificato',
+    policy: 'polizza, contratto',
+    member: 'socio',
+    otherNumber: 'codice fiscale, partita IVA, telefono, cliente, agenzia, massimale',
+  },
+};

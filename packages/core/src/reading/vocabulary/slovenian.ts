@@ -1,0 +1,34 @@
+import type { Language } from './language';
+
+export const slovenian: Language = {
+  locales: ['sl'],
+  phrases: {
+    expiry:
+      'velja do, veljavno do, veljavna do, veljaven do, veljavnost do, datum poteka, potek, poteče, iztek, konec zavarovanja, prenehanje',
+    validity: 'velja, veljavnost, veljavno, trajanje, obdobje, zavarovalna doba',
+    until: 'do',
+    from: 'od, začetek',
+    filler: 'dne, vključno',
+    endOfMonth: 'konca',
+    noExpiry: 'trajno, neomejeno, brez omejitve veljavnosti, nedoločen čas',
+    issue: 'izdaje, izdano, izdana, izdan, sklenitve, pridobljeno',
+    birth: 'rojstva, rojen, rojena, roj',
+    exam: 'pregled, pregleda, izpit',
+    next: 'naslednji, naslednjega',
+    unrelated:
+      'prejšnjega, predhodnega, zadnji, zadnjega, plačilo, plačila, premija, zapade, avdiogram',
+    medical: 'zdravniško, zdravniški, zdravstveno, zdravstveni',
+    insurance: 'zavarovanje, zavarovanju, zavarovalna, zavarovalnica, zavarovanec, odgovornosti',
+    licence: 'dovoljenje, dovoljenja, licenca, izkaznica',
+    flying: 'pilota, jadralnega padala, jadralno padalstvo, pooblastila',
+    tandem: 'dvosed, potnika, potnikov',
+    otherRating: 'učitelj, inštruktor',
+    class: 'razred',
+    singlePilot: 'enopilotni, komercialni',
+    number: 'številka, št',
+    certificate: 'spričevalo, spričevala, potrdilo, potrdila',
+    policy: 'polica, police, pogodba, pogodbe',
+    member: 'članska, člana',
+    otherNumber: 'davčna, matična, EMŠO, DDV, račun, telefon, vsota',
+  },
+};
