@@ -1,0 +1,63 @@
+import type { Rotation } from '@tandem/core/api/reading';
+import { clamp, type Point } from '@tandem/core/reading';
+import sharp, { type Sharp } from 'sharp';
+
+/** More pixels than this add time and memory but no legible text. */
+const LONGEST_SIDE = 2400;
+
+/** Rows of red, green and blue bytes. */
+export interface Picture {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export function editPicture({ pixels, width, height }: Picture): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 3 } });
+}
+
+export async function toPicture(edit: Sharp): Promise<Picture> {
+  const { data, info } = await edit.raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+export function decodePicture(image: Uint8Array): Promise<Picture> {
+  return toPicture(
+    sharp(image, { autoOrient: true })
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb'),
+  );
+}
+
+/** Writes the colour at a place between pixels into `colour`. Beyond the edge, the edge repeats. */
+export function sampleColour(picture: Picture, x: number, y: number, colour: Float32Array): void {
+  const { pixels, width, height } = picture;
+  const column = clamp(x, 0, width - 1.001);
+  const row = clamp(y, 0, height - 1.001);
+  const across = column - (column | 0);
+  const down = row - (row | 0);
+  const upper = ((row | 0) * width + (column | 0)) * 3;
+  const lower = upper + width * 3;
+  for (let channel = 0; channel < 3; channel++) {
+    const topLeft = pixels[upper + channel] ?? 0;
+    const bottomLeft = pixels[lower + channel] ?? 0;
+    const top = topLeft + ((pixels[upper + 3 + channel] ?? 0) - topLeft) * across;
+    const bottom = bottomLeft + ((pixels[lower + 3 + channel] ?? 0) - bottomLeft) * across;
+    colour[channel] = top + (bottom - top) * down;
+  }
+}
+
+/** Where a point of the picture lies once the picture is turned clockwise. */
+export function rotatePoint({ x, y }: Point, { width, height }: Picture, by: Rotation): Point {
+  switch (by) {
+    case 0:
+      return { x, y };
+    case 90:
+      return { x: height - y, y: x };
+    case 180:
+      return { x: width - x, y: height - y };
+    case 270:
+      return { x: y, y: width - x };
+  }
+}

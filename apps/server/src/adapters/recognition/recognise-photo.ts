@@ -1,0 +1,106 @@
+import type { PageCorners, Rotation } from '@tandem/core/api/reading';
+import {
+  mean,
+  turned,
+  type Point,
+  type RecognisedLine,
+  type RecognisedPage,
+} from '@tandem/core/reading';
+import { findStrips } from './find-strips';
+import type { Models } from './models';
+import { isUpsideDown, uprightRotation } from './orientation';
+import { findOutline } from './page-outline';
+import { editPicture, rotatePoint, toPicture, type Picture } from './picture';
+import { findGlare, isEndCovered, measureLight, paperLevel } from './quality';
+import { readStrip } from './read-strip';
+import { pointOn, reversed, type Strip } from './strip';
+
+/** Light, glare and the page's outline are judged on a copy of this size. */
+const PREVIEW_SIDE = 640;
+/** Bounds the time that a page of small print can take. The largest lines are kept. */
+const MOST_LINES = 160;
+const LEGIBLE = 0.8;
+
+export interface Recognition {
+  page: RecognisedPage;
+  rotation: Rotation;
+  corners: PageCorners | null;
+}
+
+function uprightAngle(angle: number, rotation: Rotation): number {
+  const turnedAngle = angle + (rotation * Math.PI) / 180;
+  return Math.atan2(Math.sin(turnedAngle), Math.cos(turnedAngle));
+}
+
+async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, models: Models) {
+  const lines: RecognisedLine[] = [];
+  for (const strip of strips) {
+    const characters = (await readStrip(picture, strip, models)).map(
+      ({ position, ...character }) => ({
+        ...character,
+        ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
+      }),
+    );
+    if (characters.length === 0) continue;
+    lines.push({
+      characters,
+      height: strip.height,
+      angle: uprightAngle(strip.angle, rotation),
+      coveredStart: isEndCovered(picture, strip, -1),
+      coveredEnd: isEndCovered(picture, strip, 1),
+    });
+  }
+  return lines;
+}
+
+/** The corners of a line's letters. None for what the grain of a table was mistaken for. */
+function cornersOfText({ characters, height, angle }: RecognisedLine): Point[] {
+  const [first, last] = [characters[0], characters.at(-1)];
+  const isText =
+    characters.length > 2 && mean(characters.map(({ confidence }) => confidence)) > LEGIBLE;
+  if (!first || !last || !isText) return [];
+  return [first, last].flatMap((end) =>
+    [-0.3, 0.3].map((across) => {
+      const offset = turned(
+        { x: (end === first ? -0.3 : 0.3) * height, y: across * height },
+        angle,
+      );
+      return { x: end.x + offset.x, y: end.y + offset.y };
+    }),
+  );
+}
+
+export async function recognisePhoto(picture: Picture, models: Models): Promise<Recognition> {
+  const found = await findStrips(picture, models.detector);
+  const upsideDown = await isUpsideDown(picture, found.strips, models);
+  const angle = found.angle + (upsideDown ? Math.PI : 0);
+  const strips = (upsideDown ? found.strips.map(reversed) : found.strips)
+    .toSorted((a, b) => b.height - a.height)
+    .slice(0, MOST_LINES);
+  const rotation = uprightRotation(angle);
+  // sharp makes the preview on a thread of its own while the lines are read.
+  const [preview, lines] = await Promise.all([
+    toPicture(
+      editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
+    ),
+    readLines(picture, strips, rotation, models),
+  ]);
+
+  const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;
+  const glare = findGlare(preview, paperLevel(picture, strips)).map(({ x, y, width, height }) => ({
+    x: x * scale,
+    y: y * scale,
+    width: width * scale,
+    height: height * scale,
+  }));
+  const text = lines.flatMap(cornersOfText).map(({ x, y }) => ({ x: x / scale, y: y / scale }));
+  const isSideways = rotation === 90 || rotation === 270;
+  const size = isSideways
+    ? { width: picture.height, height: picture.width }
+    : { width: picture.width, height: picture.height };
+  return {
+    page: { ...size, lines, glare, ...measureLight(preview) },
+    rotation,
+    corners: findOutline(preview, text, uprightAngle(angle, rotation)),
+  };
+}

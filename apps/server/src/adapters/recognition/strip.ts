@@ -1,0 +1,68 @@
+import { clamp, turned, type Point } from '@tandem/core/reading';
+import type { Grid } from './models';
+import { sampleColour, type Picture } from './picture';
+
+export const STRIP_HEIGHT = 48;
+
+/** A line of text in the picture, which may slope and bend. */
+export interface Strip {
+  centre: Point;
+  angle: number;
+  length: number;
+  height: number;
+  /** The middle of the letters, left to right: x along the strip from its centre, y across it. */
+  bend: Point[];
+}
+
+export function reversed(strip: Strip): Strip {
+  const bend = strip.bend.map(({ x, y }) => ({ x: -x, y: -y })).reverse();
+  return { ...strip, angle: strip.angle + Math.PI, bend };
+}
+
+function bendAt({ bend }: Strip, along: number): number {
+  const next = bend.findIndex((point) => point.x > along);
+  const index = next < 0 ? bend.length - 1 : Math.max(1, next);
+  const [from, to] = [bend[index - 1], bend[index]];
+  return from && to ? from.y + ((to.y - from.y) * (along - from.x)) / (to.x - from.x) : 0;
+}
+
+/** The place in the picture that lies `along` the strip from its centre and `across` its middle. */
+export function pointOn(strip: Strip, along: number, across = 0): Point {
+  const offset = turned({ x: along, y: across + bendAt(strip, along) }, strip.angle);
+  return { x: strip.centre.x + offset.x, y: strip.centre.y + offset.y };
+}
+
+/** The levels of ink and paper: all but the darkest and lightest hundredth lie between them. */
+function levelRange(levels: Float32Array): [darkest: number, lightest: number] {
+  const counts = new Uint32Array(256);
+  for (const level of levels) counts[level | 0] = (counts[level | 0] ?? 0) + 1;
+  const ignored = levels.length / 100;
+  let [darkest, lightest] = [0, 255];
+  for (let seen = counts[0] ?? 0; seen < ignored;) seen += counts[++darkest] ?? 0;
+  for (let seen = counts[255] ?? 0; seen < ignored;) seen += counts[--lightest] ?? 0;
+  return [darkest, Math.max(lightest, darkest + 30)];
+}
+
+/** Lays a strip out straight, as the models want it: blue, green and red planes from -1 to 1. */
+export function cutStrip(picture: Picture, strip: Strip, width: number): Grid {
+  const plane = STRIP_HEIGHT * width;
+  const values = new Float32Array(3 * plane);
+  const colour = new Float32Array(3);
+  const down = turned({ x: 0, y: strip.height / STRIP_HEIGHT }, strip.angle);
+  for (let column = 0; column < width; column++) {
+    const middle = pointOn(strip, ((column + 0.5) / width - 0.5) * strip.length);
+    for (let row = 0; row < STRIP_HEIGHT; row++) {
+      const steps = row + 0.5 - STRIP_HEIGHT / 2;
+      sampleColour(picture, middle.x + down.x * steps, middle.y + down.y * steps, colour);
+      for (let channel = 0; channel < 3; channel++) {
+        values[(2 - channel) * plane + row * width + column] = colour[channel] ?? 0;
+      }
+    }
+  }
+  const [darkest, lightest] = levelRange(values);
+  const scale = 2 / (lightest - darkest);
+  for (let index = 0; index < values.length; index++) {
+    values[index] = clamp(((values[index] ?? 0) - darkest) * scale - 1, -1, 1);
+  }
+  return { values, shape: [1, 3, STRIP_HEIGHT, width] };
+}
