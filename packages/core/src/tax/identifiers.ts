@@ -1,6 +1,9 @@
 import { electronicFormatIBAN, friendlyFormatIBAN, isValidIBAN } from 'ibantools';
-import { checkVAT, countries } from 'jsvat-next';
+import * as jsvat from 'jsvat-next';
 import { text } from '../fields';
+
+// Node finds no names in this package's minified CommonJS, and bundlers find no default.
+const { checkVAT, countries } = (Reflect.get(jsvat, 'default') ?? jsvat) as typeof jsvat;
 
 const compact = (typed: string) => typed.replace(/[\s.-]/g, '').toUpperCase();
 
