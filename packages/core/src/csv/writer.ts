@@ -18,7 +18,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const CRLF = '\r\n';
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
 
-function lines(cells: string[][], dialect: CsvDialect): string {
+function lines(cells: (string | null)[][], dialect: CsvDialect): string {
   if (cells.length === 0) return '';
   return Papa.unparse(cells, { delimiter: MARKS[dialect].delimiter, newline: CRLF }) + CRLF;
 }
@@ -27,7 +27,8 @@ function lines(cells: string[][], dialect: CsvDialect): string {
 export function csvWriter<Item>(columns: readonly CsvColumn<Item>[], dialect: CsvDialect) {
   // Papa's own formula guard spoils negative numbers and misses cells of several lines.
   const cell = ({ kind, value }: CsvColumn<Item>, item: Item) => {
-    const written = String(value(item) ?? '');
+    const written = value(item)?.toString();
+    if (!written) return null;
     if (kind === 'number') return written.replace('.', MARKS[dialect].decimal);
     return STARTS_A_FORMULA.test(written) ? `'${written}` : written;
   };

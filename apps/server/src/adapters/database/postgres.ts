@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_DIR } from '../../paths';
 import type { Database } from './connection';
+import { oncePer } from './prepared';
 
 async function migrateAlone(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString });
@@ -24,6 +25,14 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const db = drizzle(pool, { casing: 'snake_case' });
-  return { transaction: (work) => db.transaction(work), close: () => pool.end() };
+  // Drizzle's own checkout leaks the connection when BEGIN fails, and forgets prepared statements.
+  const dbOf = oncePer((client: pg.PoolClient) => drizzle(client, { casing: 'snake_case' }));
+  return {
+    async transaction(work) {
+      const client = await pool.connect();
+      const db = dbOf(client);
+      return db.transaction(() => work(db)).finally(() => client.release());
+    },
+    close: () => pool.end(),
+  };
 }

@@ -24,6 +24,19 @@ test('every table forces row-level security', async () => {
   expect(rows.filter(({ forced }) => !forced)).toEqual([]);
 });
 
+test.each(['2027-07-15T10:00:00.000Z', '2027-10-31T00:30:00.250Z', '1901-01-01T23:59:59.007Z'])(
+  "%s reads back unchanged, whatever the database's own timezone",
+  async (trialEndsAt) => {
+    const { id } = await server.signIn({ trialEndsAt });
+    const [profile] = await server.services.database.transaction(async (db) => {
+      await db.execute(sql`set local timezone = 'Asia/Kathmandu'`);
+      await actAsCaller(db, id);
+      return db.select().from(profiles);
+    });
+    expect(profile.trialEndsAt).toBe(trialEndsAt);
+  },
+);
+
 test("a caller's role cannot get round it", async () => {
   const { rows } = await asCaller(await server.signIn(), (db) =>
     db.execute(sql`select rolsuper, rolbypassrls from pg_roles where rolname = current_user`),

@@ -28,7 +28,10 @@ export function rowRights({ owner, reader }: { owner?: SQL; reader?: SQL }) {
   ];
 }
 
-const takeRole = (role: string) => sql`set_config('role', ${role}, true)`;
+// JIT compiling takes longer than any query here.
+const takeRole = (role: string) =>
+  sql`set_config('role', ${role}, true), set_config('timezone', 'UTC', true),
+    set_config('jit', 'off', true)`;
 
 export async function actAsCaller(db: Db, id: string): Promise<void> {
   await db.execute(

@@ -1,24 +1,25 @@
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { statement } from '../../adapters/database/prepared';
 import { anyOf } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { memberships, operators } from '../operators';
 
-/** The pilot's private contacts, and the companies that they are or were a member of. */
-export async function findContacts({ db, caller }: Call, only?: SQL) {
-  const joinedIds = db
-    .select({ id: memberships.operatorId })
-    .from(memberships)
-    .where(eq(memberships.userId, caller.id));
-  const rows = await db
+const findOperators = statement((db) => {
+  const pilotId = sql.placeholder('pilotId');
+  const joined = eq(memberships.userId, pilotId);
+  const joinedIds = db.select({ id: memberships.operatorId }).from(memberships).where(joined);
+  return db
     .select({ operator: operators, status: memberships.status, endedAt: memberships.endedAt })
     .from(operators)
-    .leftJoin(
-      memberships,
-      and(eq(memberships.operatorId, operators.id), eq(memberships.userId, caller.id)),
-    )
-    .where(and(only, or(eq(operators.contactOwnerId, caller.id), anyOf(operators.id, joinedIds))))
-    .orderBy(operators.name);
+    .leftJoin(memberships, and(eq(memberships.operatorId, operators.id), joined))
+    .where(or(eq(operators.contactOwnerId, pilotId), anyOf(operators.id, joinedIds)))
+    .orderBy(operators.name)
+    .prepare('find_contacts');
+});
 
+/** The pilot's private contacts, and the companies that they are or were a member of. */
+export async function findContacts({ db, caller }: Call) {
+  const rows = await findOperators(db).execute({ pilotId: caller.id });
   return rows.map(({ operator, status, endedAt }) => {
     const leftAt = status === 'active' ? null : endedAt;
     return {

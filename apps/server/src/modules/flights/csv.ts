@@ -1,5 +1,4 @@
 import { eq, inArray, or } from 'drizzle-orm';
-import { MAX_PAGE_SIZE } from '@tandem/core/api/endpoint';
 import type { CsvDialect } from '@tandem/core/csv';
 import { equipmentName } from '@tandem/core/equipment';
 import { logbookCsv } from '@tandem/core/flights';
@@ -8,6 +7,8 @@ import { findContacts } from '../contacts';
 import { equipment } from '../equipment';
 import { listSites } from '../sites';
 import { listFlights } from './queries';
+
+const FLIGHTS_A_PAGE = 1000;
 
 async function namesById(call: Call): Promise<Map<string, string>> {
   const contacts = await findContacts(call);
@@ -38,7 +39,7 @@ export async function* streamLogbookCsv(
   yield csv.header;
   let cursor: string | undefined;
   do {
-    const page = await transact((call) => listFlights(call, { limit: MAX_PAGE_SIZE, cursor }));
+    const page = await transact((call) => listFlights(call, { limit: FLIGHTS_A_PAGE, cursor }));
     yield csv.records(page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

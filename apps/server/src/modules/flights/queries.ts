@@ -4,7 +4,7 @@ import type { Flight, FlightFilter } from '@tandem/core/api/flights';
 import { instant, isoDate } from '@tandem/core/dates';
 import { foldForSearch, id } from '@tandem/core/fields';
 import { addTotals } from '@tandem/core/flights';
-import { keyset } from '../../adapters/database/paging';
+import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { flights } from './tables';
@@ -35,6 +35,7 @@ export async function listFlights(
   call: Call,
   query: FlightFilter & { limit: number; cursor?: string },
 ) {
+  await readInIndexOrder(call.db);
   const rows = await call.db
     .select()
     .from(flights)

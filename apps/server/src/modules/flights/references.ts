@@ -1,14 +1,29 @@
-import { inArray } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Flight, FlightChanges } from '@tandem/core/api/flights';
+import { inIds, statement } from '../../adapters/database/prepared';
 import type { Call } from '../../http/api';
 import { findContacts } from '../contacts';
 import { equipment } from '../equipment';
-import { operators } from '../operators';
 import { sites } from '../sites';
 
 const NOUNS = { siteId: 'site', operatorId: 'operator', wingId: 'wing', harnessId: 'harness' };
 type Reference = keyof typeof NOUNS;
+
+const findSites = statement((db) =>
+  db
+    .select({ id: sites.id, timezone: sites.timezone })
+    .from(sites)
+    .where(inIds(sites.id))
+    .prepare('find_flight_sites'),
+);
+
+const findGear = statement((db) =>
+  db
+    .select({ id: equipment.id })
+    .from(equipment)
+    .where(inIds(equipment.id))
+    .prepare('find_flight_gear'),
+);
 
 async function findByIds<Found extends { id: string }>(
   wanted: (string | null | undefined)[],
@@ -23,19 +38,15 @@ export async function findReferences(call: Call, entries: Pick<FlightChanges, Re
   const { db } = call;
   const siteId = await findByIds(
     entries.map((entry) => entry.siteId),
-    (ids) =>
-      db
-        .select({ id: sites.id, timezone: sites.timezone })
-        .from(sites)
-        .where(inArray(sites.id, ids)),
+    (ids) => findSites(db).execute({ ids }),
   );
   const operatorId = await findByIds(
     entries.map((entry) => entry.operatorId),
-    (ids) => findContacts(call, inArray(operators.id, ids)),
+    () => findContacts(call),
   );
   const gear = await findByIds(
     entries.flatMap((entry) => [entry.wingId, entry.harnessId]),
-    (ids) => db.select({ id: equipment.id }).from(equipment).where(inArray(equipment.id, ids)),
+    (ids) => findGear(db).execute({ ids }),
   );
   const visible = { siteId, operatorId, wingId: gear, harnessId: gear };
 

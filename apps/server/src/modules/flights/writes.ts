@@ -1,8 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Flight, FlightChanges, NewFlight } from '@tandem/core/api/flights';
 import { foldForSearch } from '@tandem/core/fields';
 import { changedFlight, isBilled, lockedChanges, loggedFlight } from '@tandem/core/flights';
+import { inIds, rowsFromJson, statement } from '../../adapters/database/prepared';
 import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { changedReferences, findReferences } from './references';
@@ -16,11 +17,25 @@ const stored = (flight: Flight) => ({
 const own = ({ caller }: Call, ids: string[]) =>
   and(eq(flights.pilotId, caller.id), inArray(flights.id, ids));
 
-async function deletedAmong({ db, caller }: Call, ids: string[]): Promise<string[]> {
-  const rows = await db
+const insertFlights = statement((db) =>
+  db
+    .insert(flights)
+    .select(rowsFromJson(flights))
+    .onConflictDoNothing()
+    .returning({ id: flights.id })
+    .prepare('insert_flights'),
+);
+
+const findDeleted = statement((db) =>
+  db
     .select({ id: deletedFlights.id })
     .from(deletedFlights)
-    .where(and(eq(deletedFlights.pilotId, caller.id), inArray(deletedFlights.id, ids)));
+    .where(and(eq(deletedFlights.pilotId, sql.placeholder('pilotId')), inIds(deletedFlights.id)))
+    .prepare('find_deleted_flights'),
+);
+
+async function deletedAmong({ db, caller }: Call, ids: string[]): Promise<string[]> {
+  const rows = await findDeleted(db).execute({ pilotId: caller.id, ids });
   return rows.map(({ id }) => id);
 }
 
@@ -42,11 +57,7 @@ export async function logFlights(
     return references.withoutLeftOperator(flight);
   });
   const ids = logged.map(({ id }) => id);
-  const inserted = await db
-    .insert(flights)
-    .values(logged.map(stored))
-    .onConflictDoNothing()
-    .returning({ id: flights.id });
+  const inserted = await insertFlights(db).execute({ rows: JSON.stringify(logged.map(stored)) });
 
   // Asked after the insert, which waits for a delete of the same flight that is under way.
   const deleted = await deletedAmong(call, ids);

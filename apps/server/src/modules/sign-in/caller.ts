@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Db } from '../../adapters/database/connection';
+import { statement } from '../../adapters/database/prepared';
 import { actAsCaller, describeCaller } from '../../adapters/database/rights';
 import { memberships } from '../operators';
 import { profiles, type StoredProfile } from '../profile';
@@ -20,11 +21,8 @@ const operatorIds = (condition = sql`true`) =>
   sql`array(select ${memberships.operatorId} from ${memberships}
     where ${memberships.userId} = ${profiles.id} and ${memberships.status} = 'active' and ${condition})`;
 
-/** Puts the rest of the transaction under the rights of whoever holds the token. */
-export async function identifyCaller(db: Db, claims: TokenClaims | undefined): Promise<Caller> {
-  if (!claims) throw new ApiError('signedOut');
-  await actAsCaller(db, claims.profileId);
-  const [found] = await db
+const findSignedIn = statement((db) =>
+  db
     .select({
       profile: profiles,
       ...describeCaller({
@@ -35,7 +33,16 @@ export async function identifyCaller(db: Db, claims: TokenClaims | undefined): P
     })
     .from(signIns)
     .innerJoin(profiles, eq(profiles.id, signIns.profileId))
-    .where(eq(signIns.id, claims.signInId));
+    .where(eq(signIns.id, sql.placeholder('signInId')))
+    .prepare('find_signed_in'),
+);
+
+/** Puts the rest of the transaction under the rights of whoever holds the token. */
+export async function identifyCaller(db: Db, claims: TokenClaims | undefined): Promise<Caller> {
+  if (!claims) throw new ApiError('signedOut');
+  const { profileId, signInId } = claims;
+  await actAsCaller(db, profileId);
+  const [found] = await findSignedIn(db).execute({ signInId });
   if (!found) throw new ApiError('signedOut');
-  return { ...found, id: claims.profileId, signInId: claims.signInId };
+  return { ...found, id: profileId, signInId };
 }
