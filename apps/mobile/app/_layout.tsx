@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/shell/no-eval';
 import { AppFrame } from '@/shell/AppFrame';
 import { ScreenStack } from '@/shell/ScreenStack';
 import { StartUp } from '@/shell/StartUp';

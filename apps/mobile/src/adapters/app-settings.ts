@@ -18,3 +18,5 @@ export const serverUrl = Platform.OS === 'web' ? '' : phoneServerUrl();
 export const hasAndroidMapKey = extra.hasAndroidMapKey === true;
 
 export const appVersion = config?.version ?? '';
+
+export const appScheme = String(config?.scheme);

@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { appScheme } from './app-settings';
 
 export async function openUrl(url: string) {
   // On the web, expo-linking would replace the app with the page.
@@ -12,4 +13,9 @@ export const canOpenSystemSettings = Platform.OS !== 'web';
 
 export async function openSystemSettings() {
   await Linking.openSettings();
+}
+
+/** From a browser, opens this path in the installed app. */
+export async function openInApp(path: string) {
+  await Linking.openURL(`${appScheme}://${path}`);
 }

@@ -1,0 +1,1 @@
+export { InvoiceDetailsScreen as default } from '@/modules/profile/InvoiceDetailsScreen';

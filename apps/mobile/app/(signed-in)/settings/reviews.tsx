@@ -1,0 +1,1 @@
+export { ReviewSettingsScreen as default } from '@/modules/profile/ReviewSettingsScreen';

@@ -1,0 +1,76 @@
+import { profileFields } from '@tandem/core/api/profile';
+import { deviceTimezone } from '@tandem/core/dates';
+import { Redirect } from 'expo-router';
+import { useAccount, useProfile } from '@/data/account';
+import { signOut } from '@/data/sign-in';
+import { Button } from '@/theme/Button';
+import { TextField } from '@/theme/fields/TextField';
+import { TimezoneField } from '@/theme/fields/TimezoneField';
+import { Screen } from '@/theme/Screen';
+import { Text } from '@/theme/Text';
+import { useProfileForm } from './use-profile-form';
+
+const onboarding = profileFields.pick({
+  name: true,
+  timezone: true,
+  defaultPrice: true,
+  iban: true,
+  vatId: true,
+  reviewUrl: true,
+});
+
+export function OnboardingScreen() {
+  const { status, profile } = useAccount();
+  if (status !== 'signedIn') return <Redirect href="/sign-in" />;
+  return profile?.name ? <Redirect href="/" /> : <OnboardingForm />;
+}
+
+function OnboardingForm() {
+  const { email } = useProfile();
+  const { control, problem, submit } = useProfileForm(onboarding, {
+    name: '',
+    timezone: deviceTimezone(),
+    defaultPrice: '',
+    iban: '',
+    vatId: '',
+    reviewUrl: '',
+  });
+
+  return (
+    <Screen
+      title="Welcome"
+      back={false}
+      problem={problem}
+      actions={<Button label="Start" onPress={submit} />}
+    >
+      <Text colour="muted">Only your name is needed now. The rest can wait for Settings.</Text>
+      <TextField control={control} name="name" kind="name" label="Name" autoComplete="name" />
+      <TimezoneField control={control} name="timezone" label="Home timezone" />
+      <TextField
+        control={control}
+        name="defaultPrice"
+        kind="decimal"
+        label="Default price, €"
+        placeholder="Optional"
+      />
+      <TextField
+        control={control}
+        name="iban"
+        kind="code"
+        label="IBAN"
+        placeholder="Optional"
+        hint="For the payment code on your invoices."
+      />
+      <TextField control={control} name="vatId" kind="code" label="VAT ID" placeholder="Optional" />
+      <TextField
+        control={control}
+        name="reviewUrl"
+        kind="url"
+        label="Review link"
+        placeholder="Optional"
+        hint="Where passengers can review you, such as your Google page."
+      />
+      <Button variant="quiet" label={`Not ${email}? Sign out`} onPress={signOut} />
+    </Screen>
+  );
+}

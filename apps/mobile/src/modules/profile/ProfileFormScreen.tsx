@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/theme/Button';
+import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
+import { goBack } from '@/theme/navigation';
+import { Screen } from '@/theme/Screen';
+import { showToast } from '@/theme/toast';
+
+interface Props {
+  title: string;
+  form: Parameters<typeof useLeaveGuard>[0] & { problem: string | null; submit: () => unknown };
+  children: ReactNode;
+}
+
+export function backToSettings() {
+  showToast('Saved');
+  goBack('/settings');
+}
+
+export function ProfileFormScreen({ title, form, children }: Props) {
+  useLeaveGuard(form);
+  return (
+    <Screen
+      title={title}
+      back="/settings"
+      problem={form.problem}
+      actions={<Button label="Save" onPress={form.submit} />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { profileFields } from '@tandem/core/api/profile';
+import { useProfile } from '@/data/account';
+import { TextField } from '@/theme/fields/TextField';
+import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
+import { useProfileForm } from './use-profile-form';
+
+const reviewFields = profileFields.pick({ reviewUrl: true, reviewText: true });
+
+export function ReviewSettingsScreen() {
+  const { reviewUrl, reviewText } = useProfile();
+  const typed = { reviewUrl: reviewUrl ?? '', reviewText: reviewText ?? '' };
+  const form = useProfileForm(reviewFields, typed, backToSettings);
+  return (
+    <ProfileFormScreen title="Review request" form={form}>
+      <TextField
+        control={form.control}
+        name="reviewUrl"
+        kind="url"
+        label="Review link"
+        placeholder="https://g.page/r/…"
+        hint="Without a link there is no reminder at 19:00."
+      />
+      <TextField
+        control={form.control}
+        name="reviewText"
+        kind="notes"
+        label="Message"
+        hint="Leave it empty for the usual wording."
+      />
+    </ProfileFormScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { IssuerFields, issuerValues } from './IssuerFields';

@@ -1,0 +1,52 @@
+import { linkRequest, signInApi } from '@tandem/core/api/sign-in';
+import { useAccount } from '@/data/account';
+import { call } from '@/data/api';
+import { Button } from '@/theme/Button';
+import { TextField } from '@/theme/fields/TextField';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import type { SentMail } from './CodeStep';
+import { Welcome } from './Welcome';
+
+export function EmailStep({ email, onSent }: { email: string; onSent: (mail: SentMail) => void }) {
+  const ending = useAccount((account) => account.ending);
+  const form = useSchemaForm({
+    schema: linkRequest,
+    defaultValues: { email },
+    onSubmit: async (body) => onSent({ ...body, ...(await call(signInApi.sendLink, { body })) }),
+  });
+
+  return (
+    <Screen
+      title="Sign in"
+      back={false}
+      problem={form.problem}
+      actions={
+        <Button label="Send link" busy={form.formState.isSubmitting} onPress={form.submit} />
+      }
+    >
+      {ending === 'expired' && (
+        <Notice
+          tone="warning"
+          title="Your sign-in has ended"
+          message="Sign in again. Flights waiting to sync are still on this device."
+        />
+      )}
+      {ending === 'deleted' && <Notice tone="good" message="Your account has been deleted." />}
+      <Welcome />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label="E-mail"
+        placeholder="you@example.com"
+        hint="We send a link, so there is no password. A new account gets 3 days of full access."
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+        className="pt-2"
+      />
+    </Screen>
+  );
+}

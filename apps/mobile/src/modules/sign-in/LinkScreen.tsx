@@ -1,0 +1,57 @@
+import { isApiError } from '@tandem/core/api/errors';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { openInApp } from '@/adapters/links';
+import { useAccount } from '@/data/account';
+import { signIn } from '@/data/sign-in';
+import { Button } from '@/theme/Button';
+import { describeFailure } from '@/theme/failure';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { Text } from '@/theme/Text';
+import { Welcome } from './Welcome';
+
+const inBrowser = Platform.OS === 'web';
+
+/** Where the e-mailed link leads. Mail scanners open links, so nothing is spent before a tap. */
+export function LinkScreen({ token }: { token: string }) {
+  const [failure, setFailure] = useState<unknown>(null);
+  const signedInAs = useAccount(({ status, profile }) => status === 'signedIn' && profile?.email);
+
+  async function continueHere() {
+    await signIn({ token }).then(() => router.dismissTo('/'), setFailure);
+  }
+
+  const actions = isApiError(failure, 'signInRefused') ? (
+    <Button label="Ask for a new link" onPress={() => router.replace('/sign-in')} />
+  ) : (
+    <>
+      {inBrowser && (
+        <Button
+          variant="secondary"
+          label="Open in the app"
+          onPress={() => openInApp(`sign-in?token=${encodeURIComponent(token)}`)}
+        />
+      )}
+      <Button label="Continue here" onPress={continueHere} />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Finish signing in"
+      back={false}
+      actions={actions}
+      problem={failure ? describeFailure(failure) : null}
+    >
+      <Welcome />
+      <Text>
+        {inBrowser
+          ? 'This link works once. Use it in the app if you have it on this phone, or continue in the browser.'
+          : 'This link works once, and signs you in on this phone.'}
+      </Text>
+      {signedInAs && <Notice message={`Continuing signs ${signedInAs} out on this device.`} />}
+    </Screen>
+  );
+}

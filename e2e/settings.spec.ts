@@ -1,0 +1,85 @@
+import { profileApi } from '@tandem/core/api/profile';
+import { expect, test } from './testing/fixtures';
+import { button, field, screenOf, snap, title } from './testing/screen';
+
+test('invoice details are saved as they were meant', async ({ page, pilot }) => {
+  await page.goto('/settings');
+  await expect(title(page, 'Settings')).toBeVisible();
+  await snap(page, 'settings');
+  await button(page, /^Invoice details/).click();
+  await field(page, 'Street and number').fill('Trg svobode 1');
+  await field(page, 'VAT ID').fill('si 50223054');
+  await page.getByRole('switch', { name: 'Charge VAT' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter the postcode',
+    'Enter the town or city',
+  ]);
+  await snap(page, 'invoice-details');
+
+  await field(page, 'Postcode').fill('5220');
+  await field(page, 'Town or city').fill('Tolmin');
+  await button(page, 'Save').click();
+  await expect(title(page, 'Settings')).toBeVisible();
+  expect(await pilot.call(profileApi.get)).toMatchObject({
+    address: { street: 'Trg svobode 1', postcode: '5220', city: 'Tolmin' },
+    vatId: 'SI50223054',
+    chargesVat: false,
+  });
+});
+
+test('a failed save is shown and loses nothing', async ({ page, context, server, pilot }) => {
+  await page.goto('/settings/profile');
+  await field(page, 'Name').fill('Ana Novak');
+
+  await context.setOffline(true);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('This needs a connection');
+  await context.setOffline(false);
+
+  server.faults.failNext(profileApi.update, 'captivePortal');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('our server did not');
+
+  await button(page, 'Save').dblclick();
+  await expect(button(page, /^Profile/)).toContainText(`Ana Novak · ${pilot.email}`);
+});
+
+test('leaving a changed form asks first', async ({ page, pilot }) => {
+  await page.goto('/settings');
+  await button(page, /^Profile/).click();
+  await field(page, 'Name').fill('Someone else');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('dialog')).toContainText('Discard your changes?');
+  await snap(page, 'discard');
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('Someone else');
+
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, /^Profile/)).toContainText(`Ana Kovač · ${pilot.email}`);
+});
+
+test('a chosen skin outlasts a restart and overrides the system', async ({ server, phoneOf }) => {
+  const page = await phoneOf(await server.signIn(), { colorScheme: 'light' });
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await expect(screenOf(page)).toHaveCSS('background-color', 'rgb(23, 17, 12)');
+});
+
+test('the app opens from the device when the server is out of reach', async ({ page, pilot }) => {
+  await page.goto('/');
+  await expect(title(page, 'Today')).toBeVisible();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/settings');
+  await expect(button(page, /^Profile/)).toContainText(pilot.email);
+});
+
+test('an unknown address leads back to Today', async ({ server, phoneOf }) => {
+  const page = await phoneOf(await server.signIn());
+  await page.goto('/no-such-screen');
+  await button(page, 'Go to Today').click();
+  await expect(title(page, 'Today')).toBeVisible();
+});
