@@ -1,0 +1,140 @@
+import { and, count, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { MAX_INVOICE_FLIGHTS, type InvoiceLine, type UnbilledQuery } from '@tandem/core/api/invoices';
+import { addMonths, monthRange, wallClock } from '@tandem/core/dates';
+import { flightsOn } from '@tandem/core/invoices';
+import { withSystemRights } from '../../adapters/database/rights';
+import { flightEarnings, flights, logOrder } from '../flights';
+import { sites } from '../sites';
+import type { IssuerCall } from './issuers';
+import { findInvoice } from './queries';
+import { invoiceLines, invoices } from './tables';
+
+const MONTHS_SUGGESTED = 12;
+
+/** An operator may not itself read its pilots' sites and invoices, nor write their flights. */
+function withIssuersRights<Result>(call: IssuerCall, work: () => Promise<Result>) {
+  return call.operatorId ? withSystemRights(call.db, work) : work();
+}
+
+const issuersFlights = ({ operatorId, issuerId }: IssuerCall) =>
+  eq(operatorId ? flights.operatorId : flights.pilotId, issuerId);
+
+const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
+
+const awaitingInvoice = eq(flights.paymentMethod, 'invoice');
+
+/**
+ * Nobody pays twice for a flight. It has two sales at most, in either order: the pilot's to the
+ * operator it was flown for, and that operator's to its own customer.
+ */
+function termsOfSale(call: IssuerCall, recipientOperatorId: string | null | SQL) {
+  if (call.operatorId) {
+    const soldToOperator = sql`exists (select from ${invoiceLines}
+      join ${invoices} on ${invoices.id} = ${invoiceLines.invoiceId}
+      where ${invoiceLines.id} = ${flights.invoiceLineId}
+        and ${invoices.recipientOperatorId} = ${flights.operatorId})`;
+    return {
+      billable: sql<boolean>`(${flights.operatorInvoiceLineId} is null and (${flights.invoiceLineId} is null or ${soldToOperator}))`,
+      suggested: awaitingInvoice,
+      unitPrice: sql<string>`${flights.price}`,
+    };
+  }
+  const recipient = sql`${recipientOperatorId}::uuid`;
+  const toItsOperator = sql`((${flights.operatorId} = ${recipient}) is true)`;
+  return {
+    billable: sql<boolean>`(${flights.invoiceLineId} is null and (${flights.operatorInvoiceLineId} is null or ${toItsOperator}))`,
+    suggested: sql`(${toItsOperator} or (${recipient} is null and ${flights.operatorId} is null and ${awaitingInvoice}))`,
+    unitPrice: sql<string>`case when ${toItsOperator} then ${flightEarnings} else ${flights.price} end`,
+  };
+}
+
+type Terms = ReturnType<typeof termsOfSale>;
+
+async function findPriced(call: IssuerCall, terms: Terms, only: SQL | undefined) {
+  const rows = await withIssuersRights(call, async () =>
+    call.db
+      .select({
+        id: flights.id,
+        startAt: flights.startAt,
+        timezone: flights.timezone,
+        localDate: flights.localDate,
+        siteName: sites.name,
+        passengerName: flights.passengerName,
+        paymentMethod: flights.paymentMethod,
+        unitPrice: terms.unitPrice,
+        billable: terms.billable,
+      })
+      .from(flights)
+      .innerJoin(sites, eq(sites.id, flights.siteId))
+      .where(and(issuersFlights(call), only))
+      .orderBy(...logOrder.order)
+      .limit(MAX_INVOICE_FLIGHTS + 1),
+  );
+  return rows.map((row) => ({ ...row, startTime: wallClock(row.startAt, row.timezone).time }));
+}
+
+/** Those of the flights that are the issuer's, billed or not. */
+export function priceFlights(call: IssuerCall, ids: string[], recipientOperatorId: string | null) {
+  return findPriced(call, termsOfSale(call, recipientOperatorId), among(ids));
+}
+
+export async function listUnbilledFlights(call: IssuerCall, query: UnbilledQuery) {
+  const { recipientOperatorId = null, from, to, only, invoiceId, cursor } = query;
+  const terms = termsOfSale(call, recipientOperatorId);
+  const listed = invoiceId && flightsOn((await findInvoice(call, invoiceId)).lines);
+  const wanted = and(
+    terms.billable,
+    only && terms.suggested,
+    from ? gte(flights.localDate, from) : undefined,
+    to ? lte(flights.localDate, to) : undefined,
+    listed ? among(listed.map(({ id }) => id)) : undefined,
+    logOrder.after(cursor),
+  );
+  return logOrder.page(await findPriced(call, terms, wanted), MAX_INVOICE_FLIGHTS);
+}
+
+/** What each month's invoice to each operator, or to customers, would start with. */
+export function unbilledByMonth(call: IssuerCall) {
+  const operatorId = call.operatorId ? sql<null>`null::uuid` : sql<string>`${flights.operatorId}`;
+  const month = sql<string>`to_char(${flights.localDate}, 'YYYY-MM')`;
+  const { billable, suggested, unitPrice } = termsOfSale(call, operatorId);
+  const since = monthRange(addMonths(call.today, -MONTHS_SUGGESTED)).from;
+  return withIssuersRights(call, async () =>
+    call.db
+      .select({ operatorId, month, count: count(), total: sql<string>`sum(${unitPrice})` })
+      .from(flights)
+      .where(and(issuersFlights(call), gte(flights.localDate, since), billable, suggested))
+      .groupBy(flights.operatorId, month)
+      .orderBy(desc(month), desc(count()), flights.operatorId),
+  );
+}
+
+/** Holds off edits and other invoices. One order for everyone keeps two invoices from deadlock. */
+export async function lockFlights(call: IssuerCall, ids: string[]): Promise<void> {
+  await withIssuersRights(call, async () =>
+    call.db
+      .select({ id: flights.id })
+      .from(flights)
+      .where(and(issuersFlights(call), among(ids)))
+      .orderBy(flights.id)
+      .for('update'),
+  );
+}
+
+/** Points each flight at its line, or frees it. The flights must be locked. */
+export async function markFlights(call: IssuerCall, lines: InvoiceLine[], as: 'billed' | 'free') {
+  const flightIds = lines.flatMap((line) => line.flights.map(({ id }) => id));
+  const lineIds = lines.flatMap((line) => line.flights.map(() => line.id));
+  const column = call.operatorId ? 'operatorInvoiceLineId' : 'invoiceLineId';
+  const marks = sql`unnest(${sql.param(flightIds)}::uuid[], ${sql.param(lineIds)}::uuid[]) as marks(flight_id, line_id)`;
+  await withIssuersRights(call, async () =>
+    call.db
+      .update(flights)
+      .set({
+        [column]: as === 'billed' ? sql`marks.line_id` : null,
+        updatedAt: call.now.toISOString(),
+      })
+      .from(marks)
+      .where(eq(flights.id, sql`marks.flight_id`)),
+  );
+}

@@ -1,0 +1,2 @@
+export { eraseInvoicesOf } from './erasure';
+export { exportInvoices } from './export';

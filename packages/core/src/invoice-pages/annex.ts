@@ -1,0 +1,47 @@
+import type { Invoice } from '../api/invoices';
+import { flightsOn, groupFlights, type BilledFlight } from '../invoices';
+import { html } from './markup';
+import { day, euros, term } from './wording';
+
+function byDay(flights: BilledFlight[]) {
+  const days = new Map<string, BilledFlight[]>();
+  for (const flight of flights) {
+    days.set(flight.localDate, [...(days.get(flight.localDate) ?? []), flight]);
+  }
+  return [...days];
+}
+
+/** Every flight by its take-off time, a row for each day, site and price. */
+export function annex({ lines }: Invoice) {
+  const flights = flightsOn(lines);
+  if (flights.length === 0) return null;
+  const rows = byDay(flights).flatMap(([date, flown]) =>
+    groupFlights(flown).map(
+      (line) =>
+        html`<tr>
+          <td>${day(date)}</td>
+          <td class="site">${line.siteName}</td>
+          <td class="wide">${line.flights.map(({ startTime }) => startTime).join(', ')}</td>
+          <td class="figure">${line.qty}</td>
+          <td class="figure">${euros(line.unitPrice)}</td>
+        </tr>`,
+    ),
+  );
+  return html`<section class="annex">
+    <h2>${term('annex', ` (${flights.length})`)}</h2>
+    <table>
+      <thead>
+        <tr>
+          <th>${term('date')}</th>
+          <th>${term('site')}</th>
+          <th>${term('times')}</th>
+          <th class="figure">${term('flights')}</th>
+          <th class="figure">${term('price')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>
+  </section>`;
+}

@@ -1,0 +1,2 @@
+export { cancellationPage, invoicePage, type PrintablePage } from './pages';
+export type { EmbeddedFonts } from './styles';

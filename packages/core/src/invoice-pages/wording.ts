@@ -1,0 +1,71 @@
+import { formatDate, type DateRange } from '../dates';
+import { html, type Markup } from './markup';
+
+/** Slovene, which the law asks for, and English beside it for guests. */
+const TERMS = {
+  invoice: ['Račun', 'Invoice'],
+  cancellation: ['Storno računa', 'Cancellation of invoice'],
+  issuer: ['Izdajatelj', 'From'],
+  recipient: ['Prejemnik', 'Billed to'],
+  vatId: ['ID za DDV', 'VAT ID'],
+  taxNumber: ['Davčna številka', 'Tax number'],
+  issueDate: ['Datum izdaje', 'Issued'],
+  serviceDate: ['Datum storitve', 'Date of service'],
+  dueDate: ['Rok plačila', 'Due'],
+  voidDate: ['Datum storna', 'Cancelled'],
+  originalDate: ['Datum računa', 'Invoice date'],
+  description: ['Opis', 'Description'],
+  qty: ['Količina', 'Quantity'],
+  price: ['Cena', 'Price'],
+  netPrice: ['Cena brez DDV', 'Net price'],
+  grossPrice: ['Cena z DDV', 'Gross price'],
+  vat: ['DDV', 'VAT'],
+  amount: ['Znesek', 'Amount'],
+  net: ['Osnova', 'Net amount'],
+  total: ['Skupaj', 'Total'],
+  toPay: ['Za plačilo', 'Total due'],
+  byTransfer: ['Plačilo z nakazilom', 'Pay by bank transfer'],
+  payee: ['Prejemnik plačila', 'Payee'],
+  reference: ['Referenca', 'Reference'],
+  purpose: ['Namen', 'Purpose'],
+  purposeCode: ['Koda namena', 'Code'],
+  paid: ['Plačano', 'Paid'],
+  void: ['Stornirano', 'Void'],
+  reason: ['Razlog', 'Reason'],
+  replaces: ['Nadomešča stornirani račun', 'Replaces void invoice'],
+  annex: ['Priloga: seznam poletov', 'Annex: list of flights'],
+  flight: ['Tandemski polet', 'Tandem flight'],
+  flights: ['Poleti', 'Flights'],
+  date: ['Datum', 'Date'],
+  site: ['Vzletišče', 'Site'],
+  times: ['Ure vzleta', 'Take-off times'],
+  notVatPayer: [
+    'DDV ni obračunan na podlagi 1. odstavka 94. člena ZDDV-1.',
+    'The issuer is not a VAT payer, so no VAT is charged.',
+  ],
+} as const;
+
+export type Term = keyof typeof TERMS;
+
+/** `detail` follows the Slovene, as in "Tandemski polet, Kobala". */
+export function term(name: Term, detail = ''): Markup {
+  const [slovene, english] = TERMS[name];
+  return html`<span class="term">${slovene + detail} <i lang="en">${english}</i></span>`;
+}
+
+/** `1.234,50`. */
+export function decimal(value: string): string {
+  const [whole = '', fraction] = value.split('.');
+  const grouped = whole.replace('-', '−').replace(/\B(?=(\d{3})+$)/g, '.');
+  return fraction ? `${grouped},${fraction}` : grouped;
+}
+
+export const euros = (value: string) => `${decimal(value)}\u00a0€`;
+
+export const percent = (rate: string) => `${decimal(rate)}\u00a0%`;
+
+export const day = (date: string) => formatDate(date, 'numeric');
+
+export function period({ from, to }: DateRange): string {
+  return from === to ? day(from) : `${day(from)} – ${day(to)}`;
+}

@@ -1,0 +1,13 @@
+/** `2027-0014`. The ten-thousandth invoice of a year takes a fifth digit. */
+export function invoiceNumber(year: number, sequence: number): string {
+  return `${year}-${String(sequence).padStart(4, '0')}`;
+}
+
+/** `SI00 20270014`. */
+export function paymentReference(number: string): string {
+  return `SI00 ${number.replace(/\D/g, '')}`;
+}
+
+export function paymentPurpose(number: string): string {
+  return `Plačilo računa ${number}`;
+}

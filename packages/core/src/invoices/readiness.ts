@@ -1,0 +1,57 @@
+import type { FieldErrors } from '../api/errors';
+import type { Invoice, Issuer } from '../api/invoices';
+import { addDays, type DateRange, type IsoDate } from '../dates';
+import { iban } from '../tax';
+import { daysFlown, spansMonths } from './flight-lines';
+import { isVatPayer } from './totals';
+
+export const USUAL_DAYS_TO_PAY = 8;
+
+function found(problems: Record<string, string | false>): FieldErrors {
+  return Object.fromEntries(
+    Object.entries(problems).flatMap(([field, problem]) => (problem ? [[field, problem]] : [])),
+  );
+}
+
+/** What an issuer has to add or mend before any invoice, by field. */
+export function issuerProblems(issuer: Issuer): FieldErrors {
+  const ibanProblem = issuer.iban ? 'The IBAN is not valid' : 'The IBAN is missing';
+  return found({
+    name: !issuer.name && 'The name is missing',
+    address: !issuer.address && 'The address is missing',
+    taxNumber: !issuer.taxNumber && !issuer.vatId && 'The tax number is missing',
+    iban: !iban.safeParse(issuer.iban).success && ibanProblem,
+  });
+}
+
+/** What keeps this draft from being issued today, by field. */
+export function draftProblems(draft: Invoice, today: IsoDate): FieldErrors {
+  const isBusiness = draft.recipientVatId !== null || draft.recipientOperatorId !== null;
+  return found({
+    lines: draft.lines.length === 0 && 'Add a flight or a line',
+    recipientAddress:
+      isBusiness && !draft.recipientAddress && 'An invoice to a business needs its address',
+    dueDate: dueDateOf(draft, today) < today && 'The due date has passed',
+  });
+}
+
+/** What an accountant would query, though it does not block the issue. */
+export function draftWarnings(draft: Invoice): string[] {
+  const lacksGround = isVatPayer(draft.issuer) && draft.vatRate === '0' && !draft.note;
+  return [
+    spansMonths(draft.lines) &&
+      'These flights are from more than one month. An invoice may cover one tax period only.',
+    lacksGround && 'With 0% VAT, give the ground of the exemption in the note.',
+  ].filter((warning) => warning !== false);
+}
+
+export function dueDateOf({ dueDate }: Pick<Invoice, 'dueDate'>, issueDate: IsoDate): IsoDate {
+  return dueDate ?? addDays(issueDate, USUAL_DAYS_TO_PAY);
+}
+
+/** The days that were typed, else those of the flights, else the day of issue. */
+export function servicePeriodOf(invoice: Invoice, issueDate: IsoDate): DateRange {
+  const from = invoice.serviceFrom ?? invoice.serviceTo;
+  if (from) return { from, to: invoice.serviceTo ?? from };
+  return daysFlown(invoice.lines) ?? { from: issueDate, to: issueDate };
+}

@@ -1,0 +1,20 @@
+import type { Invoice, ListedInvoice } from '../api/invoices';
+import { daysBetween, type IsoDate } from '../dates';
+import { NO_MONEY } from '../money';
+
+export type IssuedInvoice = Invoice &
+  Record<'number' | 'reference' | 'issueDate' | 'dueDate', string>;
+
+/** True of paid and void invoices too. The database allows no issue without these fields. */
+export function wasIssued(invoice: Invoice): invoice is IssuedInvoice {
+  return invoice.status !== 'draft';
+}
+
+export function isPayable(invoice: Invoice): invoice is IssuedInvoice {
+  return invoice.status === 'issued' && invoice.grossTotal !== NO_MONEY;
+}
+
+/** Zero through the due date, and for an invoice that awaits no payment. */
+export function daysOverdue({ status, dueDate }: ListedInvoice, today: IsoDate): number {
+  return status === 'issued' && dueDate ? Math.max(0, daysBetween(dueDate, today)) : 0;
+}

@@ -1,0 +1,51 @@
+import anyAscii from 'any-ascii';
+import { decode as fromLatin2 } from 'iso-8859-2';
+import { formatDate } from '../dates';
+import { oneLine, type Party, type PaymentOrder } from './order';
+
+const PARTY_LENGTH = 33;
+const PURPOSE_LENGTH = 42;
+const AMOUNT_DIGITS = 11;
+
+const LATIN_2 = new Set(fromLatin2(Uint8Array.from({ length: 256 }, (_, byte) => byte)));
+const PICTURE = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/u;
+
+function inLatin2(character: string): string {
+  if (LATIN_2.has(character)) return character;
+  // Transliterated, an emoji would become its name, as in ":parachute:".
+  return PICTURE.test(character) ? '' : anyAscii(character);
+}
+
+/** Each character of the result is one byte. */
+function field(text: string, maxLength: number): string {
+  return oneLine(Array.from(oneLine(text), inLatin2).join(''))
+    .slice(0, maxLength)
+    .trimEnd();
+}
+
+function partyFields({ name, street, city }: Party): string[] {
+  return [name, street, city].map((text) => field(text, PARTY_LENGTH));
+}
+
+/** The twenty fields of a UPN QR, as the Bank Association of Slovenia defines them. */
+export function upnPayload(order: PaymentOrder): string {
+  const fields = [
+    'UPNQR',
+    '', // Payer's IBAN
+    '', // Deposit
+    '', // Withdrawal
+    '', // Payer's reference
+    ...partyFields(order.payer),
+    order.amount.replace('.', '').padStart(AMOUNT_DIGITS, '0'),
+    '', // Payment date
+    '', // Urgent
+    order.purposeCode,
+    field(order.purpose, PURPOSE_LENGTH),
+    order.dueDate ? formatDate(order.dueDate, 'numeric') : '',
+    order.iban,
+    order.reference.replaceAll(' ', ''),
+    ...partyFields(order.payee),
+  ];
+  const counted = `${fields.join('\n')}\n`;
+  return `${counted}${String(counted.length).padStart(3, '0')}\n`;
+}
