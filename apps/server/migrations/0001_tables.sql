@@ -52,6 +52,62 @@ CREATE TABLE "flights" (
 );
 --> statement-breakpoint
 ALTER TABLE "flights" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "invoice_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"invoice_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"paid_on" date
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"description" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"unit_price" numeric(12, 2) NOT NULL,
+	"site_name" text,
+	"flights" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pilot_id" uuid,
+	"operator_id" uuid,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"listed_at" timestamp(3) with time zone NOT NULL,
+	"recipient_name" text NOT NULL,
+	"recipient_address" jsonb,
+	"recipient_vat_id" text,
+	"recipient_operator_id" uuid,
+	"vat_rate" numeric NOT NULL,
+	"prices_include_vat" boolean NOT NULL,
+	"service_from" date,
+	"service_to" date,
+	"due_date" date,
+	"note" text NOT NULL,
+	"replaces_id" uuid,
+	"replaces_number" text,
+	"year" integer,
+	"sequence" integer,
+	"issue_date" date,
+	"issuer" jsonb,
+	"net_total" numeric(12, 2),
+	"vat_total" numeric(12, 2),
+	"gross_total" numeric(12, 2),
+	"paid_on" date,
+	"voided_on" date,
+	"void_reason" text,
+	CONSTRAINT "one_issuer" CHECK (pilot_id is null or operator_id is null),
+	CONSTRAINT "complete_once_issued" CHECK (status = 'draft' or num_nulls(year, sequence, issue_date, due_date, service_from, service_to, issuer, net_total, vat_total, gross_total) = 0)
+);
+--> statement-breakpoint
+ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"operator_id" uuid NOT NULL,
 	"email" text NOT NULL,
@@ -141,6 +197,12 @@ ALTER TABLE "flights" ADD CONSTRAINT "flights_site_id_sites_id_fk" FOREIGN KEY (
 ALTER TABLE "flights" ADD CONSTRAINT "flights_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_wing_id_equipment_id_fk" FOREIGN KEY ("wing_id") REFERENCES "public"."equipment"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_harness_id_equipment_id_fk" FOREIGN KEY ("harness_id") REFERENCES "public"."equipment"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_events" ADD CONSTRAINT "invoice_events_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_events" ADD CONSTRAINT "invoice_events_actor_id_profiles_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_recipient_operator_id_operators_id_fk" FOREIGN KEY ("recipient_operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_contact_owner_id_profiles_id_fk" FOREIGN KEY ("contact_owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +214,14 @@ CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator
 CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_site_id_local_date_start_at_id_index" ON "flights" USING btree ("site_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_operator_id_local_date_start_at_id_index" ON "flights" USING btree ("operator_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "invoice_events_invoice_id_index" ON "invoice_events" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "invoice_events_actor_id_index" ON "invoice_events" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "invoice_lines_invoice_id_position_index" ON "invoice_lines" USING btree ("invoice_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_pilot_id_year_sequence_index" ON "invoices" USING btree ("pilot_id","year","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_operator_id_year_sequence_index" ON "invoices" USING btree ("operator_id","year","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_pilot_id_listed_at_id_index" ON "invoices" USING btree ("pilot_id","listed_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_operator_id_listed_at_id_index" ON "invoices" USING btree ("operator_id","listed_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_recipient_operator_id_index" ON "invoices" USING btree ("recipient_operator_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "operators_contact_owner_id_index" ON "operators" USING btree ("contact_owner_id");--> statement-breakpoint
@@ -168,6 +238,12 @@ CREATE POLICY "owner" ON "deleted_flights" AS PERMISSIVE FOR ALL TO "tandem_call
 CREATE POLICY "system" ON "flights" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "flights" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("flights"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "reader" ON "flights" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("flights"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "system" ON "invoice_events" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "invoice_events" AS PERMISSIVE FOR ALL TO "tandem_caller" USING (exists (select from invoices i where i.id = "invoice_events"."invoice_id"));--> statement-breakpoint
+CREATE POLICY "system" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "tandem_caller" USING (exists (select from invoices i where i.id = "invoice_lines"."invoice_id"));--> statement-breakpoint
+CREATE POLICY "system" ON "invoices" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "invoices" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("invoices"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "invoices"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "system" ON "memberships" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "reader" ON "memberships" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("memberships"."user_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "memberships"."email" = (select nullif(current_setting('tandem.caller_email', true), '')::text) or "memberships"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "system" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint

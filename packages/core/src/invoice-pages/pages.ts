@@ -32,7 +32,11 @@ function stampOf({ voidedOn, paidOn }: IssuedInvoice) {
 
 function facts(entries: [Term, string | null][]) {
   const fact = ([name, value]: [Term, string | null]) =>
-    value && html`<div><h2>${term(name)}</h2><b>${value}</b></div>`;
+    value &&
+    html`<div>
+      <h2>${term(name)}</h2>
+      <b>${value}</b>
+    </div>`;
   return html`<section class="facts">${entries.map(fact)}</section>`;
 }
 

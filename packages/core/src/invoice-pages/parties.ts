@@ -5,7 +5,9 @@ import { html } from './markup';
 import { term, type Term } from './wording';
 
 function party(role: Term, name: string, address: Address | null, ids: [Term, string | null][]) {
-  const place = address ? [address.street, `${address.postcode} ${address.city}`, address.country] : [];
+  const place = address
+    ? [address.street, `${address.postcode} ${address.city}`, address.country]
+    : [];
   return html`<div>
     <h2>${term(role)}</h2>
     <p class="name">${name}</p>

@@ -1,1 +1,2 @@
+export { isLatin2 } from './latin-2';
 export * from './symbols';

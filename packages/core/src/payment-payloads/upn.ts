@@ -1,17 +1,16 @@
 import anyAscii from 'any-ascii';
-import { decode as fromLatin2 } from 'iso-8859-2';
 import { formatDate } from '../dates';
+import { isLatin2 } from '../payment-codes';
 import { oneLine, type Party, type PaymentOrder } from './order';
 
 const PARTY_LENGTH = 33;
 const PURPOSE_LENGTH = 42;
 const AMOUNT_DIGITS = 11;
 
-const LATIN_2 = new Set(fromLatin2(Uint8Array.from({ length: 256 }, (_, byte) => byte)));
 const PICTURE = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/u;
 
 function inLatin2(character: string): string {
-  if (LATIN_2.has(character)) return character;
+  if (isLatin2(character)) return character;
   // Transliterated, an emoji would become its name, as in ":parachute:".
   return PICTURE.test(character) ? '' : anyAscii(character);
 }

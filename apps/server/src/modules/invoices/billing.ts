@@ -1,5 +1,9 @@
 import { and, count, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
-import { MAX_INVOICE_FLIGHTS, type InvoiceLine, type UnbilledQuery } from '@tandem/core/api/invoices';
+import {
+  MAX_INVOICE_FLIGHTS,
+  type InvoiceLine,
+  type UnbilledQuery,
+} from '@tandem/core/api/invoices';
 import { addMonths, monthRange, wallClock } from '@tandem/core/dates';
 import { flightsOn } from '@tandem/core/invoices';
 import { withSystemRights } from '../../adapters/database/rights';

@@ -10,7 +10,6 @@ import {
 } from '@tandem/core/invoices';
 import { updateById } from '../../adapters/database/rows';
 import { findContacts } from '../contacts';
-import { operators } from '../operators';
 import { priceFlights } from './billing';
 import { assertMayWrite, type IssuerCall } from './issuers';
 import { completeInvoice, type OpenInvoice } from './queries';
@@ -22,8 +21,10 @@ function unknown(field: string, message: string): ApiError {
 }
 
 async function assertRecipient(call: IssuerCall, recipientOperatorId: string): Promise<void> {
-  const known = call.operatorId ? [] : await findContacts(call, eq(operators.id, recipientOperatorId));
-  if (known.length === 0) throw unknown('recipientOperatorId', 'That is not one of your operators');
+  const known = call.operatorId ? [] : await findContacts(call);
+  if (!known.some(({ id }) => id === recipientOperatorId)) {
+    throw unknown('recipientOperatorId', 'That is not one of your operators');
+  }
 }
 
 async function replacedNumber({ db, issuersOwn }: IssuerCall, replacesId: string) {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Invoice, InvoiceListQuery } from '@tandem/core/api/invoices';
 import { instant } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
-import { keyset } from '../../adapters/database/paging';
+import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { asIssuer, type IssuerCall } from './issuers';
@@ -76,7 +76,10 @@ export async function findInvoice(call: Call, invoiceId: string): Promise<Invoic
   return completeInvoice(opened, opened.row);
 }
 
-export async function pageOfInvoices(call: IssuerCall, { status, cursor, limit }: InvoiceListQuery) {
+export async function pageOfInvoices(
+  call: IssuerCall,
+  { status, cursor, limit }: InvoiceListQuery,
+) {
   const inStatus = status === 'overdue' ? overdue(call) : status && eq(invoices.status, status);
   const rows = await call.db
     .select()
@@ -88,6 +91,7 @@ export async function pageOfInvoices(call: IssuerCall, { status, cursor, limit }
 }
 
 export async function listInvoices(call: IssuerCall, query: InvoiceListQuery) {
+  await readInIndexOrder(call.db);
   const { items, nextCursor } = await pageOfInvoices(call, query);
   const drafts = items.filter(({ status }) => status === 'draft');
   const linesOf = await findLines(call, drafts);

@@ -1,0 +1,159 @@
+import { beforeEach, expect, test } from 'vitest';
+import { flightsApi } from '@tandem/core/api/flights';
+import { invoicesApi } from '@tandem/core/api/invoices';
+import {
+  addDraft,
+  addInvoice,
+  freeLine,
+  issue,
+  VAT_PAYER,
+  voidInvoice,
+} from '../../testing/invoices';
+import { addFlight, addSite, seedOperator } from '../../testing/samples';
+import { standInForSuite } from '../../testing/suite';
+
+const server = await standInForSuite();
+beforeEach(() => server.clock.set('2027-07-31T10:00:00Z'));
+
+const BILLED = { code: 'flightBilled' };
+
+/** One flight at the pilot's own site, sold for 150.00, of which the pilot gets 65.00. */
+async function flownForOperator() {
+  const [pilot, admin] = [await server.signIn(VAT_PAYER), await server.signIn(VAT_PAYER)];
+  const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot], ...VAT_PAYER });
+  const site = await addSite(pilot);
+  const fields = { operatorId, price: '150', pilotFee: '65', notes: 'Nervous passenger' };
+  const flight = await addFlight(pilot, site.id, fields);
+  const flightIds = [flight.id];
+  const sales = {
+    toOperator: () => addInvoice(pilot, { flightIds, recipientOperatorId: operatorId }),
+    toPassenger: () => addInvoice(pilot, { flightIds }),
+    toHotel: () => addInvoice(admin, { flightIds, issuerId: operatorId }),
+  };
+  return { pilot, admin, operatorId, site, flight, sales };
+}
+
+test.each([
+  ['toOperator', 'toHotel'],
+  ['toHotel', 'toOperator'],
+])('a flight is sold %s and then %s, and no third time', async (first, second) => {
+  const { sales } = await flownForOperator();
+
+  const invoices = { [first]: await sales[first](), [second]: await sales[second]() };
+
+  expect(invoices).toMatchObject({
+    toOperator: { issuerType: 'pilot', number: '2027-0001', netTotal: '65.00' },
+    toHotel: {
+      issuerType: 'operator',
+      issuer: { name: 'Sample Tandem d.o.o.' },
+      number: '2027-0001',
+      netTotal: '150.00',
+      lines: [{ description: 'Tandem flight, Kobala' }],
+    },
+  });
+  for (const sell of Object.values(sales)) await expect(sell()).rejects.toMatchObject(BILLED);
+});
+
+test.each([
+  ['toPassenger', 'toHotel'],
+  ['toHotel', 'toPassenger'],
+  ['toPassenger', 'toOperator'],
+])('a flight sold %s cannot be sold %s', async (first, second) => {
+  const { sales } = await flownForOperator();
+
+  await sales[first]();
+
+  await expect(sales[second]()).rejects.toMatchObject(BILLED);
+});
+
+test('at the same moment, a second sale succeeds and a double sale does not', async () => {
+  for (let round = 0; round < 3; round++) {
+    const [resale, double] = [(await flownForOperator()).sales, (await flownForOperator()).sales];
+
+    const resold = await Promise.allSettled([resale.toOperator(), resale.toHotel()]);
+    const doubled = await Promise.allSettled([double.toPassenger(), double.toHotel()]);
+
+    expect(resold.flatMap(({ reason }) => reason ?? [])).toEqual([]);
+    expect(doubled.flatMap(({ reason }) => reason ?? [])).toMatchObject([BILLED]);
+  }
+});
+
+test("voiding one sale leaves the other, and the flight's lock", async () => {
+  const { pilot, admin, flight, sales } = await flownForOperator();
+  const [toOperator, toHotel] = [await sales.toOperator(), await sales.toHotel()];
+  const remove = () => pilot.call(flightsApi.remove, { params: flight });
+
+  await voidInvoice(pilot, toOperator);
+
+  await expect(sales.toPassenger()).rejects.toMatchObject(BILLED);
+  await expect(remove()).rejects.toMatchObject(BILLED);
+  await voidInvoice(admin, toHotel);
+  await expect(remove()).resolves.toBeUndefined();
+});
+
+test('paid flights are suggested for the operator, and not for the customer', async () => {
+  const { pilot, admin, operatorId, site, flight } = await flownForOperator();
+  const paid = await addFlight(pilot, site.id, { operatorId, paymentMethod: 'cash' });
+  const direct = await addFlight(pilot, site.id, { startAt: '2027-06-30T10:00:00Z' });
+  await addFlight(pilot, site.id, { paymentMethod: 'card' });
+  const suggested = async (caller, query) => {
+    const { items } = await caller.call(invoicesApi.unbilledFlights, {
+      query: { ...query, only: 'suggested' },
+    });
+    return items.map(({ id }) => id).sort();
+  };
+  const unbilled = async (caller, query) =>
+    (await caller.call(invoicesApi.overview, { query })).unbilled;
+
+  expect(await suggested(pilot, { recipientOperatorId: operatorId })).toEqual(
+    [flight.id, paid.id].sort(),
+  );
+  expect(await suggested(pilot, {})).toEqual([direct.id]);
+  expect(await suggested(pilot, { from: '2027-07-01' })).toEqual([]);
+  expect(await suggested(admin, { issuerId: operatorId })).toEqual([flight.id]);
+  expect(await unbilled(pilot, {})).toEqual([
+    { month: '2027-07', operatorId, count: 2, total: '165.00' },
+    { month: '2027-06', operatorId: null, count: 1, total: '100.00' },
+  ]);
+  expect(await unbilled(admin, { issuerId: operatorId })).toEqual([
+    { month: '2027-07', operatorId: null, count: 1, total: '150.00' },
+  ]);
+});
+
+test("an operator sees only its own flights, and no pilot's notes or invoices", async () => {
+  const { pilot, admin, operatorId, site, flight, sales } = await flownForOperator();
+  const own = await addFlight(pilot, site.id);
+  const pilotsInvoice = await sales.toOperator();
+
+  const reply = await admin.send('GET', `/api/invoices/unbilled-flights?issuerId=${operatorId}`);
+
+  const text = await reply.text();
+  expect(JSON.parse(text).items).toMatchObject([{ id: flight.id, siteName: 'Kobala' }]);
+  expect(text).not.toContain('Nervous');
+  const refusals = [
+    () => addDraft(admin, { issuerId: operatorId, flightIds: [own.id] }),
+    () => addDraft(admin, { flightIds: [flight.id] }),
+    () => admin.call(invoicesApi.get, { params: pilotsInvoice }),
+  ];
+  for (const attempt of refusals) await expect(attempt()).rejects.toMatchObject({ status: 404 });
+});
+
+test("an operator's invoices are for its admins, while any of them has a plan", async () => {
+  const lapsed = await server.signIn({ trialEndsAt: '2027-07-01T00:00:00Z' });
+  const [admin, pilot] = [await server.signIn(), await server.signIn()];
+  const issuerId = await seedOperator(server, {
+    admins: [admin, lapsed],
+    pilots: [pilot],
+    ...VAT_PAYER,
+  });
+  const fields = { issuerId, lines: [freeLine('100')] };
+
+  const invoice = await issue(lapsed, await addDraft(admin, fields));
+
+  expect(invoice).toMatchObject({ status: 'issued', issuerId });
+  expect((await admin.call(invoicesApi.list, { query: {} })).items).toEqual([]);
+  await expect(addDraft(pilot, fields)).rejects.toMatchObject({ code: 'adminOnly' });
+  await expect(voidInvoice(pilot, invoice)).rejects.toMatchObject({ code: 'notFound' });
+  server.clock.set('2027-08-10T10:00:00Z');
+  await expect(addDraft(admin, fields)).rejects.toMatchObject({ code: 'operatorReadOnly' });
+});
