@@ -1,3 +1,4 @@
 export * from './csv';
 export * from './labels';
 export * from './rules';
+export * from './weather';

@@ -1,1 +1,3 @@
+export { describeCoordinates, formatCoordinates, readCoordinates, type Coordinates } from './coordinates';
+export * from './form';
 export * from './timezone';

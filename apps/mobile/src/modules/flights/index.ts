@@ -3,5 +3,5 @@ import type { Fact } from '@/theme/LeadBlock';
 export const TodayFigures: (props: { extraFacts: Fact[] }) => null = () => null;
 export const TodayFlights = () => null;
 export const LogActions = () => null;
-export const useLogbookSync = () => {};
-export const usePendingCount = (): number => 0;
+export { useLogbookSync, usePendingCount } from '@/modules/sync';
+export { markReviewAsked, useTodaysFlights } from './today';

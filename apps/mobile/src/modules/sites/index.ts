@@ -1,0 +1,2 @@
+export { SiteField } from './SiteField';
+export { useSites } from './use-sites';

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { usePlanState, openPaywall } from '@/data/plan';
+import { Button } from './Button';
+import { confirm } from './confirm';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  form: { problem: string | null; submit: () => unknown; formState: { isDirty: boolean } };
+  saveLabel: string;
+  /** A second button, such as Archive. */
+  otherAction?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet that makes an entry. It asks before typing is thrown away. */
+export function FormSheet({ title, form, saveLabel, otherAction, onClose, children }: Props) {
+  const readOnly = usePlanState() === 'readOnly';
+  const { isDirty } = form.formState;
+
+  async function close() {
+    const agreed =
+      !isDirty ||
+      (await confirm({
+        title: 'Discard your changes?',
+        message: 'What you typed here has not been saved.',
+        action: 'Discard',
+        cancel: 'Keep editing',
+        destructive: true,
+      }));
+    if (agreed) onClose();
+  }
+
+  // The sheet would lie over the paywall.
+  function leaveForPaywall() {
+    onClose();
+    openPaywall();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      problem={form.problem}
+      onClose={() => void close()}
+      actions={
+        <>
+          {otherAction}
+          <Button label={saveLabel} onPress={readOnly ? leaveForPaywall : form.submit} />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

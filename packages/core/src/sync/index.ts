@@ -1,0 +1,6 @@
+export * from './changes';
+export * from './engine';
+export * from './logbook';
+export type { Mirror } from './mirror';
+export type { Clock, SyncPorts, SyncStorage } from './ports';
+export { isUnsentWork, type QueuedWrite, type Write } from './writes';

@@ -1,0 +1,62 @@
+import { isApiError } from '../api/errors';
+import type { Flight } from '../api/flights';
+import { weatherApi, type WeatherRequest } from '../api/weather';
+import { DAY_MS } from '../dates';
+import { weatherRequestFor } from '../flights';
+import { indexById, type Mirror } from './mirror';
+import { persistentJob } from './persistent-job';
+import type { SyncPorts } from './ports';
+import { isRefusal } from './send';
+import type { Write } from './writes';
+
+/** A source holds only recent days, so asking ends this long after a flight was last saved. */
+const ASK_FOR_MS = 7 * DAY_MS;
+
+function lacksWeather({ windKmh, windDirDeg, tempC, weatherEstimated }: Flight): boolean {
+  return !weatherEstimated && [windKmh, windDirDeg, tempC].includes(null);
+}
+
+/** Finds weather for flights saved without it, apart from the queue, which it never holds up. */
+export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promise<void>) {
+  const { client, clock } = ports;
+  const wanted = new Map<string, WeatherRequest>();
+  const answered = new Set<string>();
+  const question = (flightId: string, request: WeatherRequest) =>
+    flightId + JSON.stringify(request);
+
+  function settle(flightId: string, request: WeatherRequest) {
+    answered.add(question(flightId, request));
+    wanted.delete(flightId);
+  }
+
+  const job = persistentJob(async () => {
+    for (const [flightId, request] of wanted) {
+      try {
+        const fields = await client(weatherApi.estimate, { body: request });
+        const moved = JSON.stringify(wanted.get(flightId)) !== JSON.stringify(request);
+        if (moved) continue;
+        await add({ kind: 'fillWeather', subjectId: flightId, fields });
+        settle(flightId, request);
+      } catch (error) {
+        if (isApiError(error, 'weatherNotSetUp')) wanted.forEach((each, id) => settle(id, each));
+        else if (isRefusal(error)) settle(flightId, request);
+        else throw error;
+      }
+    }
+  }, clock);
+
+  return {
+    notice({ flights, sites, deletedIds }: Mirror) {
+      const siteById = indexById(sites);
+      const savedSince = new Date(clock.now().getTime() - ASK_FOR_MS).toISOString();
+      for (const id of deletedIds) wanted.delete(id);
+      for (const flight of flights) {
+        const due = lacksWeather(flight) && flight.updatedAt > savedSince;
+        const request = due && weatherRequestFor(siteById.get(flight.siteId), flight.startAt);
+        if (request && !answered.has(question(flight.id, request))) wanted.set(flight.id, request);
+        else wanted.delete(flight.id);
+      }
+    },
+    job,
+  };
+}
