@@ -1,3 +1,8 @@
-export { describeCoordinates, formatCoordinates, readCoordinates, type Coordinates } from './coordinates';
+export {
+  describeCoordinates,
+  formatCoordinates,
+  readCoordinates,
+  type Coordinates,
+} from './coordinates';
 export * from './form';
 export * from './timezone';

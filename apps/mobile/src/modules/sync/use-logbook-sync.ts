@@ -26,6 +26,8 @@ export function useLogbookSync() {
 
   useEffect(() => {
     if (!entitled || !loaded) return;
-    inBackground(async () => currentSync().retry(({ refusal }) => refusal?.code === 'planRequired'));
+    inBackground(async () =>
+      currentSync().retry(({ refusal }) => refusal?.code === 'planRequired'),
+    );
   }, [entitled, loaded]);
 }
