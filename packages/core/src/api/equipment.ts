@@ -17,10 +17,15 @@ export const equipmentFields = z.object({
   retired: z.boolean().optional(),
 });
 
-export const newEquipment = equipmentFields.extend({ id });
+export const newEquipment = equipmentFields.extend({
+  id,
+  /** The operator's property, which stays in its fleet whoever leaves. For admins. */
+  ownedByOperator: z.boolean().optional(),
+});
 
 export const equipmentItem = z.object({
   id: z.string(),
+  /** Null when the operator owns it. */
   ownerId: z.string().nullable(),
   operatorId: z.string().nullable(),
   type: z.enum(EQUIPMENT_TYPES),
@@ -52,10 +57,17 @@ export const equipmentApi = {
   update: endpoint({
     method: 'PATCH',
     path: '/equipment/:id',
-    summary: 'Edit or retire an item',
+    summary: 'Edit an item, or bring it back from retirement',
     access: 'entry',
     params: byId,
     body: equipmentFields.partial(),
     reply: equipmentItem,
+  }),
+  retire: endpoint({
+    method: 'DELETE',
+    path: '/equipment/:id',
+    summary: 'Retire an item. Its alerts stop, and past flights keep its name',
+    access: 'signedIn',
+    params: byId,
   }),
 };

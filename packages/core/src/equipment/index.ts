@@ -1,1 +1,2 @@
+export * from './inspections';
 export * from './names';

@@ -1,1 +1,2 @@
+export { listEquipment } from './queries';
 export { equipment } from './tables';
