@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { MAX_IMAGE_BYTES } from '../adapters/images';
+import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
 import { createApi } from './api';
 import { handleError } from './errors';
@@ -17,6 +18,8 @@ import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
 const MAX_CALLS_A_MINUTE = 6000;
+/** Time to send a request: enough for the largest photo on a weak signal. */
+const MAX_REQUEST_MS = 120_000;
 
 async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 1, parts: 8 } });
@@ -38,6 +41,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_REQUEST_MS,
     trustProxy: services.settings.TRUST_PROXY ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -56,6 +60,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     transform: jsonSchemaTransform,
   });
   await app.register((scope) => serveApi(scope, services), { prefix: '/api' });
-  await serveWebApp(app);
+  await serveWebApp(app, WEB_APP_DIR);
   return app;
 }

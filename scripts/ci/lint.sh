@@ -1,0 +1,1 @@
+npm run lint -- --max-warnings 0
