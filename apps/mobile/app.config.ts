@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: skins.light.page,
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: identifier,
     config: { usesNonExemptEncryption: false },
@@ -27,22 +28,32 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: skins.light.accent,
+    },
     // Passengers' names and numbers are cached on the phone.
     allowBackup: false,
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-sharing',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { color: skins.light.accent }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: skins.light.accent }],
     [
       'expo-splash-screen',
-      { backgroundColor: skins.light.page, dark: { backgroundColor: skins.dark.page } },
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 140,
+        backgroundColor: skins.light.page,
+        dark: { image: './assets/splash-dark.png', backgroundColor: skins.dark.page },
+      },
     ],
     [
       'expo-calendar',

@@ -1,6 +1,7 @@
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
+import plugin from 'tailwindcss/plugin';
 import { columnWidth, fonts, radii, skins, typeScale } from './src/theme/tokens';
 
 function mapValues<From, To>(record: Record<string, From>, map: (from: From, key: string) => To) {
@@ -29,4 +30,13 @@ export default {
       maxWidth: { column: `${columnWidth}px` },
     },
   },
+  plugins: [
+    // The page has its colour before the app's script has loaded.
+    plugin(({ addBase }) =>
+      addBase({
+        body: { background: skins.light.page },
+        '@media (prefers-color-scheme: dark)': { body: { background: skins.dark.page } },
+      }),
+    ),
+  ],
 } satisfies Config;

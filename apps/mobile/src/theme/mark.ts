@@ -18,14 +18,15 @@ function cell(from: number, to: number) {
   return `${upper}L${on(LOWER, to)}A${LOWER.join(' ')} 0 0 0 ${on(LOWER, from)}Z`;
 }
 
-const disc = (x: number, y: number, r: number) =>
-  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
+/** A seated figure for a thick round stroke: a dot for the head, then back and legs. */
+const seated = (x: number, y: number) => `M${x} ${y}h0.01M${x + 0.6} ${y + 7}l1.6 6.5 8 1.5`;
 
 export const mark = {
   wing: CELL_ANGLES.slice(1)
     .map((to, index) => cell((CELL_ANGLES[index] ?? 0) + SEAM, to - SEAM))
     .join(''),
-  lines: [-62, -22, 22, 62].map((angle) => `M${on([39, 23], angle)}L50 74`).join(''),
+  lines: [-62, -22, 22, 62].map((angle) => `M${on([39, 23], angle)}L50 69`).join(''),
   lineWidth: 1.6,
-  crew: disc(45.5, 81.5, 5.5) + disc(56, 87.5, 5.5),
+  crew: seated(44, 74) + seated(54.5, 76.5),
+  crewWidth: 5.6,
 };

@@ -5,7 +5,7 @@ const shared = {
   'on-accent': '#FFFCF5',
   'on-lead': '#FBF3E2',
   'lead-label': '#F0A184',
-  scrim: '#17110C99',
+  scrim: '#0A0705A6',
   // A viewfinder, a scanned page and a payment code look the same in both skins.
   night: '#17110C',
   paper: '#FFFFFF',

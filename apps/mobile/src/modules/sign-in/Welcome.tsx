@@ -19,7 +19,14 @@ export function Welcome() {
           <G transform="translate(226 8) rotate(9) scale(0.95)">
             <Path d={mark.wing} fill={colours['lead-label']} />
             <Path d={mark.lines} stroke={colours['on-lead']} strokeWidth={mark.lineWidth / 2} />
-            <Path d={mark.crew} fill={colours['on-lead']} />
+            <Path
+              d={mark.crew}
+              fill="none"
+              stroke={colours['on-lead']}
+              strokeWidth={mark.crewWidth}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
           </G>
         </Svg>
       </View>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type Href, router } from 'expo-router';
 import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
@@ -8,10 +9,11 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useCompanyTools } from '@/modules/operators';
 import { Card } from '@/theme/Card';
 import { type Glyph, IconSquare } from '@/theme/Icon';
+import { ItemCard } from '@/theme/ItemCard';
 import { Text } from '@/theme/Text';
 
 interface Destination {
@@ -31,24 +33,43 @@ const DESTINATIONS: Destination[] = [
   { label: 'Statistics', href: '/statistics', icon: ChartBarIcon },
   { label: 'Roster', href: '/roster', icon: UsersThreeIcon, needs: 'roster' },
   { label: 'Reservations', href: '/reservations', icon: AddressBookIcon, needs: 'reservations' },
-  { label: 'Operators', href: '/operators', icon: BuildingsIcon },
 ];
+
+const OPERATORS: Destination = { label: 'Operators', href: '/operators', icon: BuildingsIcon };
 
 export function Destinations() {
   const tools = useCompanyTools();
+  const largeText = useWindowDimensions().fontScale > 1.15;
+  const own = DESTINATIONS.filter(({ needs }) => !needs || tools[needs]);
+  // A solo pilot's Operators would be alone on its line, so it takes the line and explains itself.
+  const tiles = tools.roster ? [...own, OPERATORS] : own;
+
   return (
-    <View role="navigation" className="flex-row flex-wrap gap-2.5">
-      {DESTINATIONS.filter(({ needs }) => !needs || tools[needs]).map(({ label, href, icon }) => (
-        <Card
-          key={label}
-          bare
-          className="min-w-[30%] grow items-center gap-2 px-1 py-3"
-          onPress={() => router.push(href)}
-        >
-          <IconSquare icon={icon} />
-          <Text variant="caption">{label}</Text>
-        </Card>
-      ))}
+    <View role="navigation" className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        {tiles.map(({ label, href, icon }) => (
+          <Card
+            key={label}
+            bare
+            className={clsx(
+              'grow items-center gap-2 py-3 web:min-w-[5.5rem]',
+              largeText ? 'basis-[45%]' : 'basis-[30%]',
+            )}
+            onPress={() => router.push(href)}
+          >
+            <IconSquare icon={icon} />
+            <Text variant="caption">{label}</Text>
+          </Card>
+        ))}
+      </View>
+      {!tools.roster && (
+        <ItemCard
+          icon={OPERATORS.icon}
+          title={OPERATORS.label}
+          detail="The companies you fly for"
+          onPress={() => router.push(OPERATORS.href)}
+        />
+      )}
     </View>
   );
 }

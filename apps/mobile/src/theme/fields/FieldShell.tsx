@@ -46,12 +46,12 @@ interface BoxProps {
 }
 
 export function FieldBox({ invalid, focused, disabled, children }: BoxProps) {
-  const restingEdge = focused ? 'border-accent-text' : 'border-edge';
+  const restingEdge = focused ? 'border-ink' : 'border-edge';
   return (
     <View
       className={clsx(
         'min-h-[52px] flex-row items-center rounded-field border web:focus-within:outline web:focus-within:outline-1',
-        invalid ? 'border-danger web:outline-danger' : `${restingEdge} web:outline-accent-text`,
+        invalid ? 'border-danger web:outline-danger' : `${restingEdge} web:outline-ink`,
         disabled ? 'bg-line' : 'bg-card',
       )}
     >
