@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { watchNetwork } from '@/adapters/network';
 import { queryClient } from '@/data/cache';
 import { ConfirmHost } from '@/theme/confirm';
@@ -10,6 +9,7 @@ import { useFontsSettled } from '@/theme/fonts';
 import { KeyboardProvider } from '@/theme/keyboard';
 import { restoreSkinChoice, SkinScope } from '@/theme/skin';
 import { ToastHost } from '@/theme/ToastHost';
+import { GestureRoot } from './GestureRoot';
 import { SystemSkin } from './SystemSkin';
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,7 +30,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <SystemSkin />
@@ -41,6 +41,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
           </SkinScope>
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@tandem/core/api/errors';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { Button } from './Button';
 import { confirm } from './confirm';
@@ -8,21 +8,22 @@ import { ToastHost } from './ToastHost';
 jest.useFakeTimers();
 
 const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const tap = () => fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+const tap = () => user.press(screen.getByRole('button', { name: 'Save' }));
 
 test('a double tap counts once, and so do taps while the work goes on', async () => {
   const save = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 2000)));
   render(<Button label="Save" onPress={save} />);
 
-  tap();
-  tap();
+  await tap();
+  await tap();
   await wait(1000);
-  tap();
+  await tap();
   expect(screen.getByRole('button')).toBeBusy();
   expect(save).toHaveBeenCalledTimes(1);
 
   await wait(1000);
-  tap();
+  await tap();
   expect(save).toHaveBeenCalledTimes(2);
 });
 
@@ -36,7 +37,7 @@ test.each([
       <ToastHost />
     </>,
   );
-  tap();
+  await tap();
   await wait(500);
   expect(screen.getByText(words)).toBeOnTheScreen();
 });

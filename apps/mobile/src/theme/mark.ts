@@ -27,6 +27,6 @@ export const mark = {
     .join(''),
   lines: [-62, -22, 22, 62].map((angle) => `M${on([39, 23], angle)}L50 69`).join(''),
   lineWidth: 1.6,
-  crew: seated(44, 74) + seated(54.5, 76.5),
+  crew: seated(44, 74) + seated(54.8, 76),
   crewWidth: 5.6,
 };

@@ -6,6 +6,9 @@ import { MomentInput } from './MomentInput';
 import { Select } from './Select';
 
 jest.useFakeTimers();
+jest.mock('@react-native-picker/picker', () => ({
+  Picker: Object.assign(() => null, { Item: () => null }),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
@@ -44,7 +47,9 @@ describe('on iOS', () => {
 });
 
 describe('on Android', () => {
-  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
   test('an unset picker does not pass its first option off as chosen', () => {
     render(<Select label="Site" options={sites} value="" onChange={onChange} />);
