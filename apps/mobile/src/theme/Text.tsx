@@ -11,7 +11,7 @@ const variants = {
   body: 'font-regular text-body',
   detail: 'font-regular text-detail',
   caption: 'font-strong text-detail',
-  label: 'font-mono text-label uppercase tracking-[1.2px]',
+  label: 'font-label text-label uppercase tracking-[1.2px]',
   pill: 'font-strong text-label',
 };
 

@@ -9,7 +9,7 @@ export function useFontsSettled() {
   const [loaded, error] = useFonts({
     [fonts.regular]: SpaceGrotesk_400Regular,
     [fonts.strong]: SpaceGrotesk_600SemiBold,
-    [fonts.mono]: JetBrainsMono_500Medium,
+    [fonts.label]: JetBrainsMono_500Medium,
   });
   return loaded || error !== null;
 }

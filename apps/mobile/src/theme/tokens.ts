@@ -61,7 +61,7 @@ export const raised = { boxShadow: '0 2px 8px #4A32141A' };
 export const fonts = {
   regular: 'SpaceGrotesk_400Regular',
   strong: 'SpaceGrotesk_600SemiBold',
-  mono: 'JetBrainsMono_500Medium',
+  label: 'JetBrainsMono_500Medium',
 };
 
 /** Size and line height. */

@@ -30,7 +30,7 @@ export function FieldShell({ label, hint, error, className, children }: ShellPro
 export function FieldNote({ hint, error }: Pick<ShellProps, 'hint' | 'error'>) {
   if (error) {
     return (
-      <Text role="alert" variant="caption" colour="danger">
+      <Text role="alert" aria-live="polite" variant="caption" colour="danger">
         {error}
       </Text>
     );

@@ -42,6 +42,7 @@ export function TextField<Values extends FieldValues, Parsed>(props: Props<Value
         {...{ placeholder, autoFocus, autoComplete, onSubmitEditing, returnKeyType }}
         ref={attach}
         label={accessibilityLabel}
+        accessibilityHint={shell.error ?? shell.hint}
         value={text}
         invalid={Boolean(shell.error)}
         disabled={props.disabled}
