@@ -1,4 +1,7 @@
 export * from './csv';
+export * from './day';
+export * from './form';
 export * from './labels';
+export * from './prefill';
 export * from './rules';
 export * from './weather';

@@ -4,3 +4,4 @@ export * from './logbook';
 export type { Mirror } from './mirror';
 export type { Clock, SyncPorts, SyncStorage } from './ports';
 export { isUnsentWork, type QueuedWrite, type Write } from './writes';
+export * from './totals';

@@ -1,1 +1,2 @@
+export { OperatorField } from './OperatorField';
 export { useContacts } from './use-contacts';

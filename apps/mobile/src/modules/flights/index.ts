@@ -1,7 +1,5 @@
-import type { Fact } from '@/theme/LeadBlock';
-
-export const TodayFigures: (props: { extraFacts: Fact[] }) => null = () => null;
-export const TodayFlights = () => null;
-export const LogActions = () => null;
 export { useLogbookSync, usePendingCount } from '@/modules/sync';
+export { LogActions } from './LogActions';
 export { markReviewAsked, useTodaysFlights } from './today';
+export { TodayFigures } from './TodayFigures';
+export { TodayFlights } from './TodayFlights';

@@ -1,5 +1,7 @@
+export { unsentPill } from './pill';
 export {
   currentLogbook,
+  currentSync,
   pendingFlights,
   queueWrite,
   refreshLogbook,

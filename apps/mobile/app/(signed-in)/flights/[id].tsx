@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EditFlightScreen } from '@/modules/flights/EditFlightScreen';
+
+export default function FlightRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditFlightScreen key={id} id={id} />;
+}

@@ -1,0 +1,1 @@
+export { LogDayScreen as default } from '@/modules/flights/LogDayScreen';

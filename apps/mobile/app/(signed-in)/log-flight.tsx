@@ -1,0 +1,1 @@
+export { LogFlightScreen as default } from '@/modules/flights/LogFlightScreen';

@@ -1,0 +1,62 @@
+import type { Contact } from '@tandem/core/api/contacts';
+import { formatEuros } from '@tandem/core/money';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
+import { useState } from 'react';
+import { withPlan } from '@/data/plan';
+import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { Empty } from '@/theme/Empty';
+import { ItemCard } from '@/theme/ItemCard';
+import { Loaded } from '@/theme/Loaded';
+import { Screen } from '@/theme/Screen';
+import { ContactSheet } from './ContactSheet';
+
+function detailOf({ usualFee, address }: Contact) {
+  return [usualFee && `${formatEuros(usualFee)} a flight`, address?.city]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ContactsScreen() {
+  const [editing, setEditing] = useState<{ contact?: Contact } | null>(null);
+  const edit = withPlan((contact?: Contact) => setEditing({ contact }));
+  return (
+    <Screen
+      title="Private operators"
+      onRefresh={refreshLogbook}
+      actions={<Button label="Add an operator" onPress={() => edit()} />}
+    >
+      <Loaded
+        query={useLogbookQuery()}
+        isEmpty={({ contacts }) => !contacts.some(({ isPrivate }) => isPrivate)}
+        empty={
+          <Empty
+            icon={BuildingsIcon}
+            title="No private operators"
+            message="Add an operator that does not use this app, to tag, filter and bill your flights for it."
+          />
+        }
+      >
+        {({ contacts, unsent }) =>
+          contacts
+            .filter(({ isPrivate }) => isPrivate)
+            .sort((a, b) => Number(a.archived) - Number(b.archived))
+            .map((contact) => (
+              <ItemCard
+                key={contact.id}
+                icon={BuildingsIcon}
+                title={contact.name}
+                detail={detailOf(contact)}
+                pill={
+                  unsentPill(unsent.get(contact.id)) ??
+                  (contact.archived ? { label: 'Archived' } : null)
+                }
+                onPress={() => edit(contact)}
+              />
+            ))
+        }
+      </Loaded>
+      {editing && <ContactSheet {...editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { type FieldValues, useWatch } from 'react-hook-form';
+import { AddablePickerField } from '@/theme/fields/AddablePickerField';
+import type { ChoiceFieldProps } from '@/theme/fields/use-choice-field';
+import { ContactSheet } from './ContactSheet';
+import { useContacts } from './use-contacts';
+
+/** Picks the operator that a flight was flown for, or adds a private one. */
+export function OperatorField<Values extends FieldValues, Parsed>(
+  props: ChoiceFieldProps<Values, Parsed>,
+) {
+  const chosen: unknown = useWatch({ control: props.control, name: props.name });
+  const options = useContacts()
+    .filter(({ id, archived }) => !archived || id === chosen)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <AddablePickerField
+      {...props}
+      options={[{ value: '', label: 'None, my own passenger' }, ...options]}
+      addLabel="Add an operator"
+      renderSheet={(sheet) => <ContactSheet {...sheet} />}
+    />
+  );
+}

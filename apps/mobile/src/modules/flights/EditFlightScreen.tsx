@@ -1,0 +1,103 @@
+import { type Flight, flightsApi } from '@tandem/core/api/flights';
+import { formatDate } from '@tandem/core/dates';
+import { enteredFlight, isBilled, typedFlight } from '@tandem/core/flights';
+import { changedFields } from '@tandem/core/sync';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { withPlan } from '@/data/plan';
+import { useApi } from '@/data/queries';
+import { currentSync, queueWrite, useLogbook, useSyncState } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { confirm } from '@/theme/confirm';
+import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
+import { Loaded } from '@/theme/Loaded';
+import { goBack } from '@/theme/navigation';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { showToast } from '@/theme/toast';
+import { FlightFields } from './FlightFields';
+import { timezoneOfSite } from './timezone';
+import { useFlightForm } from './use-flight-form';
+
+const TITLE = 'Flight';
+
+export function EditFlightScreen({ id }: { id: string }) {
+  const onPhone = useLogbook().flights.find((flight) => flight.id === id);
+  const loaded = useSyncState((state) => state.loaded);
+  const [opened, setOpened] = useState<Flight>();
+  const older = useApi(
+    flightsApi.get,
+    { params: { id } },
+    { enabled: loaded && !onPhone && !opened },
+  );
+
+  // Changes are measured against the flight as it was opened, whatever syncs in meanwhile.
+  const found = onPhone ?? (older.isFetching ? undefined : older.data);
+  if (!opened && found) setOpened(found);
+  if (opened) return <EditFlightForm flight={opened} />;
+  return (
+    <Screen title={TITLE} back="/logbook">
+      <Loaded query={{ ...older, data: undefined }}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function EditFlightForm({ flight }: { flight: Flight }) {
+  const { sites, unsent } = useLogbook();
+  const refused = unsent.get(flight.id)?.refused;
+  const about = { subjectId: flight.id, flight };
+  const [deleted, setDeleted] = useState(false);
+
+  const form = useFlightForm(
+    { ...typedFlight(flight), shownAt: flight.startAt, estimating: false, typedWeather: [] },
+    async (parsed) => {
+      const fields = changedFields(flight, enteredFlight(parsed, timezone, flight.startAt));
+      if (Object.keys(fields).length > 0)
+        await queueWrite({ kind: 'editFlight', ...about, fields });
+      else if (refused) await currentSync().retry(({ id }) => id === refused.id);
+      showToast('Flight saved');
+      goBack('/logbook');
+    },
+  );
+  const siteId = useWatch({ control: form.control, name: 'siteId' });
+  const timezone = siteId === flight.siteId ? flight.timezone : timezoneOfSite(sites, siteId);
+  useLeaveGuard({ ...form, hasUnsavedWork: () => !deleted && form.hasUnsavedWork() });
+
+  async function remove() {
+    const agreed = await confirm({
+      title: 'Delete this flight?',
+      message: 'It leaves your logbook and your totals for good.',
+      action: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await queueWrite({ kind: 'deleteFlight', ...about });
+    setDeleted(true);
+    showToast('Flight deleted');
+    goBack('/logbook');
+  }
+
+  const billed = isBilled(flight);
+  return (
+    <Screen
+      title={TITLE}
+      aside={formatDate(flight.localDate, 'full')}
+      back="/logbook"
+      problem={form.problem}
+      actions={
+        <>
+          {!billed && <Button variant="secondary" label="Delete" onPress={remove} />}
+          <Button label="Save flight" onPress={withPlan(form.submit)} />
+        </>
+      }
+    >
+      {refused?.refusal && (
+        <Notice tone="danger" title="The server refused this" message={refused.refusal.message} />
+      )}
+      {billed && (
+        <Notice message="This flight is on an issued invoice. Void the invoice to change its price, fee, date or operator, or to delete it." />
+      )}
+      <FlightFields form={form} timezone={timezone} billed={billed} />
+    </Screen>
+  );
+}

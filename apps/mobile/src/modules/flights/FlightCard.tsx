@@ -1,0 +1,27 @@
+import type { Flight } from '@tandem/core/api/flights';
+import { earningsOf, isBilled } from '@tandem/core/flights';
+import { formatEuros } from '@tandem/core/money';
+import type { Logbook } from '@tandem/core/sync';
+import { router } from 'expo-router';
+import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
+import { unsentPill } from '@/modules/sync';
+import { ItemCard } from '@/theme/ItemCard';
+import { flightDetail, flightTitle } from './wording';
+
+export const openFlight = (id: string) => router.push(`/flights/${id}`);
+
+export function FlightCard({ flight, logbook }: { flight: Flight; logbook: Logbook }) {
+  const unsent = logbook.unsent.get(flight.id);
+  const reason = unsent?.refused?.refusal?.message;
+  return (
+    <ItemCard
+      icon={ParachuteIcon}
+      iconTone={reason ? 'danger' : 'accent'}
+      title={flightTitle(flight, logbook.names)}
+      detail={[flightDetail(flight), reason].filter(Boolean).join('\n')}
+      amount={formatEuros(earningsOf(flight))}
+      pill={unsentPill(unsent) ?? (isBilled(flight) ? { label: 'Billed' } : null)}
+      onPress={() => openFlight(flight.id)}
+    />
+  );
+}

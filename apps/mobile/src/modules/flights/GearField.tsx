@@ -1,0 +1,55 @@
+import { equipmentFields } from '@tandem/core/api/equipment';
+import { equipmentName } from '@tandem/core/equipment';
+import { useState } from 'react';
+import { type FieldValues, useWatch } from 'react-hook-form';
+import { newId } from '@/adapters/ids';
+import { queueWrite, useLogbook } from '@/modules/sync';
+import { AddablePickerField, type AddingProps } from '@/theme/fields/AddablePickerField';
+import { TextField } from '@/theme/fields/TextField';
+import type { ChoiceFieldProps } from '@/theme/fields/use-choice-field';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { FormSheet } from '@/theme/FormSheet';
+import { Text } from '@/theme/Text';
+
+interface Gear {
+  type: 'wing' | 'harness';
+}
+
+/** Picks a wing or a harness, or adds one. */
+export function GearField<Values extends FieldValues, Parsed>({
+  type,
+  ...props
+}: ChoiceFieldProps<Values, Parsed> & Gear) {
+  const chosen: unknown = useWatch({ control: props.control, name: props.name });
+  const options = useLogbook()
+    .equipment.filter((item) => (item.type === type && !item.retired) || item.id === chosen)
+    .map((item) => ({ value: item.id, label: equipmentName(item) }));
+  return (
+    <AddablePickerField
+      {...props}
+      options={[{ value: '', label: 'Not recorded' }, ...options]}
+      addLabel={`Add a ${type}`}
+      renderSheet={(sheet) => <GearSheet type={type} {...sheet} />}
+    />
+  );
+}
+
+function GearSheet({ type, onClose, onSaved }: AddingProps & Gear) {
+  const [subjectId] = useState(newId);
+  const form = useSchemaForm({
+    schema: equipmentFields,
+    defaultValues: { type, make: '', model: '' },
+    async onSubmit(fields) {
+      await queueWrite({ kind: 'addEquipment', subjectId, fields });
+      onSaved?.(subjectId);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title={`New ${type}`} form={form} saveLabel={`Save ${type}`} onClose={onClose}>
+      <TextField control={form.control} name="make" kind="name" label="Maker" autoFocus />
+      <TextField control={form.control} name="model" kind="name" label="Model" />
+      <Text variant="detail">Add its serial number and inspection dates under Equipment.</Text>
+    </FormSheet>
+  );
+}

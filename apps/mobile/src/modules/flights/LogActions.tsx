@@ -1,0 +1,53 @@
+import { enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
+import { formatEuros } from '@tandem/core/money';
+import { router } from 'expo-router';
+import { newId } from '@/adapters/ids';
+import { currentProfile } from '@/data/account';
+import { now } from '@/data/clock';
+import { withPlan } from '@/data/plan';
+import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { showToast } from '@/theme/toast';
+import { timezoneOfSite } from './timezone';
+
+export const openLogFlight = withPlan(() => router.push('/log-flight'));
+
+async function takeBack(subjectId: string) {
+  const flight = currentLogbook().flights.find(({ id }) => id === subjectId);
+  if (flight) await queueWrite({ kind: 'deleteFlight', subjectId, flight });
+}
+
+/** Logs what Log flight would offer. With its site archived there is a choice to make first. */
+async function repeatLastFlight() {
+  const logbook = currentLogbook();
+  const at = now().toISOString();
+  const parsed = flightForm.safeParse(prefilledFlight(logbook, currentProfile(), at)).data;
+  if (!parsed) return openLogFlight();
+
+  const { siteId, price } = parsed;
+  const entry = {
+    ...enteredFlight(parsed, timezoneOfSite(logbook.sites, siteId), at),
+    id: newId(),
+  };
+  await queueWrite({ kind: 'logFlights', entries: [entry] });
+  showToast(`Logged again: ${logbook.names.get(siteId)}, ${formatEuros(price)}`, {
+    undo: () => takeBack(entry.id),
+  });
+}
+
+export function LogActions() {
+  const hasFlown = useSyncState(({ logbook }) => logbook.flights.length > 0);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Log day"
+        onPress={withPlan(() => router.push('/log-day'))}
+      />
+      {hasFlown && (
+        <Button variant="secondary" label="Repeat" onPress={withPlan(repeatLastFlight)} />
+      )}
+      <Button label="Log flight" onPress={openLogFlight} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useLogbookQuery } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { SectionLabel } from '@/theme/SectionLabel';
+import { Text } from '@/theme/Text';
+import { FlightCard } from './FlightCard';
+import { RefusedNotice } from './RefusedNotice';
+import { useTodaysFlights } from './today';
+
+/** More would push the destinations out of sight. */
+const SHOWN_AT_FIRST = 3;
+
+export function TodayFlights() {
+  const { data: logbook, error } = useLogbookQuery();
+  const flights = useTodaysFlights();
+  const [showingAll, setShowingAll] = useState(false);
+  const whileUnknown = error ? 'Your log did not load. You can still log flights.' : 'Loading…';
+  return (
+    <>
+      <RefusedNotice />
+      <SectionLabel>Today’s flights</SectionLabel>
+      {flights.length === 0 && (
+        <Text colour="muted" className="pb-2">
+          {logbook ? 'None yet. Log one after you land, signal or not.' : whileUnknown}
+        </Text>
+      )}
+      {logbook &&
+        flights
+          .slice(0, showingAll ? undefined : SHOWN_AT_FIRST)
+          .map((flight) => <FlightCard key={flight.id} flight={flight} logbook={logbook} />)}
+      {flights.length > SHOWN_AT_FIRST && (
+        <Button
+          variant="quiet"
+          className="-my-2"
+          label={showingAll ? 'Show fewer' : `Show all ${flights.length}`}
+          onPress={() => setShowingAll(!showingAll)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { copiedDown, dayForm, type FollowingField, type TypedDay } from '@tandem/core/flights';
+import { changedFields } from '@tandem/core/sync';
+import type { FieldPath } from 'react-hook-form';
+import type { z } from 'zod';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+
+export function useDayForm(
+  defaultValues: TypedDay,
+  onSubmit: (parsed: z.output<typeof dayForm>) => Promise<void>,
+) {
+  const form = useSchemaForm({ schema: dayForm, defaultValues, onSubmit });
+
+  function copyDown() {
+    const day = form.getValues();
+    copiedDown(day).forEach((row, index) => {
+      for (const [name, value] of Object.entries(changedFields(day.rows[index] ?? {}, row))) {
+        const path = `rows.${index}.${name}` as FieldPath<TypedDay>;
+        form.setValue(path, value, { shouldValidate: form.getFieldState(path).invalid });
+      }
+    });
+  }
+
+  /** The pilot has set this cell: it stops following the row above, and those below follow it. */
+  function noteEdit(index: number, name: FollowingField) {
+    const own = form.getValues(`rows.${index}.own`);
+    if (!own.includes(name)) form.setValue(`rows.${index}.own`, [...own, name]);
+    copyDown();
+  }
+
+  return { ...form, copyDown, noteEdit };
+}
+
+export type DayForm = ReturnType<typeof useDayForm>;

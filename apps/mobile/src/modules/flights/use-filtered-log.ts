@@ -1,0 +1,50 @@
+import { type FlightFilter, flightsApi } from '@tandem/core/api/flights';
+import { matchesFilter } from '@tandem/core/flights';
+import { logbookTotals, olderPart, withServerFlights } from '@tandem/core/sync';
+import { useMemo } from 'react';
+import { useApi, usePagedApi } from '@/data/queries';
+import { useLogbook, useSyncState } from '@/modules/sync';
+
+function useOlderPart(filter: FlightFilter) {
+  const partialThrough = useSyncState(({ mirror }) => mirror.partialThrough);
+  return olderPart(filter, partialThrough);
+}
+
+/** The flights on the phone, and after them the server's older ones, a page at a time. */
+export function useFilteredFlights(filter: FlightFilter) {
+  const logbook = useLogbook();
+  const query = useOlderPart(filter);
+  const older = usePagedApi(flightsApi.list, { query: query ?? {} }, { enabled: Boolean(query) });
+  const fetched = query && older.data;
+  const flights = useMemo(
+    () =>
+      withServerFlights(logbook, fetched ?? []).filter((flight) => matchesFilter(flight, filter)),
+    [logbook, fetched, filter],
+  );
+  return {
+    flights,
+    /** Whether there may be more after the last one. */
+    hasMore: query !== undefined && (!fetched || older.hasMore),
+    loadingMore: query !== undefined && !older.error && (!fetched || older.loadingMore),
+    olderFailure: query && older.error,
+    loadMore: older.loadMore,
+    retry: older.refetch,
+  };
+}
+
+/** Null while the server's part is on its way. Where that fails, `onlyOnPhone` says so. */
+export function useTotals(filter: FlightFilter) {
+  const logbook = useLogbook();
+  const query = useOlderPart(filter);
+  const { data, error } = useApi(
+    flightsApi.totals,
+    { query: query ?? {} },
+    { enabled: Boolean(query) },
+  );
+  const through = query?.to;
+  return useMemo(() => {
+    if (through && !data && !error) return null;
+    const older = through && data ? { through, totals: data } : undefined;
+    return { ...logbookTotals(logbook, filter, older), onlyOnPhone: Boolean(through) && !data };
+  }, [logbook, filter, through, data, error]);
+}

@@ -1,0 +1,22 @@
+import { flightForm, type TypedFlight } from '@tandem/core/flights';
+import type { z } from 'zod';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+
+export const WEATHER_FIELDS = ['windKmh', 'windDirDeg', 'tempC'] as const;
+
+export type FlightValues = TypedFlight & {
+  /** The instant that the date and time were filled in from. */
+  shownAt: string;
+  /** Whether an estimate fills the weather fields, all but those in `typedWeather`. */
+  estimating: boolean;
+  typedWeather: (typeof WEATHER_FIELDS)[number][];
+};
+
+export function useFlightForm(
+  defaultValues: FlightValues,
+  onSubmit: (parsed: z.output<typeof flightForm>, typed: FlightValues) => Promise<void>,
+) {
+  return useSchemaForm({ schema: flightForm, defaultValues, onSubmit });
+}
+
+export type FlightForm = ReturnType<typeof useFlightForm>;

@@ -1,0 +1,30 @@
+import type { Flight, FlightTotals } from '@tandem/core/api/flights';
+import { formatMinutes, wallClock } from '@tandem/core/dates';
+import { countOf } from '@tandem/core/fields';
+import { formatWind, PAYMENT_LABELS, SOURCE_LABELS, type TypedFlight } from '@tandem/core/flights';
+
+type Names = ReadonlyMap<string, string>;
+
+export const joined = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+export function flightTitle({ siteId, passengerName, passengerSource }: Flight, names: Names) {
+  return joined(names.get(siteId), passengerName || SOURCE_LABELS[passengerSource].toLowerCase());
+}
+
+export function flightDetail(flight: Flight) {
+  const { time } = wallClock(flight.startAt, flight.timezone);
+  return joined(time, formatMinutes(flight.durationMin), formatWind(flight));
+}
+
+export function gearSummary(
+  { wingId, harnessId, paymentMethod }: Pick<TypedFlight, 'wingId' | 'harnessId' | 'paymentMethod'>,
+  names: Names,
+) {
+  const payments: Record<string, string> = PAYMENT_LABELS;
+  return joined(names.get(wingId), names.get(harnessId), payments[paymentMethod]);
+}
+
+export function flightsAndAirtime({ flights, minutes }: Omit<FlightTotals, 'earnings'>) {
+  return joined(countOf(flights, 'flight'), formatMinutes(minutes));
+}
