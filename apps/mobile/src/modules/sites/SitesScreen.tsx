@@ -1,0 +1,64 @@
+import type { Site } from '@tandem/core/api/sites';
+import type { Logbook } from '@tandem/core/sync';
+import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
+import { useState } from 'react';
+import { withPlan } from '@/data/plan';
+import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { Empty } from '@/theme/Empty';
+import { ItemCard } from '@/theme/ItemCard';
+import { Loaded } from '@/theme/Loaded';
+import { Screen } from '@/theme/Screen';
+import { SiteSheet } from './SiteSheet';
+
+function detailOf({ altitudeM, lat, timezone, operatorId }: Site, { names }: Logbook) {
+  return [
+    operatorId && `Shared with ${names.get(operatorId) ?? 'an operator'}`,
+    altitudeM !== null && `${altitudeM} m`,
+    lat === null ? 'No coordinates' : timezone,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function SitesScreen() {
+  const [open, setOpen] = useState<{ site?: Site } | null>(null);
+  return (
+    <Screen
+      title="Sites"
+      onRefresh={refreshLogbook}
+      actions={<Button label="Add a site" onPress={withPlan(() => setOpen({}))} />}
+    >
+      <Loaded
+        query={useLogbookQuery()}
+        isEmpty={({ sites }) => sites.length === 0}
+        empty={
+          <Empty
+            icon={MountainsIcon}
+            title="No sites yet"
+            message="Add the launches that you fly from. With coordinates, flights there get their weather."
+          />
+        }
+      >
+        {(logbook) =>
+          [...logbook.sites]
+            .sort((a, b) => Number(a.archived) - Number(b.archived))
+            .map((site) => (
+              <ItemCard
+                key={site.id}
+                icon={MountainsIcon}
+                title={site.name}
+                detail={detailOf(site, logbook)}
+                pill={
+                  unsentPill(logbook.unsent.get(site.id)) ??
+                  (site.archived ? { label: 'Archived' } : null)
+                }
+                onPress={() => setOpen({ site })}
+              />
+            ))
+        }
+      </Loaded>
+      {open && <SiteSheet {...open} onClose={() => setOpen(null)} />}
+    </Screen>
+  );
+}
