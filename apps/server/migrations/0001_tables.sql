@@ -1,3 +1,33 @@
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"series_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"number" text NOT NULL,
+	"expires_on" date,
+	"image_ref" uuid,
+	"back_image_ref" uuid,
+	"consent_id" uuid GENERATED ALWAYS AS (case when "type" = 'medical' then "owner_id" end) STORED,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "medical_consents" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"given_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "medical_consents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scans" (
+	"document_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"encrypted" "bytea" NOT NULL,
+	CONSTRAINT "scans_document_id_side_pk" PRIMARY KEY("document_id","side")
+);
+--> statement-breakpoint
+ALTER TABLE "scans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "equipment" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -189,6 +219,10 @@ CREATE TABLE "sites" (
 );
 --> statement-breakpoint
 ALTER TABLE "sites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_consent_id_medical_consents_owner_id_fk" FOREIGN KEY ("consent_id") REFERENCES "public"."medical_consents"("owner_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_consents" ADD CONSTRAINT "medical_consents_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_flights" ADD CONSTRAINT "deleted_flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +243,8 @@ ALTER TABLE "operators" ADD CONSTRAINT "operators_contact_owner_id_profiles_id_f
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "documents_consent_id_index" ON "documents" USING btree ("consent_id");--> statement-breakpoint
 CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
@@ -230,6 +266,12 @@ CREATE INDEX "sign_in_links_ip_hash_index" ON "sign_in_links" USING btree ("ip_h
 CREATE INDEX "sign_ins_profile_id_index" ON "sign_ins" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sites_operator_id_index" ON "sites" USING btree ("operator_id");--> statement-breakpoint
+CREATE POLICY "system" ON "documents" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "documents" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("documents"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "medical_consents" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "medical_consents" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("medical_consents"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "scans" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "scans" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("scans"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "system" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("equipment"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "equipment"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "reader" ON "equipment" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("equipment"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "equipment"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "equipment"."created_at"));--> statement-breakpoint

@@ -1,1 +1,4 @@
+export * from './calendar-event';
+export * from './form';
+export * from './printable';
 export * from './series';
