@@ -83,3 +83,24 @@ test('an unknown address leads back to Today', async ({ server, phoneOf }) => {
   await button(page, 'Go to Today').click();
   await expect(title(page, 'Today')).toBeVisible();
 });
+
+test('the second half of a double tap presses nothing on what the first opened', async ({
+  server,
+  phoneOf,
+}) => {
+  const page = await phoneOf(await server.signIn());
+  await page.goto('/');
+  await button(page, 'Settings').click();
+  await button(page, /^Profile/).click();
+  await expect(title(page, 'Profile')).toBeVisible();
+  // With timers held, the taps count as quick however slow the machine is.
+  await button(page, 'Back').hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.down().then(() => page.mouse.up());
+  await expect(title(page, 'Settings')).toBeVisible();
+  await page.mouse.down().then(() => page.mouse.up());
+  await page.clock.resume();
+
+  await button(page, /^Profile/).click();
+  await expect(title(page, 'Profile')).toBeVisible();
+});

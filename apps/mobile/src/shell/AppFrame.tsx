@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { ConfirmHost } from '@/theme/confirm';
 import { useFontsSettled } from '@/theme/fonts';
 import { KeyboardProvider } from '@/theme/keyboard';
 import { restoreSkinChoice, SkinScope } from '@/theme/skin';
+import { TapShield } from '@/theme/TapShield';
 import { ToastHost } from '@/theme/ToastHost';
 import { GestureRoot } from './GestureRoot';
 import { SystemSkin } from './SystemSkin';
@@ -36,6 +38,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <SystemSkin />
           <SkinScope>
             <View className="flex-1 bg-page">{children}</View>
+            <NewScreenShield />
             <ToastHost />
             <ConfirmHost />
           </SkinScope>
@@ -43,4 +46,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
       </KeyboardProvider>
     </GestureRoot>
   );
+}
+
+function NewScreenShield() {
+  return <TapShield key={usePathname()} />;
 }

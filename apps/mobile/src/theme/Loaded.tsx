@@ -1,3 +1,4 @@
+import { isApiError } from '@tandem/core/api/errors';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement, ReactNode } from 'react';
@@ -31,7 +32,8 @@ export function Loaded<Data>({ query, empty, isEmpty = isEmptyArray, children }:
   const { data, error, refetch } = query;
   const offline = isOffline(error);
 
-  if (data === undefined) {
+  // What the server says is gone, or no longer ours to see, is not shown from the cache.
+  if (data === undefined || isApiError(error, 'notFound', 'adminOnly')) {
     if (!error) return <Spinner />;
     return (
       <Empty

@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { ShrinkForKeyboard } from './keyboard';
 import { Notice } from './Notice';
 import { SkinScope } from './skin';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -56,6 +57,7 @@ export function Sheet({ title, open = true, onClose, actions, problem, children 
               ) : null}
             </View>
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+            <TapShield />
           </View>
         </ShrinkForKeyboard>
       </SkinScope>
