@@ -1,0 +1,3 @@
+export { calendarPeriod, previousPeriod, type PeriodLength } from './periods';
+export { summarise } from './summary';
+export * from './wording';

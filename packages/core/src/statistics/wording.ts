@@ -1,0 +1,21 @@
+import moment from 'moment-timezone';
+import { formatDate, type DateRange } from '../dates';
+import type { PeriodLength } from './periods';
+
+/** `+12.5%`, `−4%`, or a dash when there is nothing to compare with. */
+export function formatChange(change: number | null): string {
+  if (change === null) return '—';
+  const percent = Math.round(Math.abs(change) * 1000) / 10;
+  const sign = percent === 0 ? '' : change > 0 ? '+' : '−';
+  return `${sign}${percent}%`;
+}
+
+/** `July 2027`, `2027`. */
+export function periodName(length: PeriodLength, { from }: DateRange): string {
+  return length === 'month' ? formatDate(from, 'month') : from.slice(0, 4);
+}
+
+/** Monday is 1. */
+export function weekdayName(weekday: number): string {
+  return moment.weekdays(weekday % 7);
+}
