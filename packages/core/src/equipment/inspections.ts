@@ -15,9 +15,3 @@ export function isInCareOf(
 ): boolean {
   return ownerId === pilot.id || (operatorId !== null && pilot.adminOf.includes(operatorId));
 }
-
-/** Items without a date come last. */
-export function soonestInspectionFirst(a: Inspections, b: Inspections): number {
-  const due = (item: Inspections) => item.nextInspection ?? '9999';
-  return due(a).localeCompare(due(b));
-}
