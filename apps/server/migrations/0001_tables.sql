@@ -165,6 +165,14 @@ CREATE TABLE "operators" (
 );
 --> statement-breakpoint
 ALTER TABLE "operators" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"pilot_id" uuid,
+	"period" text NOT NULL,
+	"redeemed_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "purchases" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -240,6 +248,7 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_recipient_operator_id_operators_
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_contact_owner_id_profiles_id_fk" FOREIGN KEY ("contact_owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -261,6 +270,7 @@ CREATE INDEX "invoices_recipient_operator_id_index" ON "invoices" USING btree ("
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "operators_contact_owner_id_index" ON "operators" USING btree ("contact_owner_id");--> statement-breakpoint
+CREATE INDEX "purchases_pilot_id_index" ON "purchases" USING btree ("pilot_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_links_ip_hash_index" ON "sign_in_links" USING btree ("ip_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_profile_id_index" ON "sign_ins" USING btree ("profile_id");--> statement-breakpoint
@@ -291,6 +301,7 @@ CREATE POLICY "reader" ON "memberships" AS PERMISSIVE FOR SELECT TO "tandem_call
 CREATE POLICY "system" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("operators"."contact_owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "operators"."id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "reader" ON "operators" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING (exists (select from memberships m where m.operator_id = "operators"."id" and m.email = (select nullif(current_setting('tandem.caller_email', true), '')::text)));--> statement-breakpoint
+CREATE POLICY "system" ON "purchases" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("profiles"."id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "system" ON "sign_in_links" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
