@@ -17,7 +17,7 @@ export const typedVatRate = typedDecimal({ places: 2, max: 100 }).transform(Stri
 
 export const freeLine = z.object({
   description: requiredText(300, 'Say what this line is for'),
-  qty: typedDecimal({ places: 3, min: 0.001, max: 99_999 }).transform(String),
+  qty: typedDecimal({ places: 2, min: 0.01, max: 99_999 }).transform(String),
   unitPrice: typedAmount,
 });
 

@@ -14,7 +14,7 @@ const SHEET = `
 * { box-sizing: border-box; margin: 0; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { color: ${INK}; font: 9.5pt/1.4 ${TEXT_FACE}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
-@media screen { body { width: 210mm; min-height: 297mm; margin: auto; padding: 16mm; } }
+@media screen { body { max-width: 210mm; min-height: 297mm; margin: auto; padding: 16mm; } }
 b, .name { font-weight: 600; }
 i { color: ${MUTED}; font-size: 7.5pt; font-style: normal; font-weight: 400; }
 h1, h2, th { font: inherit; }

@@ -1,11 +1,12 @@
 import type { FieldErrors } from '../api/errors';
-import type { Invoice, Issuer } from '../api/invoices';
+import type { Invoice, Issuer, Recipient } from '../api/invoices';
 import { addDays, type DateRange, type IsoDate } from '../dates';
 import { iban } from '../tax';
 import { daysFlown, spansMonths } from './flight-lines';
 import { isVatPayer } from './totals';
 
 export const USUAL_DAYS_TO_PAY = 8;
+export const NOTHING_TO_BILL = 'Add a flight or a line';
 
 function found(problems: Record<string, string | false>): FieldErrors {
   return Object.fromEntries(
@@ -14,7 +15,7 @@ function found(problems: Record<string, string | false>): FieldErrors {
 }
 
 /** What an issuer has to add or mend before any invoice, by field. */
-export function issuerProblems(issuer: Issuer): FieldErrors {
+export function issuerProblems(issuer: Partial<Issuer>): FieldErrors {
   const ibanProblem = issuer.iban ? 'The IBAN is not valid' : 'The IBAN is missing';
   return found({
     name: !issuer.name && 'The name is missing',
@@ -24,13 +25,19 @@ export function issuerProblems(issuer: Issuer): FieldErrors {
   });
 }
 
+export function recipientProblems(recipient: Partial<Recipient>): FieldErrors {
+  const isBusiness = Boolean(recipient.recipientVatId ?? recipient.recipientOperatorId);
+  return found({
+    recipientAddress:
+      isBusiness && !recipient.recipientAddress && 'An invoice to a business needs its address',
+  });
+}
+
 /** What keeps this draft from being issued today, by field. */
 export function draftProblems(draft: Invoice, today: IsoDate): FieldErrors {
-  const isBusiness = draft.recipientVatId !== null || draft.recipientOperatorId !== null;
   return found({
-    lines: draft.lines.length === 0 && 'Add a flight or a line',
-    recipientAddress:
-      isBusiness && !draft.recipientAddress && 'An invoice to a business needs its address',
+    ...recipientProblems(draft),
+    lines: draft.lines.length === 0 && NOTHING_TO_BILL,
     dueDate: dueDateOf(draft, today) < today && 'The due date has passed',
   });
 }

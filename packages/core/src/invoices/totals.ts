@@ -21,9 +21,14 @@ export function pricingFor(issuer: Issuer, { vatRate, pricesIncludeVat }: Pricin
     : { vatRate: '0', pricesIncludeVat: false };
 }
 
+/** Net, or gross when prices include VAT. */
+export function linePrice({ qty, unitPrice }: Quantity): Amount {
+  return toAmount(new Big(qty).times(unitPrice));
+}
+
 /** Included VAT is taken out of the line's gross, since no net price gives 170.00 at 22%. */
-export function lineAmounts({ qty, unitPrice }: Quantity, { vatRate, pricesIncludeVat }: Pricing) {
-  const priced = new Big(toAmount(new Big(qty).times(unitPrice)));
+export function lineAmounts(line: Quantity, { vatRate, pricesIncludeVat }: Pricing) {
+  const priced = new Big(linePrice(line));
   const percentPriced = new Big(100).plus(pricesIncludeVat ? vatRate : 0);
   const vat = toAmount(priced.times(vatRate).div(percentPriced));
   const net = toAmount(pricesIncludeVat ? priced.minus(vat) : priced);

@@ -31,10 +31,11 @@ function assertReady({ issuer, operatorId, today }: OpenInvoice, draft: Invoice)
 function refuseAny(found: BilledFlight[], code: 'flightBilled' | 'flightChanged', fault: string) {
   const [first] = found;
   if (!first) return;
-  const others = found.length > 1 ? `, like ${found.length - 1} more` : '';
+  const explain = (flight: BilledFlight) =>
+    `The flight of ${nameFlight(flight)} ${fault}. Edit the draft and review it again`;
   throw new ApiError(code, {
-    message: `The flight of ${nameFlight(first)} ${fault}${others}. Edit the draft and review it again`,
-    fields: Object.fromEntries(found.map(({ id }) => [`flights.${id}`, `This flight ${fault}`])),
+    message: explain(first),
+    fields: Object.fromEntries(found.map((flight) => [`flights.${flight.id}`, explain(flight)])),
   });
 }
 

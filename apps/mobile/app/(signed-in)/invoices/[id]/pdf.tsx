@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { PdfScreen } from '@/modules/invoices/PdfScreen';
+
+export default function PdfRoute() {
+  const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
+  return <PdfScreen id={id} kind={kind === 'cancellation' ? kind : 'invoice'} />;
+}

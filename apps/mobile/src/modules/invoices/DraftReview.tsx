@@ -1,0 +1,77 @@
+import { type Invoice, invoicesApi } from '@tandem/core/api/invoices';
+import { draftProblems, draftWarnings, issuerProblems } from '@tandem/core/invoices';
+import { router } from 'expo-router';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState } from 'react';
+import { send } from '@/data/api';
+import { useToday } from '@/data/clock';
+import { Button } from '@/theme/Button';
+import { confirm } from '@/theme/confirm';
+import { IconButton } from '@/theme/IconButton';
+import { goBack } from '@/theme/navigation';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
+import { asEntry, issuerIdOf, listHref, useOverview } from './issuer';
+import { IssuerDetailsSheet, MissingIssuerDetails } from './IssuerDetails';
+import { IssueSheet } from './IssueSheet';
+import { type Query, QueryState } from './Waiting';
+
+async function deleteDraft(draft: Invoice) {
+  const agreed = await confirm({
+    title: 'Delete this draft?',
+    message: 'Its flights stay in the logbook, ready to bill.',
+    action: 'Delete',
+    destructive: true,
+  });
+  if (!agreed) return;
+  await send(invoicesApi.remove, { params: { id: draft.id } });
+  goBack(listHref(issuerIdOf(draft)));
+}
+
+/** The last look before a draft gets its number. */
+export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) {
+  const { issuer } = draft;
+  const issuerId = issuerIdOf(draft);
+  const overview = useOverview(issuerId).data;
+  const ownToday = useToday();
+  const today = overview?.today ?? ownToday;
+  const [sheet, setSheet] = useState<'issue' | 'details' | null>(null);
+  const problems = Object.values(draftProblems(draft, today));
+  const lacksDetails = Object.keys(issuerProblems(issuer)).length > 0;
+  const close = () => setSheet(null);
+
+  return (
+    <Screen
+      title="Review"
+      aside={draft.recipientName}
+      back={listHref(issuerId)}
+      tools={<IconButton icon={TrashIcon} label="Delete draft" onPress={() => deleteDraft(draft)} />}
+      problem={problems.map((problem) => `${problem}.`).join(' ')}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label="Edit"
+            onPress={asEntry(issuerId, () => router.push(`/invoices/${draft.id}/edit`))}
+          />
+          <Button
+            label="Issue invoice"
+            disabled={problems.length > 0}
+            onPress={asEntry(issuerId, () => setSheet(lacksDetails ? 'details' : 'issue'))}
+          />
+        </>
+      }
+    >
+      <QueryState query={query} />
+      <MissingIssuerDetails issuerId={issuerId} issuer={issuer} />
+      {draftWarnings(draft).map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
+      <InvoiceAmounts invoice={draft} label="Total to bill" />
+      <InvoiceFacts invoice={draft} issueDate={today} />
+      {sheet === 'details' && <IssuerDetailsSheet {...{ issuerId, issuer }} onClose={close} />}
+      {sheet === 'issue' && <IssueSheet draft={draft} overview={overview} onClose={close} />}
+    </Screen>
+  );
+}

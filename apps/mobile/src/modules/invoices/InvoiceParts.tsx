@@ -1,0 +1,59 @@
+import type { Invoice } from '@tandem/core/api/invoices';
+import { formatDate, type IsoDate } from '@tandem/core/dates';
+import { dueDateOf, isVatPayer, servicePeriodOf } from '@tandem/core/invoices';
+import { formatEuros } from '@tandem/core/money';
+import { formatIban } from '@tandem/core/tax';
+import { useToday } from '@/data/clock';
+import { Card } from '@/theme/Card';
+import { DetailLine } from '@/theme/DetailLine';
+import { LeadBlock } from '@/theme/LeadBlock';
+import { LineCard } from './LineCard';
+import { addressLine, formatDays, statusPill } from './wording';
+
+export function InvoiceAmounts({ invoice, label }: { invoice: Invoice; label: string }) {
+  const today = useToday();
+  const vat = isVatPayer(invoice.issuer)
+    ? { label: `VAT ${invoice.vatRate}%`, value: formatEuros(invoice.vatTotal) }
+    : { label: 'VAT', value: 'Not charged' };
+  return (
+    <>
+      <LeadBlock
+        label={label}
+        figure={formatEuros(invoice.grossTotal)}
+        facts={[
+          { label: 'Net', value: formatEuros(invoice.netTotal) },
+          vat,
+          { label: 'Status', value: statusPill(invoice, today).label },
+        ]}
+      />
+      {invoice.lines.map((line) => (
+        <LineCard key={line.id} line={line} />
+      ))}
+    </>
+  );
+}
+
+/** For a draft, `issueDate` is today: the dates are those that it would get. */
+export function InvoiceFacts({ invoice, issueDate }: { invoice: Invoice; issueDate: IsoDate }) {
+  const { issuer } = invoice;
+  const facts = {
+    To: invoice.recipientName,
+    Address: addressLine(invoice.recipientAddress),
+    'VAT ID': invoice.recipientVatId,
+    From: issuer.name,
+    IBAN: issuer.iban && formatIban(issuer.iban),
+    'Invoice date': formatDate(issueDate, 'short'),
+    Service: formatDays(servicePeriodOf(invoice, issueDate)),
+    Due: formatDate(dueDateOf(invoice, issueDate), 'short'),
+    Prices: invoice.pricesIncludeVat && 'Include VAT',
+    Replaces: invoice.replacesNumber,
+    Note: invoice.note,
+  };
+  return (
+    <Card>
+      {Object.entries(facts).map(([label, value]) =>
+        value ? <DetailLine key={label} label={label} value={value} /> : null,
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  type Invoice,
+  type InvoiceOverview,
+  invoicesApi,
+  issueOptions,
+} from '@tandem/core/api/invoices';
+import { formatEuros } from '@tandem/core/money';
+import { send } from '@/data/api';
+import { Button } from '@/theme/Button';
+import { TextField } from '@/theme/fields/TextField';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Sheet } from '@/theme/Sheet';
+import { Text } from '@/theme/Text';
+import { showToast } from '@/theme/toast';
+
+interface Props {
+  draft: Invoice;
+  overview: InvoiceOverview | undefined;
+  onClose: () => void;
+}
+
+export function IssueSheet({ draft, overview, onClose }: Props) {
+  const form = useSchemaForm({
+    schema: issueOptions,
+    defaultValues: { firstNumber: '1' },
+    async onSubmit({ firstNumber }) {
+      const { number } = await send(invoicesApi.issue, {
+        params: { id: draft.id },
+        query: {
+          reviewedTotal: draft.grossTotal,
+          firstNumber: firstNumber === 1 ? undefined : firstNumber,
+        },
+      });
+      showToast(`Invoice ${number} issued`);
+    },
+  });
+  return (
+    <Sheet
+      title={overview?.hasIssuedThisYear ? `Issue as ${overview.nextNumber}?` : 'Issue this invoice?'}
+      onClose={onClose}
+      problem={form.problem}
+      actions={
+        <>
+          <Button variant="secondary" label="Not yet" onPress={onClose} />
+          <Button label="Issue" onPress={form.submit} />
+        </>
+      }
+    >
+      <Text>
+        {`${formatEuros(draft.grossTotal)} to ${draft.recipientName}. Once issued, it cannot be changed, only voided.`}
+      </Text>
+      {overview?.hasIssuedThisYear === false && (
+        <TextField
+          control={form.control}
+          name="firstNumber"
+          kind="whole"
+          label={`First number of ${overview.today.slice(0, 4)}`}
+          hint="If you have issued invoices elsewhere this year, carry on from the last one."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { daysFlown, type LineContent, linePrice } from '@tandem/core/invoices';
+import { formatEuros } from '@tandem/core/money';
+import { ItemCard } from '@/theme/ItemCard';
+import { formatDays } from './wording';
+
+export function LineCard({ line }: { line: LineContent }) {
+  const days = daysFlown([line]);
+  const quantity = `${line.qty} × ${formatEuros(line.unitPrice)}`;
+  return (
+    <ItemCard
+      title={line.description}
+      detail={days ? `${quantity} · ${formatDays(days)}` : quantity}
+      amount={formatEuros(linePrice(line))}
+    />
+  );
+}

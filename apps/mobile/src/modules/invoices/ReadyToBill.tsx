@@ -1,0 +1,57 @@
+import type { InvoiceOverview } from '@tandem/core/api/invoices';
+import { formatDate } from '@tandem/core/dates';
+import { countOf } from '@tandem/core/fields';
+import { formatEuros } from '@tandem/core/money';
+import { router } from 'expo-router';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { useState } from 'react';
+import { useContacts } from '@/modules/contacts';
+import { Button } from '@/theme/Button';
+import { ItemCard } from '@/theme/ItemCard';
+import { SectionLabel } from '@/theme/SectionLabel';
+import { asEntry, type IssuerId } from './issuer';
+
+const SHOWN_AT_FIRST = 3;
+
+interface Props {
+  issuerId: IssuerId;
+  unbilled: InvoiceOverview['unbilled'];
+}
+
+/** Each card starts an invoice with that month's flights already on it. */
+export function ReadyToBill({ issuerId, unbilled }: Props) {
+  const contacts = useContacts();
+  const [showsAll, setShowsAll] = useState(false);
+  if (unbilled.length === 0) return null;
+
+  const shown = showsAll ? unbilled : unbilled.slice(0, SHOWN_AT_FIRST);
+  const nameOf = (operatorId: string) =>
+    contacts.find(({ id }) => id === operatorId)?.name ?? 'Operator';
+  return (
+    <>
+      <SectionLabel>Ready to bill</SectionLabel>
+      {shown.map(({ operatorId, month, count, total }) => (
+        <ItemCard
+          key={`${month} ${operatorId}`}
+          icon={operatorId ? BuildingsIcon : UsersIcon}
+          title={operatorId ? nameOf(operatorId) : 'Passengers who pay by invoice'}
+          detail={`${formatDate(month, 'month')} · ${countOf(count, 'flight')} · ${formatEuros(total)}`}
+          onPress={asEntry(issuerId, () =>
+            router.push({
+              pathname: '/invoices/new',
+              params: { issuerId, operatorId: operatorId ?? undefined, month },
+            }),
+          )}
+        />
+      ))}
+      {shown.length < unbilled.length && (
+        <Button
+          variant="quiet"
+          label={`Show ${unbilled.length - shown.length} more`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
+  );
+}

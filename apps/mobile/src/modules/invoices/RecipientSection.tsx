@@ -1,0 +1,76 @@
+import { type InvoiceOverview, invoicesApi } from '@tandem/core/api/invoices';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useApi } from '@/data/queries';
+import { useContacts } from '@/modules/contacts';
+import { AddressFields } from '@/theme/fields/AddressFields';
+import { FieldShell } from '@/theme/fields/FieldShell';
+import { Select } from '@/theme/fields/Select';
+import { TextField } from '@/theme/fields/TextField';
+import { Icon } from '@/theme/Icon';
+import { ItemCard } from '@/theme/ItemCard';
+import type { DraftControl } from './draft-values';
+import type { IssuerId } from './issuer';
+import { type RecipientChoice, recipientChoices } from './recipients';
+import { addressLine } from './wording';
+
+interface Props {
+  control: DraftControl;
+  issuerId: IssuerId;
+  overview: InvoiceOverview;
+  onChoose: (choice: RecipientChoice) => void;
+}
+
+/** A known recipient is one card. The fields open for a new one, or to correct it. */
+export function RecipientSection({ control, issuerId, overview, onChoose }: Props) {
+  const [name, address, vatId, operatorId] = useWatch({
+    control,
+    name: ['recipientName', 'recipientAddress', 'recipientVatId', 'recipientOperatorId'],
+  });
+  const contacts = useContacts();
+  const awaiting = useApi(invoicesApi.unbilledFlights, { query: { issuerId, only: 'suggested' } });
+  const choices = recipientChoices(issuerId ? [] : contacts, awaiting.data?.items ?? [], overview);
+  const [chosen, setChosen] = useState(operatorId || (name && `earlier ${name}`));
+  const [isOpen, setIsOpen] = useState(!address.street);
+
+  function choose(value: string) {
+    const choice = choices.find((candidate) => candidate.value === value);
+    if (!choice) return;
+    setChosen(value);
+    setIsOpen(!choice.recipient.recipientAddress);
+    onChoose(choice);
+  }
+
+  return (
+    <>
+      {choices.length > 1 && (
+        <FieldShell label="Bill to">
+          <Select label="Bill to" placeholder={name} options={choices} value={chosen} onChange={choose} />
+        </FieldShell>
+      )}
+      {isOpen ? (
+        <>
+          <TextField control={control} name="recipientName" kind="name" label="Recipient's name" />
+          <AddressFields control={control} name="recipientAddress" />
+          <TextField
+            control={control}
+            name="recipientVatId"
+            kind="code"
+            label="Recipient's VAT ID"
+            placeholder="Optional"
+            hint={operatorId ? undefined : 'A private person needs only a name.'}
+          />
+        </>
+      ) : (
+        <ItemCard
+          title={name}
+          detail={[addressLine(address), vatId].filter(Boolean).join(' · ')}
+          trailing={<Icon icon={PencilSimpleIcon} colour="muted" />}
+          accessibilityLabel={`Edit the details of ${name}`}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { invoicesApi, payment, voiding } from '@tandem/core/api/invoices';
+import type { IssuedInvoice } from '@tandem/core/invoices';
+import { send } from '@/data/api';
+import { useToday } from '@/data/clock';
+import { Button } from '@/theme/Button';
+import { DateField } from '@/theme/fields/DateField';
+import { TextField } from '@/theme/fields/TextField';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Sheet } from '@/theme/Sheet';
+import { Text } from '@/theme/Text';
+import { showToast } from '@/theme/toast';
+
+interface Props {
+  invoice: IssuedInvoice;
+  onClose: () => void;
+}
+
+export function undoPayment({ id }: IssuedInvoice) {
+  return send(invoicesApi.undoPayment, { params: { id } });
+}
+
+export function PaidSheet({ invoice, onClose }: Props) {
+  const form = useSchemaForm({
+    schema: payment,
+    defaultValues: { paidOn: useToday() },
+    async onSubmit(body) {
+      await send(invoicesApi.markPaid, { params: { id: invoice.id }, body });
+      onClose();
+      showToast(`${invoice.number} marked paid`, { undo: () => undoPayment(invoice) });
+    },
+  });
+  return (
+    <Sheet
+      title={`Mark ${invoice.number} paid`}
+      onClose={onClose}
+      problem={form.problem}
+      actions={<Button label="Save payment" onPress={form.submit} />}
+    >
+      <DateField control={form.control} name="paidOn" label="Paid on" />
+    </Sheet>
+  );
+}
+
+export function VoidSheet({ invoice, onClose }: Props) {
+  const form = useSchemaForm({
+    schema: voiding,
+    defaultValues: { reason: '' },
+    async onSubmit(body) {
+      await send(invoicesApi.void, { params: { id: invoice.id }, body });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={`Void ${invoice.number}?`}
+      onClose={onClose}
+      problem={form.problem}
+      actions={
+        <>
+          <Button variant="secondary" label="Keep it" onPress={onClose} />
+          <Button variant="danger" label="Void invoice" onPress={form.submit} />
+        </>
+      }
+    >
+      <Text>
+        This cannot be undone. The invoice keeps its number, its flights can be billed again, and
+        you get a cancellation to send.
+      </Text>
+      <TextField control={form.control} name="reason" label="Reason" hint="Printed on the cancellation." />
+    </Sheet>
+  );
+}
