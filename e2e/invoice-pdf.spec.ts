@@ -31,7 +31,9 @@ async function print(page: Page, { html }: PrintablePage, name: string) {
 
   const pages = run('pdftotext', '-layout', '-', '-').toString().split('\f').slice(0, -1);
   const codesOn = async (number: number) =>
-    readCodes(run('pdftoppm', '-png', '-gray', '-r', `${DPI}`, '-f', `${number}`, '-l', `${number}`, '-'));
+    readCodes(
+      run('pdftoppm', '-png', '-gray', '-r', `${DPI}`, '-f', `${number}`, '-l', `${number}`, '-'),
+    );
   return {
     pages: pages.map((text) => text.replace(/\s+/g, ' ')),
     codes: (await Promise.all(pages.map((_, index) => codesOn(index + 1)))).flat(),
@@ -42,25 +44,50 @@ async function print(page: Page, { html }: PrintablePage, name: string) {
 
 test.beforeEach(({ server }) => server.clock.set('2027-07-31T16:00:00Z'));
 
-test('120 flights: the text and both codes agree, and the UPN code has its standard size', async ({ page, server }) => {
-  const invoiceFooter = 'Ana Kovač s.p., vpis v Poslovni register Slovenije, matična št. 8123456000';
+test('120 flights: the text and both codes agree, and the UPN code has its standard size', async ({
+  page,
+  server,
+}) => {
+  const invoiceFooter =
+    'Ana Kovač s.p., vpis v Poslovni register Slovenije, matična št. 8123456000';
   const pilot = await server.signIn({ ...VAT_PAYER, invoiceFooter });
   const site = await addSite(pilot);
   const flights = Array.from({ length: 120 }, (_, index) =>
     flightEntry(site.id, {
       price: '65',
       passengerName: 'Mia Berg',
-      startAt: new Date(Date.UTC(2027, 6, 1 + Math.floor(index / 4), 8, 95 * (index % 4))).toISOString(),
+      startAt: new Date(
+        Date.UTC(2027, 6, 1 + Math.floor(index / 4), 8, 95 * (index % 4)),
+      ).toISOString(),
     }),
   );
   await pilot.call(flightsApi.createBatch, { body: { flights } });
-  const invoice = await addInvoice(pilot, { flightIds: flights.map(({ id }) => id), vatRate: '9.5' });
+  const invoice = await addInvoice(pilot, {
+    flightIds: flights.map(({ id }) => id),
+    vatRate: '9.5',
+  });
 
-  const { pages, codes, size, typefaces } = await print(page, invoicePage(invoice, fonts), 'one-line');
+  const { pages, codes, size, typefaces } = await print(
+    page,
+    invoicePage(invoice, fonts),
+    'one-line',
+  );
 
   expect(size).toContain('(A4)');
   expect(typefaces).toMatch(/SpaceGrotesk/);
-  const mandatory = ['2027-0001', '31.07.2027', '01.07.2027 – 30.07.2027', 'SI50223054', '5220 Tolmin', 'Hotel Soča d.o.o.', '5222 Kobarid', '65,00 €', '9,5 %', '7.800,00 €', '741,00 €'];
+  const mandatory = [
+    '2027-0001',
+    '31.07.2027',
+    '01.07.2027 – 30.07.2027',
+    'SI50223054',
+    '5220 Tolmin',
+    'Hotel Soča d.o.o.',
+    '5222 Kobarid',
+    '65,00 €',
+    '9,5 %',
+    '7.800,00 €',
+    '741,00 €',
+  ];
   for (const text of mandatory) expect(pages[0]).toContain(text);
   expect(pages[0]).toContain('8.541,00 €');
   expect(pages[1]).toContain('PRILOGA: SEZNAM POLETOV (120)');
@@ -73,7 +100,10 @@ test('120 flights: the text and both codes agree, and the UPN code has its stand
   expect(codes.find(({ text }) => text.startsWith('BCD')).text).toContain('\nEUR8541.00\n');
 });
 
-test('60 lines break over pages with their heading, and the total stays whole', async ({ page, server }) => {
+test('60 lines break over pages with their heading, and the total stays whole', async ({
+  page,
+  server,
+}) => {
   const pilot = await server.signIn(VAT_PAYER);
   const lines = Array.from({ length: 60 }, (_, index) => ({
     ...freeLine('170'),
@@ -83,17 +113,25 @@ test('60 lines break over pages with their heading, and the total stays whole', 
 
   const { pages, codes } = await print(page, invoicePage(invoice, fonts), 'sixty-lines');
 
-  expect(pages.join().match(/Gift voucher \d+ 1 170,00 € 139,34 € 22 % 139,34 €/g)).toHaveLength(60);
+  expect(pages.join().match(/Gift voucher \d+ 1 170,00 € 139,34 € 22 % 139,34 €/g)).toHaveLength(
+    60,
+  );
   expect(pages).toHaveLength(3);
   for (const text of pages) expect(text).toContain('Količina');
   expect(pages.at(-1)).toMatch(/8\.360,40 €.*1\.839,60 €.*10\.200,00 €.*3 \/ 3/);
   expect(codes).toHaveLength(2);
 });
 
-test("a non-payer's page shows no VAT, and a recipient's name stays text", async ({ page, server }) => {
+test("a non-payer's page shows no VAT, and a recipient's name stays text", async ({
+  page,
+  server,
+}) => {
   const pilot = await server.signIn({ ...VAT_PAYER, vatId: null });
   const [kobala, stol] = [await addSite(pilot), await addSite(pilot, { name: 'Stol' })];
-  const flights = [await addFlight(pilot, kobala.id), await addFlight(pilot, stol.id, { price: '140' })];
+  const flights = [
+    await addFlight(pilot, kobala.id),
+    await addFlight(pilot, stol.id, { price: '140' }),
+  ];
   const invoice = await addInvoice(pilot, {
     recipientName: '<b>Hélène</b> Čuk & 🪂\nfrères',
     flightIds: flights.map(({ id }) => id),
@@ -111,7 +149,10 @@ test("a non-payer's page shows no VAT, and a recipient's name stays text", async
   expect(upn.text.split('\n')[5]).toBe('<b>Hélene</b> Čuk & freres');
 });
 
-test('a void invoice has no code, and its cancellation names and reverses it', async ({ page, server }) => {
+test('a void invoice has no code, and its cancellation names and reverses it', async ({
+  page,
+  server,
+}) => {
   const pilot = await server.signIn(VAT_PAYER);
   const flight = await addFlight(pilot, (await addSite(pilot)).id);
   const issued = await addInvoice(pilot, { flightIds: [flight.id], lines: [freeLine('100')] });

@@ -4,7 +4,13 @@ import { contactsApi } from '@tandem/core/api/contacts';
 import { flightsApi } from '@tandem/core/api/flights';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { profileApi } from '@tandem/core/api/profile';
-import { addDraft, addInvoice, freeLine, HOTEL, VAT_PAYER } from '../apps/server/src/testing/invoices';
+import {
+  addDraft,
+  addInvoice,
+  freeLine,
+  HOTEL,
+  VAT_PAYER,
+} from '../apps/server/src/testing/invoices';
 import { addFlight, addSite, flightEntry } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { readCodes } from './testing/codes';
@@ -33,7 +39,10 @@ async function scan(page: Page, name: string) {
   return readCodes(await page.screenshot());
 }
 
-test('acceptance check 5: two flights at 22% show 244.00, and the code scans as UPN', async ({ page, pilot }) => {
+test('acceptance check 5: two flights at 22% show 244.00, and the code scans as UPN', async ({
+  page,
+  pilot,
+}) => {
   const site = await addSite(pilot);
   await addFlight(pilot, site.id, { startAt: '2027-07-14T10:00:00Z' });
   await addFlight(pilot, site.id);
@@ -76,7 +85,10 @@ test('acceptance check 5: two flights at 22% show 244.00, and the code scans as 
   ]);
 });
 
-test('month end: 90 flights are billed to an operator and shared in five taps', async ({ page, pilot }) => {
+test('month end: 90 flights are billed to an operator and shared in five taps', async ({
+  page,
+  pilot,
+}) => {
   const [kobala, stol] = [await addSite(pilot), await addSite(pilot, { name: 'Stol' })];
   const operator = await pilot.call(contactsApi.create, {
     body: { id: randomUUID(), name: 'Soča Tandem d.o.o.', address: HOTEL.recipientAddress },
@@ -84,7 +96,9 @@ test('month end: 90 flights are billed to an operator and shared in five taps', 
   const flights = Array.from({ length: 90 }, (_, index) =>
     flightEntry(index < 70 ? kobala.id : stol.id, {
       operatorId: operator.id,
-      startAt: new Date(Date.UTC(2027, 6, 1 + Math.floor(index / 3), 8 + 2 * (index % 3))).toISOString(),
+      startAt: new Date(
+        Date.UTC(2027, 6, 1 + Math.floor(index / 3), 8 + 2 * (index % 3)),
+      ).toISOString(),
       price: '150',
       pilotFee: '65',
       paymentMethod: 'card',
@@ -119,7 +133,10 @@ test('month end: 90 flights are billed to an operator and shared in five taps', 
   await expect(button(page, /June 2027 · 1 flight/)).toBeVisible();
 });
 
-test('missing details are asked for in place, and what was typed stays', async ({ page, pilot }) => {
+test('missing details are asked for in place, and what was typed stays', async ({
+  page,
+  pilot,
+}) => {
   await pilot.call(profileApi.update, {
     body: { address: null, iban: null, vatId: null, taxNumber: null },
   });
@@ -157,7 +174,11 @@ test('missing details are asked for in place, and what was typed stays', async (
   await expect(title(page, '2027-0041')).toBeVisible();
 });
 
-test('a passenger is billed, marked paid with Undo, voided and billed again', async ({ page, pilot, context }) => {
+test('a passenger is billed, marked paid with Undo, voided and billed again', async ({
+  page,
+  pilot,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const site = await addSite(pilot);
   const flight = await addFlight(pilot, site.id, { passengerName: 'Mia Berg' });
@@ -194,7 +215,10 @@ test('a passenger is billed, marked paid with Undo, voided and billed again', as
   await expect(screenOf(page)).toContainText('Replaces2027-0001');
 });
 
-test('a draft whose flight was billed meanwhile names it, and is mended by editing', async ({ page, pilot }) => {
+test('a draft whose flight was billed meanwhile names it, and is mended by editing', async ({
+  page,
+  pilot,
+}) => {
   const flight = await addFlight(pilot, (await addSite(pilot)).id);
   const draft = await addDraft(pilot, { flightIds: [flight.id], lines: [freeLine('20')] });
   await addInvoice(pilot, { flightIds: [flight.id] });
@@ -212,7 +236,12 @@ test('a draft whose flight was billed meanwhile names it, and is mended by editi
   await expect(screenOf(page).getByText('€24.40')).toBeVisible();
 });
 
-test('lost replies make one draft and one number, and offline it needs a connection', async ({ page, pilot, server, context }) => {
+test('lost replies make one draft and one number, and offline it needs a connection', async ({
+  page,
+  pilot,
+  server,
+  context,
+}) => {
   await page.goto('/invoices/new');
   await field(page, "Recipient's name").fill('Mia Berg');
   await button(page, 'Add a line').click();
@@ -236,7 +265,11 @@ test('lost replies make one draft and one number, and offline it needs a connect
   expect(items).toMatchObject([{ number: '2027-0001', grossTotal: '244.00' }]);
 });
 
-test('the list leads with what is owed, filters, and deletes a draft', async ({ page, pilot, server }) => {
+test('the list leads with what is owed, filters, and deletes a draft', async ({
+  page,
+  pilot,
+  server,
+}) => {
   await addInvoice(pilot, { lines: [freeLine('500')], dueDate: '2027-08-01' });
   const paid = await addInvoice(pilot, { lines: [freeLine('150')], recipientName: 'Mia Berg' });
   await pilot.call(invoicesApi.markPaid, { params: paid, body: { paidOn: '2027-07-31' } });

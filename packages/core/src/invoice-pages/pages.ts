@@ -47,7 +47,11 @@ function summary(invoice: IssuedInvoice, sign: Sign) {
       ${!isVatPayer(issuer) && html`<p>${term('notVatPayer')}</p>`}
       ${replacesNumber && html`<p>${term('replaces', ` ${replacesNumber}`)}</p>`}
       ${note && html`<p class="typed">${note}</p>`}
-      ${voidReason && html`<p>${term('reason')} <span class="typed">${voidReason}</span></p>`}
+      ${
+        voidReason &&
+        html`<h2>${term('reason')}</h2>
+          <p class="typed">${voidReason}</p>`
+      }
     </div>
     ${totals(invoice, sign)}
   </section>`;
@@ -83,7 +87,10 @@ export function invoicePage(invoice: IssuedInvoice, fonts?: EmbeddedFonts): Prin
     heading(invoice, 'invoice', stampOf(invoice)),
     parties(invoice),
     facts([
-      ['issueDate', day(invoice.issueDate)],
+      [
+        'issueDate',
+        [invoice.issuer.address?.city, day(invoice.issueDate)].filter(Boolean).join(', '),
+      ],
       ['serviceDate', serviceDays(invoice)],
       ['dueDate', day(invoice.dueDate)],
     ]),

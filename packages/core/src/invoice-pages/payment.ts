@@ -4,15 +4,20 @@ import { formatIban } from '../tax';
 import { html } from './markup';
 import { term } from './wording';
 
-/** The width of a UPN QR without its border, as the standard sets it. */
-const CODE_WIDTH_MM = 32.597;
+/** The standard's 32.597 mm for the 77 modules of a UPN QR, and its white border. */
+const CODE_WIDTH = '35.983mm';
 
 function code(symbol: QrSymbol, caption: string) {
   const side = symbol.size + 2 * QUIET_ZONE;
-  const width = `${((CODE_WIDTH_MM * side) / symbol.size).toFixed(3)}mm`;
   const viewBox = [-QUIET_ZONE, -QUIET_ZONE, side, side].join(' ');
   return html`<figure>
-    <svg role="img" aria-label="${caption}" width="${width}" height="${width}" viewBox="${viewBox}">
+    <svg
+      role="img"
+      aria-label="${caption}"
+      width="${CODE_WIDTH}"
+      height="${CODE_WIDTH}"
+      viewBox="${viewBox}"
+    >
       <path d="${symbolPath(symbol)}" />
     </svg>
     <figcaption>${caption}</figcaption>

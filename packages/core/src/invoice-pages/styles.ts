@@ -57,7 +57,7 @@ td .term i::before { content: '\\A'; white-space: pre; }
 .summary { display: flex; align-items: flex-start; gap: 10mm; padding-top: 4mm; }
 .notes { flex: 1; font-size: 8.5pt; }
 .notes p { margin: 1mm 0 2mm; }
-.notes i { display: block; }
+.notes p i { display: block; }
 .totals { flex: none; min-width: 76mm; }
 .totals p { display: flex; justify-content: space-between; align-items: baseline; gap: 6mm; padding: .8mm 0; }
 .totals .gross { margin-top: 1.5mm; padding-top: 2mm; border-top: .3mm solid ${INK}; font-size: 11pt; font-weight: 600; }

@@ -56,9 +56,12 @@ export function dueDateOf({ dueDate }: Pick<Invoice, 'dueDate'>, issueDate: IsoD
   return dueDate ?? addDays(issueDate, USUAL_DAYS_TO_PAY);
 }
 
-/** The days that were typed, else those of the flights, else the day of issue. */
+/** Each end is the day that was typed, else that of the flights, else the day of issue. */
 export function servicePeriodOf(invoice: Invoice, issueDate: IsoDate): DateRange {
-  const from = invoice.serviceFrom ?? invoice.serviceTo;
-  if (from) return { from, to: invoice.serviceTo ?? from };
-  return daysFlown(invoice.lines) ?? { from: issueDate, to: issueDate };
+  const usual = daysFlown(invoice.lines) ?? { from: issueDate, to: issueDate };
+  const from = invoice.serviceFrom ?? usual.from;
+  const to = invoice.serviceTo ?? usual.to;
+  if (from <= to) return { from, to };
+  const typed = invoice.serviceFrom ?? to;
+  return { from: typed, to: typed };
 }

@@ -46,7 +46,9 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
       title="Review"
       aside={draft.recipientName}
       back={listHref(issuerId)}
-      tools={<IconButton icon={TrashIcon} label="Delete draft" onPress={() => deleteDraft(draft)} />}
+      tools={
+        <IconButton icon={TrashIcon} label="Delete draft" onPress={() => deleteDraft(draft)} />
+      }
       problem={problems.map((problem) => `${problem}.`).join(' ')}
       actions={
         <>

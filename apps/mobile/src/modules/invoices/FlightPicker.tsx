@@ -27,7 +27,8 @@ interface ChoiceProps {
 
 function FlightChoice({ flight, isChosen, onToggle }: ChoiceProps) {
   const { localDate, startTime, siteName, passengerName, paymentMethod } = flight;
-  const paid = paymentMethod !== 'invoice' && `Paid: ${PAYMENT_LABELS[paymentMethod].toLowerCase()}`;
+  const paid =
+    paymentMethod !== 'invoice' && `Paid: ${PAYMENT_LABELS[paymentMethod].toLowerCase()}`;
   return (
     <Pressable
       role="checkbox"
@@ -84,7 +85,10 @@ export function FlightPicker({ sale, overview, chosen, onChange, onClose, ...pro
       actions={<Button label={`Use ${countOf(chosen.length, 'flight')}`} onPress={onClose} />}
     >
       <MonthSelect label="Month" overview={overview} value={month} onChange={setMonth} />
-      <Loaded query={offered} empty={<Text colour="muted">No unbilled flights in this month.</Text>}>
+      <Loaded
+        query={offered}
+        empty={<Text colour="muted">No unbilled flights in this month.</Text>}
+      >
         {(flights) => (
           <View>
             <ButtonBar>

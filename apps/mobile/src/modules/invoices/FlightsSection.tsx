@@ -64,7 +64,11 @@ export function FlightsSection({ sale, overview, month, flights, ...props }: Pro
             <Button
               compact
               variant="secondary"
-              label={chosen.length > 0 ? `Change the ${countOf(chosen.length, 'flight')}` : 'Choose flights'}
+              label={
+                chosen.length > 0
+                  ? `Change the ${countOf(chosen.length, 'flight')}`
+                  : 'Choose flights'
+              }
               onPress={() => setIsPicking(true)}
             />
             {isPicking && (

@@ -21,10 +21,17 @@ export function FreeLines({ control }: { control: DraftControl }) {
     <>
       {fields.map(({ id }, index) => (
         <Card key={id}>
-          <TextField {...field(index, 'description', 'Description')} placeholder="Photos and video" />
+          <TextField
+            {...field(index, 'description', 'Description')}
+            placeholder="Photos and video"
+          />
           <FieldPair>
             <TextField {...field(index, 'qty', 'Quantity')} kind="decimal" className="flex-[2]" />
-            <TextField {...field(index, 'unitPrice', 'Price, €')} kind="decimal" className="flex-[3]" />
+            <TextField
+              {...field(index, 'unitPrice', 'Price, €')}
+              kind="decimal"
+              className="flex-[3]"
+            />
             <IconButton
               icon={TrashIcon}
               label={`Remove line ${index + 1}`}
@@ -35,7 +42,12 @@ export function FreeLines({ control }: { control: DraftControl }) {
         </Card>
       ))}
       {fields.length < MAX_FREE_LINES && (
-        <Button variant="quiet" icon={PlusIcon} label="Add a line" onPress={() => append(BLANK_LINE)} />
+        <Button
+          variant="quiet"
+          icon={PlusIcon}
+          label="Add a line"
+          onPress={() => append(BLANK_LINE)}
+        />
       )}
     </>
   );

@@ -23,7 +23,6 @@ import { Loaded } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { asEntry, type IssuerId, useOverview } from './issuer';
-import { IssuerChoice } from './IssuerChoice';
 import { ReadyToBill } from './ReadyToBill';
 import { QueryState } from './Waiting';
 import { standing, statusPill } from './wording';
@@ -81,7 +80,11 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
   const [filter, setFilter] = useState<Filter>('all');
   const status = filter === 'all' ? undefined : filter;
   const overview = useOverview(issuerId);
-  const invoices = usePagedApi(invoicesApi.list, { query: { issuerId, status } }, { persist: true });
+  const invoices = usePagedApi(
+    invoicesApi.list,
+    { query: { issuerId, status } },
+    { persist: true },
+  );
   const startNew = asEntry(issuerId, () =>
     router.push({ pathname: '/invoices/new', params: { issuerId } }),
   );
@@ -100,8 +103,11 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
     </>
   );
   return (
-    <Screen title="Invoices" scroll={false} actions={<Button label="New invoice" onPress={startNew} />}>
-      <IssuerChoice issuerId={issuerId} />
+    <Screen
+      title="Invoices"
+      scroll={false}
+      actions={<Button label="New invoice" onPress={startNew} />}
+    >
       <Loaded query={overview}>
         {(figures) => (
           <List

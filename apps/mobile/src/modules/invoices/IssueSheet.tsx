@@ -36,7 +36,9 @@ export function IssueSheet({ draft, overview, onClose }: Props) {
   });
   return (
     <Sheet
-      title={overview?.hasIssuedThisYear ? `Issue as ${overview.nextNumber}?` : 'Issue this invoice?'}
+      title={
+        overview?.hasIssuedThisYear ? `Issue as ${overview.nextNumber}?` : 'Issue this invoice?'
+      }
       onClose={onClose}
       problem={form.problem}
       actions={

@@ -51,7 +51,12 @@ export function IssuedScreen({ invoice, query }: { invoice: IssuedInvoice; query
   );
 
   return (
-    <Screen title={invoice.number} aside={invoice.recipientName} back={listHref(issuerId)} actions={actions}>
+    <Screen
+      title={invoice.number}
+      aside={invoice.recipientName}
+      back={listHref(issuerId)}
+      actions={actions}
+    >
       <QueryState query={query} />
       {voidedOn && (
         <Notice title={`Voided on ${formatDate(voidedOn)}`} message={invoice.voidReason ?? ''} />

@@ -32,7 +32,12 @@ export function PaymentCard({ invoice }: { invoice: IssuedInvoice }) {
   if (!payload) return null;
   return (
     <Card bare className="items-center gap-2 pb-1 pt-4">
-      <Chips label="Payment code" options={optionsOf(CODE_LABELS)} value={kind} onChange={setKind} />
+      <Chips
+        label="Payment code"
+        options={optionsOf(CODE_LABELS)}
+        value={kind}
+        onChange={setKind}
+      />
       <PaymentCode kind={kind} payload={payload} />
       <Text variant="label" selectable>
         {invoice.reference}
@@ -40,7 +45,12 @@ export function PaymentCard({ invoice }: { invoice: IssuedInvoice }) {
       <Text variant="detail">
         {kind === 'upn' ? 'For Slovenian banking apps' : 'For banking apps from abroad'}
       </Text>
-      <Button variant="quiet" icon={CopyIcon} label="Copy payment details" onPress={() => copyDetails(invoice)} />
+      <Button
+        variant="quiet"
+        icon={CopyIcon}
+        label="Copy payment details"
+        onPress={() => copyDetails(invoice)}
+      />
     </Card>
   );
 }

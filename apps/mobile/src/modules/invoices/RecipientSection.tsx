@@ -46,7 +46,13 @@ export function RecipientSection({ control, issuerId, overview, onChoose }: Prop
     <>
       {choices.length > 1 && (
         <FieldShell label="Bill to">
-          <Select label="Bill to" placeholder={name} options={choices} value={chosen} onChange={choose} />
+          <Select
+            label="Bill to"
+            placeholder={name}
+            options={choices}
+            value={chosen}
+            onChange={choose}
+          />
         </FieldShell>
       )}
       {isOpen ? (

@@ -31,7 +31,10 @@ export function RunningTotal({ control, issuer, flights }: Props) {
   const vatRate = typedVatRate.safeParse(typedRate).data;
   const totals =
     flightLines && vatRate
-      ? invoiceTotals([...flightLines, ...freeLines], pricingFor(issuer, { vatRate, pricesIncludeVat }))
+      ? invoiceTotals(
+          [...flightLines, ...freeLines],
+          pricingFor(issuer, { vatRate, pricesIncludeVat }),
+        )
       : undefined;
 
   return (

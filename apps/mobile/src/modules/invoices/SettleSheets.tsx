@@ -66,7 +66,12 @@ export function VoidSheet({ invoice, onClose }: Props) {
         This cannot be undone. The invoice keeps its number, its flights can be billed again, and
         you get a cancellation to send.
       </Text>
-      <TextField control={form.control} name="reason" label="Reason" hint="Printed on the cancellation." />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="Printed on the cancellation."
+      />
     </Sheet>
   );
 }

@@ -5,7 +5,13 @@ import { TextField } from '@/theme/fields/TextField';
 import { Text } from '@/theme/Text';
 import type { DraftControl } from './draft-values';
 
-export function TermsSection({ control, chargesVat }: { control: DraftControl; chargesVat: boolean }) {
+export function TermsSection({
+  control,
+  chargesVat,
+}: {
+  control: DraftControl;
+  chargesVat: boolean;
+}) {
   return (
     <>
       {chargesVat ? (
