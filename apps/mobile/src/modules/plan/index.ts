@@ -1,1 +1,1 @@
-export const PlanNotice = () => null;
+export { PlanNotice } from './PlanNotice';
