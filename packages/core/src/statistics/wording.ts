@@ -10,9 +10,10 @@ export function formatChange(change: number | null): string {
   return `${sign}${percent}%`;
 }
 
-/** `July 2027`, `2027`. */
+/** `Jul 2027`, `2027`. */
 export function periodName(length: PeriodLength, { from }: DateRange): string {
-  return length === 'month' ? formatDate(from, 'month') : from.slice(0, 4);
+  const year = from.slice(0, 4);
+  return length === 'month' ? `${formatDate(from, 'monthName')} ${year}` : year;
 }
 
 /** Monday is 1. */

@@ -1,1 +1,2 @@
-export const ReviewPrompt = () => null;
+export { ReviewPrompt } from './ReviewPrompt';
+export { useReviewReminder } from './use-review-reminder';
