@@ -27,6 +27,16 @@ export function confirm({ cancel = 'Cancel', ...question }: Question) {
   });
 }
 
+export function confirmDiscard() {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you typed here has not been saved.',
+    action: 'Discard',
+    cancel: 'Keep editing',
+    destructive: true,
+  });
+}
+
 // The system's dialog can open over a sheet; on iOS a second modal of ours could not.
 function askOnPhone({ title, message, action, cancel, destructive, answer }: Asked) {
   Alert.alert(

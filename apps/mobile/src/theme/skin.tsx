@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
-import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { Appearance, View } from 'react-native';
 import { create } from 'zustand';
 import { deviceStorage } from '@/adapters/storage';
 import { skins } from './tokens';
@@ -20,9 +20,17 @@ export async function chooseSkin(choice: SkinChoice) {
   await stored.write(choice);
 }
 
+// React Native Web's own hook subscribes anew at every render, and can miss a change.
+function onSystemSkinChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const systemSkin = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
 export function useSkinName() {
   const choice = useSkinChoice();
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSyncExternalStore(onSystemSkinChange, systemSkin);
   return choice === 'system' ? system : choice;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useAccount } from '@/data/account';
-import { confirm } from '../confirm';
+import { confirmDiscard } from '../confirm';
 
 /** Asks before a screen with unsaved typing is left. Leaving from `onSubmit` asks nothing. */
 export function useLeaveGuard(form: {
@@ -14,12 +14,6 @@ export function useLeaveGuard(form: {
 
   usePreventRemove(signedIn && isDirty, ({ data }) => {
     if (!form.hasUnsavedWork()) return navigation.dispatch(data.action);
-    void confirm({
-      title: 'Discard your changes?',
-      message: 'What you typed here has not been saved.',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    }).then((agreed) => agreed && navigation.dispatch(data.action));
+    void confirmDiscard().then((agreed) => agreed && navigation.dispatch(data.action));
   });
 }
