@@ -1,5 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ROLES } from '@tandem/core/api/operators';
 import { instant, issuerColumns, money } from '../../adapters/database/columns';
 import {
   callerEmail,
@@ -37,13 +38,15 @@ export const operators = pgTable(
 export const memberships = pgTable(
   'memberships',
   {
+    /** Names a member in a URL, where an address would reach the logs. */
+    id: uuid().notNull().unique().defaultRandom(),
     operatorId: uuid()
       .notNull()
       .references(() => operators.id, { onDelete: 'cascade' }),
     email: text().notNull(),
     /** Set on accepting. */
     userId: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
-    role: text({ enum: ['pilot', 'admin'] }).notNull(),
+    role: text({ enum: ROLES }).notNull(),
     status: text({ enum: ['invited', 'active', 'removed'] }).notNull(),
     /** When an active membership last ended. */
     endedAt: instant(),
@@ -56,6 +59,24 @@ export const memberships = pgTable(
       reader: sql`${table.userId} = ${callerId} or ${table.email} = ${callerEmail} or ${callerIsMemberOf(table.operatorId)}`,
     }),
   ],
+);
+
+export type Membership = typeof memberships.$inferSelect;
+
+/** One row for each invitation mailed in the last day, to count towards the limits. */
+export const invitationMails = pgTable(
+  'invitation_mails',
+  {
+    senderId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.senderId), index().on(table.email), ...rowRights({})],
 );
 
 /** Members see what their operator shares. Former members keep what their flights may refer to. */

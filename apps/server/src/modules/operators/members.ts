@@ -1,0 +1,60 @@
+import { eq } from 'drizzle-orm';
+import { ApiError } from '@tandem/core/api/errors';
+import type { Role } from '@tandem/core/api/operators';
+import { onlyRow, updateById } from '../../adapters/database/rows';
+import type { Call } from '../../http/api';
+import { reopenPlacesOf } from '../shifts';
+import { assertMember } from './access';
+import { memberships, type Membership } from './tables';
+import { changeTeam, changeTeamAsAdmin, isSoleAdmin, ownMembership, type Team } from './team';
+
+interface MemberAddress {
+  id: string;
+  memberId: string;
+}
+
+function memberOf({ members }: Team, memberId: string): Membership {
+  return onlyRow(members.filter(({ id, status }) => id === memberId && status !== 'removed'));
+}
+
+function assertAnotherAdminRemains(team: Team, member: Membership): void {
+  if (isSoleAdmin(team, member)) throw new ApiError('lastAdmin');
+}
+
+/** Needs system rights. Whoever was once a member keeps a row, which their past flights rely on. */
+export async function endMembership(call: Call, member: Membership): Promise<void> {
+  const { db, now } = call;
+  const { id, userId, operatorId, status } = member;
+  if (userId === null) {
+    await db.delete(memberships).where(eq(memberships.id, id));
+    return;
+  }
+  const endedAt = status === 'active' ? now.toISOString() : member.endedAt;
+  await updateById(db, memberships, id, { status: 'removed', endedAt });
+  await reopenPlacesOf(call, userId, operatorId);
+}
+
+export function changeRole(call: Call, { id, memberId }: MemberAddress, role: Role) {
+  return changeTeamAsAdmin(call, id, async (team) => {
+    const member = memberOf(team, memberId);
+    if (role !== 'admin') assertAnotherAdminRemains(team, member);
+    await updateById(call.db, memberships, member.id, { role });
+  });
+}
+
+export function removeMember(call: Call, { id, memberId }: MemberAddress) {
+  return changeTeamAsAdmin(call, id, (team) => {
+    const member = memberOf(team, memberId);
+    assertAnotherAdminRemains(team, member);
+    return endMembership(call, member);
+  });
+}
+
+export function leaveOperator(call: Call, operatorId: string) {
+  assertMember(call, operatorId);
+  return changeTeam(call, operatorId, (team) => {
+    const own = ownMembership(call, team, 'active');
+    assertAnotherAdminRemains(team, own);
+    return endMembership(call, own);
+  });
+}

@@ -1,0 +1,1 @@
+export { eraseReservations, unassignFromShift } from './writes';

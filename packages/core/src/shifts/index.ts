@@ -1,0 +1,3 @@
+export * from './roster';
+export * from './rules';
+export * from './wording';

@@ -1,0 +1,26 @@
+import type { Shift } from '../api/shifts';
+
+type Places = Pick<Shift, 'places' | 'claims'>;
+
+export function freePlaces({ places, claims }: Places): number {
+  return places - claims.length;
+}
+
+/** Derived, so a released place or a deleted account reopens the shift with no further step. */
+export function shiftStatus(shift: Places & { cancelled: boolean }): Shift['status'] {
+  if (shift.cancelled) return 'cancelled';
+  return freePlaces(shift) > 0 ? 'open' : 'full';
+}
+
+export function holdsPlace({ claims }: Pick<Shift, 'claims'>, pilotId: string): boolean {
+  return claims.some((claim) => claim.pilotId === pilotId);
+}
+
+export function isOver({ endsAt }: Pick<Shift, 'endsAt'>, now: Date): boolean {
+  return Date.parse(endsAt) <= now.getTime();
+}
+
+/** A closed shift takes neither claims nor reservations. */
+export function isClosed(shift: Pick<Shift, 'status' | 'endsAt'>, now: Date): boolean {
+  return shift.status === 'cancelled' || isOver(shift, now);
+}
