@@ -1,2 +1,4 @@
-export const InvitationPrompt = () => null;
-export const useCompanyTools = () => ({ roster: false as boolean, reservations: false as boolean });
+export { InvitationPrompt } from './InvitationPrompt';
+export { OperatorChips, useOperatorChoice } from './OperatorChips';
+export { ReadOnlyNotice, withSubscription } from './subscription';
+export { isAdminOf, useCompanyTools, useOperators, useOperatorsQuery } from './use-operators';

@@ -1,4 +1,2 @@
-import type { Fact } from '@/theme/LeadBlock';
-
-export const useNextShiftFact = (): Fact | null => null;
-export const useShiftNotices = () => {};
+export { useNextShiftFact } from './next-shift';
+export { ShiftCancellations, useShiftNotices } from './notices';

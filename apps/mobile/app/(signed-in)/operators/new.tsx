@@ -1,0 +1,1 @@
+export { NewOperatorScreen as default } from '@/modules/operators/NewOperatorScreen';

@@ -1,0 +1,50 @@
+import { newMember, operatorsApi } from '@tandem/core/api/operators';
+import { ROLE_LABELS } from '@tandem/core/operators';
+import { send } from '@/data/api';
+import { Button } from '@/theme/Button';
+import { ChipsField } from '@/theme/fields/ChipsField';
+import { optionsOf } from '@/theme/fields/choice';
+import { TextField } from '@/theme/fields/TextField';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Sheet } from '@/theme/Sheet';
+import { showToast } from '@/theme/toast';
+
+export const ROLE_HINT =
+  'Pilots claim shifts and see the roster. Admins also run members, shifts, reservations and invoices, and see all the figures.';
+
+export function InviteSheet({ operatorId, onClose }: { operatorId: string; onClose: () => void }) {
+  const form = useSchemaForm({
+    schema: newMember,
+    defaultValues: { email: '', role: 'pilot' },
+    onSubmit: async (body) => {
+      await send(operatorsApi.invite, { params: { id: operatorId }, body });
+      onClose();
+      showToast(`Invited ${body.email}`);
+    },
+  });
+
+  return (
+    <Sheet
+      title="Invite a pilot"
+      problem={form.problem}
+      onClose={onClose}
+      actions={<Button label="Send invitation" onPress={form.submit} />}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label="E-mail address"
+        hint="The one that they sign in with."
+        autoFocus
+      />
+      <ChipsField
+        control={form.control}
+        name="role"
+        label="Role"
+        hint={ROLE_HINT}
+        options={optionsOf(ROLE_LABELS)}
+      />
+    </Sheet>
+  );
+}

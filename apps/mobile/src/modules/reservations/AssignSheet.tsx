@@ -1,0 +1,60 @@
+import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
+import { shiftsApi } from '@tandem/core/api/shifts';
+import { formatDate } from '@tandem/core/dates';
+import { isClosed, shiftHours } from '@tandem/core/shifts';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { useState } from 'react';
+import { send } from '@/data/api';
+import { now } from '@/data/clock';
+import { useApi } from '@/data/queries';
+import { Empty } from '@/theme/Empty';
+import { describeFailure } from '@/theme/failure';
+import { ItemCard } from '@/theme/ItemCard';
+import { Loaded } from '@/theme/Loaded';
+import { Sheet } from '@/theme/Sheet';
+
+interface Props {
+  reservation: Reservation;
+  onClose: () => void;
+}
+
+export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, onClose }: Props) {
+  const [problem, setProblem] = useState<string | null>(null);
+  const sameDay = { query: { operatorId, from: date, to: date } };
+  const { data, error, refetch } = useApi(shiftsApi.list, sameDay);
+  const shifts = data?.items.filter((shift) => !isClosed(shift, now()));
+
+  const assignTo = (chosenId: string) =>
+    send(reservationsApi.assign, { params: { id }, body: { shiftId: chosenId } }).then(
+      onClose,
+      (failure: unknown) => setProblem(describeFailure(failure)),
+    );
+
+  return (
+    <Sheet title={`Shifts on ${formatDate(date, 'weekday')}`} problem={problem} onClose={onClose}>
+      <Loaded
+        query={{ data: shifts, error, refetch }}
+        empty={
+          <Empty
+            icon={CalendarCheckIcon}
+            title="No shift that day"
+            message="Post one under Shifts, then assign this reservation."
+          />
+        }
+      >
+        {(open) =>
+          open.map((shift) => (
+            <ItemCard
+              key={shift.id}
+              icon={CalendarCheckIcon}
+              title={`${shiftHours(shift)} · ${shift.siteName}`}
+              detail={shift.claims.map(({ name }) => name).join(', ') || 'No pilots yet'}
+              pill={shift.id === shiftId ? { label: 'Assigned', tone: 'good' } : null}
+              onPress={() => assignTo(shift.id)}
+            />
+          ))
+        }
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { reservationFields } from '@tandem/core/api/reservations';
+import { SOURCE_LABELS } from '@tandem/core/flights';
+import type { z } from 'zod';
+import { Button } from '@/theme/Button';
+import { optionsOf } from '@/theme/fields/choice';
+import { DateField } from '@/theme/fields/DateField';
+import { FieldPair } from '@/theme/fields/FieldShell';
+import { PickerField } from '@/theme/fields/PickerField';
+import { TextField } from '@/theme/fields/TextField';
+import { TimeField } from '@/theme/fields/TimeField';
+import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { goBack } from '@/theme/navigation';
+import { Screen } from '@/theme/Screen';
+import { showToast } from '@/theme/toast';
+
+type Fields = z.output<typeof reservationFields>;
+
+interface Props {
+  title: string;
+  values: Record<keyof Fields, string>;
+  dateHint?: string;
+  save: (fields: Fields) => Promise<unknown>;
+}
+
+export function ReservationForm({ title, values, dateHint, save }: Props) {
+  const form = useSchemaForm({
+    schema: reservationFields,
+    defaultValues: values,
+    onSubmit: async (fields) => {
+      await save(fields);
+      showToast('Reservation saved');
+      goBack('/reservations');
+    },
+  });
+  const { control } = form;
+  useLeaveGuard(form);
+
+  return (
+    <Screen
+      title={title}
+      back="/reservations"
+      problem={form.problem}
+      actions={<Button label="Save reservation" onPress={form.submit} />}
+    >
+      <TextField control={control} name="name" kind="name" label="Name" />
+      <TextField control={control} name="phone" kind="phone" label="Phone" placeholder="+386 …" />
+      <DateField control={control} name="date" label="Date" hint={dateHint} />
+      <FieldPair>
+        <TimeField control={control} name="slot" label="Slot" />
+        <TextField control={control} name="groupSize" kind="whole" label="Group size" />
+      </FieldPair>
+      <PickerField control={control} name="source" label="Source" options={optionsOf(SOURCE_LABELS)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
+import { shiftsApi } from '@tandem/core/api/shifts';
+import { formatDate } from '@tandem/core/dates';
+import { SOURCE_LABELS } from '@tandem/core/flights';
+import { shiftHours } from '@tandem/core/shifts';
+import { router } from 'expo-router';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState } from 'react';
+import { send } from '@/data/api';
+import { useApi } from '@/data/queries';
+import { useOperators, withSubscription } from '@/modules/operators';
+import { Button } from '@/theme/Button';
+import { Card } from '@/theme/Card';
+import { confirm } from '@/theme/confirm';
+import { DetailLine } from '@/theme/DetailLine';
+import { IconButton } from '@/theme/IconButton';
+import { LeadBlock } from '@/theme/LeadBlock';
+import { Loaded } from '@/theme/Loaded';
+import { Screen } from '@/theme/Screen';
+import { AssignSheet } from './AssignSheet';
+import { STATUS_PILLS } from './wording';
+
+function AssignedShift({ id }: { id: string }) {
+  const shift = useApi(shiftsApi.get, { params: { id } }).data;
+  return (
+    <>
+      <DetailLine label="Shift" value={shift && `${shiftHours(shift)} · ${shift.siteName}`} />
+      <DetailLine label="Pilots" value={shift?.claims.map(({ name }) => name).join(', ')} />
+    </>
+  );
+}
+
+function Details({ phone, date, slot, groupSize, source, status, shiftId }: Reservation) {
+  return (
+    <>
+      <LeadBlock
+        label={formatDate(date, 'full')}
+        figure={slot}
+        facts={[
+          { label: 'Passengers', value: String(groupSize) },
+          { label: 'Status', value: STATUS_PILLS[status].label },
+        ]}
+      />
+      <Card>
+        <DetailLine label="Phone" value={phone} />
+        <DetailLine label="Source" value={SOURCE_LABELS[source]} />
+        {shiftId && <AssignedShift id={shiftId} />}
+      </Card>
+    </>
+  );
+}
+
+async function cancel({ id, name }: Reservation) {
+  const agreed = await confirm({
+    title: 'Cancel this reservation?',
+    message: `It leaves its shift, and stays in the list as cancelled. The app does not tell ${name}.`,
+    action: 'Cancel reservation',
+    cancel: 'Keep it',
+    destructive: true,
+  });
+  if (agreed) await send(reservationsApi.cancel, { params: { id } });
+}
+
+export function ReservationScreen({ id }: { id: string }) {
+  const params = { id };
+  const query = useApi(reservationsApi.get, { params }, { persist: true });
+  const [assigning, setAssigning] = useState(false);
+  const reservation = query.data;
+  const operator = useOperators().find((each) => each.id === reservation?.operatorId);
+  const body = <Loaded query={query}>{(loaded) => <Details {...loaded} />}</Loaded>;
+  if (!reservation || !operator) {
+    return (
+      <Screen title="Reservation" back="/reservations">
+        {body}
+      </Screen>
+    );
+  }
+
+  const { status } = reservation;
+  const edit = withSubscription(operator, () => router.push(`/reservations/${id}/edit`));
+  const assign = withSubscription(operator, () => setAssigning(true));
+  const confirmIt = withSubscription(operator, () => send(reservationsApi.confirm, { params }));
+  const nextStep = {
+    new: { label: 'Confirm', onPress: confirmIt },
+    confirmed: { label: 'Assign to a shift', onPress: assign },
+    assigned: { label: 'Change shift', onPress: assign },
+    cancelled: { label: 'Bring back', onPress: confirmIt },
+  }[status];
+
+  return (
+    <Screen
+      title={reservation.name}
+      back="/reservations"
+      tools={<IconButton icon={PencilSimpleIcon} label="Edit" onPress={edit} />}
+      actions={
+        <>
+          {status !== 'cancelled' && (
+            <Button variant="secondary" label="Cancel" onPress={() => cancel(reservation)} />
+          )}
+          <Button key={status} {...nextStep} />
+        </>
+      }
+    >
+      {body}
+      {assigning && <AssignSheet reservation={reservation} onClose={() => setAssigning(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Operator } from '@tandem/core/api/operators';
+import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
+import { countOf } from '@tandem/core/fields';
+import { SOURCE_LABELS } from '@tandem/core/flights';
+import { router } from 'expo-router';
+import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
+import { useState } from 'react';
+import { refresh } from '@/data/api';
+import { useToday } from '@/data/clock';
+import { usePagedApi } from '@/data/queries';
+import {
+  isAdminOf,
+  OperatorChips,
+  ReadOnlyNotice,
+  useOperatorChoice,
+  useOperatorsQuery,
+  withSubscription,
+} from '@/modules/operators';
+import { Button } from '@/theme/Button';
+import { DayList } from '@/theme/DayList';
+import { Empty } from '@/theme/Empty';
+import { FromDate } from '@/theme/fields/FromDate';
+import { ItemCard } from '@/theme/ItemCard';
+import { Loaded } from '@/theme/Loaded';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { STATUS_PILLS } from './wording';
+
+function ReservationCard({ id, name, slot, groupSize, source, status }: Reservation) {
+  return (
+    <ItemCard
+      icon={AddressBookIcon}
+      title={`${slot} · ${name}`}
+      detail={`${countOf(groupSize, 'passenger')} · ${SOURCE_LABELS[source]}`}
+      pill={STATUS_PILLS[status]}
+      onPress={() => router.push(`/reservations/${id}`)}
+    />
+  );
+}
+
+function Reservations({ operator }: { operator: Operator }) {
+  const today = useToday(operator.timezone);
+  const [chosen, choose] = useState<string | null>(null);
+  const from = chosen ?? today;
+  const input = { query: { operatorId: operator.id, from } };
+  const query = usePagedApi(reservationsApi.list, input, { persist: true });
+
+  return (
+    <>
+      <FromDate date={from} onChange={choose} />
+      <Loaded query={query}>
+        {(reservations) => (
+          <DayList
+            items={reservations}
+            renderItem={(reservation) => <ReservationCard {...reservation} />}
+            header={!operator.subscribed && <ReadOnlyNotice operator={operator} />}
+            empty={
+              <Empty
+                icon={AddressBookIcon}
+                title="No reservations"
+                message="Take a booking, confirm it, then assign it to a shift."
+              />
+            }
+            loadingMore={query.loadingMore}
+            onEndReached={query.loadMore}
+            onRefresh={() => refresh()}
+          />
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export function ReservationsScreen({ operatorId }: { operatorId?: string }) {
+  const query = useOperatorsQuery();
+  const choice = useOperatorChoice(query.data?.filter(isAdminOf) ?? [], operatorId);
+  const { operator } = choice;
+  if (!operator) {
+    return (
+      <Screen title="Reservations">
+        <Loaded query={query}>
+          {() => <Notice message="Reservations are for an operator's admins." />}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const take = () => router.push(`/reservations/new?operatorId=${operator.id}`);
+  return (
+    <Screen
+      title="Reservations"
+      aside={operator.name}
+      scroll={false}
+      actions={<Button label="New reservation" onPress={withSubscription(operator, take)} />}
+    >
+      <OperatorChips {...choice} />
+      <Reservations operator={operator} />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { invalidField } from '@tandem/core/api/errors';
+import type { Operator } from '@tandem/core/api/operators';
+import { newShift, shiftsApi } from '@tandem/core/api/shifts';
+import { addDays, instantAt } from '@tandem/core/dates';
+import { isOver } from '@tandem/core/shifts';
+import { useState } from 'react';
+import { newId } from '@/adapters/ids';
+import { send } from '@/data/api';
+import { now, useToday } from '@/data/clock';
+import { isAdminOf, useOperatorsQuery } from '@/modules/operators';
+import { SiteField, useSites } from '@/modules/sites';
+import { syncNow } from '@/modules/sync';
+import { Button } from '@/theme/Button';
+import { DateField } from '@/theme/fields/DateField';
+import { FieldPair } from '@/theme/fields/FieldShell';
+import { PickerField } from '@/theme/fields/PickerField';
+import { TextField } from '@/theme/fields/TextField';
+import { TimeField } from '@/theme/fields/TimeField';
+import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
+import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Loaded } from '@/theme/Loaded';
+import { goBack } from '@/theme/navigation';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { showToast } from '@/theme/toast';
+
+const TITLE = 'New shift';
+
+function useShiftForm(operator: Operator) {
+  const [id] = useState(newId);
+  const sites = useSites();
+  const date = addDays(useToday(operator.timezone), 1);
+  return useSchemaForm({
+    schema: newShift,
+    defaultValues: {
+      id,
+      operatorId: operator.id,
+      siteId: '',
+      date,
+      startTime: '09:00',
+      endTime: '17:00',
+      places: '1',
+      note: '',
+    },
+    onSubmit: async (body) => {
+      // The list shows only coming shifts, so one that is over would vanish as it was posted.
+      const { timezone } = sites.find((site) => site.id === body.siteId) ?? operator;
+      const endsAt = instantAt({ date: body.date, time: body.endTime }, timezone);
+      if (isOver({ endsAt }, now())) throw invalidField('date', 'That shift would already be over');
+      // A site added in this form is still in the queue.
+      await syncNow();
+      await send(shiftsApi.create, { body });
+      showToast('Shift posted');
+      goBack('/shifts');
+    },
+  });
+}
+
+function ShiftForm({ operators, usual }: { operators: Operator[]; usual: Operator }) {
+  const form = useShiftForm(usual);
+  const { control } = form;
+  useLeaveGuard(form);
+
+  return (
+    <Screen
+      title={TITLE}
+      back="/shifts"
+      problem={form.problem}
+      actions={<Button label="Post shift" onPress={form.submit} />}
+    >
+      <PickerField
+        control={control}
+        name="operatorId"
+        label="Operator"
+        options={operators.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <SiteField
+        control={control}
+        name="siteId"
+        label="Site"
+        hint="Members will see this site, and can log flights there."
+      />
+      <DateField control={control} name="date" label="Date" />
+      <FieldPair>
+        <TimeField control={control} name="startTime" label="Start" />
+        <TimeField control={control} name="endTime" label="End" />
+      </FieldPair>
+      <TextField control={control} name="places" kind="whole" label="Places" hint="One per pilot." />
+      <TextField control={control} name="note" kind="notes" label="Note" placeholder="Optional" />
+    </Screen>
+  );
+}
+
+export function NewShiftScreen() {
+  const query = useOperatorsQuery();
+  const operators = query.data?.filter(isAdminOf) ?? [];
+  const usual = operators.find(({ subscribed }) => subscribed) ?? operators[0];
+  if (usual) return <ShiftForm operators={operators} usual={usual} />;
+  return (
+    <Screen title={TITLE} back="/shifts">
+      <Loaded query={query}>{() => <Notice message="An operator's admins post its shifts." />}</Loaded>
+    </Screen>
+  );
+}

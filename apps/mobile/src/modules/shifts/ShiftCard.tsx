@@ -1,0 +1,95 @@
+import { type Shift, shiftsApi } from '@tandem/core/api/shifts';
+import { formatDate } from '@tandem/core/dates';
+import { countOf } from '@tandem/core/fields';
+import { freePlaces, holdsPlace, isClosed, shiftHours } from '@tandem/core/shifts';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { View } from 'react-native';
+import { useProfile } from '@/data/account';
+import { send } from '@/data/api';
+import { useClock } from '@/data/clock';
+import { withPlan } from '@/data/plan';
+import { isAdminOf, useOperators } from '@/modules/operators';
+import { Button } from '@/theme/Button';
+import { ButtonBar } from '@/theme/ButtonBar';
+import { Card } from '@/theme/Card';
+import { confirm } from '@/theme/confirm';
+import { IconSquare } from '@/theme/Icon';
+import { Pill, type PillProps } from '@/theme/Pill';
+import { Text } from '@/theme/Text';
+import { showToast } from '@/theme/toast';
+
+function pillOf(shift: Shift): PillProps {
+  if (shift.status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };
+  if (shift.status === 'full') return { label: 'Full' };
+  return { label: `${freePlaces(shift)} of ${shift.places} free`, tone: 'good' };
+}
+
+const claim = ({ id }: Shift) => send(shiftsApi.claim, { params: { id } });
+
+async function release(shift: Shift) {
+  await send(shiftsApi.release, { params: { id: shift.id } });
+  showToast('Place released', { undo: withPlan(() => claim(shift)) });
+}
+
+async function cancel({ id, claims }: Shift) {
+  const told = claims.length > 0 ? `${countOf(claims.length, 'pilot')} will be told, and its` : 'Its';
+  const agreed = await confirm({
+    title: 'Cancel this shift?',
+    message: `${told} reservations go back to confirmed. This cannot be undone.`,
+    action: 'Cancel shift',
+    cancel: 'Keep shift',
+    destructive: true,
+  });
+  if (agreed) await send(shiftsApi.cancel, { params: { id } });
+}
+
+function ShiftActions({ shift }: { shift: Shift }) {
+  const held = holdsPlace(shift, useProfile().id);
+  const runsIt = useOperators().some((each) => each.id === shift.operatorId && isAdminOf(each));
+  const closed = useClock((time) => isClosed(shift, time));
+  const claimable = !held && shift.status === 'open';
+  if (closed || !(held || runsIt || claimable)) return null;
+
+  const which = `${shift.siteName}, ${formatDate(shift.date, 'weekday')}, ${shift.startTime}`;
+  const named = (label: string) => ({ label, accessibilityLabel: `${label}: ${which}` });
+  return (
+    <ButtonBar>
+      {runsIt && (
+        <Button compact variant="secondary" {...named('Cancel shift')} onPress={() => cancel(shift)} />
+      )}
+      {held && (
+        <Button compact variant="secondary" {...named('Release place')} onPress={() => release(shift)} />
+      )}
+      {claimable && (
+        <Button compact {...named('Claim a place')} onPress={withPlan(() => claim(shift))} />
+      )}
+    </ButtonBar>
+  );
+}
+
+export function ShiftCard({ shift }: { shift: Shift }) {
+  const { id: ownId } = useProfile();
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconSquare icon={CalendarCheckIcon} />
+        <View className="flex-1">
+          <Text variant="strong">{`${shiftHours(shift)} · ${shift.siteName}`}</Text>
+          <Text variant="detail">{shift.operatorName}</Text>
+        </View>
+        <Pill {...pillOf(shift)} />
+      </View>
+      {shift.note !== '' && <Text>{shift.note}</Text>}
+      {shift.claims.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {shift.claims.map(({ pilotId, name }) => (
+            <View key={pilotId} className="max-w-full">
+              {pilotId === ownId ? <Pill label={`${name} (you)`} tone="accent" /> : <Pill label={name} />}
+            </View>
+          ))}
+        </View>
+      )}
+      <ShiftActions shift={shift} />
+    </Card>
+  );
+}
