@@ -65,10 +65,12 @@ const rosterDay = z.object({
 });
 export type RosterDay = z.output<typeof rosterDay>;
 
-const rosterPeriod = z.object({ from: isoDate, to: isoDate }).refine(
-  ({ from, to }) => from <= to && daysBetween(from, to) < MAX_ROSTER_DAYS,
-  { path: ['to'], error: `Choose a period of 1 to ${MAX_ROSTER_DAYS} days` },
-);
+const rosterPeriod = z
+  .object({ from: isoDate, to: isoDate })
+  .refine(({ from, to }) => from <= to && daysBetween(from, to) < MAX_ROSTER_DAYS, {
+    path: ['to'],
+    error: `Choose a period of 1 to ${MAX_ROSTER_DAYS} days`,
+  });
 
 export const shiftsApi = {
   list: endpoint({

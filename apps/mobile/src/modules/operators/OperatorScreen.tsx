@@ -25,7 +25,10 @@ export function OperatorScreen({ id }: { id: string }) {
       actions={
         shown &&
         isAdminOf(shown) && (
-          <Button label="Invite a pilot" onPress={withSubscription(shown, () => setInviting(true))} />
+          <Button
+            label="Invite a pilot"
+            onPress={withSubscription(shown, () => setInviting(true))}
+          />
         )
       }
     >

@@ -20,7 +20,10 @@ export function OperatorsScreen() {
       title="Operators"
       onRefresh={() => refresh()}
       actions={
-        <Button label="Create an operator" onPress={withPlan(() => router.push('/operators/new'))} />
+        <Button
+          label="Create an operator"
+          onPress={withPlan(() => router.push('/operators/new'))}
+        />
       }
     >
       <InvitationPrompt />

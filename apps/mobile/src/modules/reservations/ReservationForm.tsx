@@ -50,7 +50,12 @@ export function ReservationForm({ title, values, dateHint, save }: Props) {
         <TimeField control={control} name="slot" label="Slot" />
         <TextField control={control} name="groupSize" kind="whole" label="Group size" />
       </FieldPair>
-      <PickerField control={control} name="source" label="Source" options={optionsOf(SOURCE_LABELS)} />
+      <PickerField
+        control={control}
+        name="source"
+        label="Source"
+        options={optionsOf(SOURCE_LABELS)}
+      />
     </Screen>
   );
 }

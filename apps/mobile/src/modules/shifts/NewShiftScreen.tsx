@@ -85,7 +85,13 @@ function ShiftForm({ operators, usual }: { operators: Operator[]; usual: Operato
         <TimeField control={control} name="startTime" label="Start" />
         <TimeField control={control} name="endTime" label="End" />
       </FieldPair>
-      <TextField control={control} name="places" kind="whole" label="Places" hint="One per pilot." />
+      <TextField
+        control={control}
+        name="places"
+        kind="whole"
+        label="Places"
+        hint="One per pilot."
+      />
       <TextField control={control} name="note" kind="notes" label="Note" placeholder="Optional" />
     </Screen>
   );
@@ -98,7 +104,9 @@ export function NewShiftScreen() {
   if (usual) return <ShiftForm operators={operators} usual={usual} />;
   return (
     <Screen title={TITLE} back="/shifts">
-      <Loaded query={query}>{() => <Notice message="An operator's admins post its shifts." />}</Loaded>
+      <Loaded query={query}>
+        {() => <Notice message="An operator's admins post its shifts." />}
+      </Loaded>
     </Screen>
   );
 }

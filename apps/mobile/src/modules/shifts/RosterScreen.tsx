@@ -79,7 +79,9 @@ export function RosterScreen({ operatorId }: { operatorId?: string }) {
       {operator ? (
         <Days operator={operator} />
       ) : (
-        <Loaded query={query}>{() => <Notice message="Join an operator to see its roster." />}</Loaded>
+        <Loaded query={query}>
+          {() => <Notice message="Join an operator to see its roster." />}
+        </Loaded>
       )}
     </Screen>
   );

@@ -32,7 +32,8 @@ async function release(shift: Shift) {
 }
 
 async function cancel({ id, claims }: Shift) {
-  const told = claims.length > 0 ? `${countOf(claims.length, 'pilot')} will be told, and its` : 'Its';
+  const told =
+    claims.length > 0 ? `${countOf(claims.length, 'pilot')} will be told, and its` : 'Its';
   const agreed = await confirm({
     title: 'Cancel this shift?',
     message: `${told} reservations go back to confirmed. This cannot be undone.`,
@@ -55,10 +56,20 @@ function ShiftActions({ shift }: { shift: Shift }) {
   return (
     <ButtonBar>
       {runsIt && (
-        <Button compact variant="secondary" {...named('Cancel shift')} onPress={() => cancel(shift)} />
+        <Button
+          compact
+          variant="secondary"
+          {...named('Cancel shift')}
+          onPress={() => cancel(shift)}
+        />
       )}
       {held && (
-        <Button compact variant="secondary" {...named('Release place')} onPress={() => release(shift)} />
+        <Button
+          compact
+          variant="secondary"
+          {...named('Release place')}
+          onPress={() => release(shift)}
+        />
       )}
       {claimable && (
         <Button compact {...named('Claim a place')} onPress={withPlan(() => claim(shift))} />
@@ -84,7 +95,11 @@ export function ShiftCard({ shift }: { shift: Shift }) {
         <View className="flex-row flex-wrap gap-1.5">
           {shift.claims.map(({ pilotId, name }) => (
             <View key={pilotId} className="max-w-full">
-              {pilotId === ownId ? <Pill label={`${name} (you)`} tone="accent" /> : <Pill label={name} />}
+              {pilotId === ownId ? (
+                <Pill label={`${name} (you)`} tone="accent" />
+              ) : (
+                <Pill label={name} />
+              )}
             </View>
           ))}
         </View>

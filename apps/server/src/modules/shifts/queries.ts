@@ -98,7 +98,11 @@ export async function findNextShift(call: Call): Promise<Shift | null> {
     .select()
     .from(shiftClaims)
     .where(and(eq(shiftClaims.shiftId, shifts.id), eq(shiftClaims.pilotId, caller.id)));
-  const matching = and(inArray(shifts.operatorId, caller.memberOf), isComing(now), exists(ownClaim));
+  const matching = and(
+    inArray(shifts.operatorId, caller.memberOf),
+    isComing(now),
+    exists(ownClaim),
+  );
   const [next] = await findShifts(db, matching, 1);
   return next ?? null;
 }

@@ -1,2 +1,2 @@
-export { listSites } from './queries';
+export { lendSite, listSites } from './queries';
 export { sites } from './tables';

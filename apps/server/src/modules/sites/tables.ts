@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../../adapters/database/columns';
 import { callerId, callerIsAdminOf, rowRights } from '../../adapters/database/rights';
 import { operators, sharedWithCaller } from '../operators';
@@ -25,7 +34,26 @@ export const sites = pgTable(
     index().on(table.operatorId),
     ...rowRights({
       owner: sql`(${table.operatorId} is null and ${table.ownerId} = ${callerId}) or ${callerIsAdminOf(table.operatorId)}`,
-      reader: sql`${table.ownerId} = ${callerId} or ${sharedWithCaller(table)}`,
+      reader: sql`${table.ownerId} = ${callerId} or ${sharedWithCaller(table)} or ${table.id} in (select site_id from site_loans)`,
     }),
+  ],
+);
+
+/** Another's site at which an operator has posted a shift. Its members see it, and fly there. */
+export const siteLoans = pgTable(
+  'site_loans',
+  {
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.operatorId, table.siteId] }),
+    index().on(table.siteId),
+    ...rowRights({ owner: callerIsAdminOf(table.operatorId), reader: sharedWithCaller(table) }),
   ],
 );
