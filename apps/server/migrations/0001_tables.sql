@@ -138,14 +138,24 @@ CREATE TABLE "invoices" (
 );
 --> statement-breakpoint
 ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitation_mails" (
+	"sender_id" uuid NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invitation_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "memberships" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
 	"email" text NOT NULL,
 	"user_id" uuid,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
 	"ended_at" timestamp(3) with time zone,
-	CONSTRAINT "memberships_operator_id_email_pk" PRIMARY KEY("operator_id","email")
+	CONSTRAINT "memberships_operator_id_email_pk" PRIMARY KEY("operator_id","email"),
+	CONSTRAINT "memberships_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
 ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -195,6 +205,53 @@ CREATE TABLE "profiles" (
 );
 --> statement-breakpoint
 ALTER TABLE "profiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"date" date NOT NULL,
+	"slot" text NOT NULL,
+	"group_size" integer NOT NULL,
+	"source" text NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"shift_id" uuid
+);
+--> statement-breakpoint
+ALTER TABLE "reservations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "push_messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shift_claims" (
+	"shift_id" uuid NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"claimed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "shift_claims_shift_id_pilot_id_pk" PRIMARY KEY("shift_id","pilot_id")
+);
+--> statement-breakpoint
+ALTER TABLE "shift_claims" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL,
+	"places" integer NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sign_in_links" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -213,6 +270,14 @@ CREATE TABLE "sign_ins" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "site_loans" (
+	"operator_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "site_loans_operator_id_site_id_pk" PRIMARY KEY("operator_id","site_id")
+);
+--> statement-breakpoint
+ALTER TABLE "site_loans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sites" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -245,11 +310,23 @@ ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_invoices_id
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_recipient_operator_id_operators_id_fk" FOREIGN KEY ("recipient_operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_mails" ADD CONSTRAINT "invitation_mails_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_mails" ADD CONSTRAINT "invitation_mails_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_contact_owner_id_profiles_id_fk" FOREIGN KEY ("contact_owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_claims" ADD CONSTRAINT "shift_claims_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_claims" ADD CONSTRAINT "shift_claims_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_loans" ADD CONSTRAINT "site_loans_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_loans" ADD CONSTRAINT "site_loans_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
@@ -267,13 +344,23 @@ CREATE UNIQUE INDEX "invoices_operator_id_year_sequence_index" ON "invoices" USI
 CREATE INDEX "invoices_pilot_id_listed_at_id_index" ON "invoices" USING btree ("pilot_id","listed_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_operator_id_listed_at_id_index" ON "invoices" USING btree ("operator_id","listed_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_recipient_operator_id_index" ON "invoices" USING btree ("recipient_operator_id");--> statement-breakpoint
+CREATE INDEX "invitation_mails_sender_id_index" ON "invitation_mails" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "invitation_mails_email_index" ON "invitation_mails" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "operators_contact_owner_id_index" ON "operators" USING btree ("contact_owner_id");--> statement-breakpoint
 CREATE INDEX "purchases_pilot_id_index" ON "purchases" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "reservations_operator_id_date_slot_id_index" ON "reservations" USING btree ("operator_id","date","slot","id");--> statement-breakpoint
+CREATE INDEX "reservations_shift_id_index" ON "reservations" USING btree ("shift_id");--> statement-breakpoint
+CREATE INDEX "push_messages_pilot_id_index" ON "push_messages" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "shift_claims_pilot_id_index" ON "shift_claims" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "shifts_operator_id_date_index" ON "shifts" USING btree ("operator_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_operator_id_ends_at_index" ON "shifts" USING btree ("operator_id","ends_at");--> statement-breakpoint
+CREATE INDEX "shifts_site_id_index" ON "shifts" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sign_in_links_ip_hash_index" ON "sign_in_links" USING btree ("ip_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_profile_id_index" ON "sign_ins" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "site_loans_site_id_index" ON "site_loans" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "sites_owner_id_index" ON "sites" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sites_operator_id_index" ON "sites" USING btree ("operator_id");--> statement-breakpoint
 CREATE POLICY "system" ON "documents" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
@@ -296,6 +383,7 @@ CREATE POLICY "system" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "tandem_syste
 CREATE POLICY "owner" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "tandem_caller" USING (exists (select from invoices i where i.id = "invoice_lines"."invoice_id"));--> statement-breakpoint
 CREATE POLICY "system" ON "invoices" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "invoices" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("invoices"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "invoices"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "system" ON "invitation_mails" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system" ON "memberships" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "reader" ON "memberships" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("memberships"."user_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "memberships"."email" = (select nullif(current_setting('tandem.caller_email', true), '')::text) or "memberships"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "system" ON "operators" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
@@ -304,9 +392,21 @@ CREATE POLICY "reader" ON "operators" AS PERMISSIVE FOR SELECT TO "tandem_caller
 CREATE POLICY "system" ON "purchases" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "profiles" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("profiles"."id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "reservations" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "reservations" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("reservations"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "system" ON "push_messages" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "push_messages" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("push_messages"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "shift_claims" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "reader" ON "shift_claims" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("shift_claims"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "shifts" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "shifts" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("shifts"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "shifts" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("shifts"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
 CREATE POLICY "system" ON "sign_in_links" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system" ON "sign_ins" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "sign_ins" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("sign_ins"."profile_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "system" ON "site_loans" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "site_loans" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("site_loans"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "site_loans" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("site_loans"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "site_loans"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "site_loans"."created_at"));--> statement-breakpoint
 CREATE POLICY "system" ON "sites" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "sites" AS PERMISSIVE FOR ALL TO "tandem_caller" USING (("sites"."operator_id" is null and "sites"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid)) or "sites"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
-CREATE POLICY "reader" ON "sites" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("sites"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "sites"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "sites"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "sites"."created_at"));
+CREATE POLICY "reader" ON "sites" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("sites"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "sites"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "sites"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "sites"."created_at") or "sites"."id" in (select site_id from site_loans));
