@@ -1,11 +1,14 @@
 import type { z } from 'zod';
 import { flightFields, type Flight } from '../api/flights';
 import { clockTime, instantAt, isoDate, wallClock, type Instant, type WallClock } from '../dates';
+import { id, requiredText } from '../fields';
+
+const chosenSite = requiredText(36, 'Choose a site, or add one with +').pipe(id);
 
 /** A flight as it is typed: its start is a date and a time on the site's clocks. */
 export const flightForm = flightFields
   .omit({ startAt: true })
-  .extend({ date: isoDate, time: clockTime });
+  .extend({ siteId: chosenSite, date: isoDate, time: clockTime });
 
 export type TypedFlight = Record<
   Exclude<keyof z.input<typeof flightForm>, 'weatherEstimated'>,

@@ -7,10 +7,14 @@ import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/Button';
-import { showToast } from '@/theme/toast';
+import { hideToast, showToast } from '@/theme/toast';
 import { timezoneOfSite } from './timezone';
 
-export const openLogFlight = withPlan(() => router.push('/log-flight'));
+export const openLogFlight = withPlan(() => {
+  // The last flight's "Saved" must not hang over the next one's form.
+  hideToast();
+  router.push('/log-flight');
+});
 
 async function takeBack(subjectId: string) {
   const flight = currentLogbook().flights.find(({ id }) => id === subjectId);
