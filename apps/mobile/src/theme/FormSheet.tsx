@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { usePlanState, openPaywall } from '@/data/plan';
+import { openPaywall, usePlanState } from '@/data/plan';
 import { Button } from './Button';
-import { confirm } from './confirm';
+import { confirmDiscard } from './confirm';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -20,16 +20,7 @@ export function FormSheet({ title, form, saveLabel, otherAction, onClose, childr
   const { isDirty } = form.formState;
 
   async function close() {
-    const agreed =
-      !isDirty ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you typed here has not been saved.',
-        action: 'Discard',
-        cancel: 'Keep editing',
-        destructive: true,
-      }));
-    if (agreed) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   // The sheet would lie over the paywall.
