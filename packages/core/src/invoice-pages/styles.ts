@@ -13,7 +13,7 @@ const LABEL_FACE = `'Invoice Label', ui-monospace, monospace`;
 const SHEET = `
 * { box-sizing: border-box; margin: 0; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { color: ${INK}; font: 9.5pt/1.4 ${TEXT_FACE}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
+body { padding: 0 16mm; color: ${INK}; font: 9.5pt/1.4 ${TEXT_FACE}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
 @media screen { body { max-width: 210mm; min-height: 297mm; margin: auto; padding: 16mm; } }
 b, .name { font-weight: 600; }
 i { color: ${MUTED}; font-size: 7.5pt; font-style: normal; font-weight: 400; }
@@ -89,8 +89,9 @@ export function styles(number: string, fonts?: EmbeddedFonts): Markup {
     fontFace('Invoice Text', 600, fonts.strong),
     fontFace('Invoice Label', 400, fonts.mono),
   ];
-  const pageBox = `@page { size: A4; margin: 16mm;
-    @bottom-right { content: '${number} · ' counter(page) ' / ' counter(pages); color: ${MUTED}; font: 7.5pt ${TEXT_FACE}; }
+  // The side margins are the body's, since iOS may ignore those of `@page`.
+  const pageBox = `@page { size: A4; margin: 16mm 0;
+    @bottom-right { padding-right: 16mm; content: '${number} · ' counter(page) ' / ' counter(pages); color: ${MUTED}; font: 7.5pt ${TEXT_FACE}; }
   }`;
   return { source: `<style>${[...(faces ?? []), pageBox, SHEET].join('\n')}</style>` };
 }

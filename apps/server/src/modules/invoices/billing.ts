@@ -62,14 +62,15 @@ async function findPriced(call: IssuerCall, terms: Terms, only: SQL | undefined)
         startAt: flights.startAt,
         timezone: flights.timezone,
         localDate: flights.localDate,
-        siteName: sites.name,
+        // A site that is no longer shared with the pilot must not hide its flights.
+        siteName: sql<string>`coalesce(${sites.name}, 'Unknown site')`,
         passengerName: flights.passengerName,
         paymentMethod: flights.paymentMethod,
         unitPrice: terms.unitPrice,
         billable: terms.billable,
       })
       .from(flights)
-      .innerJoin(sites, eq(sites.id, flights.siteId))
+      .leftJoin(sites, eq(sites.id, flights.siteId))
       .where(and(issuersFlights(call), only))
       .orderBy(...logOrder.order)
       .limit(MAX_INVOICE_FLIGHTS + 1),

@@ -11,6 +11,8 @@ import {
 } from '../../testing/invoices';
 import { addFlight, addSite } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
+import { identifyCaller, readToken } from '../sign-in';
+import { exportInvoices } from './export';
 
 const server = await standInForSuite();
 beforeEach(() => server.clock.set('2027-07-31T10:00:00Z'));
@@ -104,4 +106,21 @@ test('the list filters and pages, and the overview adds up what is owed', async 
       { recipientName: 'Hotel Soča d.o.o.' },
     ],
   });
+});
+
+test("the export holds the pilot's invoices, with a page for each issue and cancellation", async () => {
+  const pilot = await server.signIn(VAT_PAYER);
+  await voidInvoice(pilot, await addInvoice(pilot));
+  await addDraft(pilot);
+  const claims = await readToken(server.services, `Bearer ${pilot.jwt}`);
+
+  const { invoices, pages } = await server.services.database.transaction(async (db) =>
+    exportInvoices({ db, caller: await identifyCaller(db, claims), now: server.clock.now() }),
+  );
+
+  expect(invoices.map(({ status }) => status)).toEqual(['draft', 'void']);
+  expect(pages).toEqual([
+    { fileName: '2027-0001.html', html: expect.stringContaining('Hotel Soča d.o.o.') },
+    { fileName: '2027-0001-cancellation.html', html: expect.stringContaining('−122,00') },
+  ]);
 });
