@@ -3,7 +3,9 @@ import { File } from 'expo-file-system';
 import { readBundledFile } from './bundled-file';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ base64: async () => 'AAEAAA==' })) }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ base64: async () => 'AAEAAA==' })),
+}));
 
 test('reads the copy that is taken out of the app package', async () => {
   const copied = { uri: 'spacegrotesk_400regular', localUri: 'file:///cache/font.ttf' };

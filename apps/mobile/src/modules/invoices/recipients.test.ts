@@ -23,6 +23,11 @@ test('operators come first, a former one only while it is owed for, with remembe
 
   const choices = recipientChoices(contacts, awaiting, { unbilled: owed('2027-07'), recipients });
 
-  expect(choices.map(({ label }) => label)).toEqual(['Someone new', 'sky', 'Mia (2 flights)', 'Hotel']);
+  expect(choices.map(({ label }) => label)).toEqual([
+    'Someone new',
+    'sky',
+    'Mia (2 flights)',
+    'Hotel',
+  ]);
   expect(choices[1].recipient).toMatchObject({ recipientAddress: address, vatRate: '9.5' });
 });
