@@ -1,19 +1,29 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../../../package.json';
-import { SETTINGS_HELP, StartError } from './settings';
+import { runCommand } from './commands/process';
+import { readSettings, SETTINGS_HELP } from './settings';
 
+// A command loads the server only when it runs, so that --help and a wrong setting answer at once.
 const program = new Command(manifest.name)
   .description(`${manifest.description}.\nServes the API and the app until it is stopped.`)
   .version(manifest.version)
   .addHelpText('after', `\nSettings, read from the environment:\n${SETTINGS_HELP}`)
   .showHelpAfterError('Add --help to see the commands and settings.')
-  .action(async () => (await import('./commands/serve')).serve());
+  .action(async () => {
+    const settings = readSettings(process.env);
+    const { openServices } = await import('./services');
+    const { serve } = await import('./commands/serve');
+    await serve(await openServices(settings));
+  });
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof StartError)) throw error;
-  process.stderr.write(`${error.message}\n`);
-  process.exitCode = 1;
-}
+program
+  .command('plan')
+  .description("Set the day on which an account's plan ends")
+  .argument('<email>', "the account's e-mail address")
+  .requiredOption('--until <date>', 'the last day of the plan, as YYYY-MM-DD')
+  .action(async (email: string, { until }: { until: string }) =>
+    (await import('./commands/plan')).setPlan(email, until),
+  );
+
+await runCommand(() => program.parseAsync());

@@ -13,12 +13,11 @@ export interface Services {
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
-  const database = await openDatabase(settings);
   return {
     settings,
-    database,
     keys: deriveKeys(settings.SECRET ?? (await storedSecret(settings.DATA_DIR))),
     mailer: createMailer(settings),
+    database: await openDatabase(settings),
     now: () => new Date(),
   };
 }

@@ -1,7 +1,8 @@
 import { hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { makeDataFolder } from './data-folder';
 
 export type Keys = Record<'tokens' | 'signInProofs' | 'scans', Buffer>;
 
@@ -15,12 +16,14 @@ export function deriveKeys(secret: string): Keys {
 export async function storedSecret(dataDir: string): Promise<string> {
   const file = join(dataDir, 'secret');
   if (!existsSync(file)) {
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    await writeFile(file, randomBytes(32).toString('hex'), {
-      mode: 0o600,
-      flag: 'wx',
-      flush: true,
+    await makeDataFolder(dataDir);
+    // Linked once it is whole, so that no crash leaves it empty and no other copy replaces it.
+    const draft = `${file}.${process.pid}`;
+    await writeFile(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    await link(draft, file).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST') throw error;
     });
+    await rm(draft);
   }
-  return readFile(file, 'utf8');
+  return (await readFile(file, 'utf8')).trim();
 }

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../http/app';
-import { openServices } from '../services';
-import { readSettings, StartError, type Settings } from '../settings';
-import { onStopSignal } from './signals';
+import type { Services } from '../services';
+import { StartError, type Settings } from '../settings';
+import { onStopSignal } from './process';
 
 /** How long requests in hand may take to finish, once the server is told to stop. */
 const GRACE_MS = 15_000;
@@ -18,12 +18,17 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<v
   });
 }
 
-export async function serve(): Promise<void> {
-  const settings = readSettings(process.env);
-  const services = await openServices(settings);
+function localAddress(app: FastifyInstance): string {
+  return app.listeningOrigin.replace(/\/(127\.0\.0\.1|0\.0\.0\.0|\[::1?\]):/, '/localhost:');
+}
+
+/** Listens until the process is told to stop, then closes the database. Gives the address. */
+export async function serve(services: Services): Promise<string> {
+  const { settings } = services;
   const app = await buildApp(services);
 
   async function stop() {
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     await app.close();
     await services.database.close();
@@ -37,9 +42,11 @@ export async function serve(): Promise<void> {
   }
   onStopSignal(stop);
 
-  const address = settings.PUBLIC_URL ?? app.listeningOrigin.replace('127.0.0.1', 'localhost');
+  // Settled now, since a server that is stopping no longer knows its port.
+  const address = (settings.PUBLIC_URL ??= localAddress(app));
   process.stdout.write(`Tandem Logbook is at ${address}\n`);
   if (services.mailer.sendsTo === 'serverOutput') {
     process.stdout.write('SMTP_URL is not set, so sign-in links and codes are printed here.\n');
   }
+  return address;
 }

@@ -8,6 +8,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { ApiError } from '@tandem/core/api/errors';
 import { MAX_IMAGE_BYTES } from '../adapters/images';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
@@ -17,6 +18,7 @@ import { FEATURES } from './features';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = MAX_IMAGE_BYTES + 1024 * 1024;
 const MAX_CALLS_A_MINUTE = 6000;
 /** Time to send a request: enough for the largest photo on a weak signal. */
 const MAX_REQUEST_MS = 120_000;
@@ -27,8 +29,11 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
     max: MAX_CALLS_A_MINUTE,
     keyGenerator: (request) => request.claims?.profileId ?? request.ip,
   });
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    // The multipart parser would read such an upload to its end before refusing it.
+    if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES)
+      throw new ApiError('tooLarge');
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 

@@ -15,8 +15,11 @@ function clusterOwner() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A throwaway PostgreSQL server on loopback. Its `tandem` user is no superuser. */
-export async function startPostgresCluster() {
+/** Enough to make a database for each test file, and no superuser. */
+const TEST_ROLE = 'create role tandem login createdb createrole';
+
+/** A throwaway PostgreSQL server on loopback, set up by a script that makes the role `tandem`. */
+export async function startPostgresCluster(setUp = TEST_ROLE) {
   const programs = output('pg_config', '--bindir');
   const folder = await mkdtemp(join(tmpdir(), 'tandem-postgres-'));
   const data = join(folder, 'data');
@@ -34,9 +37,12 @@ export async function startPostgresCluster() {
 
   await run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
   await start();
-  await run('psql', urlOf('postgres'), '-c', 'create role tandem login createdb createrole');
+  const psql = run('psql', '-v', 'ON_ERROR_STOP=1', urlOf('postgres'));
+  psql.child.stdin?.end(setUp);
+  await psql;
 
   return {
+    folder,
     urlOf,
     run,
     start,
