@@ -1,6 +1,7 @@
+import { contactsApi } from '@tandem/core/api/contacts';
 import { flightsApi } from '@tandem/core/api/flights';
 import { sitesApi } from '@tandem/core/api/sites';
-import { addSite } from '../apps/server/src/testing/samples';
+import { addSite, seedOperator } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
 import {
@@ -236,7 +237,7 @@ test('Log day copies down, spaces times, and saves all rows or none', async ({
   await field(page, 'Flight 6: Price, €').fill('70');
   await field(page, 'Flight 5: Price, €').fill('1.234,50');
   await button(page, 'Save 7 flights').click();
-  await expect(page.getByRole('alert')).toHaveText(/thousands separators/);
+  await expect(page.getByRole('alert')).toHaveText([/thousands separators/, /Check flight 5/]);
   expect(await flightsOnServer(pilot)).toHaveLength(1);
 
   await page.reload();
@@ -283,4 +284,43 @@ test('a site is edited, archived and then no longer offered', async ({ page, pil
   await button(page, 'Back').click();
   await button(page, 'Repeat').click();
   await expect(field(page, 'Site').getByRole('option')).toHaveText(['Add your first site']);
+});
+
+test("an admin shares a site, which the operator's pilots can use but not change", async ({
+  page,
+  server,
+  pilot,
+  phoneOf,
+}) => {
+  const member = await server.signIn();
+  await seedOperator(server, { admins: [pilot], pilots: [member], name: 'Soča Tandem' });
+  await addSite(pilot, KOBALA);
+  await page.goto('/sites');
+  await button(page, /^Kobala/).click();
+  await field(page, 'Shared with').selectOption({ label: 'Soča Tandem' });
+  await snap(page, 'site-edit');
+  await button(page, 'Save site').click();
+  await expect.poll(async () => (await member.call(sitesApi.list)).items).toHaveLength(1);
+
+  const memberPage = await phoneOf(member);
+  await memberPage.goto('/sites');
+  await button(memberPage, /^Kobala Shared with Soča Tandem/).click();
+  await expect(memberPage.getByRole('dialog')).toContainText('only its admins can change it');
+});
+
+test('a private operator is edited and archived', async ({ page, pilot }) => {
+  await page.goto('/contacts');
+  await button(page, 'Add an operator').click();
+  await field(page, 'Name').fill('Bovec Air');
+  await button(page, 'Save operator').click();
+  await button(page, /^Bovec Air/).click();
+  await field(page, 'Usual fee, €').fill('47,5');
+  await button(page, 'Save operator').click();
+  await button(page, /^Bovec Air €47.50 a flight/).click();
+  await button(page, 'Archive').click();
+  await expect(button(page, /^Bovec Air/)).toContainText('Archived');
+  await snap(page, 'contacts');
+  expect((await pilot.call(contactsApi.list)).items).toMatchObject([
+    { usualFee: '47.50', archived: true },
+  ]);
 });

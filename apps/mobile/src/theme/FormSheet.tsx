@@ -10,13 +10,23 @@ interface Props {
   saveLabel: string;
   /** A second button, such as Archive. */
   otherAction?: ReactNode;
+  /** For what can be saved in read-only too. */
+  anyPlan?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A sheet that makes an entry. It asks before typing is thrown away. */
-export function FormSheet({ title, form, saveLabel, otherAction, onClose, children }: Props) {
-  const readOnly = usePlanState() === 'readOnly';
+export function FormSheet({
+  title,
+  form,
+  saveLabel,
+  otherAction,
+  anyPlan,
+  onClose,
+  children,
+}: Props) {
+  const readOnly = usePlanState() === 'readOnly' && !anyPlan;
   const { isDirty } = form.formState;
 
   async function close() {

@@ -3,7 +3,7 @@ import type { EquipmentItem } from '../api/equipment';
 import type { Flight } from '../api/flights';
 import type { Profile } from '../api/profile';
 import type { Site } from '../api/sites';
-import { wallClock, type Instant } from '../dates';
+import { DAY_MS, wallClock, type Instant } from '../dates';
 import type { TypedFlight } from './form';
 
 const USUAL_MINUTES = 20;
@@ -25,7 +25,8 @@ export function prefilledFlight(
   profile: Pick<Profile, 'timezone' | 'defaultPrice'>,
   at: Instant,
 ): TypedFlight {
-  const last = known.flights.find(({ startAt }) => startAt <= at) ?? known.flights.at(-1);
+  const misdated = ({ startAt }: Flight) => Date.parse(startAt) > Date.parse(at) + DAY_MS;
+  const last = known.flights.find((flight) => !misdated(flight)) ?? known.flights.at(-1);
   const sites = known.sites.filter(({ archived }) => !archived);
   const firstSite = sites.length === 1 ? sites[0] : undefined;
   const site = last ? sites.find(({ id }) => id === last.siteId) : firstSite;

@@ -54,7 +54,7 @@ export function ContactSheet({ contact, onClose, onSaved }: AddingProps & { cont
         )
       }
     >
-      <Text variant="detail">For an operator that does not use this app. Only you see it.</Text>
+      <Text variant="detail">One that does not use this app. Only you see it.</Text>
       <TextField control={control} name="name" kind="name" label="Name" autoFocus={!contact} />
       <TextField
         control={control}

@@ -64,6 +64,11 @@ export function DayRowCard({ form: { control, noteEdit }, index, onRemove }: Pro
     name: `${path}.${name}` as const,
     accessibilityLabel: `${title}: ${label}`,
   });
+  // As in any grid, the first row carries the headings.
+  const passenger = (name: 'passengerName' | 'passengerPhone', label: string) => ({
+    ...cell(name, label),
+    ...(index > 0 && { label: '', placeholder: label }),
+  });
   const following = (name: FollowingField, label: string) => ({
     ...cell(name, label),
     onEdit: () => noteEdit(index, name),
@@ -102,8 +107,8 @@ export function DayRowCard({ form: { control, noteEdit }, index, onRemove }: Pro
       </FieldPair>
       {clockChange && <Notice tone="warning" message={clockChange} />}
       <FieldPair>
-        <TextField {...cell('passengerName', 'Passenger')} kind="name" className={half} />
-        <TextField {...cell('passengerPhone', 'Phone')} kind="phone" className={half} />
+        <TextField {...passenger('passengerName', 'Passenger')} kind="name" className={half} />
+        <TextField {...passenger('passengerPhone', 'Phone')} kind="phone" className={half} />
       </FieldPair>
       {operatorId !== '' && (index === 0 || open) && (
         <TextField {...following('pilotFee', 'My fee, €')} kind="decimal" />

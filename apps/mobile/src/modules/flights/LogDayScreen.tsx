@@ -66,6 +66,7 @@ function DayGrid({ draft }: { draft: Draft<TypedDay> }) {
   const saveOnce = useKeptDraft(form, draft);
   const { control, getValues, setValue } = form;
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'rows' });
+  const badRow = [...rows.keys()].find((index) => form.formState.errors.rows?.[index]);
   useLeaveGuard(form);
 
   function addRow() {
@@ -82,7 +83,9 @@ function DayGrid({ draft }: { draft: Draft<TypedDay> }) {
   return (
     <Screen
       title={TITLE}
-      problem={form.problem}
+      problem={
+        badRow === undefined ? form.problem : `Nothing is saved yet. Check flight ${badRow + 1}`
+      }
       actions={
         <Button label={`Save ${countOf(rows.length, 'flight')}`} onPress={withPlan(form.submit)} />
       }

@@ -67,11 +67,11 @@ function RefusedCard({ write, logbook }: { write: QueuedWrite; logbook: Logbook 
   const { title, subject, mendAt } = describe(write, logbook);
   const retry = () => currentSync().retry(({ id }) => id === write.id);
   return (
-    <Card>
+    <Card bare className="gap-1 p-4">
       <Text variant="strong">{title}</Text>
       {subject ? <Text variant="detail">{subject}</Text> : null}
       <Text colour="danger">{write.refusal?.message}</Text>
-      <ButtonBar>
+      <ButtonBar className="pt-2">
         <Button compact variant="secondary" label="Discard" onPress={() => discard(write)} />
         <Button compact variant="secondary" label="Try again" onPress={retry} />
         {mendAt && <Button compact label="Mend" onPress={() => router.push(mendAt)} />}

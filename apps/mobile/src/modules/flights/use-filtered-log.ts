@@ -42,9 +42,11 @@ export function useTotals(filter: FlightFilter) {
     { enabled: Boolean(query) },
   );
   const through = query?.to;
+  const fetched = useSyncState(({ mirror }) => mirror.fetched);
   return useMemo(() => {
     if (through && !data && !error) return null;
     const older = through && data ? { through, totals: data } : undefined;
-    return { ...logbookTotals(logbook, filter, older), onlyOnPhone: Boolean(through) && !data };
-  }, [logbook, filter, through, data, error]);
+    const onlyOnPhone = !fetched || (Boolean(through) && !data);
+    return { ...logbookTotals(logbook, filter, older), onlyOnPhone };
+  }, [logbook, filter, fetched, through, data, error]);
 }

@@ -15,9 +15,12 @@ import { useSchemaForm } from '@/theme/fields/use-schema-form';
 import { FormSheet } from '@/theme/FormSheet';
 import { showToast } from '@/theme/toast';
 import { PlaceCard } from './PlaceCard';
+import { SharingField } from './SharingField';
 
 const setArchived = (site: Site, archived: boolean) =>
   queueWrite({ kind: 'editSite', subjectId: site.id, fields: { archived } });
+
+const restoreSite = withPlan((site: Site) => setArchived(site, false));
 
 /** Adds a site, or edits the given one. Both work offline. */
 export function SiteSheet({ site, onClose, onSaved }: AddingProps & { site?: Site }) {
@@ -45,11 +48,14 @@ export function SiteSheet({ site, onClose, onSaved }: AddingProps & { site?: Sit
 
   async function archive(current: Site) {
     await setArchived(current, true);
-    showToast('Site archived', { undo: withPlan(() => setArchived(current, false)) });
+    showToast('Site archived', { undo: () => restoreSite(current) });
     onClose();
   }
 
-  const restore = withPlan((current: Site) => setArchived(current, false).then(onClose));
+  function restore(current: Site) {
+    onClose();
+    return restoreSite(current);
+  }
 
   return (
     <FormSheet
@@ -79,6 +85,12 @@ export function SiteSheet({ site, onClose, onSaved }: AddingProps & { site?: Sit
       {place && <PlaceCard place={place} />}
       <TextField control={control} name="altitudeM" kind="whole" label="Take-off altitude, m" />
       <TimezoneField control={control} name="timezone" label="Timezone" />
+      <SharingField
+        control={control}
+        name="operatorId"
+        label="Shared with"
+        disabled={Boolean(site?.operatorId)}
+      />
     </FormSheet>
   );
 }

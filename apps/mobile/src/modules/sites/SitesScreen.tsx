@@ -1,14 +1,19 @@
 import type { Site } from '@tandem/core/api/sites';
+import { coordinatesOf } from '@tandem/core/sites';
 import type { Logbook } from '@tandem/core/sync';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
 import { useState } from 'react';
 import { withPlan } from '@/data/plan';
+import { isAdminOf, useOperators } from '@/modules/operators';
 import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { Empty } from '@/theme/Empty';
 import { ItemCard } from '@/theme/ItemCard';
 import { Loaded } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
+import { Sheet } from '@/theme/Sheet';
+import { Text } from '@/theme/Text';
+import { PlaceCard } from './PlaceCard';
 import { SiteSheet } from './SiteSheet';
 
 function detailOf({ altitudeM, lat, timezone, operatorId }: Site, { names }: Logbook) {
@@ -21,8 +26,24 @@ function detailOf({ altitudeM, lat, timezone, operatorId }: Site, { names }: Log
     .join(' · ');
 }
 
+function SharedSiteSheet({ site, onClose }: { site: Site; onClose: () => void }) {
+  const place = coordinatesOf(site);
+  return (
+    <Sheet title={site.name} onClose={onClose}>
+      {place && <PlaceCard place={place} />}
+      <Text colour="muted">
+        This site belongs to an operator, and only its admins can change it.
+      </Text>
+    </Sheet>
+  );
+}
+
 export function SitesScreen() {
   const [open, setOpen] = useState<{ site?: Site } | null>(null);
+  const close = () => setOpen(null);
+  const adminOf = useOperators().filter(isAdminOf);
+  const mayEdit = ({ operatorId }: Site) =>
+    !operatorId || adminOf.some(({ id }) => id === operatorId);
   return (
     <Screen
       title="Sites"
@@ -58,7 +79,11 @@ export function SitesScreen() {
             ))
         }
       </Loaded>
-      {open && <SiteSheet {...open} onClose={() => setOpen(null)} />}
+      {open?.site && !mayEdit(open.site) ? (
+        <SharedSiteSheet site={open.site} onClose={close} />
+      ) : (
+        open && <SiteSheet {...open} onClose={close} />
+      )}
     </Screen>
   );
 }
