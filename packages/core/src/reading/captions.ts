@@ -145,12 +145,12 @@ function captionAbove(box: Box, passages: readonly Passage[]): Caption | undefin
 
 /** Some forms print the label under its value. That shows in the spacing. */
 function captionBelow(box: Box, passages: readonly Passage[]): Caption | undefined {
-  const below = nextBelow(box, passages, STACKED);
+  const below = nextBelow(box, passages, SNUG);
   if (
     !below ||
     !isLabel(below) ||
     !isAligned(below.box, box) ||
-    below.lineHeight > 1.1 * box.height
+    below.lineHeight > 1.4 * box.height
   )
     return undefined;
   const stepTo = (other: Passage | undefined, from: Box) =>

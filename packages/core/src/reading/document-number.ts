@@ -79,7 +79,7 @@ function labelCues(value: Excerpt, { inline, row, column }: Captions): Cue[] {
   }
   const sides = (column?.snug ? [column, row] : [row, column]).filter((side) => side?.adjacent);
   const lists = sides.map(cuesOf);
-  return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists[0] ?? [];
+  return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists.flat();
 }
 
 function score(text: string, cues: readonly Cue[], kind: DocumentKind): number {
@@ -91,7 +91,7 @@ function score(text: string, cues: readonly Cue[], kind: DocumentKind): number {
   const label = (rank < 0 ? 0 : 3 - 0.6 * rank) + (means(cues, 'number') ? 2.5 : 0);
   const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
   const isYear = /^(19|20)\d\d$/.test(text);
-  return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0);
+  return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0.5);
 }
 
 /** The document's own number, among those of phones, customers and other documents. */

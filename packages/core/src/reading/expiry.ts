@@ -1,4 +1,4 @@
-import { addMonths } from '../dates';
+import { addMonths, type IsoDate } from '../dates';
 import { cuesOf } from './captions';
 import { means } from './cues';
 import { isExpiryRole } from './date-roles';
@@ -24,6 +24,7 @@ export interface ExpiryFinding {
 
 const NOTHING: ExpiryFinding = { offers: [], doubts: [] };
 const PLAIN_LABEL = 'Valid until';
+const OTHER_RATING = 'Other rating';
 const MEDICAL_ORDER = [
   'Class 2',
   PLAIN_LABEL,
@@ -32,7 +33,7 @@ const MEDICAL_ORDER = [
   'Class 1, single pilot',
   'Class 3',
 ];
-const LICENCE_ORDER = ['Tandem', PLAIN_LABEL, 'Other rating'];
+const LICENCE_ORDER = ['Tandem', PLAIN_LABEL, OTHER_RATING];
 const MOST_GUESSES = 3;
 const FURTHEST_GUESS_MONTHS = 15 * 12;
 
@@ -63,60 +64,64 @@ function inOrder(offers: Offer[], order: readonly string[]): Offer[] {
   return offers.sort((a, b) => rank(a) - rank(b) || b.printed.date.localeCompare(a.printed.date));
 }
 
-function conclude(
-  offers: Offer[],
-  isRival: (other: Offer) => boolean,
-  evidence: Evidence,
-): ExpiryFinding {
+/** The first offer is the expiry. It is `rivalled` when another date might be meant instead. */
+function conclude(offers: Offer[], rivalled: boolean, evidence: Evidence): ExpiryFinding {
   const expiry = offers[0]?.printed;
   if (!expiry) return NOTHING;
-  if (isMutilated(expiry, evidence)) return { offers: [], doubts: doubtsAbout(expiry, evidence) };
-  const hasRival = offers.some((other) => other.printed.date !== expiry.date && isRival(other));
-  return {
-    offers,
-    expiry,
-    doubts: [...doubtsAbout(expiry, evidence), ...(hasRival ? ['rival' as const] : [])],
-  };
+  const doubts = doubtsAbout(expiry, evidence);
+  if (rivalled) doubts.push('rival');
+  return isMutilated(expiry, evidence) ? { offers: [], doubts } : { offers, expiry, doubts };
+}
+
+function medicalOffers({ dates }: Evidence): Offer[] {
+  const offers = dates.flatMap((printed) => {
+    const named = classOf(printed.captions);
+    const isExpiry = isExpiryRole(printed.role) || (named && printed.role === undefined);
+    return isExpiry && !isForeign(printed, 'medical')
+      ? { printed, label: named ?? PLAIN_LABEL }
+      : [];
+  });
+  return inOrder(offers, MEDICAL_ORDER);
+}
+
+/** Class 1 never outlasts Class 2, nor Class 2 LAPL: if one seems to, rows have slipped. */
+function contradictsClassTwo({ label, printed }: Offer, classTwo: IsoDate): boolean {
+  if (label === 'Class 2') return printed.date !== classTwo;
+  if (label === 'LAPL') return printed.date < classTwo;
+  return label.startsWith('Class 1') && printed.date > classTwo;
 }
 
 function medicalExpiry(evidence: Evidence): ExpiryFinding {
-  const offers = inOrder(
-    evidence.dates.flatMap((printed) => {
-      const named = classOf(printed.captions);
-      const isExpiry = isExpiryRole(printed.role) || (named && printed.role === undefined);
-      return isExpiry && !isForeign(printed, 'medical')
-        ? { printed, label: named ?? PLAIN_LABEL }
-        : [];
-    }),
-    MEDICAL_ORDER,
-  );
+  const offers = medicalOffers(evidence);
   const [best] = offers;
   if (!best) return NOTHING;
+  const { date } = best.printed;
   if (best.label === 'Class 2') {
-    // Class 1 never outlasts Class 2, nor Class 2 LAPL: if it seems to, rows have slipped.
-    const isOutOfOrder = ({ label, printed }: Offer) =>
-      label === 'LAPL'
-        ? printed.date < best.printed.date
-        : label.startsWith('Class 1') && printed.date > best.printed.date;
-    return conclude(offers, (other) => other.label === 'Class 2' || isOutOfOrder(other), evidence);
+    return conclude(
+      offers,
+      offers.some((other) => contradictsClassTwo(other, date)),
+      evidence,
+    );
   }
+
+  // Another date stands in for Class 2 only when the certificate clearly has none.
   const cell = classTwoCell(evidence);
-  const isOnlyDate =
-    best.label === PLAIN_LABEL && offers.every(({ label }) => label === PLAIN_LABEL);
-  if (
-    cell === 'unreadable' ||
-    (hasGlareOnText(evidence) && cell !== 'struckOut' && !(isOnlyDate && cell === 'absent'))
-  )
-    return NOTHING;
-  if (cell === 'empty' && !isOnlyDate) return { offers, doubts: [] };
-  const finding = conclude(offers, () => true, evidence);
-  return cell === 'empty' ? { ...finding, doubts: [...finding.doubts, 'rival'] } : finding;
+  const namesClasses = offers.some(({ label }) => label !== PLAIN_LABEL);
+  const mayBeHidden =
+    hasGlareOnText(evidence) && cell !== 'struckOut' && (namesClasses || cell === 'empty');
+  if (cell === 'unreadable' || mayBeHidden) return NOTHING;
+  if (cell === 'empty' && namesClasses) return { offers, doubts: [] };
+  const mayBeClassTwo = (other: PageDate) =>
+    other.date !== date &&
+    (isExpiryRole(other.role) ||
+      (other.role === undefined && (namesClasses || other.date > evidence.today)));
+  return conclude(offers, cell === 'empty' || evidence.dates.some(mayBeClassTwo), evidence);
 }
 
 function ratingOf({ captions }: PageDate): string {
   const cues = captions.map(cuesOf).find((some) => means(some, 'tandem', 'otherRating')) ?? [];
   if (means(cues, 'tandem')) return 'Tandem';
-  return cues.length > 0 ? 'Other rating' : PLAIN_LABEL;
+  return cues.length > 0 ? OTHER_RATING : PLAIN_LABEL;
 }
 
 function labelledExpiry(evidence: Evidence): ExpiryFinding {
@@ -129,15 +134,19 @@ function labelledExpiry(evidence: Evidence): ExpiryFinding {
   );
   const [best] = offers;
   if (!best) return NOTHING;
-  const isWeak = best.label === 'Other rating' || best.printed.role === 'likelyExpiry';
-  const mayHideBetter = hasGlareOnText(evidence) && (isWeak || hasUnansweredExpiryLabel(evidence));
-  if (mayHideBetter && isWeak) return NOTHING;
+  const isWeak = best.label === OTHER_RATING || best.printed.role === 'likelyExpiry';
+  const hasGlare = hasGlareOnText(evidence);
+  if (isWeak && hasGlare) return NOTHING;
   const isRival = ({ label, printed }: Offer) =>
-    label !== 'Other rating' && (printed.role === 'expiry' || isWeak);
-  const finding = conclude(offers, isRival, evidence);
-  return mayHideBetter || best.label === 'Other rating'
-    ? { ...finding, doubts: [...finding.doubts, 'rival'] }
-    : finding;
+    printed.date !== best.printed.date &&
+    label !== OTHER_RATING &&
+    (printed.role === 'expiry' || isWeak);
+  const mayHideBetter = hasGlare && hasUnansweredExpiryLabel(evidence);
+  return conclude(
+    offers,
+    best.label === OTHER_RATING || mayHideBetter || offers.some(isRival),
+    evidence,
+  );
 }
 
 /** With no label to go by, the dates that lie ahead are offered, and none is chosen. */

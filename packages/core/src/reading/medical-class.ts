@@ -16,6 +16,8 @@ function classNumbered(numeral: string | undefined): MedicalClass[] {
 
 export function classesIn(line: Excerpt): MedicalClass[] {
   const { text } = line.passage;
+  // A table may have a column headed "Class" with nothing but the numbers in it.
+  if (/^[12]$/.test(text)) return classNumbered(text);
   const classes = cuesIn(line).flatMap((cue): MedicalClass[] => {
     if (cue.meaning === 'lapl') return ['LAPL'];
     if (cue.meaning !== 'class') return [];

@@ -29,7 +29,10 @@ export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean
   const answered = new Set(
     [
       ...dates.flatMap(({ captions }) => captions),
-      ...unlimited.flatMap((value) => Object.values(captionsOf(value, passages))),
+      ...unlimited.flatMap((value) => {
+        const { inline, row, column } = captionsOf(value, passages);
+        return [inline, row, column];
+      }),
     ].flatMap(cuesOf),
   );
   return passages.some(({ cues }) =>

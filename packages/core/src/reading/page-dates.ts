@@ -1,13 +1,13 @@
 import type { IsoDate } from '../dates';
-import { captionsOf, cuesIn, cuesOf } from './captions';
+import { captionsOf, type Caption } from './captions';
 import { means } from './cues';
 import { isExpiryRole, labelDate, type Labelling } from './date-roles';
-import { countLetters } from './letters';
-import { riseBetween } from './neighbours';
+import { classOf } from './medical-class';
 import { cheapest, sum } from './numbers';
 import type { Excerpt, Passage } from './passages';
+import { withPeriods } from './periods';
 import type { DayOrder, Interpretation, PrintedDate } from './printed-dates';
-import { english, LANGUAGES, type Language, type Meaning } from './vocabulary';
+import { english, LANGUAGES, type Language } from './vocabulary';
 
 /** A printed date, understood in the light of the whole page. */
 export interface PageDate extends PrintedDate, Excerpt, Labelling {
@@ -19,8 +19,7 @@ export interface PageDate extends PrintedDate, Excerpt, Labelling {
 }
 
 const US_ADDRESS = /\b[A-Z]{2},? ?\d{5}(-\d{4})?$/;
-const RANGE_LETTERS = 24;
-const PERIOD_REACH = 3;
+const TRAILING_REACH = 20;
 
 /** The language with the most letters in phrases that English does not share. */
 function nationalLanguage(passages: readonly Passage[]): Language | undefined {
@@ -77,86 +76,36 @@ function settle(
   return { date, alternatives, againstOrder: inOrder.length === 0 };
 }
 
-/** Whether the text that follows a date begins like the "to" of "from … to …". */
-function opensRange({ passage, end: start }: Excerpt, end: number): boolean {
-  const between = passage.text.slice(start, end);
-  if (/^[ .]*[-~][ .]*$/.test(between)) return true;
-  const until = cuesIn({ passage, start, end }).find((cue) => cue.meaning === 'until');
-  const isBrief = countLetters(between) <= RANGE_LETTERS;
-  return (
-    isBrief && until !== undefined && countLetters(passage.text.slice(start, until.start)) <= 10
-  );
-}
-
-/** Of two dates that form a range, the second is the expiry, whatever the label before them. */
-function withRanges(dates: PageDate[]): PageDate[] {
-  return dates.map((date, index) => {
-    const [before, after] = [dates[index - 1], dates[index + 1]];
-    if (before && before.date < date.date) {
-      const isBare = countLetters(date.passage.text.slice(before.end, date.start)) < 3;
-      const underOneLabel =
-        isBare && (isExpiryRole(before.role) || means(before.captions.flatMap(cuesOf), 'from'));
-      const hasOwnLabel =
-        date.captions[0]?.lines[0]?.passage !== date.passage &&
-        date.role !== before.role &&
-        date.role !== undefined;
-      if (
-        (opensRange(before, date.start) && date.role !== 'unrelated') ||
-        (underOneLabel && !hasOwnLabel)
-      ) {
-        const role = before.role === 'unrelated' ? 'unrelated' : 'expiry';
-        return {
-          ...date,
-          role,
-          contested: false,
-          captions: [...date.captions, ...before.captions],
-        };
-      }
-    }
-    const rest = date.passage.text.slice(date.end, after?.start);
-    const leadsOn =
-      opensRange(date, after?.start ?? date.passage.text.length) &&
-      (after !== undefined || date.role !== 'expiry');
-    const isFirstOfTwo =
-      after !== undefined &&
-      after.date > date.date &&
-      countLetters(rest) < 3 &&
-      date.role === 'likelyExpiry';
-    return (leadsOn || isFirstOfTwo) && date.role !== 'unrelated'
-      ? { ...date, role: 'beginning' }
-      : date;
+/** A sentence may name the class after its date: "on 5 May for Class 2 and on 6 June for LAPL". */
+function withTrailingClasses(dates: PageDate[]): PageDate[] {
+  const marked = dates.map((date, index) => {
+    const { passage, end: start } = date;
+    const end = Math.min(start + TRAILING_REACH, dates[index + 1]?.start ?? passage.text.length);
+    const after: Caption = {
+      side: 'inline',
+      lines: [{ passage, start, end }],
+      adjacent: true,
+      snug: true,
+    };
+    const before = date.captions.filter(({ side }) => side === 'inline');
+    return { date, after, leads: Boolean(classOf(before)), trails: Boolean(classOf([after])) };
   });
-}
-
-/** A form may give "From" and "To" a row or a cell each. */
-function closesPeriod(date: PageDate, dates: readonly PageDate[]): boolean {
-  const says = ({ captions }: PageDate, meaning: Meaning) =>
-    means(captions.flatMap(cuesOf), meaning);
-  const opensIt = (other: PageDate) =>
-    other.role === 'beginning' &&
-    other.date < date.date &&
-    says(other, 'from') &&
-    riseBetween(other.passage.box, date.passage.box) < PERIOD_REACH * date.passage.lineHeight;
-  return (
-    date.role === 'likelyExpiry' &&
-    !date.passage.isProse &&
-    says(date, 'until') &&
-    dates.some(opensIt)
-  );
+  const first = marked.find(({ leads, trails }) => leads || trails);
+  const classesTrail =
+    marked.at(-1)?.trails || (first && !first.leads && isExpiryRole(first.date.role));
+  if (!classesTrail) return dates;
+  return marked.map(({ date, after }) => ({ ...date, captions: [after, ...date.captions] }));
 }
 
 export function findPageDates(passages: readonly Passage[]): PageDate[] {
   const language = nationalLanguage(passages);
   const order = dayOrderOf(passages, language);
-  const dates = passages.flatMap((passage) =>
-    withRanges(
-      passage.dates.map((printed) => ({
-        ...printed,
-        passage,
-        ...settle(printed.interpretations, order, language),
-        ...labelDate(captionsOf({ ...printed, passage }, passages)),
-      })),
-    ),
-  );
-  return dates.map((date) => (closesPeriod(date, dates) ? { ...date, role: 'expiry' } : date));
+  const datesIn = (passage: Passage) =>
+    passage.dates.map((printed) => ({
+      ...printed,
+      passage,
+      ...settle(printed.interpretations, order, language),
+      ...labelDate(captionsOf({ ...printed, passage }, passages)),
+    }));
+  return withPeriods(passages.map(datesIn).flatMap(withTrailingClasses));
 }

@@ -56,7 +56,9 @@ export function readDocument(page: RecognisedPage, today: IsoDate): DocumentFiel
   if (!kind) {
     const isPoorPhoto = problems.includes('dark') || problems.includes('blurry');
     if (!isPoorPhoto) return { ...UNREAD, problems: [...problems, 'notADocument'] };
-    return { ...UNREAD, problems, choices: choicesOf(guessExpiry({ dates, today }).offers, page) };
+    // A certificate has several dates; one alone is as likely on a ticket or a receipt.
+    const { offers } = guessExpiry({ dates: dates.length > 1 ? dates : [], today });
+    return { ...UNREAD, problems, choices: choicesOf(offers, page) };
   }
 
   const evidence = { page, passages, dates, kind, today };

@@ -1,35 +1,17 @@
 import { mean, sum, turned, type Point } from '@tandem/core/reading';
 import type { Grid, Model } from './models';
-import { editPicture, toPicture, type Picture } from './picture';
+import type { Picture } from './picture';
 import { connectedRegions } from './regions';
 import { reversed, type Strip } from './strip';
+import { closerView, drawView, placeInPicture, wholeView, type View } from './view';
 
-const DETECTOR_SIDE = 960;
-const DETECTOR_STEP = 32;
 const TEXT_PIXEL_CHANCE = 0.3;
-const TEXT_REGION_CHANCE = 0.55;
+const TEXT_REGION_CHANCE = 0.45;
 const SMALLEST_REGION = 12;
 /** The detector marks only the core of a line; this much margin brings back the whole letters. */
-const MARGIN = 1.7;
+const MARGIN = 2;
 /** Shorter than this many times its height, a region has no slope of its own to speak of. */
 const ELONGATED = 3;
-
-async function detectorInput(picture: Picture): Promise<Grid> {
-  const scale = DETECTOR_SIDE / Math.max(picture.width, picture.height);
-  const fit = (side: number) =>
-    Math.max(1, Math.round((side * scale) / DETECTOR_STEP)) * DETECTOR_STEP;
-  const { pixels, width, height } = await toPicture(
-    editPicture(picture).resize(fit(picture.width), fit(picture.height), { fit: 'fill' }),
-  );
-  const plane = width * height;
-  const values = new Float32Array(3 * plane);
-  for (let pixel = 0; pixel < plane; pixel++) {
-    for (let channel = 0; channel < 3; channel++) {
-      values[(2 - channel) * plane + pixel] = (pixels[pixel * 3 + channel] ?? 0) / 127.5 - 1;
-    }
-  }
-  return { values, shape: [1, 3, height, width] };
-}
 
 function centroid(points: readonly Point[]): Point {
   return { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
@@ -81,24 +63,21 @@ function commonAngle(strips: readonly Strip[]): number {
   return Math.atan2(pull(Math.sin), pull(Math.cos)) / 2;
 }
 
-/** Finds the lines of text, all pointing the same way along `angle`. */
-export async function findStrips(picture: Picture, detector: Model) {
-  const { values: chances, shape } = await detector(await detectorInput(picture));
-  const [, , height = 1, width = 1] = shape;
-  const [scaleX, scaleY] = [picture.width / width, picture.height / height];
-  const pixelSize = Math.sqrt(scaleX * scaleY);
+function textRegions({ values: chances, shape: [, , , width = 1] }: Grid): Point[][] {
   const mask = new Uint8Array(chances.length);
   for (let cell = 0; cell < mask.length; cell++) {
     if ((chances[cell] ?? 0) >= TEXT_PIXEL_CHANCE) mask[cell] = 1;
   }
-  const found = connectedRegions(mask, width)
-    .filter((cells) => cells.length >= SMALLEST_REGION)
-    .filter(
-      (cells) => mean(cells.map(({ x, y }) => chances[y * width + x] ?? 0)) > TEXT_REGION_CHANCE,
-    )
-    .map((cells) =>
-      cells.map(({ x, y }) => ({ x: (x + 0.5) * scaleX - 0.5, y: (y + 0.5) * scaleY - 0.5 })),
-    )
+  const chanceAt = ({ x, y }: Point) => chances[y * width + x] ?? 0;
+  return connectedRegions(mask, width).filter(
+    (cells) => cells.length >= SMALLEST_REGION && mean(cells.map(chanceAt)) > TEXT_REGION_CHANCE,
+  );
+}
+
+async function stripsInView(picture: Picture, view: View, detector: Model) {
+  const pixelSize = 1 / view.scale;
+  const found = textRegions(await detector(await drawView(picture, view)))
+    .map((cells) => cells.map((cell) => placeInPicture(view, cell)))
     .map((points) => ({ points, strip: stripThrough(points, mainAxis(points), pixelSize) }));
   const angle = commonAngle(found.map(({ strip }) => strip));
   const strips = found.map(({ points, strip }) => {
@@ -107,4 +86,11 @@ export async function findStrips(picture: Picture, detector: Model) {
     return pointsBack ? reversed(strip) : strip;
   });
   return { strips, angle };
+}
+
+/** Finds the lines of text, all pointing the same way along `angle`. */
+export async function findStrips(picture: Picture, detector: Model) {
+  const firstLook = await stripsInView(picture, wholeView(picture), detector);
+  const closer = closerView(picture, firstLook.strips, firstLook.angle);
+  return closer ? stripsInView(picture, closer, detector) : firstLook;
 }

@@ -20,6 +20,8 @@ const PREVIEW_SIDE = 640;
 /** Bounds the time that a page of small print can take. The largest lines are kept. */
 const MOST_LINES = 160;
 const LEGIBLE = 0.8;
+/** A strip is cut a little taller than the line that it holds. */
+const LINE_SHARE = 0.9;
 
 export interface Recognition {
   page: RecognisedPage;
@@ -44,7 +46,7 @@ async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, 
     if (characters.length === 0) continue;
     lines.push({
       characters,
-      height: strip.height,
+      height: strip.height * LINE_SHARE,
       angle: uprightAngle(strip.angle, rotation),
       coveredStart: isEndCovered(picture, strip, -1),
       coveredEnd: isEndCovered(picture, strip, 1),

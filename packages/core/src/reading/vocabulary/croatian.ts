@@ -14,7 +14,7 @@ export const croatian: Language = {
     birth: 'rođenja, rođen, rođena',
     exam: 'pregled, pregleda',
     next: 'sljedeći, sledeći, idući',
-    unrelated: 'prethodnog, prethodne, posljednji, plaćanja, uplate, premija, dospijeće',
+    unrelated: 'prethodnog, prethodne, posljednji, plaćanja, platiti, uplate, premija, dospijeće',
     medical: 'liječnički, liječnička, liječničko, lekarsko, zdravstvenoj, medicinski',
     insurance: 'osiguranje, osiguranja, osiguranju, osiguranik',
     licence: 'dozvola, dozvole, iskaznica',

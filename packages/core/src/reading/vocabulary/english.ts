@@ -7,7 +7,7 @@ export const english: Language = {
       'expiry, expires, expire, expiration, expiring, exp, valid until, valid till, valid to, valid thru, valid through, good through, good thru, end date, ends, renewal date, renewal due, renew by, renew before, current until',
     validity: 'valid, validity, period, in force, duration, term, cover, coverage',
     until: 'to, until, till, thru, through, ending',
-    from: 'from, since, effective, start, starts, inception, commencing, commencement, beginning',
+    from: 'from, since, effective, eff, start, starts, inception, commencing, commencement, beginning',
     filler: 'the, on, date, midnight, noon, and including, of',
     endOfMonth: 'end, end of, last day of',
     noExpiry:
@@ -28,7 +28,7 @@ export const english: Language = {
     class: 'class',
     lapl: 'LAPL',
     singlePilot: 'single pilot, commercial',
-    number: 'number, no, nr, num, ID, ref, reference',
+    number: 'number, PIN, no, nr, num, ID, ref, reference',
     certificate: 'certificate, cert, card',
     policy: 'policy, contract',
     member: 'member, membership',

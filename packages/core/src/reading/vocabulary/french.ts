@@ -4,7 +4,7 @@ export const french: Language = {
   locales: ['fr'],
   phrases: {
     expiry:
-      "expiration, expire, valable jusqu'au, valide jusqu'au, fin de validité, date de fin, échéance, limite de validité, prend fin, fin de garantie",
+      "expiration, expire, valable jusqu'au, valide jusqu'au, fin de validité, date de fin, échéance, limite de validité, prend fin, terme, fin de garantie",
     validity: 'valable, valide, validité, période, durée, garantie',
     until: "au, jusqu'au, jusqu'à",
     from: 'du, depuis, à compter du, à partir du, effet, début',
@@ -12,11 +12,12 @@ export const french: Language = {
     endOfMonth: 'fin',
     noExpiry: 'illimitée, sans limite de durée, sans limitation de durée, à vie',
     issue:
-      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité',
+      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité, établi',
     birth: 'naissance, né le, née le, né(e)',
     exam: 'examen, visite',
     next: 'prochain, prochaine',
-    unrelated: 'précédent, dernier, dernière, paiement, cotisation, prime, à régler, audiogramme',
+    unrelated:
+      'précédent, dernier, dernière, paiement, cotisation, prime, à régler, exigible, audiogramme',
     medical: 'médical, médicale, non contre-indication',
     insurance: 'assurance, assuré, assureur, responsabilité civile',
     licence: 'brevet, permis, qualification',

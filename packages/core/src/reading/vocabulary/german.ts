@@ -10,7 +10,8 @@ export const german: Language = {
     until: 'bis',
     from: 'vom, von, ab, seit, Beginn',
     filler: 'zum, dem, am, einschließlich, einschl, Uhr',
-    noExpiry: 'unbefristet, unbegrenzt, unbeschränkt gültig, lebenslang, ohne Befristung',
+    noExpiry:
+      'unbefristet, unbegrenzt, unbeschränkt gültig, lebenslang, ohne Befristung, ohne zeitliche Begrenzung',
     lifelong: 'Luftfahrerschein, Paragleiterschein',
     issue:
       'ausgestellt, Ausstellung, Ausstellungsdatum, erteilt, Erteilung, erworben, Erstausstellung',

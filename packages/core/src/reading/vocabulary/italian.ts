@@ -4,8 +4,8 @@ export const italian: Language = {
   locales: ['it'],
   phrases: {
     expiry:
-      'scadenza, scade, valido fino, valida fino, valido sino, valida sino, fine validità, termine',
-    validity: 'valido, valida, validità, durata, periodo, copertura',
+      'scadenza, scade, scadrà, valido fino, valida fino, valido sino, valida sino, fine validità, termine',
+    validity: 'valido, valida, valevole, validità, durata, periodo, copertura',
     until: 'al, fino al, sino al, alle',
     from: 'dal, dalle, decorrenza, effetto, inizio',
     filler: 'il, ore, del, giorno',
@@ -16,8 +16,9 @@ export const italian: Language = {
     next: 'prossimo, prossima',
     unrelated: 'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma',
     medical: 'medico, medica, psicofisica, sanitario',
-    insurance: 'assicurazione, assicurazioni, assicurativa, assicurato, responsabilità civile',
-    licence: 'licenza, attestato, brevetto, tessera',
+    insurance:
+      'assicurazione, assicurazioni, assicurativa, polizza, assicurato, responsabilità civile',
+    licence: 'licenza, attestato, brevetto, tessera, VDS/VL n',
     flying: 'parapendio, volo libero, volo da diporto, VDS, abilitazioni, pilota',
     tandem: 'biposto, passeggero',
     otherRating: 'istruttore, monoposto',

@@ -8,7 +8,7 @@ export const portuguese: Language = {
     until: 'até',
     from: 'de, início',
     noExpiry: 'vitalícia, sem validade',
-    issue: 'emissão',
+    issue: 'emissão, emitida, emitido',
     birth: 'nascimento',
     exam: 'exame',
     unrelated: 'pagamento, prémio',

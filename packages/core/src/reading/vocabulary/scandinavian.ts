@@ -4,7 +4,7 @@ export const scandinavian: Language = {
   locales: ['sv', 'da', 'nb'],
   phrases: {
     expiry:
-      'giltig till, giltigt till, gäller till, giltig t.o.m., utgångsdatum, sista giltighetsdag, gyldig til, udløbsdato, udløber, utløpsdato, utløper',
+      'giltig till, giltigt till, gäller till, giltig t.o.m., utgångsdatum, sista giltighetsdag, gyldig til, gyldig ut, udløbsdato, udløber, utløpsdato, utløper',
     validity: 'giltig, giltighetstid, gäller, gyldig, gjelder, gælder, försäkringstid',
     until: 'til, t.o.m.',
     from: 'från, fra, fr.o.m.',
