@@ -2,8 +2,8 @@ import { captionsOf, cuesOf, type Captions } from './captions';
 import { means, type Cue } from './cues';
 import type { DocumentKind } from './document-type';
 import { countDigits, countLetters, overlap } from './letters';
-import { cheapest } from './numbers';
-import type { Excerpt, Passage } from './passages';
+import { cheapest, mean } from './numbers';
+import { glyphsOf, type Excerpt, type Passage } from './passages';
 import type { Meaning } from './vocabulary';
 
 /** The words that name each kind's own number, the best first, and those that name another's. */
@@ -107,6 +107,6 @@ export function findNumber(passages: readonly Passage[], kind: DocumentKind) {
   );
   return cheapest(
     candidates.filter(({ points }) => points > 0),
-    ({ points }) => -points,
+    ({ points, excerpt }) => -points - mean(glyphsOf(excerpt).map(({ confidence }) => confidence)),
   );
 }

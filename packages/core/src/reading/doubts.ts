@@ -16,11 +16,13 @@ export interface Evidence {
   dates: PageDate[];
   kind: DocumentKind;
   today: IsoDate;
+  isBlurry: boolean;
 }
 
 type Check = (date: PageDate, evidence: Evidence) => boolean;
 
 const CONFIDENT = 0.9;
+const CONFIDENT_IN_BLUR = 0.97;
 const CONFIDENT_LETTER = 0.7;
 const SHORT_NAME = 6;
 const SHORTEST_VALIDITY_DAYS = 25;
@@ -33,16 +35,17 @@ const LONGEST_VALIDITY_MONTHS: Record<DocumentKind, number> = {
 const othersOf = (date: PageDate, { dates }: Evidence) =>
   dates.filter((other) => other !== date && other.day !== undefined);
 
-const faintCharacter: Check = (date) => {
+const faintCharacter: Check = (date, { isBlurry }) => {
+  const confident = isBlurry ? CONFIDENT_IN_BLUR : CONFIDENT;
   const glyphs = glyphsOf(date);
   const letters = glyphs.filter(({ text }) => isLetter(text));
   const digits = glyphs.filter(({ text }) => /\d/.test(text));
   const isFaint = (some: typeof glyphs, least: number) =>
     some.some(({ confidence }) => confidence < least);
-  if (date.style !== 'name') return isFaint([...digits, ...letters], CONFIDENT);
+  if (date.style !== 'name') return isFaint([...digits, ...letters], confident);
   // One wrong letter turns JUN into JUL, but a long name into no month at all.
   return (
-    isFaint(digits, CONFIDENT) ||
+    isFaint(digits, confident) ||
     (letters.length <= SHORT_NAME && isFaint(letters, CONFIDENT_LETTER))
   );
 };
@@ -127,10 +130,15 @@ export const isMutilated: Check = (date, evidence) => {
   return isObstructed && (unlikeOtherDates(date, evidence) || implausible(date, evidence));
 };
 
-/** Under the heading "Class 2", a row whose own label was not understood may be the next ECG. */
-const unknownRow: Check = ({ role, captions }) => {
+/** In a table of classes, a row or column whose heading was not understood may be the next ECG. */
+const unknownHeading: Check = ({ role, captions }) => {
   const inRow = captions.filter(({ side }) => side !== 'column');
-  return role === undefined && inRow.length > 0 && !classOf(inRow);
+  const isInLaterColumn = inRow.some(({ adjacent }) => !adjacent);
+  const column = captions.find(({ side }) => side === 'column');
+  const namesColumn = column !== undefined && classOf([column]) !== undefined;
+  return (
+    role === undefined && inRow.length > 0 && (!classOf(inRow) || (isInLaterColumn && !namesColumn))
+  );
 };
 
 const CHECKS = {
@@ -142,7 +150,7 @@ const CHECKS = {
   strayCharacter,
   implausible,
   mayBeSuperseded,
-  unknownRow,
+  unknownHeading,
   contestedLabel: (date) => date.contested,
   twoMeanings: (date) => date.alternatives.length > 0 || date.againstOrder,
 } satisfies Record<string, Check>;

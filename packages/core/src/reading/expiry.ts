@@ -70,7 +70,11 @@ function conclude(offers: Offer[], rivalled: boolean, evidence: Evidence): Expir
   if (!expiry) return NOTHING;
   const doubts = doubtsAbout(expiry, evidence);
   if (rivalled) doubts.push('rival');
-  return isMutilated(expiry, evidence) ? { offers: [], doubts } : { offers, expiry, doubts };
+  const isImplausible = doubts.includes('implausible');
+  if (isMutilated(expiry, evidence) || (isImplausible && hasGlareOnText(evidence))) {
+    return { offers: [], doubts };
+  }
+  return isImplausible ? { offers, doubts } : { offers, expiry, doubts };
 }
 
 function medicalOffers({ dates }: Evidence): Offer[] {

@@ -31,7 +31,10 @@ export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean
       ...dates.flatMap(({ captions }) => captions),
       ...unlimited.flatMap((value) => {
         const { inline, row, column } = captionsOf(value, passages);
-        return [inline, row, column];
+        return (
+          [inline, row, column].find((caption) => means(cuesOf(caption), 'expiry', 'validity')) ??
+          []
+        );
       }),
     ].flatMap(cuesOf),
   );

@@ -113,7 +113,7 @@ function continuesParagraph(before: Glyph[], after: Glyph[]): boolean {
     Math.abs(lower.x - upper.x) < height &&
     readsAsProse(textOf(before)) &&
     !/\p{L}{3}[.!]$/u.test(textOf(before)) &&
-    (/^[\p{Ll}\d]/u.test(textOf(after)) || /( \p{Ll}{1,3}|\d\.?)$/u.test(textOf(before)))
+    (/^[\p{Ll}\d]/u.test(textOf(after)) || /( \p{Ll}{1,3}|\D\d\d?\.?)$/u.test(textOf(before)))
   );
 }
 

@@ -30,7 +30,11 @@ function isPeriodInText(first: PageDate, second: PageDate): boolean {
   const hasNoLink = countLetters(first.passage.text.slice(first.end, second.start)) < 3;
   const sharesLabel =
     second.role === undefined || second.role === first.role || isExpiryRole(second.role);
-  return hasNoLink && sharesLabel && (first.role === 'likelyExpiry' || says(first, 'from'));
+  const isLabelledAsPair =
+    first.role === 'likelyExpiry' ||
+    says(first, 'from') ||
+    (says(first, 'issue') && says(first, 'expiry'));
+  return hasNoLink && sharesLabel && isLabelledAsPair;
 }
 
 /** A form may give "From" and "To" a row or a cell each, or two cells to one "Valid". */

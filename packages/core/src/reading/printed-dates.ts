@@ -32,8 +32,8 @@ const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?!\d)`;
 const YEAR = String.raw`(?<year>${LONG_YEAR}|\d\d(?![\d]|[:./]\d))`;
 const DAY = String.raw`(?<day>\d\d?)`;
 const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°o](?!\p{L})))?`;
-const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}\p{L})`;
-const OF = String.raw`(?:(?:del?|of) )?`;
+const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}(?:\p{L}|0(?= )))`;
+const OF = String.raw`(?:(?:del?|of) |d['’])?`;
 
 const PATTERNS = [
   String.raw`(?<!\d)(?<year>${LONG_YEAR})(?<gap>${GAP})(?<month>\d\d?)\k<gap>${DAY}(?!\d|[./]\d)`,

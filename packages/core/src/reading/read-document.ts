@@ -61,7 +61,7 @@ export function readDocument(page: RecognisedPage, today: IsoDate): DocumentFiel
     return { ...UNREAD, problems, choices: choicesOf(offers, page) };
   }
 
-  const evidence = { page, passages, dates, kind, today };
+  const evidence = { page, passages, dates, kind, today, isBlurry: problems.includes('blurry') };
   const { offers, expiry, doubts } = findExpiry(evidence);
   const number = findNumber(passages, kind);
   const sure = expiry !== undefined && doubts.length === 0;

@@ -2,7 +2,7 @@ import { isPageShape, type PageCorners } from '@tandem/core/api/reading';
 import { boxAround, clamp, mean, turned, type Point } from '@tandem/core/reading';
 import { sampleColour, type Picture } from './picture';
 
-const PROBES = 40;
+const PROBES = 24;
 /** Colours are compared this many pixels to either side of an edge. */
 const REACH = 3;
 /** Differences in colour, summed over the channels: one that counts, and one that is plenty. */
@@ -44,21 +44,24 @@ function edgeProfile(picture: Picture, angle: number, x: number, top: number, de
 function findSide(picture: Picture, angle: number, text: Point[], between: Point[]): Side {
   const held = text.map((point) => turned(point, -angle));
   const { x: from, width } = boxAround(between.map((point) => turned(point, -angle)));
-  const depth = Math.ceil(Math.hypot(picture.width, picture.height) * 0.8);
   const top = Math.max(...held.map(({ y }) => y)) - STEEPEST * width;
+  const frame = [0, picture.width].flatMap((x) =>
+    [0, picture.height].map((y) => turned({ x, y }, -angle).y),
+  );
+  const depth = Math.ceil(clamp(Math.max(...frame) - top, 1, picture.width + picture.height));
   const probes = Array.from({ length: PROBES }, (_, index) => {
     const x = from + width * (0.05 + (0.9 * index) / (PROBES - 1));
-    return { x, profile: edgeProfile(picture, angle, x, top, depth) };
+    const profile = edgeProfile(picture, angle, x, top, depth);
+    return { x, profile, weights: profile.map((edge) => Math.min(edge, CLEAR_EDGE) + edge / 20) };
   });
   let best = { offset: 0, slope: 0, strength: -1 };
-  for (let slope = -STEEPEST; slope <= STEEPEST; slope += 2 / Math.max(width, 50)) {
+  for (let slope = -STEEPEST; slope <= STEEPEST; slope += 3 / Math.max(width, 50)) {
     const nearest = Math.max(...held.map(({ x, y }) => y - slope * x));
     const strengths = new Float32Array(depth);
-    for (const { x, profile } of probes) {
+    for (const { x, weights } of probes) {
       const first = Math.round(nearest + slope * x - top);
       for (let step = Math.max(0, -first); step < depth - Math.max(0, first); step++) {
-        const edge = profile[first + step] ?? 0;
-        strengths[step] = (strengths[step] ?? 0) + Math.min(edge, CLEAR_EDGE) + edge / 20;
+        strengths[step] = (strengths[step] ?? 0) + (weights[first + step] ?? 0);
       }
     }
     strengths.forEach((strength, step) => {
@@ -87,6 +90,15 @@ function crossing(a: Side, b: Side): Point {
 const cornersOf = (sides: Side[]) =>
   sides.map((side, index) => crossing(sides.at(index - 1) ?? side, side));
 
+function holds(corners: Point[], point: Point): boolean {
+  return corners.every((to, index) => {
+    const from = corners.at(index - 1) ?? to;
+    return (
+      (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x) > -MARGIN / 4
+    );
+  });
+}
+
 /**
  * Finds the page's corners around `text`, whose lines slope by `tilt`. Gives nothing unless all
  * four edges show clearly: a wrong outline would cut the kept picture.
@@ -110,6 +122,8 @@ export function findOutline(picture: Picture, text: Point[], tilt: number): Page
     y: y / picture.height,
   }));
   if (corners.some(({ x, y }) => Math.min(x, y, 1 - x, 1 - y) < -MARGIN)) return null;
+  if (!text.every(({ x, y }) => holds(corners, { x: x / picture.width, y: y / picture.height })))
+    return null;
   const widen = (value: number, centre: number) => clamp(value + (value - centre) * MARGIN, 0, 1);
   const centre = { x: mean(corners.map(({ x }) => x)), y: mean(corners.map(({ y }) => y)) };
   const outline = corners.map(({ x, y }) => ({ x: widen(x, centre.x), y: widen(y, centre.y) }));

@@ -1,62 +1,67 @@
-import { clamp, mean, sum } from '@tandem/core/reading';
+import { clamp, sum } from '@tandem/core/reading';
+import { consensus, isDigit } from './consensus';
 import type { DecodedCharacter } from './decode-steps';
 import type { Models } from './models';
 import type { Picture } from './picture';
-import { cutStrip, STRIP_HEIGHT, type Strip } from './strip';
+import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
-/** Time grows with width, so words are read narrow. Digits are read again, stretched. */
-const QUICK_STRETCH = 1;
-const CAREFUL_STRETCH = 1.4;
-const WIDTH_STEP = 16;
-const WIDEST = 2400;
-const DISPUTED_CONFIDENCE = 0.6;
-
-const isDigit = ({ text }: DecodedCharacter) => /\d/.test(text);
-const digitsOf = (characters: DecodedCharacter[]) => characters.filter(isDigit);
-const textOf = (characters: DecodedCharacter[]) => characters.map(({ text }) => text).join('');
-const confidenceOf = (characters: DecodedCharacter[]) =>
-  mean(characters.filter(({ text }) => text !== ' ').map(({ confidence }) => confidence));
-
-/**
- * Takes the better of two readings of one strip. Where the other holds a different digit, or one
- * more, the digits at that place lose their confidence.
- */
-export function reconcile(first: DecodedCharacter[], second: DecodedCharacter[], reach: number) {
-  if (textOf(digitsOf(first)) === textOf(digitsOf(second))) {
-    return confidenceOf(first) > confidenceOf(second) + 0.02 ? first : second;
-  }
-  const secondIsBetter =
-    digitsOf(second).length > digitsOf(first).length ||
-    confidenceOf(second) + 0.02 >= confidenceOf(first);
-  const [better, other] = secondIsBetter ? [second, first] : [first, second];
-  const isNear = (a: DecodedCharacter, b: DecodedCharacter, times: number) =>
-    Math.abs(a.position - b.position) < reach * times;
-  const disputed = digitsOf(other).filter(
-    (digit) => !better.some((kept) => kept.text === digit.text && isNear(kept, digit, 1)),
-  );
-  return better.map((kept) =>
-    isDigit(kept) && disputed.some((digit) => isNear(kept, digit, 2))
-      ? { ...kept, confidence: Math.min(kept.confidence, DISPUTED_CONFIDENCE) }
-      : kept,
-  );
+/** How a strip is shown to the recogniser. Time grows with the stretch, so words get none. */
+interface Cut {
+  stretch: number;
+  heightShare: number;
 }
 
-async function readAt(picture: Picture, strip: Strip, stretch: number, { recogniser }: Models) {
-  const steps = Math.round((STRIP_HEIGHT * stretch * strip.length) / strip.height / WIDTH_STEP);
+const QUICK: Cut = { stretch: 1, heightShare: 1 };
+const FURTHER_CUTS: Cut[] = [
+  { stretch: 1.4, heightShare: 1 },
+  { stretch: 1.3, heightShare: 1.25 },
+];
+const WIDTH_STEP = 16;
+const WIDEST = 2400;
+const SETTLED = 0.9;
+const BEYOND_DOUBT = 0.995;
+/** Words with digits in them, and up to three words between, as in "4 de mayo de 2028". */
+const FIGURES = /\S*\d\S*(?:(?: \S+){0,3} \S*\d\S*)*/g;
+/** No digit can be missing from this. */
+const FULL_DATE = /^\D*\d\d\W\d\d\W\d{4}\D*$/;
+
+const textOf = (characters: DecodedCharacter[]) => characters.map(({ text }) => text).join('');
+
+const digitsReach = (characters: DecodedCharacter[], least: number) =>
+  characters.filter(isDigit).every(({ confidence }) => confidence >= least);
+
+function readCut(picture: Picture, whole: Strip, cut: Cut, { recogniser }: Models) {
+  const strip = { ...whole, height: whole.height * cut.heightShare };
+  const steps = Math.round((STRIP_HEIGHT * cut.stretch * strip.length) / strip.height / WIDTH_STEP);
   return recogniser(cutStrip(picture, strip, clamp(steps * WIDTH_STEP, STRIP_HEIGHT, WIDEST)));
 }
 
 /** Grows with the number of characters that are read with confidence. */
 export async function legibility(picture: Picture, strip: Strip, models: Models) {
-  const characters = await readAt(picture, strip, QUICK_STRETCH, models);
+  const characters = await readCut(picture, strip, QUICK, models);
   return sum(
     characters.filter(({ text }) => text !== ' ').map(({ confidence }) => confidence ** 3),
   );
 }
 
+/** Reads a strip once, then its figures again in other ways until the readings agree. */
 export async function readStrip(picture: Picture, strip: Strip, models: Models) {
-  const quick = await readAt(picture, strip, QUICK_STRETCH, models);
-  if (digitsOf(quick).length < 3) return quick;
-  const careful = await readAt(picture, strip, CAREFUL_STRETCH, models);
-  return reconcile(quick, careful, (0.35 * strip.height) / strip.length);
+  const characters = await readCut(picture, strip, QUICK, models);
+  const reach = (0.3 * strip.height) / strip.length;
+  // Last first, so that putting one in leaves the others in their places.
+  for (const { 0: text, index: start } of [...textOf(characters).matchAll(FIGURES)].reverse()) {
+    const quick = characters.slice(start, start + text.length);
+    if (quick.filter(isDigit).length < 3) continue;
+    if (FULL_DATE.test(text) && digitsReach(quick, BEYOND_DOUBT)) continue;
+    const from = characters[start - 1]?.position ?? 0;
+    const to = characters[start + text.length]?.position ?? 1;
+    const readings = [quick];
+    for (const cut of FURTHER_CUTS) {
+      const again = await readCut(picture, partOf(strip, from, to), cut, models);
+      readings.push(again.map((one) => ({ ...one, position: from + one.position * (to - from) })));
+      if (digitsReach(consensus(readings, reach), SETTLED)) break;
+    }
+    characters.splice(start, text.length, ...consensus(readings, reach));
+  }
+  return characters;
 }

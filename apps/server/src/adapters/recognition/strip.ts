@@ -32,10 +32,21 @@ export function pointOn(strip: Strip, along: number, across = 0): Point {
   return { x: strip.centre.x + offset.x, y: strip.centre.y + offset.y };
 }
 
+/** The part of a strip between two positions, each from 0 to 1. */
+export function partOf(strip: Strip, from: number, to: number): Strip {
+  const along = ((from + to) / 2 - 0.5) * strip.length;
+  const across = bendAt(strip, along);
+  const bend = strip.bend.map(({ x, y }) => ({ x: x - along, y: y - across }));
+  return { ...strip, centre: pointOn(strip, along), length: (to - from) * strip.length, bend };
+}
+
 /** The levels of ink and paper: all but the darkest and lightest hundredth lie between them. */
 function levelRange(levels: Float32Array): [darkest: number, lightest: number] {
   const counts = new Uint32Array(256);
-  for (const level of levels) counts[level | 0] = (counts[level | 0] ?? 0) + 1;
+  for (let index = 0; index < levels.length; index++) {
+    const level = (levels[index] ?? 0) | 0;
+    counts[level] = (counts[level] ?? 0) + 1;
+  }
   const ignored = levels.length / 100;
   let [darkest, lightest] = [0, 255];
   for (let seen = counts[0] ?? 0; seen < ignored;) seen += counts[++darkest] ?? 0;

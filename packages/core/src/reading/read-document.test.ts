@@ -1,0 +1,309 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { readingApi } from '../api/reading';
+import { readDocument } from './read-document';
+import { drawnPage } from './testing/drawn-page';
+
+const TODAY = '2027-01-06';
+
+const read = (drawing, options) => readDocument(drawnPage(drawing, options), TODAY);
+const sureOf = (expiresOn) => ({ expiresOn, sure: true });
+const datesOf = ({ choices }) => choices.map(({ date }) => date);
+const NO_DATE = { expiresOn: null, sure: false, noExpiry: false, choices: [] };
+
+const medical = ({ classTwo = '27/07/2028' } = {}) => `
+  MEDICAL CERTIFICATE
+  Licence number                          SI-JP-4506
+  Certificate number                      SVN.MED.27571
+  Date of birth                           27/07/1977
+  Class 1 single pilot commercial         29/06/2027
+  Class 1                                 29/12/2027
+  Class 2                                 ${classTwo}
+  LAPL                                    29/12/2028
+  Examination date                        29/12/2026
+  Expiry date of previous certificate     12/12/2026
+  Next ECG                                05/02/2029`;
+
+const licence = (...rows) => ['PARAGLIDER PILOT LICENCE', ...rows].join('\n');
+const insurance = (...rows) => ['CERTIFICATE OF INSURANCE', ...rows].join('\n');
+
+describe('a medical', () => {
+  it('gives Class 2, and offers the other classes but no other date', () => {
+    const reading = read(medical());
+    expect(reading).toMatchObject({
+      type: 'medical',
+      number: 'SVN.MED.27571',
+      ...sureOf('2028-07-27'),
+    });
+    expect(reading.choices.map(({ label }) => label)).toEqual([
+      'Class 2',
+      'LAPL',
+      'Class 1',
+      'Class 1, single pilot',
+    ]);
+  });
+
+  it('keeps its rows apart when perspective fans them out', () => {
+    expect(read(medical(), { fan: 0.3 })).toMatchObject(sureOf('2028-07-27'));
+  });
+
+  it.each([
+    [
+      'columns',
+      `
+      Expiry date
+      Class 1       Class 2       LAPL
+      29.12.2027    27.07.2028    29.12.2028`,
+    ],
+    [
+      'a table of classes and dates',
+      `
+                    Klasse 1      Klasse 2      LAPL
+      Untersuchung  29.12.2026    29.12.2026    29.12.2026
+      Gültig bis    29.12.2027    27.07.2028    29.12.2028
+      Nächstes EKG  05.02.2029    05.02.2030    05.02.2031`,
+    ],
+    [
+      'a column of class numbers',
+      `
+      Class    Examined      Valid until
+      1        29.12.2026    29.12.2027
+      2        29.12.2026    27.07.2028`,
+    ],
+    ['one line', 'Class 1: 29.12.2027 Class 2: 27.07.2028 LAPL: 29.12.2028'],
+    ['brackets', 'Expires 27.07.2028 (Class 2), 29.12.2028 (LAPL)'],
+    [
+      'a sentence',
+      'This certificate expires on 27.07.2028 for Class 2 and on 29.12.2028 for LAPL use.',
+    ],
+    ['roman numerals', 'Razred I      29.12.2027\nRazred II     27.07.2028'],
+    ['a note with no classes', 'Visita del 29.12.2026\nScadenza visita medica: 27.07.2028'],
+  ])('finds Class 2 in %s', (_, body) => {
+    expect(read(`MEDICAL CERTIFICATE\n\n${body}`)).toMatchObject(sureOf('2028-07-27'));
+  });
+
+  it.each(['░░░░░░░░░░', '27/17/2028', '░7/07/2028'])(
+    'gives no other class when Class 2 is %s',
+    (classTwo) => {
+      expect(read(medical({ classTwo }))).toMatchObject(NO_DATE);
+    },
+  );
+
+  it('only offers the other classes when the Class 2 cell is blank', () => {
+    const reading = read(medical({ classTwo: '' }));
+    expect(reading).toMatchObject({ expiresOn: null, sure: false });
+    expect(datesOf(reading)).toContain('2028-12-29');
+  });
+
+  it('takes LAPL when it is the only class', () => {
+    const page = 'MEDICAL CERTIFICATE\nClass 1    N/A\nClass 2    N/A\nLAPL       29/12/2028';
+    expect(read(page)).toMatchObject(sureOf('2028-12-29'));
+  });
+
+  it('is not sure of LAPL beside a date whose label is illegible', () => {
+    const page = 'MEDICAL CERTIFICATE\nHiesa z    27/07/2028\nLAPL       29/12/2028';
+    expect(read(page).sure).toBe(false);
+  });
+});
+
+describe('a licence', () => {
+  it.each([
+    ['left', 'Issued         14.03.2026\nValid until    14.03.2029'],
+    ['above', 'Datum izdaje     Velja do\n14.03.2026       14.03.2029'],
+    ['run together above', 'Date of issue Expiry date\n14.03.2026    14.03.2029'],
+    ['below', '\n14.03.2026     14.03.2029\nAusgestellt    Gültig bis'],
+    ['glued on', 'Rilasciatoil14/03/2026\nScadenza14/03/2029'],
+    ['shared', 'Issued / Expires    14.03.2026 / 14.03.2029'],
+    ['one word', 'Validité : 14/03/2029'],
+  ])('finds a label that is %s', (_, body) => {
+    expect(read(licence(body))).toMatchObject({ type: 'licence', ...sureOf('2029-03-14') });
+  });
+
+  it("passes over the expiry of the holder's medical and insurance", () => {
+    const page = licence(
+      'Medical valid until      01.05.2030',
+      'Expires                  14.03.2029',
+      'Insurance valid until    31.12.2027',
+    );
+    expect(read(page)).toMatchObject({ type: 'licence', ...sureOf('2029-03-14') });
+  });
+
+  it('takes the tandem rating of a licence that does not expire', () => {
+    const page = licence(
+      'Berechtigung    erteilt       gültig bis',
+      'Grundschein     01.05.2015    unbefristet',
+      'Doppelsitzer    14.03.2026    14.03.2029',
+      'Fluglehrer      01.05.2020    01.05.2030',
+    );
+    expect(read(page)).toMatchObject({ ...sureOf('2029-03-14'), noExpiry: false });
+  });
+
+  it('offers both when licence and tandem rating expire on different days', () => {
+    const reading = read(
+      licence('Valid until           01.05.2030', 'Tandem valid until    14.03.2029'),
+    );
+    expect(reading.sure).toBe(false);
+    expect(datesOf(reading)).toEqual(['2029-03-14', '2030-05-01']);
+  });
+
+  it.each([
+    licence('Issued    01.05.2015', 'Valid     unlimited'),
+    'IPPI CARD\nIssued    01.05.2015',
+  ])('may have no expiry', (page) => {
+    expect(read(page)).toMatchObject({ ...NO_DATE, noExpiry: true });
+  });
+
+  it.each([
+    licence('Issued    01.05.2015'),
+    licence('Valid                 unlimited', 'Tandem valid until    ░░░░░░░░░░'),
+    licence('Valid                 unlimited', 'Tandem valid until'),
+  ])('does not take a missing date for no expiry', (page) => {
+    expect(read(page)).toMatchObject(NO_DATE);
+  });
+
+  it('offers, and never fills in, a date with a label in an unknown language', () => {
+    const reading = read(licence('Išduota    14.03.2026', 'Iki kada   14.03.2029'));
+    expect(reading).toMatchObject({ expiresOn: null, sure: false });
+    expect(datesOf(reading)).toEqual(['2029-03-14']);
+  });
+});
+
+describe('an insurance letter', () => {
+  it.each([
+    'Trajanje zavarovanja:    od 1. 2. 2027 do 31. 1. 2028',
+    'Der Schutz besteht vom 01.02.2027, 00:00 Uhr bis 31.01.2028, 24:00 Uhr.',
+    'La présente attestation est valable du 1er février 2027 au 31 janvier\n2028 inclus.',
+    'Copertura dalle ore 24 del 01/02/2027 alle ore 24 del 31/01/2028',
+    'Period    01/02/2027 - 31/01/2028',
+    'Period    01/02/2027    31/01/2028',
+    'From    01/02/2027\nTo      31/01/2028',
+    'Decorrenza    Scadenza      Scadenza rata\n01/02/2027    31/01/2028    01/08/2027',
+  ])('ends with its period: %s', (period) => {
+    const page = insurance(
+      'Issued 15.12.2026',
+      '',
+      period,
+      '',
+      'The premium is payable by 15.02.2028.',
+    );
+    expect(read(page)).toMatchObject({ type: 'insurance', ...sureOf('2028-01-31') });
+  });
+
+  it.each([
+    'Valid from 01.02.2027 to ░░░░░░░░░░',
+    'Period    01.02.2027 -',
+    'Valid from 01.02.2027',
+  ])('never takes the start for the end: %s', (period) => {
+    expect(read(insurance(period))).toMatchObject(NO_DATE);
+  });
+});
+
+describe('03/04/2028', () => {
+  it.each([
+    ['a European card', 'DOVOLJENJE PILOTA\nVelja do 03/04/2028', '2028-04-03'],
+    ['a US card', 'United States Pilot License\nExpires 03/04/2028', '2028-03-04'],
+    ['a card with another date', 'Pilot card\nIssued 03/25/2026\nExpires 03/04/2028', '2028-03-04'],
+  ])('on %s', (_, page, date) => {
+    expect(read(page)).toMatchObject(sureOf(date));
+  });
+
+  it('is offered both ways when nothing settles it', () => {
+    const reading = read('Pilot card\nExpires 03/04/2028');
+    expect(reading.sure).toBe(false);
+    expect(datesOf(reading)).toEqual(['2028-04-03', '2028-03-04']);
+  });
+});
+
+describe('a doubtful date is not sure', () => {
+  it.each([
+    ['faint digits', '27.07.2028', { faint: '27.07.2028' }],
+    ['glare beside it', '27.07.2028░░', {}],
+    ['a lost digit', '7.07.2028', {}],
+    ['a lost day', '07.2028', {}],
+    ['a lost century', '27.07.29', {}],
+    ['a thumb beside it', '7.11.2028', { covered: '7.11.2028' }],
+    ['a day before the issue', '27.07.2025', {}],
+    ['a day decades off', '27.07.2078', {}],
+  ])('with %s', (_, expiry, options) => {
+    expect(
+      read(licence('Issued         14.03.2026', `Valid until    ${expiry}`), options).sure,
+    ).toBe(false);
+  });
+});
+
+describe('the number', () => {
+  it.each([
+    [
+      insurance(
+        'Customer no.    40083718',
+        'Licence no.     SI-JP-2612',
+        'Policy no.      OD28-5008489',
+      ),
+      'OD28-5008489',
+    ],
+    [
+      insurance(
+        'Le pilote, licence n 7925323K, beneficie du contrat n FR04o71641AVgarantissant sa part',
+      ),
+      'FR04071641AV',
+    ],
+    [licence('Tel. 041 555 123', 'Lizenz-Nr.:    GS 47558'), 'GS 47558'],
+    [licence('Member #    Expires', '785460      12/25/2027'), '785460'],
+    [licence('N.VL637786'), 'VL637786'],
+    [licence('No. Sl-JP-45O6'), 'SI-JP-4506'],
+    [licence('Tel. 041 555 123', 'Issued 14.03.2026'), null],
+  ])('of %j', (page, number) => {
+    expect(read(page).number).toBe(number);
+  });
+});
+
+it('gives nothing from a voucher, though it has a number and an expiry', () => {
+  const reading = read('Lakeside Cafe\nVoucher no. 527007\nValid until 27/07/2029');
+  expect(reading).toMatchObject({
+    ...NO_DATE,
+    type: null,
+    number: null,
+    problems: ['notADocument'],
+  });
+});
+
+it('keeps to the contract, and is sure only of a printed date, on any jumble of text', () => {
+  const piece = fc.constantFrom(
+    ...[
+      'MEDICAL',
+      'Licence',
+      'Insurance',
+      'Class 2',
+      'LAPL',
+      'Valid',
+      'until',
+      'from',
+      'Expiry',
+      'No.',
+    ],
+    ...[
+      '27.07.2028',
+      '01.02.2027',
+      '12345',
+      'unlimited',
+      '-',
+      '░░',
+      ' ',
+      ' ',
+      '   ',
+      '\n',
+      '\n',
+      '😀',
+    ],
+  );
+  const fields = readingApi.read.reply.omit({ rotation: true, size: true, corners: true });
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), (pieces) => {
+      const reading = fields.parse(read(pieces.join(' ')));
+      if (reading.expiresOn) expect(datesOf(reading)[0]).toBe(reading.expiresOn);
+      if (reading.sure) expect(['2028-07-27', '2027-02-01']).toContain(reading.expiresOn);
+      if (reading.noExpiry) expect(reading.choices).toEqual([]);
+    }),
+    { seed: 3, numRuns: 400 },
+  );
+});
