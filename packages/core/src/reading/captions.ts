@@ -5,10 +5,12 @@ import {
   gapBetween,
   isAligned,
   isBareValue,
+  isFormatHint,
   isLabel,
   leftOf,
   nextAbove,
   nextBelow,
+  nextRight,
   riseBetween,
 } from './neighbours';
 import { cheapest } from './numbers';
@@ -36,6 +38,8 @@ const SENTENCE_REACH = 110;
 const STACKED = 0.35;
 const SNUG = 0.7;
 const TABLE_ROW_GAP = 2.6;
+/** A short heading stands far above its cells when the heading beside it runs to many lines. */
+const TALL_HEADING_GAP = 5;
 const MOST_LABEL_LINES = 3;
 
 const whole = (passage: Passage): Excerpt => ({ passage, start: 0, end: passage.text.length });
@@ -81,7 +85,7 @@ function hasValueBeneath(label: Passage, passages: readonly Passage[]): boolean 
 
 function rowCaption(box: Box, passages: readonly Passage[]): Caption | undefined {
   const toTheLeft = leftOf(box, passages).sort((a, b) => rightOf(b.box) - rightOf(a.box));
-  const nearest = toTheLeft.find((passage) => !isBareValue(passage));
+  const nearest = toTheLeft.find((passage) => !isBareValue(passage) && !isFormatHint(passage));
   if (!nearest || !isLabel(nearest)) return undefined;
   const cell = toTheLeft.filter((line) => isLabel(line) && sharedWidth(line.box, nearest.box) > 0);
   const anchor = cheapest(cell, (line) => riseBetween(line.box, box)) ?? nearest;
@@ -131,9 +135,10 @@ function partOver(heading: Passage, box: Box, passages: readonly Passage[]): Exc
 }
 
 function captionAbove(box: Box, passages: readonly Passage[]): Caption | undefined {
-  let [above, adjacent] = [nextAbove(box, passages, TABLE_ROW_GAP), true];
+  let above = nextAbove(box, passages, TALL_HEADING_GAP);
+  let adjacent = above !== undefined && gapBetween(above.box, box) < TABLE_ROW_GAP;
   while (above && isBareValue(above)) {
-    [above, adjacent] = [nextAbove({ ...box, y: above.box.y }, passages, TABLE_ROW_GAP), false];
+    [above, adjacent] = [nextAbove({ ...box, y: above.box.y }, passages, TALL_HEADING_GAP), false];
   }
   if (!above || !isLabel(above) || above.box.height > 2 * above.lineHeight) return undefined;
   const lines = stackFrom(above, (line) => nextAbove(line, passages, STACKED)).map((line) =>
@@ -165,16 +170,23 @@ function captionBelow(box: Box, passages: readonly Passage[]): Caption | undefin
 }
 
 /** In a list of "label: value" rows, the words above a value are only the previous row's value. */
-function isValueOfRowAbove(
-  column: Caption,
-  row: Caption | undefined,
-  passages: readonly Passage[],
-) {
-  const [above, label] = [column.lines[0]?.passage, row?.lines[0]?.passage];
+function isValueOfRowAbove(column: Caption, row: Caption, passages: readonly Passage[]) {
+  const [above, label] = [column.lines[0]?.passage, row.lines[0]?.passage];
   if (!above || !label || above.text.endsWith(':')) return false;
   return leftOf(above.box, passages).some(
     (other) => other.text.endsWith(':') && isAligned(other.box, label.box),
   );
+}
+
+/** A label beyond other values heads the row only if those values stand under headings as well. */
+function isOneTable(row: Caption, column: Caption, passages: readonly Passage[]): boolean {
+  const [label, heading] = [row.lines[0]?.passage, column.lines[0]?.passage];
+  if (!label || !heading || cuesOf(column).length === 0) return true;
+  const firstCell = nextRight(label.box, passages);
+  const itsHeading = firstCell && captionAbove(firstCell.box, passages)?.lines[0]?.passage;
+  const isLevel =
+    itsHeading && riseBetween(itsHeading.box, heading.box) < TALL_HEADING_GAP * heading.lineHeight;
+  return !means(cuesOf(row), 'birth') && (isLevel === true || !column.adjacent);
 }
 
 /** Finds what may label a value, by where things stand on the page and not by reading order. */
@@ -187,9 +199,9 @@ export function captionsOf(value: Excerpt, passages: readonly Passage[], notBefo
   const below =
     (row?.adjacent && cuesOf(row).length > 0) || inline ? undefined : captionBelow(box, others);
   const column = below ?? captionAbove(box, passages);
-  return {
-    inline,
-    row,
-    column: column && isValueOfRowAbove(column, row, passages) ? undefined : column,
-  };
+  if (!row || !column) return { inline, row, column };
+  if (isValueOfRowAbove(column, row, passages)) return { inline, row };
+  return row.adjacent || isOneTable(row, column, passages)
+    ? { inline, row, column }
+    : { inline, column };
 }

@@ -132,12 +132,10 @@ export const isMutilated: Check = (date, evidence) => {
 
 /** In a table of classes, a row or column whose heading was not understood may be the next ECG. */
 const unknownHeading: Check = ({ role, captions }) => {
-  const inRow = captions.filter(({ side }) => side !== 'column');
-  const isInLaterColumn = inRow.some(({ adjacent }) => !adjacent);
-  const column = captions.find(({ side }) => side === 'column');
-  const namesColumn = column !== undefined && classOf([column]) !== undefined;
+  const naming = captions.find((caption) => classOf([caption]));
+  const hasOtherHeading = captions.some(({ side }) => side !== naming?.side);
   return (
-    role === undefined && inRow.length > 0 && (!classOf(inRow) || (isInLaterColumn && !namesColumn))
+    role === undefined && naming?.adjacent === false && (hasOtherHeading || naming.side === 'row')
   );
 };
 

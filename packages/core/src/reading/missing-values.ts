@@ -1,5 +1,5 @@
-import { captionsOf, cuesOf } from './captions';
-import { means } from './cues';
+import { captionsOf, cuesIn, cuesOf } from './captions';
+import { means, type Cue } from './cues';
 import type { Evidence } from './doubts';
 import { boxAround, grown, intersects } from './geometry';
 import { countDigits } from './letters';
@@ -21,23 +21,21 @@ export function hasGlareOnText({ page }: Pick<Evidence, 'page'>): boolean {
 
 /** Whether an expiry label stands on the page with neither a date nor "unlimited" to it. */
 export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean {
+  const labelOfUnlimited = (passage: Passage, cue: Cue) => {
+    const { inline, row, column } = captionsOf({ ...cue, passage }, passages);
+    return [inline, row, column].find((caption) => means(cuesOf(caption), 'expiry', 'validity'));
+  };
   const unlimited = passages.flatMap((passage) =>
     passage.cues
       .filter(({ meaning }) => meaning === 'noExpiry')
-      .map((cue) => ({ ...cue, passage })),
+      .flatMap((cue) => labelOfUnlimited(passage, cue)?.lines ?? [])
+      // The next row of a list looks like the label's second line when its own value is missing.
+      .filter((line, index) => index === 0 || !means(cuesIn(line), 'tandem')),
   );
-  const answered = new Set(
-    [
-      ...dates.flatMap(({ captions }) => captions),
-      ...unlimited.flatMap((value) => {
-        const { inline, row, column } = captionsOf(value, passages);
-        return (
-          [inline, row, column].find((caption) => means(cuesOf(caption), 'expiry', 'validity')) ??
-          []
-        );
-      }),
-    ].flatMap(cuesOf),
-  );
+  const answered = new Set([
+    ...dates.flatMap(({ captions }) => captions.flatMap(cuesOf)),
+    ...unlimited.flatMap(cuesIn),
+  ]);
   return passages.some(({ cues }) =>
     cues.some((cue) => cue.meaning === 'expiry' && !answered.has(cue)),
   );
@@ -57,16 +55,12 @@ export function classTwoCell({
   passages,
   dates,
 }: Evidence): 'absent' | 'struckOut' | 'unreadable' | 'empty' {
-  const isField = (label: Passage) =>
-    passages.some(
-      (other) =>
-        other !== label &&
-        means(other.cues, 'lapl', 'class') &&
-        dates.some(({ captions }) =>
-          captions.some(({ lines }) => lines.some((line) => line.passage === other)),
-        ),
-    );
-  const labels = passages.filter(isClassTwoLabel).filter(isField);
+  const namesClass = (passage: Passage) => means(passage.cues, 'lapl', 'class');
+  const labelsOfDates = dates.flatMap(({ captions }) => captions.flatMap(({ lines }) => lines));
+  // With no date under another class, "Class 2" only says what kind of certificate this is.
+  const isOneOfSeveral = (label: Passage) =>
+    labelsOfDates.some(({ passage }) => passage !== label && namesClass(passage));
+  const labels = passages.filter(isClassTwoLabel).filter(isOneOfSeveral);
   if (labels.length === 0) return 'absent';
   const cells = labels
     .flatMap((label) => [nextRight(label.box, passages), nextBelow(label.box, passages, 1)])

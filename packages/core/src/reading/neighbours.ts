@@ -36,6 +36,9 @@ export function isBareValue(passage: Passage): boolean {
   return dates.length > 0 ? letters < 3 : countDigits(text) >= Math.max(3, letters);
 }
 
+export const isFormatHint = ({ text }: Passage) =>
+  /^\W*(\p{L})\1\W?(\p{L})\2\W?\p{L}{2,4}\W*$/u.test(text);
+
 export const isLabel = (passage: Passage) => passage.dates.length === 0 && !isBareValue(passage);
 
 export function leftOf(box: Box, passages: readonly Passage[]): Passage[] {

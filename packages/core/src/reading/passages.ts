@@ -32,6 +32,7 @@ export interface Excerpt extends Span {
   passage: Passage;
 }
 
+const SCRIBBLE = 0.5;
 // Distances are in line heights, here and throughout this folder.
 const HALF_LETTER = 0.2;
 const WORD_GAP = 0.55;
@@ -65,6 +66,16 @@ function glyphsOfLine(line: RecognisedLine, level: (point: Point) => Point): Gly
     height: line.height,
     covered: (index === 0 && line.coveredStart) || (index === places.length - 1 && line.coveredEnd),
   }));
+}
+
+/** Dotted rules, stamps and signatures also come back as text, and would hide a label. */
+function isWriting(glyphs: readonly Glyph[]): boolean {
+  const text = textOf(glyphs);
+  const isScribble =
+    text.length < 6 &&
+    !/\d/.test(text) &&
+    mean(glyphs.map(({ confidence }) => confidence)) < SCRIBBLE;
+  return /[\p{L}\d\-/]/u.test(text) && !isScribble;
 }
 
 function joined(lines: readonly Glyph[][]): Glyph[] {
@@ -137,7 +148,7 @@ function toPassage(lines: Glyph[][], today: IsoDate): Passage {
 /** Levels the page, and mends lines and paragraphs that recognition gave in pieces. */
 export function toPassages(lines: readonly RecognisedLine[], today: IsoDate): Passage[] {
   const level = pageLeveller(lines);
-  const pieces = lines.map((line) => glyphsOfLine(line, level)).filter(({ length }) => length > 0);
+  const pieces = lines.map((line) => glyphsOfLine(line, level)).filter(isWriting);
   const leftToRight = pieces.sort((a, b) => levelBox(a).x - levelBox(b).x);
   const whole = chain(leftToRight, continuesLine).map(joined);
   const topToBottom = whole.sort((a, b) => levelBox(a).y - levelBox(b).y);

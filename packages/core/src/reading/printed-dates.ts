@@ -31,9 +31,11 @@ const GAP = String.raw` ?[./\-,:·] ?`;
 const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?!\d)`;
 const YEAR = String.raw`(?<year>${LONG_YEAR}|\d\d(?![\d]|[:./]\d))`;
 const DAY = String.raw`(?<day>\d\d?)`;
-const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°o](?!\p{L})))?`;
+const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°o])(?!\p{L}))?`;
 const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}(?:\p{L}|0(?= )))`;
 const OF = String.raw`(?:(?:del?|of) |d['’])?`;
+/** As in "3rdApril" and "1erjanvier", but not in the Polish "1 stycznia". */
+const GLUED_ORDINAL = /^(?:(?:st|nd|rd|th)(?=\p{Lu})|er)/u;
 
 const PATTERNS = [
   String.raw`(?<!\d)(?<year>${LONG_YEAR})(?<gap>${GAP})(?<month>\d\d?)\k<gap>${DAY}(?!\d|[./]\d)`,
@@ -78,7 +80,8 @@ function dateOf(year: number, month: number | string, day: string | undefined): 
 function interpret(parts: Partial<Record<string, string>>, year: number): Interpretation[] {
   const { first, second, day, month = '', name, gap = '' } = parts;
   if (name) {
-    return monthsNamed(name, { misread: day !== undefined }).flatMap((named) =>
+    const word = name.replace(GLUED_ORDINAL, '');
+    return monthsNamed(word, { misread: day !== undefined }).flatMap((named) =>
       dateOf(year, named.month, day).map((date) => ({ date, language: named.language })),
     );
   }

@@ -4,7 +4,7 @@ export const english: Language = {
   locales: ['en-GB', 'en-US'],
   phrases: {
     expiry:
-      'expiry, expires, expire, expiration, expiring, exp, valid until, valid till, valid to, valid thru, valid through, good through, good thru, end date, ends, renewal date, renewal due, renew by, renew before, current until',
+      'expiry, expires, expire, expiration, expiring, exp, valid until, valid till, valid to, valid thru, valid through, good through, good thru, end date, ends, renewal date, renewal due, renew by, renew before, current until, last valid day, last day of validity',
     validity: 'valid, validity, period, in force, duration, term, cover, coverage',
     until: 'to, until, till, thru, through, ending',
     from: 'from, since, effective, eff, start, starts, inception, commencing, commencement, beginning',
