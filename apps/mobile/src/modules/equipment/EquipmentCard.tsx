@@ -1,0 +1,34 @@
+import { urgencyOf } from '@tandem/core/alerts';
+import type { EquipmentItem } from '@tandem/core/api/equipment';
+import { formatDate } from '@tandem/core/dates';
+import { EQUIPMENT_LABELS, equipmentName } from '@tandem/core/equipment';
+import { router } from 'expo-router';
+import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
+import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
+import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
+import { SeatIcon } from 'phosphor-react-native/src/icons/Seat';
+import { ItemCard } from '@/theme/ItemCard';
+
+const ICONS = {
+  wing: ParachuteIcon,
+  harness: BackpackIcon,
+  reserve: LifebuoyIcon,
+  passengerHarness: SeatIcon,
+};
+
+export function EquipmentCard({ item, today }: { item: EquipmentItem; today: string }) {
+  const { type, serial, nextInspection, retired } = item;
+  // A fleet holds many of one model, which only their serial numbers tell apart.
+  const kind = [EQUIPMENT_LABELS[type], serial].filter(Boolean).join(' · ');
+  const due = !retired && nextInspection && `Due ${formatDate(nextInspection, 'short')}`;
+  return (
+    <ItemCard
+      icon={ICONS[type]}
+      iconTone={retired ? 'neutral' : undefined}
+      title={equipmentName(item)}
+      detail={due ? `${kind}\n${due}` : kind}
+      pill={retired ? { label: 'Retired' } : urgencyOf('equipment', nextInspection, today)}
+      onPress={() => router.push(`/equipment/${item.id}`)}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { useInspectedEquipment } from './use-equipment';

@@ -1,0 +1,137 @@
+import { equipmentApi } from '@tandem/core/api/equipment';
+import { DAY_MS } from '@tandem/core/dates';
+import { addEquipment } from '../apps/server/src/testing/equipment';
+import { seedOperator } from '../apps/server/src/testing/samples';
+import { expectAccessible } from './testing/access';
+import { expect, test } from './testing/fixtures';
+import { button, field, screenOf, snap, title } from './testing/screen';
+
+test.beforeEach(({ server }) => server.clock.set('2027-07-15T10:00:00Z'));
+
+const itemsOf = async (pilot) => (await pilot.call(equipmentApi.list)).items;
+
+test('acceptance check 6: a harness due in 20 days has alerts at 14 and 3 days, not 30', async ({
+  page,
+  pilot,
+}) => {
+  await page.goto('/equipment');
+  await expect(screenOf(page).getByText('No equipment yet')).toBeVisible();
+  await snap(page, 'equipment-empty');
+  await button(page, 'Add equipment').click();
+  await field(page, 'Type').selectOption('Harness');
+  await field(page, 'Last inspection').fill('2027-09-01');
+  await field(page, 'Next inspection').fill('2027-08-04');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter the maker',
+    'Choose a date after the last inspection',
+  ]);
+
+  await field(page, 'Maker').fill('Advance');
+  await field(page, 'Model').fill('Bipro 4');
+  await field(page, 'Last inspection').fill('2025-08-04');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Advance Bipro 4/)).toContainText('20 days');
+  await button(page, /^Advance Bipro 4/).click();
+  await expect(title(page, 'Advance Bipro 4')).toBeVisible();
+  await expect(screenOf(page).getByText('21 Jul, 1 Aug', { exact: true })).toBeVisible();
+  await snap(page, 'equipment-item');
+  await expectAccessible(page);
+  expect(await itemsOf(pilot)).toMatchObject([{ type: 'harness', nextInspection: '2027-08-04' }]);
+});
+
+test('the list puts the most urgent first, and follows an edit and a retirement', async ({
+  page,
+  pilot,
+}) => {
+  await addEquipment(pilot, { serial: 'MG4-41-0172', nextInspection: '2028-03-14' });
+  await addEquipment(pilot, { type: 'passengerHarness', make: 'Supair', model: 'VIP 2' });
+  const reserve = await addEquipment(pilot, {
+    type: 'reserve',
+    make: 'Companion',
+    model: 'SQR 220',
+    nextInspection: '2027-07-14',
+  });
+  await page.goto('/equipment');
+  const cards = button(page, /^(Ozone|Supair|Companion)/);
+  await expect(cards).toHaveText([/Companion.*Overdue/s, /Ozone.*In date/s, /Supair.*No date/s]);
+  await snap(page, 'equipment');
+  await expectAccessible(page);
+
+  await cards.first().click();
+  await field(page, 'Next inspection').fill('2028-07-15');
+  await pilot.call(equipmentApi.update, { params: reserve, body: { serial: 'FROM-PHONE-2' } });
+  await button(page, 'Save').click();
+  await expect(cards).toHaveText([/Ozone/, /Companion.*FROM-PHONE-2.*In date/s, /Supair/]);
+
+  await cards.first().click();
+  await button(page, 'Retire').click();
+  await expect(cards.last()).toHaveText(/Ozone.*Retired/s);
+  await button(page, 'Undo').click();
+  await expect(cards.first()).toHaveText(/Ozone.*In date/s);
+});
+
+test('with no signal the list still shows, and an edit waits in its form', async ({
+  page,
+  context,
+  pilot,
+}) => {
+  await addEquipment(pilot);
+  await page.goto('/equipment');
+  await expect(button(page, /^Ozone/)).toBeVisible();
+  await context.setOffline(true);
+  await button(page, /^Ozone/).click();
+  await field(page, 'Serial number').fill('MG4');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('This needs a connection');
+
+  await context.setOffline(false);
+  await button(page, 'Save').click();
+  await expect(button(page, /^Ozone/)).toContainText('MG4');
+});
+
+test('in read-only, adding and saving open the paywall', async ({ page, server, pilot }) => {
+  await addEquipment(pilot);
+  server.clock.advance(4 * DAY_MS);
+  await page.goto('/equipment');
+  await button(page, 'Add equipment').click();
+  await expect(title(page, 'Plan')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^Ozone/).click();
+  await button(page, 'Save').click();
+  await expect(title(page, 'Plan')).toBeVisible();
+});
+
+test("an admin stocks the fleet and is warned of members' items; a member only looks", async ({
+  page,
+  server,
+  pilot: admin,
+  phoneOf,
+}) => {
+  const member = await server.signIn();
+  const operatorId = await seedOperator(server, { admins: [admin], pilots: [member] });
+  await addEquipment(member, { operatorId, nextInspection: '2027-07-18' });
+
+  await page.goto(`/equipment?operatorId=${operatorId}`);
+  await expect(button(page, /^Ozone/)).toContainText('3 days');
+  await button(page, 'Add equipment').click();
+  await field(page, 'Maker').fill('Gin');
+  await field(page, 'Next inspection').fill('2027-07-25');
+  await expect(page.getByRole('switch', { name: 'The operator owns it' })).toBeChecked();
+  await snap(page, 'equipment-new');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Gin/)).toContainText('10 days');
+  await snap(page, 'equipment-fleet');
+  await page.goto('/');
+  await expect(button(page, /^(Ozone|Gin).* due for inspection/)).toHaveCount(2);
+
+  const phone = await phoneOf(member);
+  await phone.goto('/');
+  await expect(button(phone, /^(Ozone|Gin).* due for inspection/)).toHaveText([/^Ozone/]);
+  await button(phone, 'Equipment').click();
+  await phone.getByRole('radio', { name: 'Sample Tandem d.o.o.' }).click();
+  await button(phone, /^Gin/).click();
+  await expect(screenOf(phone).getByText(/^Only its owner/)).toBeVisible();
+  await expect(button(phone, 'Save')).toBeHidden();
+  await snap(phone, 'equipment-fleet-item');
+});
