@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { FlownDay, Statistics, Tally } from '../api/statistics';
 import { daysBetween, monthOf, weekdayOf, type DateRange } from '../dates';
-import { sumAmounts, toAmount } from '../money';
+import { sumAmounts, toAmount, type Amount } from '../money';
 import { counterpartMonths, monthsOf, previousPeriod } from './periods';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -17,14 +17,13 @@ function groupDays<Key>(days: readonly FlownDay[], keyOf: (date: string) => Key)
   return (key: Key) => groups.get(key) ?? [];
 }
 
-const revenueOf = (days: readonly Tally[]) => sumAmounts(days.map(({ revenue }) => revenue));
+const revenueOf = (parts: readonly Tally[]) => sumAmounts(parts.map(({ revenue }) => revenue));
 
-function compare(days: readonly Tally[], previousDays: readonly Tally[]) {
-  const revenue = revenueOf(days);
-  const previousRevenue = revenueOf(previousDays);
+function compare(parts: readonly Tally[], previousRevenue: Amount) {
+  const revenue = revenueOf(parts);
   const before = new Big(previousRevenue);
   return {
-    flights: days.reduce((sum, { flights }) => sum + flights, 0),
+    flights: parts.reduce((sum, { flights }) => sum + flights, 0),
     revenue,
     previousRevenue,
     change: before.eq(0) ? null : new Big(revenue).minus(before).div(before).toNumber(),
@@ -72,15 +71,16 @@ export function summarise(period: DateRange, sums: Sums): Statistics {
   const days = [...sums.days].sort((a, b) => (a.date < b.date ? -1 : 1));
   const daysIn = groupDays(days, monthOf);
   const daysAgainst = groupDays(sums.previousDays, counterpartMonths(period));
+  const months = monthsOf(period).map((month) => ({
+    month,
+    ...compare(daysIn(month), revenueOf(daysAgainst(month))),
+  }));
   return {
     ...period,
-    ...compare(days, sums.previousDays),
+    ...compare(months, sumAmounts(months.map((month) => month.previousRevenue))),
     previousPeriod: previousPeriod(period),
     flownDays: days.length,
-    months: monthsOf(period).map((month) => ({
-      month,
-      ...compare(daysIn(month), daysAgainst(month)),
-    })),
+    months,
     weekdays: weekdayAverages(days),
     sources: mostFlightsFirst(sums.sources),
     pilots: mostFlightsFirst(sums.pilots),

@@ -1,0 +1,91 @@
+import type { Statistics, Tally } from '@tandem/core/api/statistics';
+import { formatDate } from '@tandem/core/dates';
+import { SOURCE_LABELS } from '@tandem/core/flights';
+import { formatEuros } from '@tandem/core/money';
+import { formatChange, type PeriodLength, periodName, weekdayName } from '@tandem/core/statistics';
+import type { ComponentProps } from 'react';
+import { Card } from '@/theme/Card';
+import { LeadBlock } from '@/theme/LeadBlock';
+import { SectionLabel } from '@/theme/SectionLabel';
+import { FigureTable } from './FigureTable';
+import { RevenueBars } from './RevenueBars';
+import { TopDays } from './TopDays';
+
+const tallyCells = (name: string, { flights, revenue }: Tally) =>
+  [name, String(flights), formatEuros(revenue)] as const;
+
+function TableSection(table: ComponentProps<typeof FigureTable>) {
+  if (table.lines.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{table.label}</SectionLabel>
+      <Card bare className="px-4 pb-2 pt-3">
+        <FigureTable {...table} />
+      </Card>
+    </>
+  );
+}
+
+export function Figures({ statistics, length }: { statistics: Statistics; length: PeriodLength }) {
+  const { months, weekdays, pilots, sources } = statistics;
+  const name = periodName(length, statistics);
+  const previousName = periodName(length, statistics.previousPeriod);
+
+  return (
+    <>
+      <LeadBlock
+        label={`Revenue · ${name}`}
+        figure={formatEuros(statistics.revenue)}
+        facts={[
+          { label: `Against ${previousName}`, value: formatChange(statistics.change) },
+          { label: 'Flights', value: String(statistics.flights) },
+          { label: 'Days flown', value: String(statistics.flownDays) },
+        ]}
+      />
+
+      <SectionLabel>Revenue by month</SectionLabel>
+      <Card>
+        <RevenueBars months={months} periodName={name} previousName={previousName} />
+        <FigureTable
+          label="Revenue by month"
+          heads={['Month', 'Revenue', 'Change']}
+          wide={1}
+          lines={months
+            .filter(({ flights }) => flights > 0)
+            .map(({ month, revenue, change }) => ({
+              key: month,
+              cells: [formatDate(month, 'monthName'), formatEuros(revenue), formatChange(change)],
+            }))}
+        />
+      </Card>
+
+      <SectionLabel>Top days</SectionLabel>
+      <TopDays statistics={statistics} />
+
+      <TableSection
+        label="Average by weekday"
+        heads={['Weekday', 'Days flown', 'Average']}
+        lines={weekdays.map(({ weekday, flownDays, average }) => ({
+          key: weekday,
+          cells: [weekdayName(weekday), String(flownDays), average ? formatEuros(average) : '—'],
+        }))}
+      />
+      <TableSection
+        label="Pilots"
+        heads={['Pilot', 'Flights', 'Revenue']}
+        lines={pilots.map((pilot) => ({
+          key: pilot.pilotId ?? pilot.name,
+          cells: tallyCells(pilot.name, pilot),
+        }))}
+      />
+      <TableSection
+        label="Passenger origin"
+        heads={['Origin', 'Flights', 'Revenue']}
+        lines={sources.map((entry) => ({
+          key: entry.source,
+          cells: tallyCells(SOURCE_LABELS[entry.source], entry),
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { PeriodLength } from '@tandem/core/statistics';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { View } from 'react-native';
+import { Chips } from '@/theme/Chips';
+import { optionsOf } from '@/theme/fields/choice';
+import { IconButton } from '@/theme/IconButton';
+import { Text } from '@/theme/Text';
+
+const LENGTHS = optionsOf<PeriodLength>({ month: 'Month', year: 'Year' });
+
+export interface PeriodChoice {
+  length: PeriodLength;
+  /** Zero for the current one, and negative for earlier ones. */
+  offset: number;
+}
+
+interface Props {
+  name: string;
+  choice: PeriodChoice;
+  onChange: (choice: PeriodChoice) => void;
+}
+
+export function PeriodSelector({ name, choice: { length, offset }, onChange }: Props) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+      <Chips
+        label="Period"
+        options={LENGTHS}
+        value={length}
+        onChange={(next) => onChange({ length: next, offset: 0 })}
+      />
+      <View className="flex-row items-center">
+        <IconButton
+          repeatable
+          icon={CaretLeftIcon}
+          label={`Previous ${length}`}
+          onPress={() => onChange({ length, offset: offset - 1 })}
+        />
+        <Text variant="strong" aria-live="polite" className="min-w-[68px] text-center">
+          {name}
+        </Text>
+        <IconButton
+          repeatable
+          icon={CaretRightIcon}
+          label={`Next ${length}`}
+          disabled={offset === 0}
+          onPress={() => onChange({ length, offset: offset + 1 })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { statisticsApi } from '@tandem/core/api/statistics';
+import { calendarPeriod, periodName } from '@tandem/core/statistics';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
+import { useState } from 'react';
+import { useToday } from '@/data/clock';
+import { useApi } from '@/data/queries';
+import { isAdminOf, useOperators } from '@/modules/operators';
+import { usePendingCount } from '@/modules/sync';
+import { Empty } from '@/theme/Empty';
+import { Loaded } from '@/theme/Loaded';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { ScopeChips } from '@/theme/ScopeChips';
+import { Figures } from './Figures';
+import { type PeriodChoice, PeriodSelector } from './PeriodSelector';
+
+export function StatisticsScreen({ operatorId }: { operatorId?: string }) {
+  const companies = useOperators().filter(isAdminOf);
+  const [chosen, choose] = useState(operatorId);
+  const company = companies.find(({ id }) => id === chosen);
+
+  const [choice, setChoice] = useState<PeriodChoice>({ length: 'year', offset: 0 });
+  const period = calendarPeriod(choice.length, useToday(company?.timezone), choice.offset);
+  const name = periodName(choice.length, period);
+
+  const statistics = useApi(
+    statisticsApi.get,
+    { query: { ...period, operatorId: company?.id } },
+    { persist: choice.offset === 0 },
+  );
+  const hasPending = usePendingCount() > 0;
+
+  return (
+    <Screen title="Statistics" onRefresh={statistics.refetch}>
+      <ScopeChips
+        label="Whose statistics"
+        operators={companies}
+        operatorId={company?.id}
+        onChange={choose}
+      />
+      <PeriodSelector name={name} choice={choice} onChange={setChoice} />
+      {hasPending && <Notice message="Pending flights are counted once they have synced." />}
+      <Loaded
+        query={statistics}
+        isEmpty={({ flights }) => flights === 0}
+        empty={
+          <Empty
+            icon={ChartBarIcon}
+            title={`No flights in ${name}`}
+            message="Revenue, averages and best days appear here as flights are logged."
+          />
+        }
+      >
+        {(figures) => <Figures statistics={figures} length={choice.length} />}
+      </Loaded>
+    </Screen>
+  );
+}
