@@ -11,6 +11,7 @@ module.exports = {
     '^phosphor-react-native/src/icons/(.*)$':
       '<rootDir>/../../node_modules/phosphor-react-native/lib/commonjs/icons/$1.js',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@shopify/flash-list|nayuki-qr-code-generator|any-ascii|iso-8859-2))',
     '/node_modules/react-native-reanimated/plugin/',

@@ -18,13 +18,18 @@ export function title(page: Page, name: string | RegExp) {
   return page.getByRole('heading', { level: 1, name, exact: true });
 }
 
+/** Changes the system's skin, and waits for the app to follow. */
+export async function setSkin(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+}
+
 /** Saves the screen in both skins when `SCREENSHOTS` names a folder, and otherwise does nothing. */
 export async function snap(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+    await setSkin(page, colorScheme);
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 }

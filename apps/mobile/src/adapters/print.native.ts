@@ -6,6 +6,9 @@ import { outboxFile } from './files.native';
 /** In points. Left out, the page would be US Letter. */
 const A4 = { width: 595, height: 842 };
 
+/** For iOS, which may ignore the page's own `@page` margins. */
+const margins = { top: 45, bottom: 45, left: 0, right: 0 };
+
 export interface PrintJob {
   html: string;
   /** Without `.pdf`. */
@@ -14,7 +17,7 @@ export interface PrintJob {
 
 /** Gives the address of the PDF. Phones only. */
 export async function makePdf({ html, name }: PrintJob) {
-  const { uri } = await printToFileAsync({ html, ...A4 });
+  const { uri } = await printToFileAsync({ html, ...A4, margins });
   const file = outboxFile(`${name}.pdf`);
   await new File(uri).move(file);
   return file.uri;

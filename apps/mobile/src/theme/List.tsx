@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { ListCell } from './ListCell';
 import { Spinner } from './Loaded';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -31,6 +32,7 @@ export function List<Item>({ items, keyOf, renderItem, header, footer, ...props 
         renderItem={({ item, index }) => renderItem(item, index)}
         getItemType={props.getItemType}
         extraData={props.extraData}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
         ListEmptyComponent={props.empty}

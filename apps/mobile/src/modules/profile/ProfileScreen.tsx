@@ -35,7 +35,7 @@ export function ProfileScreen() {
         control={control}
         name="timezone"
         label="Home timezone"
-        hint="Alerts come at 09:00 and the review reminder at 19:00 there."
+        hint="Alerts come at 09:00 there."
       />
       <TextField
         control={control}
