@@ -170,6 +170,11 @@ test('a half-filled form outlasts the app, until it is saved or discarded', asyn
   await button(page, 'Discard').click();
   await button(page, 'Log flight').click();
   await expect(field(page, 'Passenger')).toHaveValue('');
+
+  await field(page, 'Passenger').fill('Yesterday');
+  await page.reload();
+  await button(page, 'Start afresh').click();
+  await expect(field(page, 'Passenger')).toHaveValue('');
 });
 
 test('a skipped time says where it lands, and a repeated one is unmoved by edits', async ({

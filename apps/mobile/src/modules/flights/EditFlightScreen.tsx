@@ -46,12 +46,15 @@ function EditFlightForm({ flight }: { flight: Flight }) {
   const { sites, unsent } = useLogbook();
   const refused = unsent.get(flight.id)?.refused;
   const about = { subjectId: flight.id, flight };
+  const timezoneAt = (siteId: string) =>
+    siteId === flight.siteId ? flight.timezone : timezoneOfSite(sites, siteId);
   const [deleted, setDeleted] = useState(false);
 
   const form = useFlightForm(
     { ...typedFlight(flight), shownAt: flight.startAt, estimating: false, typedWeather: [] },
     async (parsed) => {
-      const fields = changedFields(flight, enteredFlight(parsed, timezone, flight.startAt));
+      const entered = enteredFlight(parsed, timezoneAt(parsed.siteId), flight.startAt);
+      const fields = changedFields(flight, entered);
       if (Object.keys(fields).length > 0)
         await queueWrite({ kind: 'editFlight', ...about, fields });
       else if (refused) await currentSync().retry(({ id }) => id === refused.id);
@@ -60,7 +63,6 @@ function EditFlightForm({ flight }: { flight: Flight }) {
     },
   );
   const siteId = useWatch({ control: form.control, name: 'siteId' });
-  const timezone = siteId === flight.siteId ? flight.timezone : timezoneOfSite(sites, siteId);
   useLeaveGuard({ ...form, hasUnsavedWork: () => !deleted && form.hasUnsavedWork() });
 
   async function remove() {
@@ -97,7 +99,7 @@ function EditFlightForm({ flight }: { flight: Flight }) {
       {billed && (
         <Notice message="This flight is on an issued invoice. Void the invoice to change its price, fee, date or operator, or to delete it." />
       )}
-      <FlightFields form={form} timezone={timezone} billed={billed} />
+      <FlightFields form={form} timezone={timezoneAt(siteId)} billed={billed} />
     </Screen>
   );
 }

@@ -12,12 +12,11 @@ import {
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { newId } from '@/adapters/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { OperatorField } from '@/modules/contacts';
-import { currentLogbook, queueWrite } from '@/modules/sync';
+import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { DateField } from '@/theme/fields/DateField';
 import { FieldPair } from '@/theme/fields/FieldShell';
@@ -32,13 +31,13 @@ import { DayRowCard } from './DayRowCard';
 import { RestoredNotice } from './RestoredNotice';
 import { timezoneOfSite } from './timezone';
 import { useDayForm } from './use-day-form';
-import { type Draft, useDraft, useKeptDraft } from './use-draft';
+import { type DraftProps, useDraft, useKeptDraft } from './use-draft';
 
 const TITLE = 'Log day';
 
 export function LogDayScreen() {
-  const draft = useDraft<TypedDay>('day');
-  if (draft) return <DayGrid key={draft.flightId} draft={draft} />;
+  const { draft, onStartAfresh } = useDraft<TypedDay>('day');
+  if (draft) return <DayGrid key={draft.flightId} draft={draft} onStartAfresh={onStartAfresh} />;
   return (
     <Screen title={TITLE}>
       <Spinner />
@@ -49,24 +48,22 @@ export function LogDayScreen() {
 const nextDay = () =>
   prefilledDay(prefilledFlight(currentLogbook(), currentProfile(), now().toISOString()));
 
-function DayGrid({ draft }: { draft: Draft<TypedDay> }) {
+function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
   const [defaultValues] = useState(() => draft.restored ?? nextDay());
-  const form = useDayForm(defaultValues, ({ date, operatorId, rows }) =>
-    saveOnce(async () => {
-      const { sites } = currentLogbook();
-      const entries = rows.map((row, index) => ({
-        ...enteredFlight({ ...row, date, operatorId }, timezoneOfSite(sites, row.siteId)),
-        id: index === 0 ? draft.flightId : newId(),
-      }));
-      await queueWrite({ kind: 'logFlights', entries });
-      showToast(`${countOf(entries.length, 'flight')} saved to ${formatDate(date)}`);
-      goBack();
-    }),
-  );
-  const saveOnce = useKeptDraft(form, draft);
+  const form = useDayForm(defaultValues, async ({ date, operatorId, rows }) => {
+    const { sites } = currentLogbook();
+    await draft.save(
+      rows.map((row) =>
+        enteredFlight({ ...row, date, operatorId }, timezoneOfSite(sites, row.siteId)),
+      ),
+    );
+    showToast(`${countOf(rows.length, 'flight')} saved to ${formatDate(date)}`);
+    goBack();
+  });
   const { control, getValues, setValue } = form;
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'rows' });
   const badRow = [...rows.keys()].find((index) => form.formState.errors.rows?.[index]);
+  useKeptDraft(form, draft);
   useLeaveGuard(form);
 
   function addRow() {
@@ -90,7 +87,7 @@ function DayGrid({ draft }: { draft: Draft<TypedDay> }) {
         <Button label={`Save ${countOf(rows.length, 'flight')}`} onPress={withPlan(form.submit)} />
       }
     >
-      {draft.restored && <RestoredNotice onStartAfresh={draft.startAfresh} />}
+      {draft.restored && <RestoredNotice onStartAfresh={onStartAfresh} />}
       <FieldPair>
         <DateField control={control} name="date" label="Date" className="flex-[3]" />
         <TextField

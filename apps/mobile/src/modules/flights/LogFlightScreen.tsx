@@ -1,4 +1,4 @@
-import { formatDate, wallClock } from '@tandem/core/dates';
+import { formatDate, localDate, wallClock } from '@tandem/core/dates';
 import { enteredFlight, prefilledFlight, startOf } from '@tandem/core/flights';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,7 +6,7 @@ import { currentProfile } from '@/data/account';
 import { now, useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { useSites } from '@/modules/sites';
-import { currentLogbook, queueWrite } from '@/modules/sync';
+import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
 import { Spinner } from '@/theme/Loaded';
@@ -16,14 +16,15 @@ import { showToast } from '@/theme/toast';
 import { FlightFields } from './FlightFields';
 import { RestoredNotice } from './RestoredNotice';
 import { timezoneOfSite } from './timezone';
-import { type Draft, useDraft, useKeptDraft } from './use-draft';
+import { type DraftProps, useDraft, useKeptDraft } from './use-draft';
 import { type FlightForm, type FlightValues, useFlightForm } from './use-flight-form';
 
 const TITLE = 'Log flight';
 
 export function LogFlightScreen() {
-  const draft = useDraft<FlightValues>('flight');
-  if (draft) return <NewFlightForm key={draft.flightId} draft={draft} />;
+  const { draft, onStartAfresh } = useDraft<FlightValues>('flight');
+  if (draft)
+    return <NewFlightForm key={draft.flightId} draft={draft} onStartAfresh={onStartAfresh} />;
   return (
     <Screen title={TITLE}>
       <Spinner />
@@ -51,24 +52,24 @@ function useClockOfSite({ getValues, setValue }: FlightForm, timezone: string) {
   }, [timezone, getValues, setValue]);
 }
 
-function NewFlightForm({ draft }: { draft: Draft<FlightValues> }) {
+function NewFlightForm({ draft, onStartAfresh }: DraftProps<FlightValues>) {
   const [defaultValues] = useState(() => draft.restored ?? nextFlight());
-  const form = useFlightForm(defaultValues, (parsed, { shownAt }) =>
-    saveOnce(async () => {
-      const entry = { ...enteredFlight(parsed, timezone, shownAt), id: draft.flightId };
-      await queueWrite({ kind: 'logFlights', entries: [entry] });
-      showToast(parsed.date === today ? 'Flight saved' : `Saved to ${formatDate(parsed.date)}`);
-      goBack();
-    }),
-  );
-  const saveOnce = useKeptDraft(form, draft);
+  const sites = useSites();
+  const form = useFlightForm(defaultValues, async (parsed, { shownAt }) => {
+    const zone = timezoneOfSite(sites, parsed.siteId);
+    await draft.save([enteredFlight(parsed, zone, shownAt)]);
+    const isToday = parsed.date === localDate(now(), zone);
+    showToast(isToday ? 'Flight saved' : `Saved to ${formatDate(parsed.date)}`);
+    goBack();
+  });
   const [siteId, date, time] = useWatch({
     control: form.control,
     name: ['siteId', 'date', 'time'],
   });
-  const timezone = timezoneOfSite(useSites(), siteId);
+  const timezone = timezoneOfSite(sites, siteId);
   const today = useToday(timezone);
   useClockOfSite(form, timezone);
+  useKeptDraft(form, draft);
   useLeaveGuard(form);
 
   return (
@@ -78,7 +79,7 @@ function NewFlightForm({ draft }: { draft: Draft<FlightValues> }) {
       problem={form.problem}
       actions={<Button label="Save flight" onPress={withPlan(form.submit)} />}
     >
-      {draft.restored && <RestoredNotice onStartAfresh={draft.startAfresh} />}
+      {draft.restored && <RestoredNotice onStartAfresh={onStartAfresh} />}
       <FlightFields form={form} timezone={timezone} />
     </Screen>
   );

@@ -22,7 +22,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
     pilot,
     network: GOOD_SIGNAL,
     /** Runs before each change to storage, and may throw or call `kill`. */
-    beforeStoring: (_name: string): void => undefined,
+    beforeStoring: (() => undefined) as (writtenName: string) => void,
     calls: [] as Endpoint[],
   };
   let life = { dead: false };
