@@ -23,6 +23,7 @@ import { Loaded } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { asEntry, type IssuerId, useOverview } from './issuer';
+import { IssuerChoice } from './IssuerChoice';
 import { ReadyToBill } from './ReadyToBill';
 import { QueryState } from './Waiting';
 import { standing, statusPill } from './wording';
@@ -108,6 +109,7 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
       scroll={false}
       actions={<Button label="New invoice" onPress={startNew} />}
     >
+      <IssuerChoice issuerId={issuerId} />
       <Loaded query={overview}>
         {(figures) => (
           <List

@@ -1,10 +1,10 @@
 import type { Issuer } from '@tandem/core/api/invoices';
+import { operatorsApi } from '@tandem/core/api/operators';
 import { issuerFields } from '@tandem/core/api/profile';
 import { issuerProblems } from '@tandem/core/invoices';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { ExplainedError } from '@/adapters/explained-error';
-import { refresh } from '@/data/api';
+import { refresh, send } from '@/data/api';
 import { updateProfile } from '@/data/profile';
 import { IssuerFields, issuerValues } from '@/modules/profile';
 import { Button } from '@/theme/Button';
@@ -22,7 +22,7 @@ interface Props {
 
 async function saveDetails(issuerId: IssuerId, body: z.output<typeof issuerFields>) {
   if (issuerId) {
-    throw new ExplainedError("Edit these in the company's details");
+    await send(operatorsApi.update, { params: { id: issuerId }, body });
   } else {
     await updateProfile(body);
     await refresh();

@@ -1,0 +1,43 @@
+import { addInvoice, VAT_PAYER } from '../apps/server/src/testing/invoices';
+import { addFlight, addSite, seedOperator } from '../apps/server/src/testing/samples';
+import { expect, test } from './testing/fixtures';
+import { button, field, screenOf, snap, title } from './testing/screen';
+
+test("an admin bills a hotel for two pilots' flights, in the company's own numbers", async ({
+  server,
+  phoneOf,
+}) => {
+  server.clock.set('2027-07-31T16:00:00Z');
+  const [admin, pilot] = [await server.signIn(VAT_PAYER), await server.signIn(VAT_PAYER)];
+  const company = { ...VAT_PAYER, iban: null };
+  const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot], ...company });
+  const sold = { operatorId, price: '150', pilotFee: '65' };
+  await addFlight(admin, (await addSite(admin)).id, sold);
+  const flight = await addFlight(pilot, (await addSite(pilot)).id, sold);
+  await addInvoice(pilot, { flightIds: [flight.id], recipientOperatorId: operatorId });
+  await addInvoice(admin);
+  const page = await phoneOf(admin);
+  await page.goto('/invoices');
+
+  await page.getByRole('radio', { name: 'Sample Tandem d.o.o.' }).click();
+  await expect(screenOf(page).getByText('No invoices yet')).toBeVisible();
+  await snap(page, 'operator-invoices');
+  await button(page, /July 2027 · 2 flights · €300\.00/).click();
+  await field(page, "Recipient's name").fill('Hotel Krn');
+  await button(page, 'Review').click();
+  await expect(screenOf(page).getByText('The IBAN is missing.')).toBeVisible();
+  await snap(page, 'operator-review');
+  await button(page, 'Issue invoice').click();
+  await field(page, 'IBAN').fill('de89 3704 0044 0532 0130 00');
+  await button(page, 'Save details').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Issue invoice').click();
+  await button(page, 'Issue').click();
+
+  await expect(title(page, '2027-0001')).toBeVisible();
+  await expect(screenOf(page)).toContainText(/€366\.00.*FromSample Tandem d\.o\.o\.IBANDE89/);
+  await button(page, 'Back').click();
+  await expect(button(page, /Hotel Krn/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Mine' }).click();
+  await expect(button(page, /2027-0001/)).toHaveText([/Hotel Soča/]);
+});
