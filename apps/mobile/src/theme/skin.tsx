@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { Appearance, View } from 'react-native';
 import { create } from 'zustand';
 import { deviceStorage } from '@/adapters/storage';
@@ -20,17 +20,13 @@ export async function chooseSkin(choice: SkinChoice) {
   await stored.write(choice);
 }
 
-// React Native Web's own hook subscribes anew at every render, and can miss a change.
-function onSystemSkinChange(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-const systemSkin = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+// Read once and then followed by event: in Chromium, a read just after a change swallows its event.
+const useSystemIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useSystemIsDark.setState(colorScheme === 'dark'));
 
 export function useSkinName() {
   const choice = useSkinChoice();
-  const system = useSyncExternalStore(onSystemSkinChange, systemSkin);
+  const system = useSystemIsDark() ? 'dark' : 'light';
   return choice === 'system' ? system : choice;
 }
 
