@@ -39,6 +39,13 @@ const tasks = {
     await serve();
   },
 
+  async demo() {
+    installIfNeeded();
+    buildAppIfChanged();
+    (await import('tsx/esm/api')).register();
+    await import('../apps/server/src/demo/main.ts');
+  },
+
   phone() {
     installIfNeeded();
     npm(['start', '--workspace', '@tandem/mobile', '--', ...args]);
