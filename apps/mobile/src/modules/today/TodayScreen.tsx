@@ -8,7 +8,7 @@ import { LogActions, TodayFigures, TodayFlights } from '@/modules/flights';
 import { InvitationPrompt } from '@/modules/operators';
 import { PlanNotice } from '@/modules/plan';
 import { ReviewPrompt } from '@/modules/reviews';
-import { useNextShiftFact } from '@/modules/shifts';
+import { ShiftCancellations, useNextShiftFact } from '@/modules/shifts';
 import { IconButton } from '@/theme/IconButton';
 import { Screen } from '@/theme/Screen';
 import { Destinations } from './Destinations';
@@ -28,6 +28,7 @@ export function TodayScreen() {
     >
       <TodayFigures extraFacts={nextShift ? [nextShift] : []} />
       <PlanNotice />
+      <ShiftCancellations />
       <InvitationPrompt />
       <ExpiryWarnings />
       <ReviewPrompt />
