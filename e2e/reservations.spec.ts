@@ -1,0 +1,69 @@
+import { claim, daysAhead, seedCompany } from '../apps/server/src/testing/operators';
+import { expectAccessible } from './testing/access';
+import { expect, signInAs, test } from './testing/fixtures';
+import { button, field, screenOf, snap, title } from './testing/screen';
+
+test('an admin takes, confirms, assigns, edits and cancels a reservation', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { admin, pilots, addShift, addReservation } = await seedCompany(server, ['Ana Kovač']);
+  await claim(pilots[0], await addShift());
+  await signInAs(context, admin);
+  const shown = (text: string) => screenOf(page).getByText(text, { exact: true });
+  await page.goto('/');
+  await button(page, 'Reservations').click();
+  await expect(shown('No reservations')).toBeVisible();
+
+  await button(page, 'New reservation').click();
+  await field(page, 'Name').fill('Giulia Rossi');
+  await button(page, 'Save reservation').click();
+  await expect(page.getByRole('alert')).toHaveCount(3);
+  await field(page, 'Phone').fill('+39 340 1234567');
+  await field(page, 'Date').fill(daysAhead(server, 1));
+  await field(page, 'Slot').fill('11:30');
+  await field(page, 'Source').selectOption({ label: 'Online' });
+  await snap(page, 'new-reservation');
+  await expectAccessible(page);
+  await addReservation();
+  await button(page, 'Save reservation').click();
+
+  await button(page, /Giulia Rossi.*New$/).click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Assign to a shift').click();
+  await expect(button(page, /^09:00–13:00 · Kobala/)).toBeVisible();
+  await snap(page, 'assign');
+  await button(page, /^09:00–13:00 · Kobala/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(shown('Ana Kovač')).toBeVisible();
+  await snap(page, 'reservation');
+  await expectAccessible(page);
+
+  await button(page, 'Edit').click();
+  await field(page, 'Group size').fill('2');
+  await button(page, 'Save reservation').click();
+  await expect(title(page, 'Giulia Rossi')).toBeVisible();
+  await expect(shown('Assigned')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Cancel reservation').click();
+  await expect(button(page, 'Bring back')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(button(page, /Giulia Rossi\s*2 passengers · Online\s*Cancelled/)).toBeVisible();
+  await snap(page, 'reservations');
+  await expectAccessible(page);
+});
+
+test("a read-only operator's reservations stay readable", async ({ page, context, server }) => {
+  const { admin, addReservation } = await seedCompany(server);
+  await addReservation();
+  await server.signIn({ email: admin.email, trialEndsAt: server.clock.now().toISOString() });
+  await signInAs(context, admin);
+
+  await page.goto('/reservations');
+  await expect(button(page, /Müller family/)).toBeVisible();
+  await expect(screenOf(page).getByText(/is read-only until/)).toBeVisible();
+  await button(page, 'New reservation').click();
+  await expect(page).toHaveURL(/\/plan$/);
+});

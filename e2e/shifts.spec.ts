@@ -1,0 +1,144 @@
+import { shiftsApi } from '@tandem/core/api/shifts';
+import { claim, daysAhead, seedCompany } from '../apps/server/src/testing/operators';
+import { expectAccessible } from './testing/access';
+import { expect, signInAs, test } from './testing/fixtures';
+import { button, field, screenOf, snap, title } from './testing/screen';
+
+test('acceptance check 8: two pilots claim the last place at the same moment', async ({
+  server,
+  phoneOf,
+}) => {
+  const names = ['Ana Kovač', 'Bor Leban'];
+  const { admin, pilots, addShift } = await seedCompany(server, names);
+  const { id } = await addShift({ places: 1 });
+  const phones = await Promise.all(pilots.map((pilot) => phoneOf(pilot)));
+
+  // Neither claim leaves its phone until both have been tapped.
+  const tapped = [];
+  for (const phone of phones) {
+    await phone.route('**/claim', async (route) => {
+      if (tapped.push(route) === 2) await Promise.all(tapped.map((held) => held.continue()));
+    });
+    await phone.goto('/shifts');
+    await button(phone, /^Claim a place/).click();
+  }
+
+  const claims = async () => (await admin.call(shiftsApi.get, { params: { id } })).claims;
+  await expect.poll(claims).toHaveLength(1);
+  const [{ name }] = await claims();
+  const [winner, loser] = name === names[0] ? phones : phones.toReversed();
+  await expect(loser.getByRole('status')).toContainText('Shift just filled');
+  for (const phone of phones) {
+    await expect(screenOf(phone).getByText('Full', { exact: true })).toBeVisible();
+    await expect(screenOf(phone).getByText(name)).toBeVisible();
+  }
+  await expect(button(loser, /^Claim a place/)).toBeHidden();
+  await snap(loser, 'shift-just-filled');
+
+  await button(winner, /^Release place/).click();
+  await expect(button(loser, /^Claim a place/)).toBeVisible();
+});
+
+test('an admin posts a shift, and a pilot sees it arrive, fill and be cancelled', async ({
+  page,
+  context,
+  server,
+  phoneOf,
+}) => {
+  const { admin, pilots } = await seedCompany(server, ['Ana Kovač', 'Bor Leban']);
+  await signInAs(context, admin);
+  const phone = await phoneOf(pilots[0]);
+  await phone.goto('/shifts');
+  await expect(screenOf(phone).getByText('No coming shifts')).toBeVisible();
+  await expect(button(phone, 'New shift')).toBeHidden();
+
+  await page.goto('/shifts');
+  await button(page, 'New shift').click();
+  await field(page, 'Site').selectOption({ label: 'Kobala' });
+  await field(page, 'Date').fill(daysAhead(server, -1));
+  await field(page, 'Places').fill('3');
+  await field(page, 'Note').fill('The van leaves Tolmin at 08:30');
+  await button(page, 'Post shift').click();
+  await expect(page.getByRole('alert')).toHaveText('That shift would already be over');
+  await snap(page, 'new-shift');
+  await expectAccessible(page);
+  await field(page, 'Date').fill(daysAhead(server, 1));
+  await button(page, 'Post shift').click();
+
+  await button(phone, /^Claim a place/).click();
+  await expect(screenOf(phone).getByText('Your next shift')).toBeVisible();
+  const [shift] = (await admin.call(shiftsApi.list, { query: {} })).items;
+  await claim(pilots[1], shift);
+  await expect(screenOf(phone).getByText('Bor Leban')).toBeVisible();
+  await expect(screenOf(page).getByText('1 of 3 free')).toBeVisible();
+  await snap(phone, 'shifts-pilot');
+  await snap(page, 'shifts-admin');
+  await expectAccessible(phone);
+
+  await button(phone, 'Back').click();
+  await expect(screenOf(phone).getByText('Next shift')).toBeVisible();
+  await button(page, /^Cancel shift:/).click();
+  await expect(page.getByRole('dialog')).toContainText('2 pilots will be told');
+  await button(page, 'Cancel shift').click();
+  await expect(phone.getByRole('status')).toContainText('cancelled your shift at Kobala');
+  await expect(screenOf(phone).getByText('Next shift')).toBeHidden();
+});
+
+test('a cancellation waits for a phone that was off, until it is dismissed', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { admin, pilots, addShift } = await seedCompany(server, ['Ana Kovač']);
+  const { id } = await claim(pilots[0], await addShift());
+  await admin.call(shiftsApi.cancel, { params: { id } });
+  await signInAs(context, pilots[0]);
+  const notice = screenOf(page).getByText('Shift cancelled');
+
+  await page.goto('/');
+  await expect(page.getByRole('status')).toContainText('cancelled your shift at Kobala');
+  await page.reload();
+  await expect(notice).toBeVisible();
+  await snap(page, 'shift-cancelled');
+  await button(page, 'Dismiss').click();
+  await expect(notice).toBeHidden();
+});
+
+test('a claim needs a connection, and a plan', async ({ page, context, server }) => {
+  const { pilots, addShift } = await seedCompany(server, ['Ana Kovač']);
+  await addShift();
+  await signInAs(context, pilots[0]);
+  await page.goto('/shifts');
+  await expect(button(page, /^Claim a place/)).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, /^Claim a place/).click();
+  await expect(page.getByRole('status')).toContainText('This needs a connection');
+  await expect(screenOf(page).getByText('No connection. Showing what was saved.')).toBeVisible();
+
+  await server.signIn({ email: pilots[0].email, trialEndsAt: server.clock.now().toISOString() });
+  await context.setOffline(false);
+  await button(page, /^Claim a place/).click();
+  await expect(page).toHaveURL(/\/plan$/);
+});
+
+test('the roster shows who is on duty, day by day', async ({ page, context, server }) => {
+  const { pilots, addShift } = await seedCompany(server, ['Ana Kovač', 'Bor Leban']);
+  const morning = await addShift({ places: 2 });
+  for (const pilot of pilots) await claim(pilot, morning);
+  await claim(pilots[0], await addShift({ startTime: '14:00', endTime: '18:00' }));
+  await addShift({ date: daysAhead(server, 2), places: 3 });
+  await signInAs(context, pilots[1]);
+
+  await page.goto('/');
+  await button(page, 'Roster').click();
+  await expect(title(page, 'Roster')).toBeVisible();
+  await expect(screenOf(page)).toContainText(
+    /Full\s*Ana Kovač\s*09:00–13:00 · Kobala\s*14:00–18:00 · Kobala\s*Bor Leban.*3 free places/,
+  );
+  await snap(page, 'roster');
+  await expectAccessible(page);
+
+  await field(page, 'From').fill(daysAhead(server, 3));
+  await expect(screenOf(page).getByText('Nobody on duty')).toBeVisible();
+});
