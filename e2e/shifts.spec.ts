@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { claim, daysAhead, seedCompany } from '../apps/server/src/testing/operators';
 import { expectAccessible } from './testing/access';
@@ -14,11 +15,12 @@ test('acceptance check 8: two pilots claim the last place at the same moment', a
   const phones = await Promise.all(pilots.map((pilot) => phoneOf(pilot)));
 
   // Neither claim leaves its phone until both have been tapped.
-  const tapped = [];
+  const tapped: Route[] = [];
+  async function hold(route: Route) {
+    if (tapped.push(route) === 2) await Promise.all(tapped.map((held) => held.continue()));
+  }
   for (const phone of phones) {
-    await phone.route('**/claim', async (route) => {
-      if (tapped.push(route) === 2) await Promise.all(tapped.map((held) => held.continue()));
-    });
+    await phone.route('**/claim', hold, { times: 1 });
     await phone.goto('/shifts');
     await button(phone, /^Claim a place/).click();
   }

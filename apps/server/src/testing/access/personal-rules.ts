@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { contactsApi } from '@tandem/core/api/contacts';
+import { documentsApi } from '@tandem/core/api/documents';
+import { equipmentApi } from '@tandem/core/api/equipment';
+import { flightsApi } from '@tandem/core/api/flights';
+import { healthApi } from '@tandem/core/api/health';
+import { planApi } from '@tandem/core/api/plan';
+import { profileApi } from '@tandem/core/api/profile';
+import { readingApi } from '@tandem/core/api/reading';
+import { signInApi } from '@tandem/core/api/sign-in';
+import { sitesApi } from '@tandem/core/api/sites';
+import { statisticsApi } from '@tandem/core/api/statistics';
+import { weatherApi } from '@tandem/core/api/weather';
+import { testReceipt } from '@tandem/core/plan';
+import { flightEntry } from '../samples';
+import { anyAccount, anyone, only, owner, rule, withPlan } from './rights';
+import type { Scene } from './scene';
+
+const noFilter = () => ({ query: {} });
+const named = () => ({ body: { id: randomUUID(), name: 'New' } });
+const flight = ({ own }: Scene) => ({ params: own.flight });
+const medical = ({ own }: Scene) => ({ params: own.medical, query: {} });
+const licence = { type: 'licence', number: '1', expiresOn: null } as const;
+
+const accountRules = [
+  rule(healthApi.check, anyone),
+  rule(signInApi.sendLink, anyone, () => ({ body: { email: 'anyone@example.com' } })),
+  rule(signInApi.verify, anyone, ({ linkToken }) => ({ body: { token: linkToken } })),
+  rule(signInApi.renew, anyAccount),
+  rule(signInApi.signOut, anyAccount),
+  rule(profileApi.get, anyAccount),
+  rule(profileApi.update, anyAccount, () => ({ body: { name: 'New' } })),
+  rule(planApi.store, anyAccount),
+  rule(planApi.redeem, anyAccount, () => ({
+    body: { receipt: testReceipt({ id: randomUUID(), period: 'monthly' }) },
+  })),
+];
+
+const logbookRules = [
+  rule(sitesApi.list, anyAccount),
+  rule(sitesApi.create, withPlan(anyAccount), named),
+  rule(sitesApi.update, withPlan(owner), ({ own }) => ({ params: own.site, ...named() })),
+  rule(sitesApi.remove, owner, ({ own }) => ({ params: own.site })),
+
+  rule(contactsApi.list, anyAccount),
+  rule(contactsApi.create, withPlan(anyAccount), named),
+  rule(contactsApi.update, withPlan(owner), ({ own }) => ({ params: own.contact, ...named() })),
+
+  rule(flightsApi.list, anyAccount, noFilter),
+  rule(flightsApi.totals, anyAccount, noFilter),
+  rule(flightsApi.exportCsv, anyAccount, noFilter),
+  rule(flightsApi.get, owner, flight),
+  rule(flightsApi.create, withPlan(owner), ({ own }) => ({ body: flightEntry(own.site.id) })),
+  rule(flightsApi.createBatch, withPlan(owner), ({ own }) => ({
+    body: { flights: [flightEntry(own.site.id)] },
+  })),
+  rule(flightsApi.update, withPlan(owner), (scene) => ({ ...flight(scene), body: { price: '1' } })),
+  rule(flightsApi.fillWeather, owner, (scene) => ({ ...flight(scene), body: { tempC: 20 } })),
+  rule(flightsApi.markReviewAsked, owner, (scene) => ({
+    ...flight(scene),
+    body: { reviewAskedAt: scene.own.flight.startAt },
+  })),
+  rule(flightsApi.remove, owner, flight),
+
+  rule(weatherApi.estimate, anyAccount, () => ({
+    body: { lat: 46.18, lon: 13.78, time: new Date().toISOString() },
+  })),
+  rule(statisticsApi.get, anyAccount, noFilter),
+
+  rule(equipmentApi.list, anyAccount),
+  rule(equipmentApi.create, withPlan(anyAccount), () => ({
+    body: { id: randomUUID(), type: 'wing' as const, make: 'Ozone' },
+  })),
+  rule(equipmentApi.update, withPlan(owner), ({ own }) => ({
+    params: own.wing,
+    body: { make: 'New' },
+  })),
+  rule(equipmentApi.retire, owner, ({ own }) => ({ params: own.wing })),
+];
+
+const documentRules = [
+  rule(documentsApi.list, anyAccount),
+  rule(documentsApi.get, owner, medical),
+  rule(documentsApi.create, withPlan(anyAccount), () => ({
+    body: { id: randomUUID(), ...licence },
+  })),
+  rule(
+    documentsApi.create,
+    withPlan(only('pilot', 400)),
+    ({ own }) => ({ body: { ...licence, id: randomUUID(), renewsId: own.medical.id } }),
+    'renewal',
+  ),
+  rule(documentsApi.update, withPlan(owner), (scene) => ({ ...medical(scene), body: licence })),
+  rule(documentsApi.remove, owner, medical),
+  rule(documentsApi.putImage, withPlan(owner), (scene) => ({
+    ...medical(scene),
+    image: scene.image,
+  })),
+  rule(documentsApi.image, owner, medical),
+  rule(documentsApi.removeImage, owner, medical),
+  rule(documentsApi.consent, anyAccount),
+  rule(documentsApi.giveConsent, anyAccount),
+  rule(documentsApi.withdrawConsent, anyAccount),
+  rule(readingApi.read, anyAccount, ({ image }) => ({ image })),
+  rule(readingApi.straighten, anyAccount, ({ image }) => ({ image, query: {} })),
+];
+
+export const PERSONAL_RULES = [...accountRules, ...logbookRules, ...documentRules];
