@@ -9,8 +9,6 @@ import { connect } from './client';
 type Environment = Record<string, string>;
 type Command = [program: string, ...args: string[]];
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 export const FROM_SOURCE: Command = [
   process.execPath,
   '--import',
