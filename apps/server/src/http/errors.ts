@@ -52,6 +52,8 @@ function logFault(error: FastifyError, request: FastifyRequest): void {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, fields } = asApiError(error);
-  if (code === 'serverFault' || (status >= 500 && error.cause)) logFault(error, request);
+  const callerHungUp = error.code === 'ECONNRESET' && request.socket.destroyed;
+  if ((code === 'serverFault' && !callerHungUp) || (status >= 500 && error.cause))
+    logFault(error, request);
   return reply.code(status).type('application/json').send({ code, message, fields });
 }

@@ -1,1 +1,1 @@
-export const AccountActions = () => null;
+export { AccountActions } from './AccountActions';

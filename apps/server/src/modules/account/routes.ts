@@ -1,3 +1,16 @@
-export function accountRoutes(): void {
-  // No routes yet.
+import { Readable } from 'node:stream';
+import { accountApi } from '@tandem/core/api/account';
+import { streamZip } from '../../adapters/zip';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { accountFiles } from './archive';
+import { eraseAccount } from './erasure';
+
+export function accountRoutes(api: Api, { keys }: Services): void {
+  api.serveSlow(accountApi.exportAll, async ({ transact }) => ({
+    fileName: 'tandem-logbook.zip',
+    body: Readable.from(streamZip(accountFiles(transact, keys)), { objectMode: false }),
+  }));
+
+  api.serve(accountApi.remove, eraseAccount);
 }

@@ -1,1 +1,2 @@
 export { exportDocuments } from './export';
+export { readScan } from './scans';

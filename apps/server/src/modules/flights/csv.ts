@@ -6,9 +6,7 @@ import type { Call, Transact } from '../../http/api';
 import { findContacts } from '../contacts';
 import { equipment } from '../equipment';
 import { listSites } from '../sites';
-import { listFlights } from './queries';
-
-const FLIGHTS_A_PAGE = 1000;
+import { wholeLog } from './queries';
 
 async function namesById(call: Call): Promise<Map<string, string>> {
   const contacts = await findContacts(call);
@@ -30,17 +28,8 @@ async function namesById(call: Call): Promise<Map<string, string>> {
   ]);
 }
 
-/** A page at a time, each in its own transaction, so a slow download holds neither memory nor a connection. */
-export async function* streamLogbookCsv(
-  transact: Transact,
-  dialect: CsvDialect,
-): AsyncGenerator<string> {
+export async function* streamLogbookCsv(transact: Transact, dialect: CsvDialect) {
   const csv = logbookCsv(await transact(namesById), dialect);
   yield csv.header;
-  let cursor: string | undefined;
-  do {
-    const page = await transact((call) => listFlights(call, { limit: FLIGHTS_A_PAGE, cursor }));
-    yield csv.records(page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  for await (const page of wholeLog(transact)) yield csv.records(page);
 }

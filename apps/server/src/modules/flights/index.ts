@@ -1,3 +1,3 @@
 export { streamLogbookCsv } from './csv';
-export { flightEarnings, logOrder } from './queries';
+export { flightEarnings, logOrder, wholeLog } from './queries';
 export { flights } from './tables';

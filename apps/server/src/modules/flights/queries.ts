@@ -6,8 +6,10 @@ import { foldForSearch, id } from '@tandem/core/fields';
 import { addTotals } from '@tandem/core/flights';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call, Transact } from '../../http/api';
 import { flights } from './tables';
+
+const EXPORT_PAGE_SIZE = 1000;
 
 export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
   columns: [flights.localDate, flights.startAt, flights.id],
@@ -43,6 +45,16 @@ export async function listFlights(
     .orderBy(...logOrder.order)
     .limit(query.limit + 1);
   return logOrder.page(rows, query.limit);
+}
+
+/** Each page has its own transaction, so a slow download holds neither memory nor a connection. */
+export async function* wholeLog(transact: Transact): AsyncGenerator<Flight[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await transact((call) => listFlights(call, { limit: EXPORT_PAGE_SIZE, cursor }));
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }
 
 export async function findFlight(call: Call, flightId: string): Promise<Flight> {

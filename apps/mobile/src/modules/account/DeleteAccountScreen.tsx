@@ -1,0 +1,73 @@
+import { accountApi } from '@tandem/core/api/account';
+import { isApiError } from '@tandem/core/api/errors';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { call } from '@/data/api';
+import { endSignIn } from '@/data/ending';
+import { Button } from '@/theme/Button';
+import { Card } from '@/theme/Card';
+import { confirm } from '@/theme/confirm';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { SectionLabel } from '@/theme/SectionLabel';
+import { Text } from '@/theme/Text';
+import { ExportAllButton } from './AccountActions';
+
+export function DeleteAccountScreen() {
+  const [soleAdminProblem, setSoleAdminProblem] = useState<string | null>(null);
+
+  async function askAndDelete() {
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: 'Your logbook, documents and invoices are erased for good. This cannot be undone.',
+      action: 'Delete for good',
+      destructive: true,
+    });
+    if (!agreed) return;
+    try {
+      await call(accountApi.remove);
+      await endSignIn('deleted');
+    } catch (error) {
+      if (!isApiError(error, 'lastAdmin')) throw error;
+      setSoleAdminProblem(error.message);
+    }
+  }
+
+  return (
+    <Screen
+      title="Delete account"
+      back="/settings"
+      actions={<Button variant="danger" label="Delete my account" onPress={askAndDelete} />}
+    >
+      {soleAdminProblem ? (
+        <Notice
+          tone="danger"
+          message={soleAdminProblem}
+          action={{ label: 'Open Operators', onPress: () => router.push('/operators') }}
+        />
+      ) : null}
+      <Notice
+        tone="warning"
+        title="Export first"
+        message="The law requires you to keep the invoices that you issued for 10 years. The export holds them, with your flights, documents and scans."
+      />
+      <ExportAllButton />
+
+      <SectionLabel>What goes</SectionLabel>
+      <Card>
+        <Text>
+          Your profile, logbook, passengers, documents, scans, equipment and invoices, on the server
+          and on this device. Your places on shifts reopen.
+        </Text>
+      </Card>
+
+      <SectionLabel>What stays</SectionLabel>
+      <Card>
+        <Text>
+          An operator keeps the flights flown for it and your invoices to it, under “Former pilot”,
+          without your details or your passengers’.
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
