@@ -8,6 +8,14 @@ import { button, field, screenOf, snap, title } from './testing/screen';
 
 test.beforeEach(({ server }) => server.clock.set('2027-07-15T10:00:00Z'));
 
+/** The list reuses its elements, so their order in the page is not the order on screen. */
+const textsFromTop = (cards) =>
+  cards.evaluateAll((elements) =>
+    elements
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((element) => element.textContent),
+  );
+
 const itemsOf = async (pilot) => (await pilot.call(equipmentApi.list)).items;
 
 test('acceptance check 6: a harness due in 20 days has alerts at 14 and 3 days, not 30', async ({
@@ -54,21 +62,25 @@ test('the list puts the most urgent first, and follows an edit and a retirement'
   });
   await page.goto('/equipment');
   const cards = button(page, /^(Ozone|Supair|Companion)/);
-  await expect(cards).toHaveText([/Companion.*Overdue/s, /Ozone.*In date/s, /Supair.*No date/s]);
+  const expectOrder = (...patterns) =>
+    expect
+      .poll(() => textsFromTop(cards))
+      .toEqual(patterns.map((each) => expect.stringMatching(each)));
+  await expectOrder(/Companion.*Overdue/s, /Ozone.*In date/s, /Supair.*No date/s);
   await snap(page, 'equipment');
   await expectAccessible(page);
 
-  await cards.first().click();
+  await button(page, /^Companion/).click();
   await field(page, 'Next inspection').fill('2028-07-15');
   await pilot.call(equipmentApi.update, { params: reserve, body: { serial: 'FROM-PHONE-2' } });
   await button(page, 'Save').click();
-  await expect(cards).toHaveText([/Ozone/, /Companion.*FROM-PHONE-2.*In date/s, /Supair/]);
+  await expectOrder(/Ozone/, /Companion.*FROM-PHONE-2.*In date/s, /Supair/);
 
-  await cards.first().click();
+  await button(page, /^Ozone/).click();
   await button(page, 'Retire').click();
-  await expect(cards.last()).toHaveText(/Ozone.*Retired/s);
+  await expectOrder(/Companion/, /Supair/, /Ozone.*Retired/s);
   await button(page, 'Undo').click();
-  await expect(cards.first()).toHaveText(/Ozone.*In date/s);
+  await expectOrder(/Ozone.*In date/s, /Companion/, /Supair/);
 });
 
 test('with no signal the list still shows, and an edit waits in its form', async ({

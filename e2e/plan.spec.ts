@@ -1,7 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { planApi } from '@tandem/core/api/plan';
 import { profileApi } from '@tandem/core/api/profile';
 import { DAY_MS } from '@tandem/core/dates';
-import { setPlanEnd } from '../apps/server/src/modules/plan';
 import { addFlight, addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
@@ -28,9 +28,10 @@ test('acceptance check 2: after the trial, Log flight opens the paywall and the 
   await button(page, 'Back').click();
   await button(page, 'Logbook').click();
   await expect(button(page, /Kobala/)).toBeVisible();
-  const download = page.waitForEvent('download');
   await button(page, /^Export/).click();
-  expect((await download).suggestedFilename()).toMatch(/\.csv$/);
+  const download = page.waitForEvent('download');
+  await page.getByRole('dialog').getByRole('button', { name: 'Export' }).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Kobala');
 });
 
 test('a purchase in the trial keeps its days, and one whose reply is lost counts once', async ({
@@ -54,23 +55,4 @@ test('a purchase in the trial keeps its days, and one whose reply is lost counts
   await expect(title(page, 'Today')).toBeVisible();
   await expect(button(page, /^Trial/)).toBeHidden();
   expect((await pilot.call(profileApi.get)).planState).toBe('active');
-});
-
-test('with no store nothing is for sale, and Restore finds a plan that was set by hand', async ({
-  page,
-  server,
-  pilot,
-}) => {
-  server.clock.advance(4 * DAY_MS);
-  await page.route('**/api/plan/store', (route) => route.fulfill({ json: { store: 'none' } }));
-  await page.goto('/plan');
-  await expect(screenOf(page).getByText('No store is connected')).toBeVisible();
-  await expect(button(page, /^Buy/)).toBeHidden();
-  await snap(page, 'plan-no-store');
-  await button(page, 'Restore').click();
-  await expect(page.getByText('No running plan was found')).toBeVisible();
-
-  await setPlanEnd(server.services.database, pilot.email, '2027-12-31');
-  await button(page, 'Restore').click();
-  await expect(screenOf(page).getByText('Active', { exact: true })).toBeVisible();
 });

@@ -7,7 +7,7 @@ export const planApi = {
   store: endpoint({
     method: 'GET',
     path: '/plan/store',
-    summary: 'Whose receipts this server takes: those of test purchases, or nobody’s',
+    summary: 'The store whose receipts this server takes, if any',
     access: 'signedIn',
     reply: z.object({ store: z.enum(['test', 'none']) }),
   }),

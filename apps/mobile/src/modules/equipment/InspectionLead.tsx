@@ -22,7 +22,9 @@ export function InspectionLead({ item, label }: { item: EquipmentItem; label: st
       figure={daysLeft > 0 ? countOf(daysLeft, 'day') : urgency.label}
       facts={[
         { label: 'Due', value: formatDate(item.nextInspection, 'short') },
-        ...(isInCare(item) ? [{ label: 'Alerts', value: alertDays.join(', ') || null }] : []),
+        ...(isInCare(item)
+          ? [{ label: 'Alerts', value: alertDays.join(', ') || 'None left' }]
+          : []),
       ]}
     />
   );

@@ -34,7 +34,7 @@ export function ItemFields({ control, isOwn }: { control: ItemControl; isOwn: bo
           control={control}
           name="operatorId"
           label="Fleet"
-          hint="Its pilots can log flights on it, and its admins get its alerts."
+          hint="Members can fly it, and admins get its alerts."
           options={[NO_FLEET, ...fleets]}
           disabled={!isOwn}
         />

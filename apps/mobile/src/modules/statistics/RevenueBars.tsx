@@ -28,8 +28,10 @@ function Key({ name, colour }: { name: string; colour: string }) {
 
 /** Each month's bar stands to the right of the one that it is compared with. */
 export function RevenueBars({ months, periodName, previousName }: Props) {
-  const { accent, edge, line } = useColours();
-  const top = Math.max(...months.flatMap((each) => [+each.revenue, +each.previousRevenue]));
+  const { 'accent-text': accent, edge, line } = useColours();
+  const top = Math.max(
+    ...months.flatMap((each) => [each.revenue, each.previousRevenue]).map(Number),
+  );
   const slot = 100 / months.length;
   const width = Math.min(WIDEST_BAR, slot * 0.36);
   const gap = width / 16;
