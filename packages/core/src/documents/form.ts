@@ -61,15 +61,19 @@ export function documentForm({ hasConsented }: { hasConsented: boolean }) {
 export type ReadField = 'type' | 'number' | 'expiry';
 
 /**
- * What a reading puts into the form. It leaves alone what the pilot has set, and empties what an
- * earlier reading put there. A date that is not sure is never filled in.
+ * What a reading puts into the form. It leaves alone what the pilot has set, and what it did not
+ * find goes back to how the form began. A date that is not sure is never filled in.
  */
-export function valuesFromReading(reading: Reading | null, setByPilot: readonly ReadField[]) {
+export function valuesFromReading(
+  reading: Reading | null,
+  setByPilot: readonly ReadField[],
+  start = BLANK_DOCUMENT,
+) {
   const sureDate = reading?.sure ? reading.expiresOn : null;
   const open = (field: ReadField) => !setByPilot.includes(field);
   return {
-    ...(open('type') && { type: reading?.type ?? '' }),
-    ...(open('number') && { number: reading?.number ?? '' }),
+    ...(open('type') && { type: reading?.type ?? start.type }),
+    ...(open('number') && { number: reading?.number ?? start.number }),
     ...(open('expiry') && { expiresOn: sureDate ?? '', noExpiry: reading?.noExpiry ?? false }),
   } satisfies Partial<DocumentValues>;
 }

@@ -1,4 +1,5 @@
 export * from './calendar-event';
 export * from './form';
+export * from './framing';
 export * from './printable';
 export * from './series';

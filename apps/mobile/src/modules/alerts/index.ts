@@ -1,3 +1,3 @@
-export const ExpiryWarnings = () => null;
-export const NotificationsBanner = () => null;
-export const useAlertSchedule = () => {};
+export { ExpiryWarnings } from './ExpiryWarnings';
+export { NotificationsBanner } from './NotificationsBanner';
+export { useAlertSchedule } from './use-alert-schedule';

@@ -1,1 +1,4 @@
-export const useWaitingDocuments = () => {};
+export { DOCUMENT_ICONS } from './icons';
+export { useDocuments } from './use-documents';
+export { useDraftCount } from './drafts';
+export { useWaitingDocuments } from './upkeep';

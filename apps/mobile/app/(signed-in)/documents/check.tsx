@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import { CheckScreen } from '@/modules/documents/CheckScreen';
+import { WithDraft } from '@/modules/documents/WithDraft';
+
+export default function CheckRoute() {
+  const params = useLocalSearchParams<{ draft: string }>();
+  return <WithDraft id={params.draft}>{(draft) => <CheckScreen draft={draft} />}</WithDraft>;
+}

@@ -1,0 +1,24 @@
+import type { ExpiryEvent } from '@tandem/core/documents';
+
+export interface CalendarChoice {
+  id: string;
+  name: string;
+}
+
+/** Where an event stands. The ids mean something on this device alone. */
+export interface PlacedEvent {
+  eventId: string;
+  calendarId: string;
+}
+
+export interface DeviceCalendar {
+  hasAccess(): Promise<boolean>;
+  askForAccess(): Promise<boolean>;
+  /** Those that take events, the device's usual one first. */
+  calendars(): Promise<CalendarChoice[]>;
+  /** Our event with this key: the one known by `eventId`, else one on `date`. */
+  find(sought: { key: string; eventId?: string; date?: string }): Promise<PlacedEvent | undefined>;
+  add(event: ExpiryEvent, calendarId: string): Promise<PlacedEvent>;
+  update(placed: PlacedEvent, event: ExpiryEvent): Promise<void>;
+  remove(placed: PlacedEvent): Promise<void>;
+}

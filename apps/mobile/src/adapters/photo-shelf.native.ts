@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { LocalImage } from './http';
+import type { PhotoShelf, ShelfKind } from './photo-shelf-types';
+
+export const keepsScansOffline: boolean = true;
+
+export function photoShelf(accountId: string, kind: ShelfKind): PhotoShelf {
+  // Not the cache, which the system empties when it likes.
+  const folder = new Directory(Paths.document, 'photos-v1', accountId, kind);
+  const fileOf = (name: string) => new File(folder, `${name}.jpg`);
+
+  function written(name: string, bytes: Uint8Array) {
+    const file = new File(folder, `${name}.part`);
+    file.create({ overwrite: true });
+    file.write(bytes);
+    return file;
+  }
+
+  return {
+    async put(name, photo) {
+      folder.create({ idempotent: true, intermediates: true });
+      // A move is whole or absent, so a full phone leaves no half picture under this name.
+      const source = photo instanceof Uint8Array ? written(name, photo) : new File(photo.uri);
+      await source.move(fileOf(name), { overwrite: true });
+      return { uri: fileOf(name).uri };
+    },
+
+    async find(name) {
+      const { exists, uri } = fileOf(name);
+      return exists ? { uri } : undefined;
+    },
+
+    async removeWhere(unwanted) {
+      if (!folder.exists) return;
+      for (const file of folder.list()) {
+        if (unwanted(file.name.replace(/\.\w+$/, ''))) file.delete();
+      }
+    },
+  };
+}
+
+/** Deletes the temporary copy that the camera or the picker made. */
+export function discardPhoto({ uri }: LocalImage) {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+/** For a printed page, which cannot load the phone's files. */
+export async function dataAddressOf({ uri }: LocalImage) {
+  return `data:image/jpeg;base64,${await new File(uri).base64()}`;
+}

@@ -1,0 +1,13 @@
+import { alertSubjects } from '@tandem/core/alerts';
+import { useDocuments } from '@/modules/documents';
+import { useInspectedEquipment } from '@/modules/equipment';
+
+/** All that has a date, soonest first. It is `complete` once documents and equipment are known. */
+export function useAlertSubjects() {
+  const documents = useDocuments().data;
+  const equipment = useInspectedEquipment();
+  return {
+    subjects: alertSubjects({ documents, equipment }),
+    complete: documents !== undefined && equipment !== undefined,
+  };
+}

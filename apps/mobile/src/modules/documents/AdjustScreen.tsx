@@ -1,0 +1,80 @@
+import type { Side } from '@tandem/core/api/documents';
+import { PHOTO_CORNERS, turnClockwise } from '@tandem/core/documents';
+import { Redirect, router, Stack } from 'expo-router';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/theme/Button';
+import { goBack } from '@/theme/navigation';
+import { Text } from '@/theme/Text';
+import { CropOutline } from './CropOutline';
+import { changePhoto, framingOf, removePhoto } from './draft-photos';
+import { type Draft, photoOf } from './drafts';
+import { draftPath } from './navigation';
+import { NightAction, NightScreen } from './NightScreen';
+import { PhotoWindow } from './PhotoWindow';
+
+export function AdjustScreen({ draft, side }: { draft: Draft; side: Side }) {
+  const [photo] = useState(photoOf(draft, side));
+  const [framing, setFraming] = useState(photo && framingOf(photo));
+  if (!photo || !framing) return <Redirect href={draftPath(draft.id)} />;
+
+  async function leaveAfter(change: Promise<void>) {
+    await change;
+    goBack(draftPath(draft.id));
+  }
+
+  return (
+    <NightScreen title="Adjust the photo">
+      {/* On iOS a drag to the right would otherwise leave the screen. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <View className="flex-1 px-7 py-4">
+        <PhotoWindow
+          photo={photo}
+          rotation={framing.rotation}
+          overlay={(size) => (
+            <CropOutline
+              size={size}
+              corners={framing.corners ?? PHOTO_CORNERS}
+              onChange={(corners) => setFraming({ ...framing, corners })}
+            />
+          )}
+        />
+      </View>
+      <Text colour="on-lead" className="px-4 text-center">
+        Drag the corners to the edges of the page
+      </Text>
+      <View className="flex-row px-2">
+        <NightAction
+          icon={CameraIcon}
+          label="Retake"
+          onPress={() => router.replace(`/documents/scan?draft=${draft.id}&side=${side}`)}
+        />
+        <NightAction
+          repeatable
+          icon={ArrowClockwiseIcon}
+          label="Rotate"
+          onPress={() => setFraming(turnClockwise(framing))}
+        />
+        <NightAction
+          icon={CornersOutIcon}
+          label="Whole photo"
+          onPress={() => setFraming({ ...framing, corners: null })}
+        />
+        <NightAction
+          icon={TrashIcon}
+          label="Remove"
+          onPress={() => leaveAfter(removePhoto(draft, side))}
+        />
+      </View>
+      <Button
+        label="Done"
+        className="mx-4"
+        onPress={() => leaveAfter(changePhoto(draft.id, photo.name, { framing }))}
+      />
+    </NightScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { PilotDocument } from '@tandem/core/api/documents';
+import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
+import { type ComponentProps, useState } from 'react';
+import { openSystemSettings } from '@/adapters/links';
+import { Button } from '@/theme/Button';
+import { Sheet } from '@/theme/Sheet';
+import { Text } from '@/theme/Text';
+import { showToast } from '@/theme/toast';
+import { addToCalendar, shareCalendarFile } from './calendar';
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+  documents: readonly PilotDocument[];
+}
+
+const DONE = {
+  added: 'Added to your calendar, with reminders',
+  asFile: 'Open the calendar file to finish adding it',
+};
+
+export function CalendarButton({ documents, ...button }: Props) {
+  const [denied, setDenied] = useState(false);
+
+  async function add() {
+    const outcome = await addToCalendar(documents);
+    if (outcome === 'denied') setDenied(true);
+    else showToast(DONE[outcome]);
+  }
+
+  const closeAfter = (action: () => Promise<void>) => () => action().then(() => setDenied(false));
+  return (
+    <>
+      <Button icon={CalendarPlusIcon} onPress={add} {...button} />
+      {denied && (
+        <Sheet
+          title="Calendar access is off"
+          onClose={() => setDenied(false)}
+          actions={
+            <>
+              <Button
+                variant="secondary"
+                label="Share as a file"
+                onPress={closeAfter(() => shareCalendarFile(documents))}
+              />
+              <Button label="Open settings" onPress={closeAfter(openSystemSettings)} />
+            </>
+          }
+        >
+          <Text>
+            Tandem Logbook needs full access to your calendar to add an expiry date, and to move it
+            when you renew. Nothing from your calendar leaves this phone.
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { PilotDocument } from '@tandem/core/api/documents';
+import { useQuery } from '@tanstack/react-query';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { useState } from 'react';
+import { ItemCard } from '@/theme/ItemCard';
+import { Sheet } from '@/theme/Sheet';
+import { Text } from '@/theme/Text';
+import { chooseCalendar, entryOf, useCalendarRecord, writableCalendars } from './calendar';
+
+/** Says which calendar holds a document's event, and lets the pilot choose another. */
+export function CalendarEntry({ document }: { document: PilotDocument }) {
+  const calendarId = entryOf(useCalendarRecord(), document)?.calendarId;
+  const [choosing, setChoosing] = useState(false);
+  const { data: calendars = [] } = useQuery({
+    queryKey: ['calendars', calendarId],
+    queryFn: writableCalendars,
+  });
+  if (!calendarId) return null;
+
+  return (
+    <>
+      <ItemCard
+        icon={CalendarCheckIcon}
+        iconTone="good"
+        title="In your calendar"
+        detail={calendars.find(({ id }) => id === calendarId)?.name}
+        onPress={calendars.length > 1 ? () => setChoosing(true) : undefined}
+      />
+      <Sheet title="Choose a calendar" open={choosing} onClose={() => setChoosing(false)}>
+        <Text colour="muted">All your expiry dates move to the one that you choose.</Text>
+        {calendars.map((calendar) => (
+          <ItemCard
+            key={calendar.id}
+            title={calendar.name}
+            pill={calendar.id === calendarId ? { label: 'In use', tone: 'good' } : null}
+            onPress={() => chooseCalendar(calendar).finally(() => setChoosing(false))}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

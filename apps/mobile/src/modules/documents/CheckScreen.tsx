@@ -1,0 +1,107 @@
+import { DOCUMENT_TYPE_LABELS } from '@tandem/core/documents';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { Button } from '@/theme/Button';
+import { Card } from '@/theme/Card';
+import { confirm } from '@/theme/confirm';
+import { optionsOf } from '@/theme/fields/choice';
+import { PickerField } from '@/theme/fields/PickerField';
+import { SwitchField } from '@/theme/fields/SwitchField';
+import { TextField } from '@/theme/fields/TextField';
+import { IconButton } from '@/theme/IconButton';
+import { goBack } from '@/theme/navigation';
+import { Notice } from '@/theme/Notice';
+import { Screen } from '@/theme/Screen';
+import { type Draft, dropDraft, hasWork, photoOf } from './drafts';
+import { DraftSides } from './DraftSides';
+import { ExpiryField, READ_PILL } from './ExpiryField';
+import { photographSide } from './navigation';
+import { ReadingNotice } from './ReadingNotice';
+import { RenewalNotice } from './RenewalNotice';
+import { useDraftForm } from './use-draft-form';
+import { useReading } from './use-reading';
+
+async function askAndDiscard({ id, isEdit }: Draft) {
+  const agreed = await confirm({
+    title: isEdit ? 'Discard your changes?' : 'Discard this document?',
+    message: 'The photos and details that are not saved yet are deleted from this device.',
+    action: 'Discard',
+    cancel: 'Keep',
+    destructive: true,
+  });
+  if (!agreed) return;
+  await dropDraft(id);
+  goBack('/documents');
+}
+
+export function CheckScreen({ draft }: { draft: Draft }) {
+  const reader = useReading(draft);
+  const { reading } = reader;
+  const form = useDraftForm(draft, reading);
+  const { control, claim } = form;
+  const { values, isEdit } = draft;
+  const scanned = photoOf(draft, 'front') !== undefined;
+  const newTitle = scanned ? 'Check the scan' : 'New document';
+
+  return (
+    <Screen
+      title={isEdit ? 'Edit document' : newTitle}
+      back="/documents"
+      problem={form.problem}
+      tools={
+        hasWork(draft) && (
+          <IconButton icon={TrashIcon} label="Discard" onPress={() => askAndDiscard(draft)} />
+        )
+      }
+      actions={
+        <>
+          {scanned && (
+            <Button
+              variant="secondary"
+              label="Retake"
+              onPress={() => photographSide(draft.id, 'front')}
+            />
+          )}
+          <Button label="Save" onPress={form.submit} />
+        </>
+      }
+    >
+      {draft.refusal && <Notice tone="danger" title="Not saved" message={draft.refusal} />}
+      <DraftSides draft={draft} isReading={reader.isReading} />
+      <ReadingNotice draft={draft} reader={reader} />
+      {!isEdit && <RenewalNotice draft={draft} form={form} />}
+      <PickerField
+        control={control}
+        name="type"
+        label="Type"
+        options={optionsOf(DOCUMENT_TYPE_LABELS)}
+        pill={values.type === reading?.type ? READ_PILL : null}
+        onEdit={() => claim('type')}
+      />
+      <TextField
+        control={control}
+        name="number"
+        label="Number"
+        kind="code"
+        pill={values.number === reading?.number ? READ_PILL : null}
+        onEdit={() => claim('number')}
+      />
+      <ExpiryField draft={draft} form={form} reading={reading} />
+      {values.type === 'medical' && !form.hasConsented && (
+        <Card>
+          <SwitchField
+            control={control}
+            name="consents"
+            label="I consent to my medicals being kept"
+            hint="A medical is health data. It is kept on the logbook's server, for you alone. You can withdraw in Documents at any time, which deletes it."
+          />
+        </Card>
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Optional, such as Tandem rating"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { urgencyOf } from '@tandem/core/alerts';
+import type { PilotDocument } from '@tandem/core/api/documents';
+import { formatDate } from '@tandem/core/dates';
+import { currentDocuments, documentName } from '@tandem/core/documents';
+import { router } from 'expo-router';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
+import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
+import { useProfile } from '@/data/account';
+import { useToday } from '@/data/clock';
+import { Button } from '@/theme/Button';
+import { Empty } from '@/theme/Empty';
+import { ItemCard } from '@/theme/ItemCard';
+import { LeadBlock } from '@/theme/LeadBlock';
+import { Loaded } from '@/theme/Loaded';
+import type { PillProps } from '@/theme/Pill';
+import { Screen } from '@/theme/Screen';
+import { entryOf, useCalendarRecord } from './calendar';
+import { CalendarButton } from './CalendarButton';
+import { ConsentNote } from './ConsentNote';
+import { type Draft, hasWork, useDrafts } from './drafts';
+import { DOCUMENT_ICONS } from './icons';
+import { draftPath, openDocument, scanDocument } from './navigation';
+import { sendPendingDrafts } from './saving';
+import { useDocuments } from './use-documents';
+import { daysLeftFigure, expiryFacts } from './wording';
+
+export function DocumentsScreen() {
+  const query = useDocuments();
+  const drafts = useDrafts().drafts?.filter(hasWork) ?? [];
+  return (
+    <Screen
+      title="Documents"
+      onRefresh={() => Promise.all([sendPendingDrafts(), query.refetch()])}
+      actions={<Button icon={CameraIcon} label="Scan a document" onPress={scanDocument} />}
+    >
+      {drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+      <Loaded
+        query={query}
+        isEmpty={(documents) => documents.length + drafts.length === 0}
+        empty={
+          <Empty
+            icon={IdentificationCardIcon}
+            title="No documents yet"
+            message="Scan a licence, medical or insurance. Its expiry date is read for you, and you are warned 30, 14 and 3 days before."
+          />
+        }
+      >
+        {(documents) => <DocumentList documents={currentDocuments(documents)} />}
+      </Loaded>
+      <ConsentNote />
+    </Screen>
+  );
+}
+
+function DocumentList({ documents }: { documents: PilotDocument[] }) {
+  const today = useToday();
+  const { timezone } = useProfile();
+  const record = useCalendarRecord();
+  const running = documents.filter(({ expiresOn }) => expiresOn && expiresOn >= today);
+  const [next] = running;
+
+  return (
+    <>
+      {next && (
+        <LeadBlock
+          label={`Next to expire · ${documentName(next)}`}
+          figure={daysLeftFigure(urgencyOf('document', next.expiresOn, today).daysLeft)}
+          facts={expiryFacts(next, timezone)}
+        />
+      )}
+      {documents.map((document) => (
+        <ItemCard
+          key={document.id}
+          icon={DOCUMENT_ICONS[document.type]}
+          title={documentName(document)}
+          detail={[
+            document.expiresOn && formatDate(document.expiresOn, 'short'),
+            entryOf(record, document) ? 'in calendar' : document.number,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          pill={urgencyOf('document', document.expiresOn, today)}
+          onPress={() => openDocument(document.id)}
+        />
+      ))}
+      {running.some((document) => !entryOf(record, document)) && (
+        <CalendarButton compact variant="quiet" label="Add all to calendar" documents={running} />
+      )}
+    </>
+  );
+}
+
+function stateOf({ pending, refusal }: Draft): { detail: string; pill: PillProps } {
+  if (refusal) return { detail: refusal, pill: { label: 'Refused', tone: 'danger' } };
+  return pending
+    ? { detail: 'Saves when there is a connection', pill: { label: 'Pending', tone: 'warning' } }
+    : { detail: 'Tap to finish it', pill: { label: 'Not saved', tone: 'accent' } };
+}
+
+function DraftCard({ draft }: { draft: Draft }) {
+  const { type, title } = draft.values;
+  return (
+    <ItemCard
+      icon={type ? DOCUMENT_ICONS[type] : ScanIcon}
+      title={type ? documentName({ type, title }) : 'New document'}
+      {...stateOf(draft)}
+      onPress={() => router.push(draftPath(draft.id))}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { PilotDocument, Side } from '@tandem/core/api/documents';
+import { Image, View } from 'react-native';
+import { isOffline } from '@/theme/failure';
+import { Spinner } from '@/theme/Loaded';
+import { Text } from '@/theme/Text';
+import { useScan } from './saved-scans';
+
+/** A document's scan, fitted into its parent. */
+export function SavedScan({ document, side }: { document: PilotDocument; side: Side }) {
+  const { data, error } = useScan(document, side);
+  if (data) {
+    return (
+      <Image alt={`Scan of the ${side}`} source={data} resizeMode="contain" style={{ flex: 1 }} />
+    );
+  }
+  if (!error) return <Spinner />;
+  return (
+    <View className="flex-1 justify-center p-2">
+      <Text variant="detail" className="text-center">
+        {isOffline(error) ? 'This scan needs a connection' : 'This scan did not load'}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import type { PilotDocument, Side } from '@tandem/core/api/documents';
+import { documentName } from '@tandem/core/documents';
+import { Redirect } from 'expo-router';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import type { PhotoSize } from '@/adapters/photos';
+import { Chips } from '@/theme/Chips';
+import { describeFailure } from '@/theme/failure';
+import { IconButton } from '@/theme/IconButton';
+import { Spinner } from '@/theme/Loaded';
+import { Notice } from '@/theme/Notice';
+import { Text } from '@/theme/Text';
+import { NightScreen } from './NightScreen';
+import { scannedSides, shareAsPdf, useScan } from './saved-scans';
+import { useDocuments } from './use-documents';
+import { describeValidity } from './wording';
+
+const SIDE_OPTIONS = [
+  { value: 'front', label: 'Front' },
+  { value: 'back', label: 'Back' },
+] as const;
+
+/** A scan at full size, to hand to an inspector. */
+export function ShowScreen({ id, firstSide }: { id: string; firstSide: Side }) {
+  const [side, setSide] = useState(firstSide);
+  const { data, error } = useDocuments();
+  const document = data?.find((one) => one.id === id);
+  if (!document) return (data ?? error) ? <Redirect href="/documents" /> : <Spinner />;
+
+  return (
+    <NightScreen
+      title={documentName(document)}
+      tool={
+        <IconButton
+          icon={ExportIcon}
+          colour="on-lead"
+          label="Share as PDF"
+          onPress={() => shareAsPdf(document)}
+        />
+      }
+    >
+      <ZoomedScan key={side} document={document} side={side} />
+      <View className="items-center gap-3 px-4">
+        <Text colour="on-lead" className="text-center">
+          {[document.number, describeValidity(document)].filter(Boolean).join(' · ')}
+        </Text>
+        {scannedSides(document).length > 1 && (
+          <Chips label="Side" options={SIDE_OPTIONS} value={side} onChange={setSide} />
+        )}
+      </View>
+    </NightScreen>
+  );
+}
+
+function ZoomedScan({ document, side }: { document: PilotDocument; side: Side }) {
+  const { data, error, refetch } = useScan(document, side);
+  const [room, setRoom] = useState<PhotoSize>();
+  if (!data && error) {
+    const action = { label: 'Try again', onPress: () => refetch() };
+    return (
+      <View className="flex-1 justify-center px-4">
+        <Notice tone="warning" message={describeFailure(error)} action={action} />
+      </View>
+    );
+  }
+  return (
+    <View
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      {data && room ? (
+        <ResumableZoom maxScale={6}>
+          <Image
+            alt={`Scan of the ${side}`}
+            source={data}
+            resizeMode="contain"
+            // Android would otherwise decode it at the screen's size, which blurs when zoomed.
+            resizeMethod="scale"
+            style={{ width: room.width, height: room.height }}
+          />
+        </ResumableZoom>
+      ) : (
+        <Spinner />
+      )}
+    </View>
+  );
+}
