@@ -34,6 +34,8 @@ export function documentValues({ type, title, number, expiresOn }: PilotDocument
   };
 }
 
+const EVEN_WITH_OTHER_ERRORS = { when: () => true };
+
 /** An empty date is never taken for "no expiry": a missed date would mean missed alerts. */
 export function documentForm({ hasConsented }: { hasConsented: boolean }) {
   return documentFields
@@ -48,7 +50,7 @@ export function documentForm({ hasConsented }: { hasConsented: boolean }) {
       if (type === 'medical' && !hasConsented && !consents) {
         refuse('consents', 'A medical can be kept only with your consent');
       }
-    })
+    }, EVEN_WITH_OTHER_ERRORS)
     .transform(({ type, title, number, expiresOn, noExpiry }) => ({
       type,
       title,
