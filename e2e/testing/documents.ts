@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import ICAL from 'ical.js';
+import { documentsApi } from '@tandem/core/api/documents';
+import { sample } from './camera';
+import type { Pilot } from './fixtures';
+import { button } from './screen';
+
+/** The first read also starts the reader. */
+export const READING = { timeout: 45_000 };
+
+export async function documentsOf(pilot: Pilot) {
+  return (await pilot.call(documentsApi.list)).items;
+}
+
+/** The sample medical, due twelve days after the tests’ day, unless `fields` say otherwise. */
+export async function seedDocument(pilot: Pilot, fields = {}, photo?: string) {
+  const params = { id: randomUUID() };
+  const medical = { type: 'medical', number: 'SVN.MED.40817', expiresOn: '2027-07-27' } as const;
+  await pilot.call(documentsApi.giveConsent);
+  await pilot.call(documentsApi.create, { body: { ...params, ...medical, ...fields } });
+  if (photo) {
+    await pilot.call(documentsApi.putImage, {
+      params,
+      query: {},
+      image: await readFile(sample(photo)),
+    });
+  }
+  return params;
+}
+
+export async function pickPhoto(page: Page, name: string, from = 'Library') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, from).click();
+  await (await chooser).setFiles(sample(name));
+}
+
+/** From the list to a form that the reader is filling in, on a device that has not read before. */
+export async function scanFromLibrary(page: Page, name: string) {
+  await button(page, 'Scan a document').click();
+  await pickPhoto(page, name);
+  await button(page, 'Read my photos').click();
+}
+
+/** The events of the calendar file that this button gives. */
+export async function exportedEvents(page: Page, label = 'Add to calendar') {
+  const download = page.waitForEvent('download');
+  await button(page, label).click();
+  const file = await readFile(await (await download).path(), 'utf8');
+  return ICAL.Component.fromString(file)
+    .getAllSubcomponents('vevent')
+    .map((component) => {
+      const { uid, summary, startDate } = new ICAL.Event(component);
+      return { uid, summary, date: startDate.toString(), allDay: startDate.isDate };
+    });
+}
