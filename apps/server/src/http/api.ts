@@ -2,13 +2,13 @@ import type { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { QUEUED_AT_HEADER, type Endpoint, type RequestPart } from '@tandem/core/api/endpoint';
-import { ApiError, errorReply, invalidField } from '@tandem/core/api/errors';
+import { ApiError, errorReply } from '@tandem/core/api/errors';
 import { instant } from '@tandem/core/dates';
 import { mayMakeEntry } from '@tandem/core/plan';
 import type { Db } from '../adapters/database/connection';
-import { assertPhoto } from '../adapters/images';
 import { identifyCaller, readToken, type Caller, type TokenClaims } from '../modules/sign-in';
 import type { Services } from '../services';
+import { uploadedPhoto } from './upload';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,14 +44,6 @@ export type Transact = <Result>(work: (call: Call) => Promise<Result>) => Promis
 type Handler<E extends Endpoint, Extra> = (input: Input<E> & Extra) => Promise<Answer<E>>;
 
 export type Api = ReturnType<typeof createApi>;
-
-async function uploadedPhoto(request: FastifyRequest, field: string): Promise<Buffer> {
-  const part = request.isMultipart() ? await request.file() : undefined;
-  if (part?.fieldname !== field) throw invalidField(field, `Send the photo as the part "${field}"`);
-  const bytes = await part.toBuffer();
-  await assertPhoto(bytes);
-  return bytes;
-}
 
 function assertPlanAllows({ access }: Endpoint, request: FastifyRequest, { caller, now }: Call) {
   if (access !== 'entry' && access !== 'queuedEntry') return;
