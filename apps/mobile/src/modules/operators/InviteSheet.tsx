@@ -1,12 +1,11 @@
 import { newMember, operatorsApi } from '@tandem/core/api/operators';
 import { ROLE_LABELS } from '@tandem/core/operators';
 import { send } from '@/data/api';
-import { Button } from '@/theme/Button';
 import { ChipsField } from '@/theme/fields/ChipsField';
 import { optionsOf } from '@/theme/fields/choice';
 import { TextField } from '@/theme/fields/TextField';
 import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Sheet } from '@/theme/Sheet';
+import { FormSheet } from '@/theme/FormSheet';
 import { showToast } from '@/theme/toast';
 
 export const ROLE_HINT =
@@ -23,12 +22,14 @@ export function InviteSheet({ operatorId, onClose }: { operatorId: string; onClo
     },
   });
 
+  // The operator's plan counts here, not the admin's own.
   return (
-    <Sheet
+    <FormSheet
+      anyPlan
       title="Invite a pilot"
-      problem={form.problem}
+      saveLabel="Send invitation"
+      form={form}
       onClose={onClose}
-      actions={<Button label="Send invitation" onPress={form.submit} />}
     >
       <TextField
         control={form.control}
@@ -45,6 +46,6 @@ export function InviteSheet({ operatorId, onClose }: { operatorId: string; onClo
         hint={ROLE_HINT}
         options={optionsOf(ROLE_LABELS)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

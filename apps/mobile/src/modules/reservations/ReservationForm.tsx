@@ -47,8 +47,14 @@ export function ReservationForm({ title, values, dateHint, save }: Props) {
       <TextField control={control} name="phone" kind="phone" label="Phone" placeholder="+386 …" />
       <DateField control={control} name="date" label="Date" hint={dateHint} />
       <FieldPair>
-        <TimeField control={control} name="slot" label="Slot" />
-        <TextField control={control} name="groupSize" kind="whole" label="Group size" />
+        <TimeField control={control} name="slot" label="Slot" className="flex-1" />
+        <TextField
+          control={control}
+          name="groupSize"
+          kind="whole"
+          label="Group size"
+          className="flex-1"
+        />
       </FieldPair>
       <PickerField
         control={control}

@@ -97,7 +97,7 @@ export function ReservationScreen({ id }: { id: string }) {
           {status !== 'cancelled' && (
             <Button variant="secondary" label="Cancel" onPress={() => cancel(reservation)} />
           )}
-          <Button key={status} {...nextStep} />
+          <Button {...nextStep} />
         </>
       }
     >

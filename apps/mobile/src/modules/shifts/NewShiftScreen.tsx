@@ -82,8 +82,8 @@ function ShiftForm({ operators, usual }: { operators: Operator[]; usual: Operato
       />
       <DateField control={control} name="date" label="Date" />
       <FieldPair>
-        <TimeField control={control} name="startTime" label="Start" />
-        <TimeField control={control} name="endTime" label="End" />
+        <TimeField control={control} name="startTime" label="Start" className="flex-1" />
+        <TimeField control={control} name="endTime" label="End" className="flex-1" />
       </FieldPair>
       <TextField
         control={control}

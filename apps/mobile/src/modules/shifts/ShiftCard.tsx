@@ -63,16 +63,14 @@ function ShiftActions({ shift }: { shift: Shift }) {
           onPress={() => cancel(shift)}
         />
       )}
-      {held && (
+      {/* One button for both, so that the second half of a double tap cannot undo the first. */}
+      {(held || claimable) && (
         <Button
           compact
-          variant="secondary"
-          {...named('Release place')}
-          onPress={() => release(shift)}
+          variant={held ? 'secondary' : 'primary'}
+          {...named(held ? 'Release place' : 'Claim a place')}
+          onPress={held ? () => release(shift) : withPlan(() => claim(shift))}
         />
-      )}
-      {claimable && (
-        <Button compact {...named('Claim a place')} onPress={withPlan(() => claim(shift))} />
       )}
     </ButtonBar>
   );
