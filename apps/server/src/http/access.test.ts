@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { profileApi } from '@tandem/core/api/profile';
 import { profiles } from '../modules/profile';
@@ -22,13 +23,19 @@ afterAll(() => weather.close());
 const server = await standInForSuite({ TEST_BILLING: 'true', WEATHER_URL: weather.url });
 const scene = await seedScene(server);
 
+function textOf(answer, { download }) {
+  if (!(answer instanceof Uint8Array)) return JSON.stringify([answer]);
+  const files = download === 'application/zip' ? Object.values(unzipSync(answer)) : [answer];
+  return Buffer.concat(files).toString();
+}
+
 /** Gives the outcome of a call, and the marks that its answer shows. */
 async function attempt(caller, endpoint, input) {
   const { status, answer } = await caller.call(endpoint, input).then(
     (reply) => ({ status: 'allowed', answer: reply }),
     ({ status, message, fields }) => ({ status, answer: { message, fields } }),
   );
-  const text = answer instanceof Uint8Array ? Buffer.from(answer) : JSON.stringify([answer]);
+  const text = textOf(answer, endpoint);
   return { status, shown: Object.values(MARKS).filter((mark) => text.includes(mark)) };
 }
 

@@ -67,7 +67,7 @@ export function MemberSheet({ operatorId, member, onClose }: Props) {
         </>
       }
     >
-      <Text>{`${invited ? 'Invited' : 'A member'} as ${ROLE_PHRASES[member.role]}.`}</Text>
+      <Text>{`${invited ? 'Invited as' : 'This member is'} ${ROLE_PHRASES[member.role]}.`}</Text>
       <Text variant="detail">{ROLE_HINT}</Text>
     </Sheet>
   );

@@ -18,7 +18,7 @@ export async function leaveEveryOperator(call: Call): Promise<void> {
   }
   if (soleAdminOf.length > 0) {
     throw new ApiError('lastAdmin', {
-      message: `You are the only admin of ${soleAdminOf.join(' and ')}. Hand over or close first`,
+      message: `You are the only admin of ${soleAdminOf.join(' and ')}, so hand over or close first`,
     });
   }
   await withSystemRights(db, async () => {

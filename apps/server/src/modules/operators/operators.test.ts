@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { accountApi } from '@tandem/core/api/account';
 import { contactsApi } from '@tandem/core/api/contacts';
 import { flightsApi } from '@tandem/core/api/flights';
 import { operatorsApi } from '@tandem/core/api/operators';
@@ -7,7 +8,7 @@ import { pushApi } from '@tandem/core/api/push';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { DAY_MS, HOUR_MS } from '@tandem/core/dates';
 import { claim, daysAhead, memberParams, removeMember, seedCompany } from '../../testing/operators';
-import { addFlight, seedOperator } from '../../testing/samples';
+import { addFlight, addSite, seedOperator } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
 
 const server = await standInForSuite();
@@ -138,4 +139,22 @@ test('closing ends every membership and invitation, and tells those with a place
     db.execute(`select from reservations where operator_id = '${id}'`),
   );
   expect(kept.rows).toEqual([]);
+});
+
+test("deleting an account reopens its places, and leaves a shift the admin's own site", async () => {
+  const { id, admin, pilots, addShift } = await seedCompany(server, ['Ana']);
+  const [successor] = pilots;
+  const shift = await claim(admin, await addShift({ siteId: (await addSite(admin)).id }));
+  await expect(admin.call(accountApi.remove)).rejects.toMatchObject({
+    message: 'You are the only admin of Sample Tandem d.o.o., so hand over or close first',
+  });
+
+  const params = await memberParams(admin, id, successor);
+  await admin.call(operatorsApi.changeRole, { params, body: { role: 'admin' } });
+  await admin.call(accountApi.remove);
+
+  expect(await claim(successor, shift)).toMatchObject({
+    siteName: 'Kobala',
+    claims: [{ name: 'Ana' }],
+  });
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountApi } from '@tandem/core/api/account';
 import { contactsApi } from '@tandem/core/api/contacts';
 import { documentsApi } from '@tandem/core/api/documents';
 import { equipmentApi } from '@tandem/core/api/equipment';
@@ -30,6 +31,8 @@ const accountRules = [
   rule(signInApi.signOut, anyAccount),
   rule(profileApi.get, anyAccount),
   rule(profileApi.update, anyAccount, () => ({ body: { name: 'New' } })),
+  rule(accountApi.exportAll, anyAccount),
+  rule(accountApi.remove, { ...anyAccount, admin: 409 }),
   rule(planApi.store, anyAccount),
   rule(planApi.redeem, anyAccount, () => ({
     body: { receipt: testReceipt({ id: randomUUID(), period: 'monthly' }) },

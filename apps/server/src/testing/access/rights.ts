@@ -12,7 +12,7 @@ export const CALLERS = [
   'admin',
   'readOnly',
 ] as const;
-export type CallerKind = (typeof CALLERS)[number];
+type CallerKind = (typeof CALLERS)[number];
 
 /** A refusal's status, a success, or a success that must change nothing. */
 type Outcome = 400 | 401 | 402 | 403 | 404 | 409 | 'allowed' | 'ignored';
