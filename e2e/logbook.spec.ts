@@ -5,6 +5,7 @@ import { flightsApi } from '@tandem/core/api/flights';
 import { profileApi } from '@tandem/core/api/profile';
 import { DAY_MS } from '@tandem/core/dates';
 import { addEquipment } from '../apps/server/src/testing/equipment';
+import { addInvoice, VAT_PAYER } from '../apps/server/src/testing/invoices';
 import { addFlight, addSite, flightEntry } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
@@ -15,6 +16,7 @@ import {
   logFlight,
   loseSignal,
   openToday,
+  regainSignal,
   seedLastFlight,
 } from './testing/logbook';
 import { button, field, screenOf, snap } from './testing/screen';
@@ -131,10 +133,16 @@ test('a log longer than the phone keeps is totalled, filtered, searched and edit
   await snap(page, 'logbook-totals');
   await button(page, /^Last 12 months, and/).click();
 
+  await page.mouse.move(195, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(button(page, /Nina Čebelar/)).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await page.reload();
+
   await button(page, 'Filter').click();
   await field(page, 'From').fill('2027-04-30');
   await field(page, 'To').fill('2027-05-03');
-  await snap(page, 'logbook-filter');
   await button(page, 'Show flights').click();
   await expect(screen.getByText('€1,600.00')).toBeVisible();
   await snap(page, 'logbook-filtered');
@@ -153,6 +161,7 @@ test('a log longer than the phone keeps is totalled, filtered, searched and edit
   await expect(badges(page, 'Pending')).toHaveCount(0);
 
   await flightCards(page).click();
+  await field(page, 'Notes').fill('Typing does not make a delete ask twice');
   await button(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(screen.getByText('No flights match')).toBeVisible();
@@ -164,4 +173,32 @@ test('an empty logbook says what will appear', async ({ server, phoneOf }) => {
   await page.goto('/logbook');
   await expect(screenOf(page).getByText('No flights yet')).toBeVisible();
   await snap(page, 'logbook-empty');
+});
+
+test('a billed flight is locked, and an edit made before the billing is refused', async ({
+  server,
+  phoneOf,
+}) => {
+  const pilot = await server.signIn(VAT_PAYER);
+  const { flight } = await seedLastFlight(pilot, { paymentMethod: 'invoice' });
+  const page = await phoneOf(pilot);
+  await page.goto('/logbook');
+  await flightCards(page).click();
+  await loseSignal(page);
+  await field(page, 'Price, €').fill('70');
+  await button(page, 'Save flight').click();
+  await addInvoice(pilot, { flightIds: [flight.id] });
+
+  await regainSignal(page);
+  await expect(flightCards(page)).toContainText('on an issued invoice');
+  await button(page, 'See why').click();
+  await button(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await button(page, 'Back').click();
+  await expect(flightCards(page)).toHaveText(/€65\.00Billed$/);
+
+  await flightCards(page).click();
+  await expect(field(page, 'Price, €')).not.toBeEditable();
+  await expect(button(page, 'Delete')).toHaveCount(0);
+  await snap(page, 'flight-billed');
 });

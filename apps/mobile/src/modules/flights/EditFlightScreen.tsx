@@ -99,7 +99,13 @@ function EditFlightForm({ flight }: { flight: Flight }) {
       {billed && (
         <Notice message="This flight is on an issued invoice. Void the invoice to change its price, fee, date or operator, or to delete it." />
       )}
-      <FlightFields form={form} timezone={timezoneAt(siteId)} billed={billed} />
+      <FlightFields
+        control={form.control}
+        getValues={form.getValues}
+        setValue={form.setValue}
+        timezone={timezoneAt(siteId)}
+        billed={billed}
+      />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   SOURCE_LABELS,
 } from '@tandem/core/flights';
 import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
+import { memo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { OperatorField } from '@/modules/contacts';
 import { SiteField } from '@/modules/sites';
@@ -24,8 +25,7 @@ import type { FlightForm } from './use-flight-form';
 import { WeatherFields } from './WeatherFields';
 import { gearSummary } from './wording';
 
-interface Props {
-  form: FlightForm;
+interface Props extends FlightForm {
   /** Of the clocks that the date and time are read on. */
   timezone: string;
   /** Locks what an issued invoice depends on. */
@@ -34,8 +34,8 @@ interface Props {
 
 const half = 'flex-1';
 
-/** Every field of a flight, those that change from one to the next first. */
-export function FlightFields({ form, timezone, billed }: Props) {
+/** Every field of a flight. Memoised, so that saving does not draw them all again on its way out. */
+export const FlightFields = memo(function FlightFields({ timezone, billed, ...form }: Props) {
   const { control, setValue } = form;
   const [operatorId, pilotFee, date, time] = useWatch({
     control,
@@ -117,7 +117,7 @@ export function FlightFields({ form, timezone, billed }: Props) {
       />
     </>
   );
-}
+});
 
 function GearAndPayment({ form: { control } }: { form: FlightForm }) {
   const { names } = useLogbook();

@@ -80,7 +80,12 @@ function NewFlightForm({ draft, onStartAfresh }: DraftProps<FlightValues>) {
       actions={<Button label="Save flight" onPress={withPlan(form.submit)} />}
     >
       {draft.restored && <RestoredNotice onStartAfresh={onStartAfresh} />}
-      <FlightFields form={form} timezone={timezone} />
+      <FlightFields
+        control={form.control}
+        getValues={form.getValues}
+        setValue={form.setValue}
+        timezone={timezone}
+      />
     </Screen>
   );
 }

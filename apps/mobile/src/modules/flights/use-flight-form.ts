@@ -19,4 +19,8 @@ export function useFlightForm(
   return useSchemaForm({ schema: flightForm, defaultValues, onSubmit });
 }
 
-export type FlightForm = ReturnType<typeof useFlightForm>;
+/** The parts of the form that stay the same from one render to the next. */
+export type FlightForm = Pick<
+  ReturnType<typeof useFlightForm>,
+  'control' | 'getValues' | 'setValue'
+>;

@@ -3,6 +3,7 @@ import { coordinatesOf } from '@tandem/core/sites';
 import type { Logbook } from '@tandem/core/sync';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
 import { useState } from 'react';
+import { useProfile } from '@/data/account';
 import { withPlan } from '@/data/plan';
 import { isAdminOf, useOperators } from '@/modules/operators';
 import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
@@ -32,7 +33,9 @@ function SharedSiteSheet({ site, onClose }: { site: Site; onClose: () => void })
     <Sheet title={site.name} onClose={onClose}>
       {place && <PlaceCard place={place} />}
       <Text colour="muted">
-        This site belongs to an operator, and only its admins can change it.
+        {site.operatorId
+          ? 'This site belongs to an operator, and only its admins can change it.'
+          : 'You see this site because a shift is held there. Only its owner can change it.'}
       </Text>
     </Sheet>
   );
@@ -42,8 +45,9 @@ export function SitesScreen() {
   const [open, setOpen] = useState<{ site?: Site } | null>(null);
   const close = () => setOpen(null);
   const adminOf = useOperators().filter(isAdminOf);
-  const mayEdit = ({ operatorId }: Site) =>
-    !operatorId || adminOf.some(({ id }) => id === operatorId);
+  const pilotId = useProfile().id;
+  const mayEdit = ({ operatorId, ownerId }: Site) =>
+    operatorId ? adminOf.some(({ id }) => id === operatorId) : ownerId === pilotId;
   return (
     <Screen
       title="Sites"
