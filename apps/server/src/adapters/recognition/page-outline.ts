@@ -10,6 +10,7 @@ const FAINT_EDGE = 24;
 const CLEAR_EDGE = 70;
 const STEEPEST = 0.3;
 const LEAST_SUPPORT = 0.8;
+const BEYOND_CORNER = [0.05, 0.08, 0.11, 0.14, 0.17];
 /** The outline is widened by this share, so that it never shaves the page. */
 const MARGIN = 0.012;
 
@@ -90,6 +91,25 @@ function crossing(a: Side, b: Side): Point {
 const cornersOf = (sides: Side[]) =>
   sides.map((side, index) => crossing(sides.at(index - 1) ?? side, side));
 
+/** Whether a side's edge goes on past its corner, as it does when a shadow was taken for a side. */
+function runsOn(picture: Picture, side: Side, ends: Point[]): boolean {
+  const { x, width } = boxAround(ends.map((end) => turned(end, -side.angle)));
+  const showsAt = (along: number) => {
+    const top = side.offset + side.slope * along - 2 * REACH;
+    return edgeProfile(picture, side.angle, along, top, 4 * REACH).some(
+      (edge) => edge > CLEAR_EDGE,
+    );
+  };
+  return (
+    BEYOND_CORNER.every((share) => showsAt(x - share * width)) ||
+    BEYOND_CORNER.every((share) => showsAt(x + width + share * width))
+  );
+}
+
+/** The two corners between which a side runs. */
+const endsOf = (corners: Point[], side: number) =>
+  corners.filter((_, corner) => corner === side || corner === (side + 1) % corners.length);
+
 function holds(corners: Point[], point: Point): boolean {
   return corners.every((to, index) => {
     const from = corners.at(index - 1) ?? to;
@@ -108,16 +128,11 @@ export function findOutline(picture: Picture, text: Point[], tilt: number): Page
   // Top, right, bottom, left.
   const angles = [2, 3, 0, 1].map((quarters) => tilt + (quarters * Math.PI) / 2);
   const rough = cornersOf(angles.map((angle) => findSide(picture, angle, text, text)));
-  const sides = angles.map((angle, index) =>
-    findSide(
-      picture,
-      angle,
-      text,
-      rough.filter((_, corner) => corner === index || corner === (index + 1) % 4),
-    ),
-  );
+  const sides = angles.map((angle, index) => findSide(picture, angle, text, endsOf(rough, index)));
   if (sides.some(({ support }) => support < LEAST_SUPPORT)) return null;
-  const corners = cornersOf(sides).map(({ x, y }) => ({
+  const crossings = cornersOf(sides);
+  if (sides.some((side, index) => runsOn(picture, side, endsOf(crossings, index)))) return null;
+  const corners = crossings.map(({ x, y }) => ({
     x: x / picture.width,
     y: y / picture.height,
   }));
