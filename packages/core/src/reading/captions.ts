@@ -101,7 +101,9 @@ function rowCaption(box: Box, passages: readonly Passage[]): Caption | undefined
     ...stackFrom(anchor, (line) => nextAbove(line, passages, STACKED)),
     ...stackFrom(anchor, (line) => nextBelow(line, passages, STACKED)),
   ]);
-  const isInReach = (line: Passage) => centreOf(box).y - centreOf(line.box).y < 1.1 * box.height;
+  const isInReach = (line: Passage) =>
+    centreOf(box).y - centreOf(line.box).y < 1.1 * box.height &&
+    rightOf(line.box) < box.x + box.height;
   const lines = [...stack]
     .filter(isInReach)
     .filter(servesThisRow)

@@ -24,7 +24,7 @@ it.each([
   expect(meanings(text)).toEqual(expected);
 });
 
-it.each(['Hangstart', 'Tomaz Cebulsek', 'Windenergie'])(
+it.each(['Hangstart', 'Tomaz Cebulsek', 'Windenergie', '02/09/2011'])(
   'finds no short phrase inside %s',
   (text) => {
     expect(meanings(text)).toEqual([]);

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
-import { isLetter, skeleton, type Span } from './letters';
-import { LANGUAGES, type Language, type Meaning } from './vocabulary';
+import { countDigits, isLetter, skeleton, type Span } from './letters';
+import { english, LANGUAGES, type Language, type Meaning } from './vocabulary';
 
 /** A phrase of the vocabulary, found in a text. */
 export interface Cue extends Span {
@@ -131,6 +131,9 @@ export function findCues(text: string): Cue[] {
       if (start === undefined || last === undefined) continue;
       const end = last + 1;
       const { length } = phrase.letters;
+      // Digits stand in for the odd letter, but "el 02/0" is not the Hungarian "előző".
+      if (countDigits(text.slice(start, end)) > Math.min(length - 1, Math.ceil(length / 4)))
+        continue;
       const misreadLetters = distance(phrase.letters, letters.slice(stretch.start, stretch.end));
       if (misreadLetters > phrase.tolerance) continue;
       if (!standsOutEnough(text, { start, end }, length, misreadLetters)) continue;
@@ -141,6 +144,17 @@ export function findCues(text: string): Cue[] {
   }
 
   return bestCover(matches);
+}
+
+/**
+ * With so many languages, a short word is often one letter away from another's phrase: the
+ * Croatian "prema" from the Spanish "prima". Makes the test that such a cue must pass on a page.
+ */
+export function believableAmong(pageCues: readonly Cue[]): (cue: Cue) => boolean {
+  const isShaky = (cue: Cue) => cue.misreadLetters > 0 && cue.end - cue.start <= SHORT_WORD_LENGTH;
+  const firm = pageCues.filter((cue) => !isShaky(cue) && cue.end - cue.start > WHOLE_WORD_LENGTH);
+  const spoken = new Set([english, ...firm.flatMap(({ languages }) => languages)]);
+  return (cue) => !isShaky(cue) || cue.languages.some((language) => spoken.has(language));
 }
 
 export function means(cues: readonly Cue[], ...meanings: Meaning[]): boolean {

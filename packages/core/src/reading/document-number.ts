@@ -1,4 +1,4 @@
-import { captionsOf, cuesOf, type Captions } from './captions';
+import { captionsOf, cuesIn, cuesOf, type Captions } from './captions';
 import { means, type Cue } from './cues';
 import type { DocumentKind } from './document-type';
 import { countDigits, countLetters, overlap } from './letters';
@@ -78,17 +78,23 @@ function labelCues(value: Excerpt, { inline, row, column }: Captions): Cue[] {
     return cuesOf(inline).filter((cue) => value.start - cue.end < reach);
   }
   const sides = (column?.snug ? [column, row] : [row, column]).filter((side) => side?.adjacent);
-  const lists = sides.map(cuesOf);
+  // The nearest line of a label is enough when it says whose number this is.
+  const lists = sides.map((side) => {
+    const nearest = side?.lines.slice(0, 1).flatMap(cuesIn) ?? [];
+    return means(nearest, 'number') && nearest.length > 1 ? nearest : cuesOf(side);
+  });
   return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists.flat();
 }
 
-function score(text: string, cues: readonly Cue[], kind: DocumentKind): number {
+function score({ passage, start, end }: Excerpt, cues: readonly Cue[], kind: DocumentKind): number {
+  const text = passage.text.slice(start, end);
+  const saysNumber = means(cues, 'number') || /# ?:? ?$/.test(passage.text.slice(0, start));
   const { own, foreign } = OWNERS[kind];
   const owner = cues.findLast((cue) => means([cue], ...own, ...foreign));
   const rank = own.findIndex((meaning) => means(cues, meaning));
   const isForeign = owner && foreign.includes(owner.meaning) && rank !== 0;
-  if (isForeign || means(cues, 'otherNumber', 'birth', 'expiry')) return 0;
-  const label = (rank < 0 ? 0 : 3 - 0.6 * rank) + (means(cues, 'number') ? 2.5 : 0);
+  if (isForeign || means(cues, 'otherNumber', 'expiry')) return 0;
+  const label = (rank < 0 ? 0 : 3 - 0.6 * rank) + (saysNumber ? 2.5 : 0);
   const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
   const isYear = /^(19|20)\d\d$/.test(text);
   return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0.5);
@@ -101,7 +107,7 @@ export function findNumber(passages: readonly Passage[], kind: DocumentKind) {
       const number = tidyNumber(passage.text.slice(excerpt.start, excerpt.end));
       const cues = labelCues(excerpt, captionsOf(excerpt, passages, all[index - 1]?.end));
       const standsAlone = excerpt.end - excerpt.start >= passage.text.length - 1;
-      const points = score(number, cues, kind);
+      const points = score(excerpt, cues, kind);
       return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
     }),
   );

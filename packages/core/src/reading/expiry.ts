@@ -1,5 +1,5 @@
 import { addMonths, type IsoDate } from '../dates';
-import { cuesOf } from './captions';
+import { cuesOf, type Caption } from './captions';
 import { means } from './cues';
 import { isExpiryRole } from './date-roles';
 import type { DocumentKind } from './document-type';
@@ -34,6 +34,8 @@ const MEDICAL_ORDER = [
   'Class 3',
 ];
 const LICENCE_ORDER = ['Tandem', PLAIN_LABEL, OTHER_RATING];
+/** How many letters before a date a sentence may name what expires. */
+const SUBJECT_REACH = 60;
 const MOST_GUESSES = 3;
 const FURTHEST_GUESS_MONTHS = 15 * 12;
 
@@ -44,18 +46,18 @@ const FOREIGN: Record<DocumentKind, Meaning[]> = {
   insurance: ['medical', 'licence'],
 };
 
-function isForeign(date: PageDate, kind: DocumentKind): boolean {
-  return date.captions.some((caption) => {
+function isForeign({ captions }: PageDate, kind: DocumentKind): boolean {
+  const own: Meaning[] = kind === 'insurance' ? [kind, 'policy'] : [kind];
+  const subjectsIn = (caption: Caption) => {
     const [line] = caption.lines;
-    const isNear = (end: number) => !line?.passage.isProse || line.end - end < 40;
-    const cues = cuesOf(caption).filter((cue) => isNear(cue.end));
-    const isRemote = caption !== date.captions[0] && means(cuesOf(date.captions[0]), kind);
-    return (
-      !isRemote &&
-      means(cues, ...FOREIGN[kind]) &&
-      !means(cues, kind, ...(kind === 'insurance' ? ['policy' as const] : []))
-    );
-  });
+    const cues = cuesOf(caption);
+    if (!line?.passage.isProse) return cues;
+    // In "Cover holds for those with a licence until …", the licence is not what expires.
+    const verb = cues.findLast((cue) => means([cue], 'expiry', 'validity'));
+    return cues.filter(({ end }) => line.end - end < SUBJECT_REACH && (!verb || end <= verb.start));
+  };
+  const subjects = captions.map(subjectsIn).find((cues) => means(cues, ...own, ...FOREIGN[kind]));
+  return subjects !== undefined && !means(subjects, ...own);
 }
 
 function inOrder(offers: Offer[], order: readonly string[]): Offer[] {

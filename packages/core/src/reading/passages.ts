@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates';
-import { findCues, type Cue } from './cues';
+import { believableAmong, findCues, type Cue } from './cues';
 import { boxAround, centreOf, grown, rightOf, type Box, type Point } from './geometry';
 import { overlap, type Span } from './letters';
 import { pageLeveller } from './level-page';
@@ -152,5 +152,9 @@ export function toPassages(lines: readonly RecognisedLine[], today: IsoDate): Pa
   const leftToRight = pieces.sort((a, b) => levelBox(a).x - levelBox(b).x);
   const whole = chain(leftToRight, continuesLine).map(joined);
   const topToBottom = whole.sort((a, b) => levelBox(a).y - levelBox(b).y);
-  return chain(topToBottom, continuesParagraph).map((paragraph) => toPassage(paragraph, today));
+  const passages = chain(topToBottom, continuesParagraph).map((paragraph) =>
+    toPassage(paragraph, today),
+  );
+  const isBelievable = believableAmong(passages.flatMap(({ cues }) => cues));
+  return passages.map((passage) => ({ ...passage, cues: passage.cues.filter(isBelievable) }));
 }

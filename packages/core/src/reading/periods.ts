@@ -43,6 +43,7 @@ function isPeriodInCells(first: PageDate, second: PageDate): boolean {
   if (one === other || other.isProse || second.role !== 'likelyExpiry') return false;
   if (riseBetween(one.box, other.box) > PERIOD_REACH * other.lineHeight) return false;
   if (first.role === 'beginning') return says(first, 'from') && says(second, 'until');
+  if (first.role === 'likelyExpiry' && !says(first, 'until') && says(second, 'until')) return true;
   const isUnderNoHeading = second.captions.every(
     (caption) => caption.side === 'row' || cuesOf(caption).length === 0,
   );

@@ -42,7 +42,7 @@ const PATTERNS = [
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP}| )(?<second>\d\d?)(?:${GAP}| )(?<year>${LONG_YEAR})`,
   String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,
-  String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-]{0,3}${OF}${YEAR}`,
+  String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-']{0,3}${OF}${YEAR}`,
   String.raw`${START}${DAY} ?de(?<name>\p{L}{4,10}?) ?de ?(?<year>${LONG_YEAR})`,
   String.raw`(?<!\p{L})${NAME}[ .]{0,2}${DAY}${ORDINAL}[ ,.]{1,3}(?<year>${LONG_YEAR})`,
   String.raw`(?<!\d)(?<year>${LONG_YEAR})[ .\-]{1,2}${NAME}[ .\-]{1,2}${DAY}(?!\d)`,

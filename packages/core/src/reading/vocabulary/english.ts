@@ -25,7 +25,7 @@ export const english: Language = {
     flying: 'pilot, paraglider, paragliding, hang gliding, free flight, ratings, rating, Para Pro',
     tandem: 'tandem, dual, passenger, two-seater',
     otherRating: 'solo, instructor, coach, tow, winch, cross country, paramotor',
-    class: 'class',
+    class: 'class, cl',
     lapl: 'LAPL',
     singlePilot: 'single pilot, commercial',
     number: 'number, PIN, no, nr, num, ID, ref, reference',

@@ -28,7 +28,7 @@ export const german: Language = {
     flying: 'Gleitschirm, Gleitsegel, Paragleiter, Hängegleiter, Luftsport, Berechtigung',
     tandem: 'Passagier, Passagierberechtigung, Doppelsitzer, doppelsitzig',
     otherRating: 'Grundberechtigung, Überland, Fluglehrer, Lehrberechtigung, Windenschlepp',
-    class: 'Klasse',
+    class: 'Klasse, Kl',
     singlePilot: 'gewerblich, ein Pilot',
     number: 'Nummer',
     certificate: 'Zeugnis, Bescheinigung, Bestätigung, Referenz',
