@@ -11,6 +11,12 @@ async function build() {
   await buildServer();
 }
 
+/** npm passes a stop signal only to its shell, which may end without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid === parent || process.kill(process.pid), 100).unref();
+}
+
 /** In this process, so that a signal reaches the server. It reads the remaining arguments. */
 async function serve() {
   process.env.DATA_DIR ||= inCheckout('.data');
@@ -28,18 +34,21 @@ const tasks = {
   },
 
   async start() {
+    stopWithParent();
     await build();
     process.env.TEST_BILLING ||= '1';
     await serve();
   },
 
   async server() {
+    stopWithParent();
     installIfNeeded();
     await buildServer();
     await serve();
   },
 
   async demo() {
+    stopWithParent();
     installIfNeeded();
     buildAppIfChanged();
     (await import('tsx/esm/api')).register();
