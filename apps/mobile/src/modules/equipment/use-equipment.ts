@@ -2,7 +2,7 @@ import type { EquipmentItem } from '@tandem/core/api/equipment';
 import { isInCareOf } from '@tandem/core/equipment';
 import { useCallback, useMemo } from 'react';
 import { useProfile } from '@/data/account';
-import { isAdminOf, useOperators } from '@/modules/operators';
+import { isAdminOf, useOperators, useOperatorsQuery } from '@/modules/operators';
 import { useLogbookQuery } from '@/modules/sync';
 
 /** From the phone's copy of the log, so that it shows with no signal. */
@@ -27,5 +27,10 @@ export function useIsInCare() {
 export function useInspectedEquipment() {
   const { data } = useEquipment();
   const isInCare = useIsInCare();
-  return useMemo(() => data?.filter(isInCare), [data, isInCare]);
+  const operators = useOperatorsQuery();
+  const awaitsRoles = !operators.data && !operators.error;
+  return useMemo(
+    () => (awaitsRoles ? undefined : data?.filter(isInCare)),
+    [awaitsRoles, data, isInCare],
+  );
 }
