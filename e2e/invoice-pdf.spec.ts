@@ -165,3 +165,18 @@ test('a void invoice has no code, and its cancellation names and reverses it', a
   expect(original.pages[0]).toMatch(/Stornirano Void 31\.07\.2027/);
   expect(cancellation.pages[0]).toMatch(/Storno računa.*2027-0001.*Wrong recipient.*−244,00 €/);
 });
+
+test('names and lines of 200 characters wrap within the page', async ({ page, server }) => {
+  const long = (word: string) => word.repeat(200).slice(0, 200).trim();
+  const pilot = await server.signIn({ ...VAT_PAYER, name: long('Jadralno padalstvo ') });
+  const invoice = await addInvoice(pilot, {
+    recipientName: long('Ž'),
+    lines: [{ ...freeLine('999999', '99'), description: long('w') }],
+    pricesIncludeVat: true,
+  });
+
+  const { pages, codes } = await print(page, invoicePage(invoice, fonts), 'long-names');
+
+  expect([pages.join().match(/Ž/g).length, pages.join().match(/w/g).length]).toEqual([200, 200]);
+  expect(codes.map(({ text }) => text).sort()).toEqual([invoice.sepaPayload, invoice.upnPayload]);
+});

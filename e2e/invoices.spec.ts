@@ -4,34 +4,13 @@ import { contactsApi } from '@tandem/core/api/contacts';
 import { flightsApi } from '@tandem/core/api/flights';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { profileApi } from '@tandem/core/api/profile';
-import {
-  addDraft,
-  addInvoice,
-  freeLine,
-  HOTEL,
-  VAT_PAYER,
-} from '../apps/server/src/testing/invoices';
+import { addDraft, addInvoice, freeLine, HOTEL } from '../apps/server/src/testing/invoices';
 import { addFlight, addSite, flightEntry } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { readCodes } from './testing/codes';
-import { expect, signInAs, test as base } from './testing/fixtures';
+import { expect } from './testing/fixtures';
+import { issueFromReview, test } from './testing/invoicing';
 import { button, field, screenOf, snap, title } from './testing/screen';
-
-const test = base.extend({
-  /** A VAT payer at the end of July 2027. */
-  pilot: async ({ server, context }, use) => {
-    server.clock.set('2027-07-31T16:00:00Z');
-    const pilot = await server.signIn({ ...VAT_PAYER, paidUntil: '2028-01-01T00:00:00Z' });
-    await signInAs(context, pilot);
-    await use(pilot);
-  },
-});
-
-async function issueFromReview(page: Page, number: string) {
-  await button(page, 'Issue invoice').click();
-  await button(page, 'Issue').click();
-  await expect(title(page, number)).toBeVisible();
-}
 
 async function scan(page: Page, name: string) {
   const code = page.getByRole('img', { name });
@@ -213,56 +192,6 @@ test('a passenger is billed, marked paid with Undo, voided and billed again', as
   await button(page, 'Review').click();
   await issueFromReview(page, '2027-0002');
   await expect(screenOf(page)).toContainText('Replaces2027-0001');
-});
-
-test('a draft whose flight was billed meanwhile names it, and is mended by editing', async ({
-  page,
-  pilot,
-}) => {
-  const flight = await addFlight(pilot, (await addSite(pilot)).id);
-  const draft = await addDraft(pilot, { flightIds: [flight.id], lines: [freeLine('20')] });
-  await addInvoice(pilot, { flightIds: [flight.id] });
-  await page.goto(`/invoices/${draft.id}`);
-
-  await button(page, 'Issue invoice').click();
-  await button(page, 'Issue').click();
-  await expect(page.getByRole('alert')).toContainText('15 Jul 2027 at 12:00, Kobala is already on');
-  await button(page, 'Not yet').click();
-  await button(page, 'Edit').click();
-  await expect(screenOf(page).getByText(/1 flight left out/)).toBeVisible();
-  await button(page, 'Review').click();
-
-  await issueFromReview(page, '2027-0002');
-  await expect(screenOf(page).getByText('€24.40')).toBeVisible();
-});
-
-test('lost replies make one draft and one number, and offline it needs a connection', async ({
-  page,
-  pilot,
-  server,
-  context,
-}) => {
-  await page.goto('/invoices/new');
-  await field(page, "Recipient's name").fill('Mia Berg');
-  await button(page, 'Add a line').click();
-  await field(page, 'Description, line 1').fill('Gift voucher');
-  await field(page, 'Price, €, line 1').fill('100');
-  server.faults.failNext(invoicesApi.create, 'lostReply');
-  await button(page, 'Review').click();
-  await expect(page.getByRole('alert')).toContainText('needs a connection');
-  await field(page, 'Price, €, line 1').fill('200');
-  await button(page, 'Review').click();
-  await button(page, 'Issue invoice').click();
-
-  await context.setOffline(true);
-  await button(page, 'Issue').click();
-  await expect(page.getByRole('alert')).toContainText('needs a connection');
-  await context.setOffline(false);
-  await button(page, 'Issue').click();
-
-  await expect(title(page, '2027-0001')).toBeVisible();
-  const { items } = await pilot.call(invoicesApi.list, { query: {} });
-  expect(items).toMatchObject([{ number: '2027-0001', grossTotal: '244.00' }]);
 });
 
 test('the list leads with what is owed, filters, and deletes a draft', async ({

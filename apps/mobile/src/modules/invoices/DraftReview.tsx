@@ -12,7 +12,7 @@ import { goBack } from '@/theme/navigation';
 import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
-import { asEntry, issuerIdOf, listHref, useOverview } from './issuer';
+import { issuerIdOf, listHref, useEntryGuard, useOverview } from './issuer';
 import { IssuerDetailsSheet, MissingIssuerDetails } from './IssuerDetails';
 import { IssueSheet } from './IssueSheet';
 import { type Query, QueryState } from './Waiting';
@@ -33,6 +33,7 @@ async function deleteDraft(draft: Invoice) {
 export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) {
   const { issuer } = draft;
   const issuerId = issuerIdOf(draft);
+  const asEntry = useEntryGuard(issuerId);
   const overview = useOverview(issuerId).data;
   const ownToday = useToday();
   const today = overview?.today ?? ownToday;
@@ -55,12 +56,12 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
           <Button
             variant="secondary"
             label="Edit"
-            onPress={asEntry(issuerId, () => router.push(`/invoices/${draft.id}/edit`))}
+            onPress={asEntry(() => router.push(`/invoices/${draft.id}/edit`))}
           />
           <Button
             label="Issue invoice"
             disabled={problems.length > 0}
-            onPress={asEntry(issuerId, () => setSheet(lacksDetails ? 'details' : 'issue'))}
+            onPress={asEntry(() => setSheet(lacksDetails ? 'details' : 'issue'))}
           />
         </>
       }

@@ -22,7 +22,7 @@ import { List } from '@/theme/List';
 import { Loaded } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
-import { asEntry, type IssuerId, useOverview } from './issuer';
+import { type IssuerId, useEntryGuard, useOverview } from './issuer';
 import { IssuerChoice } from './IssuerChoice';
 import { ReadyToBill } from './ReadyToBill';
 import { QueryState } from './Waiting';
@@ -72,7 +72,7 @@ function NoInvoices({ filtered }: { filtered: boolean }) {
     <Empty
       icon={ReceiptIcon}
       title="No invoices yet"
-      message="Bill an operator or a passenger for your flights, with a code that their banking app scans."
+      message="Bill flights with a payment code that a banking app scans."
     />
   );
 }
@@ -81,14 +81,13 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
   const [filter, setFilter] = useState<Filter>('all');
   const status = filter === 'all' ? undefined : filter;
   const overview = useOverview(issuerId);
+  const asEntry = useEntryGuard(issuerId);
   const invoices = usePagedApi(
     invoicesApi.list,
     { query: { issuerId, status } },
     { persist: true },
   );
-  const startNew = asEntry(issuerId, () =>
-    router.push({ pathname: '/invoices/new', params: { issuerId } }),
-  );
+  const startNew = asEntry(() => router.push({ pathname: '/invoices/new', params: { issuerId } }));
 
   const filters = (
     <>

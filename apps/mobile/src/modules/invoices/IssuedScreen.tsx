@@ -10,7 +10,7 @@ import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { History } from './History';
 import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
-import { asEntry, issuerIdOf, listHref } from './issuer';
+import { issuerIdOf, listHref, useEntryGuard } from './issuer';
 import { PaymentCard } from './PaymentCard';
 import { type PageKind, sharePage } from './printing';
 import { PaidSheet, undoPayment, VoidSheet } from './SettleSheets';
@@ -22,10 +22,11 @@ export function IssuedScreen({ invoice, query }: { invoice: IssuedInvoice; query
   const [sheet, setSheet] = useState<'paid' | 'void' | null>(null);
   const { id, status, voidedOn } = invoice;
   const issuerId = issuerIdOf(invoice);
+  const asEntry = useEntryGuard(issuerId);
   const close = () => setSheet(null);
 
   const entry = (label: string, action: () => unknown) => (
-    <Button variant="secondary" label={label} onPress={asEntry(issuerId, action)} />
+    <Button variant="secondary" label={label} onPress={asEntry(action)} />
   );
   const preview = (kind: PageKind) => (
     <ItemCard

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useOperators } from '@/modules/operators';
+import { isAdminOf, useOperators } from '@/modules/operators';
 import { Chips } from '@/theme/Chips';
 import type { IssuerId } from './issuer';
 
 /** Lets an admin move between their own invoices and each company's. */
 export function IssuerChoice({ issuerId }: { issuerId: IssuerId }) {
-  const companies = useOperators().filter(({ role }) => role === 'admin');
+  const companies = useOperators().filter(isAdminOf);
   if (companies.length === 0) return null;
   return (
     <Chips

@@ -7,10 +7,9 @@ import type { z } from 'zod';
 import { refresh, send } from '@/data/api';
 import { updateProfile } from '@/data/profile';
 import { IssuerFields, issuerValues } from '@/modules/profile';
-import { Button } from '@/theme/Button';
 import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { FormSheet } from '@/theme/FormSheet';
 import { Notice } from '@/theme/Notice';
-import { Sheet } from '@/theme/Sheet';
 import { Text } from '@/theme/Text';
 import { addProblems } from './draft-values';
 import type { IssuerId } from './issuer';
@@ -41,15 +40,16 @@ export function IssuerDetailsSheet({ issuerId, issuer, onClose }: Props & { onCl
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      anyPlan
       title={issuerId ? 'Company details' : 'Your details'}
       onClose={onClose}
-      problem={form.problem}
-      actions={<Button label="Save details" onPress={form.submit} />}
+      form={form}
+      saveLabel="Save details"
     >
       <Text colour="muted">Every invoice must carry these. You enter them once.</Text>
       <IssuerFields control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

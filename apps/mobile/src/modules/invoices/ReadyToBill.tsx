@@ -10,7 +10,7 @@ import { useContacts } from '@/modules/contacts';
 import { Button } from '@/theme/Button';
 import { ItemCard } from '@/theme/ItemCard';
 import { SectionLabel } from '@/theme/SectionLabel';
-import { asEntry, type IssuerId } from './issuer';
+import { type IssuerId, useEntryGuard } from './issuer';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -22,6 +22,7 @@ interface Props {
 /** Each card starts an invoice with that month's flights already on it. */
 export function ReadyToBill({ issuerId, unbilled }: Props) {
   const contacts = useContacts();
+  const asEntry = useEntryGuard(issuerId);
   const [showsAll, setShowsAll] = useState(false);
   if (unbilled.length === 0) return null;
 
@@ -37,7 +38,7 @@ export function ReadyToBill({ issuerId, unbilled }: Props) {
           icon={operatorId ? BuildingsIcon : UsersIcon}
           title={operatorId ? nameOf(operatorId) : 'Passengers who pay by invoice'}
           detail={`${formatDate(month, 'month')} · ${countOf(count, 'flight')} · ${formatEuros(total)}`}
-          onPress={asEntry(issuerId, () =>
+          onPress={asEntry(() =>
             router.push({
               pathname: '/invoices/new',
               params: { issuerId, operatorId: operatorId ?? undefined, month },
