@@ -10,7 +10,7 @@ import { asIssuer, type IssuerCall } from './issuers';
 import { invoiceHead, wholeInvoice } from './reply';
 import { invoiceEvents, invoiceLines, invoices, type StoredInvoice } from './tables';
 
-export const listOrder = keyset<StoredInvoice>({
+const listOrder = keyset<StoredInvoice>({
   columns: [invoices.listedAt, invoices.id],
   positionOf: (invoice) => [invoice.listedAt, invoice.id],
   position: z.tuple([instant, id]),
