@@ -4,8 +4,6 @@ export default {
     'apps/mobile': {
       // Metro chooses between these twins, which no import names.
       entry: ['src/**/*.{native,web}.{ts,tsx}'],
-      // The camera's native peers, which are linked and never imported.
-      ignoreDependencies: ['react-native-nitro-image', 'react-native-nitro-modules'],
     },
     'apps/server': { entry: ['src/main.ts', 'src/adapters/recognition/recognition-process.ts'] },
     // moment-timezone runs on moment. Naming it here sets its version.
