@@ -40,6 +40,7 @@ test('a PDF is A4, and is shared under its own name', async () => {
     html: '<h1>Invoice</h1>',
     width: 595,
     height: 842,
+    textZoom: 100,
     margins: { top: 45, bottom: 45, left: 0, right: 0 },
   });
   expect(await inOutbox('2027-0001.pdf').text()).toBe('%PDF');

@@ -17,7 +17,8 @@ export interface PrintJob {
 
 /** Gives the address of the PDF. Phones only. */
 export async function makePdf({ html, name }: PrintJob) {
-  const { uri } = await printToFileAsync({ html, ...A4, margins });
+  // Without `textZoom`, Android would lay the page out in the phone's own text size.
+  const { uri } = await printToFileAsync({ html, ...A4, margins, textZoom: 100 });
   const file = outboxFile(`${name}.pdf`);
   await new File(uri).move(file);
   return file.uri;

@@ -7,6 +7,7 @@ import { Pill, type PillProps } from './Pill';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import type { PressHandler } from './use-press';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -24,6 +25,8 @@ interface Props {
 /** One entry of a list. */
 export function ItemCard({ title, detail, icon, amount, pill, trailing, ...props }: Props) {
   const hasFigures = Boolean(amount ?? pill);
+  const { cramped } = useRoom();
+  const square = icon && !cramped && <IconSquare icon={icon} tone={props.iconTone} />;
   return (
     <Card
       bare
@@ -31,8 +34,8 @@ export function ItemCard({ title, detail, icon, amount, pill, trailing, ...props
       onPress={props.onPress}
       accessibilityLabel={props.accessibilityLabel}
     >
-      {icon && <IconSquare icon={icon} tone={props.iconTone} />}
-      <View className={icon ? 'flex-1' : 'flex-1 pl-1'}>
+      {square}
+      <View className={square ? 'flex-1' : 'flex-1 pl-1'}>
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>

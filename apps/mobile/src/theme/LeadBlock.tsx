@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
+import { useRoom } from './use-room';
 
 export interface Fact {
   label: string;
@@ -15,15 +16,21 @@ interface Props {
   children?: ReactNode;
 }
 
+const DIGIT_WIDTH = 23;
+const MARGINS = 64;
+
 /** The one dark block at the top of a screen, with the figure that matters most there. */
 export function LeadBlock({ label, figure, facts = [], children }: Props) {
+  const { width, textScale } = useRoom();
+  // A sum of money must not break in two.
+  const fits = (figure?.length ?? 0) * DIGIT_WIDTH * textScale <= width - MARGINS;
   return (
     <View className="gap-2 rounded-lead bg-lead p-4 pt-5">
       <View accessible className="gap-1">
         <Text variant="label" colour="lead-label">
           {label}
         </Text>
-        <Text variant="figure" colour="on-lead">
+        <Text variant={fits ? 'figure' : 'title'} colour="on-lead">
           {figure ?? '—'}
         </Text>
       </View>

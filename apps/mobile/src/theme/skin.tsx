@@ -1,8 +1,9 @@
 import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
-import { Appearance, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { deviceStorage } from '@/adapters/storage';
+import { useSystemIsDark } from './system-skin';
 import { skins } from './tokens';
 
 export type SkinChoice = 'system' | keyof typeof skins;
@@ -19,10 +20,6 @@ export async function chooseSkin(choice: SkinChoice) {
   useSkinChoice.setState(choice);
   await stored.write(choice);
 }
-
-// Read once and then followed by event: in Chromium, a read just after a change swallows its event.
-const useSystemIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
-Appearance.addChangeListener(({ colorScheme }) => useSystemIsDark.setState(colorScheme === 'dark'));
 
 export function useSkinName() {
   const choice = useSkinChoice();

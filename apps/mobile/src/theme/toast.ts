@@ -11,7 +11,7 @@ interface Toast {
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Says what just happened. Give `undo` when it can be taken back. */
-export function showToast(message: string, options?: Pick<Toast, 'undo'>) {
+export function showToast(message: string, options?: Omit<Toast, 'message'>) {
   useToast.setState({ toast: { message, ...options } });
 }
 

@@ -9,12 +9,13 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useCompanyTools } from '@/modules/operators';
 import { Card } from '@/theme/Card';
 import { type Glyph, IconSquare } from '@/theme/Icon';
 import { ItemCard } from '@/theme/ItemCard';
 import { Text } from '@/theme/Text';
+import { useRoom } from '@/theme/use-room';
 
 interface Destination {
   label: string;
@@ -39,21 +40,21 @@ const OPERATORS: Destination = { label: 'Operators', href: '/operators', icon: B
 
 export function Destinations() {
   const tools = useCompanyTools();
-  const largeText = useWindowDimensions().fontScale > 1.15;
+  const { cramped } = useRoom();
   const own = DESTINATIONS.filter(({ needs }) => !needs || tools[needs]);
   // A solo pilot's Operators would be alone on its line, so it takes the line and explains itself.
   const tiles = tools.roster ? [...own, OPERATORS] : own;
 
   return (
-    <View role="navigation" className="gap-2">
+    <View role="navigation" className="gap-2 pt-2">
       <View className="flex-row flex-wrap gap-2">
         {tiles.map(({ label, href, icon }) => (
           <Card
             key={label}
             bare
             className={clsx(
-              'grow items-center gap-2 py-3 web:min-w-[5.5rem]',
-              largeText ? 'basis-[45%]' : 'basis-[30%]',
+              'grow items-center gap-2 py-3',
+              cramped ? 'basis-[45%]' : 'basis-[30%]',
             )}
             onPress={() => router.push(href)}
           >

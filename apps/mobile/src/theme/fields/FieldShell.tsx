@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill, type PillProps } from '../Pill';
 import { Text } from '../Text';
+import { useRoom } from '../use-room';
+
+/** Room for a price or a time. Fields side by side wrap before they get narrower. */
+const MIN_WIDTH = 88;
 
 interface ShellProps {
   label: string;
@@ -14,8 +18,9 @@ interface ShellProps {
 
 /** A label above a control, and its error or hint below. */
 export function FieldShell({ label, hint, error, className, children }: ShellProps) {
+  const { textScale } = useRoom();
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View className={clsx('gap-1.5', className)} style={{ minWidth: MIN_WIDTH * textScale }}>
       {label ? (
         <Text variant="label" aria-hidden>
           {label}
@@ -71,5 +76,5 @@ export function FieldPill({ pill }: { pill?: PillProps | null }) {
 
 /** Short fields side by side. Give each `className="flex-1"`. */
 export function FieldPair({ children }: { children: ReactNode }) {
-  return <View className="flex-row items-start gap-2">{children}</View>;
+  return <View className="flex-row flex-wrap items-start gap-x-2 gap-y-3">{children}</View>;
 }
