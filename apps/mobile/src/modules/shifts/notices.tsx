@@ -1,12 +1,13 @@
 import { pushApi } from '@tandem/core/api/push';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { useEffect, useState } from 'react';
+import { ExplainedError } from '@/adapters/explained-error';
 import { createLocalPush, type PushService } from '@/adapters/push';
 import { refresh, send } from '@/data/api';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
 import { Notice } from '@/theme/Notice';
-import { showToast } from '@/theme/toast';
+import { showFailure } from '@/theme/toast';
 
 const MESSAGE_CHECK_MS = 10_000;
 
@@ -25,7 +26,8 @@ export function useShiftNotices() {
   useEffect(() => {
     void push.register();
     return push.onMessage(({ body }) => {
-      showToast(body);
+      // As a failure, it gets the warning sign and stays longer.
+      showFailure(new ExplainedError(body));
       void refresh(shiftsApi.list, shiftsApi.next, shiftsApi.roster);
     });
   }, [push]);
