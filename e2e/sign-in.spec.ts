@@ -10,6 +10,20 @@ import { askForLink, lastMail, signInByCode } from './testing/sign-in';
 const newAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
 const storedToken = () => localStorage.getItem('token.v1');
 
+test('acceptance check 1: a fresh account has a 3-day trial and an empty logbook', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/');
+  await signInByCode(page, server, newAddress());
+  await field(page, 'Name').fill('Ana Kovač');
+  await button(page, 'Start').click();
+
+  await expect(button(page, /^Trial: 3 days left/)).toBeVisible();
+  await button(page, 'Logbook').click();
+  await expect(screenOf(page).getByText('No flights yet')).toBeVisible();
+});
+
 test('a mistyped address or code is explained beside its field', async ({ page, server }) => {
   await page.goto('/');
   await field(page, 'E-mail').fill('ana@example');

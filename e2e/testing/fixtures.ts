@@ -50,7 +50,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverSettings: [{}, { scope: 'worker', option: true }],
 
   weather: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here.
     async ({}, use) => {
       const source = await startWeatherSource();
       await use(source);

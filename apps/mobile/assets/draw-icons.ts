@@ -1,4 +1,5 @@
-// Redraws the pictures in this folder from the mark and the tokens: `npm run icons`.
+// Redraws the app's icons and splashes from the mark and the tokens: `npm run icons`.
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { mark } from '../src/theme/mark';
@@ -18,7 +19,7 @@ const { light, dark } = skins;
 const onAccent = { wing: light['on-accent'], crew: light['on-accent'] };
 const silhouette = { wing: light.paper, crew: light.paper };
 
-const pictures: Record<string, Picture> = {
+const pictures = {
   icon: { pixels: 1024, fill: 0.72, ...onAccent, ground: light.accent },
   // Android masks an adaptive icon down to a circle of 61% of its width.
   'adaptive-icon': { pixels: 1024, fill: 0.52, ...onAccent },
@@ -26,7 +27,7 @@ const pictures: Record<string, Picture> = {
   'splash-light': { pixels: 512, fill: 0.9, wing: light.accent, crew: light.ink },
   'splash-dark': { pixels: 512, fill: 0.9, wing: dark['accent-text'], crew: dark.ink },
   favicon: { pixels: 96, fill: 0.84, ...onAccent, ground: light.accent, cornerRadius: 22 },
-};
+} satisfies Record<string, Picture>;
 
 function svgOf({ pixels, fill, wing, crew, ground = 'none', cornerRadius = 0 }: Picture) {
   const lineWidth = pixels < 100 ? mark.lineWidth * 2 : mark.lineWidth;
@@ -45,4 +46,8 @@ for (const [name, picture] of Object.entries(pictures)) {
   void sharp(Buffer.from(svgOf(picture)))
     .png({ palette: true })
     .toFile(join(__dirname, `${name}.png`));
+}
+
+for (const name of ['splash-light', 'splash-dark'] as const) {
+  writeFileSync(join(__dirname, '../public', `${name}.svg`), svgOf(pictures[name]));
 }

@@ -18,6 +18,13 @@
       }
       #root {
         display: flex;
+        /* The splash, until the app covers it. */
+        background: url('/splash-light.svg') center / 140px no-repeat;
+      }
+      @media (prefers-color-scheme: dark) {
+        #root {
+          background-image: url('/splash-dark.svg');
+        }
       }
     </style>
   </head>

@@ -3,7 +3,3 @@ import * as Clipboard from 'expo-clipboard';
 export async function copyText(text: string) {
   await Clipboard.setStringAsync(text);
 }
-
-export function pasteText() {
-  return Clipboard.getStringAsync();
-}

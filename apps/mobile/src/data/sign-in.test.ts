@@ -11,7 +11,7 @@ import { endSignIn, onSignInEnd } from './ending';
 import { keepSignInFresh, restoreSignIn, signIn } from './sign-in';
 
 jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
-jest.mock('@/adapters/token', () => require('@/testing/account').keychainInMemory());
+jest.mock('@/adapters/token', () => jest.requireActual('@/testing/account').keychainInMemory());
 
 async function signInAs(id, expiresAt = undefined) {
   const jwt = tokenFor(id, expiresAt);
