@@ -45,8 +45,8 @@ test('an admin takes, confirms, assigns, edits and cancels a reservation', async
   await button(page, 'Save reservation').click();
   await expect(title(page, 'Giulia Rossi')).toBeVisible();
   await expect(shown('Assigned')).toBeVisible();
-  await button(page, 'Cancel').click();
   await button(page, 'Cancel reservation').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel reservation' }).click();
   await expect(button(page, 'Bring back')).toBeVisible();
 
   await button(page, 'Back').click();

@@ -95,7 +95,11 @@ export function ReservationScreen({ id }: { id: string }) {
       actions={
         <>
           {status !== 'cancelled' && (
-            <Button variant="secondary" label="Cancel" onPress={() => cancel(reservation)} />
+            <Button
+              variant="secondary"
+              label="Cancel reservation"
+              onPress={() => cancel(reservation)}
+            />
           )}
           <Button {...nextStep} />
         </>

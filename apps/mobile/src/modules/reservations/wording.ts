@@ -3,7 +3,7 @@ import type { PillProps } from '@/theme/Pill';
 
 export const STATUS_PILLS: Record<Reservation['status'], PillProps> = {
   new: { label: 'New', tone: 'warning' },
-  confirmed: { label: 'Confirmed', tone: 'accent' },
+  confirmed: { label: 'Confirmed' },
   assigned: { label: 'Assigned', tone: 'good' },
-  cancelled: { label: 'Cancelled' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
 };

@@ -1,13 +1,12 @@
 import { pushApi } from '@tandem/core/api/push';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { useEffect, useState } from 'react';
-import { ExplainedError } from '@/adapters/explained-error';
 import { createLocalPush, type PushService } from '@/adapters/push';
 import { refresh, send } from '@/data/api';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
 import { Notice } from '@/theme/Notice';
-import { showFailure } from '@/theme/toast';
+import { showToast } from '@/theme/toast';
 
 const MESSAGE_CHECK_MS = 10_000;
 
@@ -26,8 +25,7 @@ export function useShiftNotices() {
   useEffect(() => {
     void push.register();
     return push.onMessage(({ body }) => {
-      // As a failure, it gets the warning sign and stays longer.
-      showFailure(new ExplainedError(body));
+      showToast(body, { failed: true });
       void refresh(shiftsApi.list, shiftsApi.next, shiftsApi.roster);
     });
   }, [push]);
