@@ -31,7 +31,7 @@ const LONGEST = 40;
 const AMOUNT = /^ ?(,\d\d|EUR|CHF|GBP|USD|€|kg)/i;
 
 /** Mends 0 and O, and 1 and I, by the company they keep. */
-export function tidyNumber(text: string): string {
+function tidyNumber(text: string): string {
   return text
     .replace(/ ?([./-]) ?/g, '$1')
     .replace(/(?<=\d)[oO]+(?=\d)|(?<=[./-])[oO]+(?=\d\d)|o/g, (run) => '0'.repeat(run.length))
