@@ -11,18 +11,19 @@ export interface PdfViewProps {
 
 /** The very PDF that would be shared. A browser shows the page that it would print. */
 export function PdfView({ job, placeholder, onError }: PdfViewProps) {
-  const [uri, setUri] = useState<string>();
+  const [printed, setPrinted] = useState<{ html: string; uri: string }>();
   const { html } = job;
 
   useEffect(() => {
     // Under a name of its own, because sharing replaces the file with the invoice's name.
-    makePdf({ html, name: 'preview' }).then(setUri, onError);
+    makePdf({ html, name: 'preview' }).then((uri) => setPrinted({ html, uri }), onError);
   }, [html, onError]);
 
-  if (!uri) return placeholder;
+  // Every version has the same address, so only a fresh viewer shows a new one.
+  if (printed?.html !== html) return placeholder;
   return (
     <Pdf
-      source={{ uri }}
+      source={{ uri: printed.uri }}
       trustAllCerts={false}
       fitPolicy={0}
       style={{ flex: 1, backgroundColor: 'transparent' }}

@@ -38,3 +38,16 @@ test('reports a page that could not be printed', async () => {
   await waitFor(() => expect(onError).toHaveBeenCalledWith(failure));
   expect(Pdf).not.toHaveBeenCalled();
 });
+
+test('takes the old PDF away while a changed page is printed', async () => {
+  makePdf.mockResolvedValue('file:///cache/outbox/preview.pdf');
+  const onError = show();
+  await waitFor(() => expect(Pdf).toHaveBeenCalled());
+
+  const paid = { ...job, html: '<p>Plačano</p>' };
+  screen.rerender(<PdfView job={paid} placeholder={<Text>Wait</Text>} onError={onError} />);
+
+  expect(screen.getByText('Wait')).toBeTruthy();
+  await waitFor(() => expect(screen.queryByText('Wait')).toBeNull());
+  expect(makePdf).toHaveBeenLastCalledWith({ html: paid.html, name: 'preview' });
+});

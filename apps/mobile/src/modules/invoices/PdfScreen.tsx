@@ -46,7 +46,7 @@ export function PdfScreen({ id, kind }: { id: string; kind: PageKind }) {
       scroll={false}
       actions={<Button label="Share PDF" onPress={() => sharePage(invoice, kind)} />}
     >
-      <Preview key={invoice.status} invoice={invoice} kind={kind} />
+      <Preview invoice={invoice} kind={kind} />
     </Screen>
   );
 }

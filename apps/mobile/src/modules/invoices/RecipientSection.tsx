@@ -73,7 +73,6 @@ export function RecipientSection({ control, issuerId, overview, onChoose }: Prop
           title={name}
           detail={[addressLine(address), vatId].filter(Boolean).join(' · ')}
           trailing={<Icon icon={PencilSimpleIcon} colour="muted" />}
-          accessibilityLabel={`Edit the details of ${name}`}
           onPress={() => setIsOpen(true)}
         />
       )}
