@@ -8,8 +8,6 @@ import { unsentPill } from '@/modules/sync';
 import { ItemCard } from '@/theme/ItemCard';
 import { flightDetail, flightTitle } from './wording';
 
-export const openFlight = (id: string) => router.push(`/flights/${id}`);
-
 export function FlightCard({ flight, logbook }: { flight: Flight; logbook: Logbook }) {
   const unsent = logbook.unsent.get(flight.id);
   const reason = unsent?.refused?.refusal?.message;
@@ -21,7 +19,7 @@ export function FlightCard({ flight, logbook }: { flight: Flight; logbook: Logbo
       detail={[flightDetail(flight), reason].filter(Boolean).join('\n')}
       amount={formatEuros(earningsOf(flight))}
       pill={unsentPill(unsent) ?? (isBilled(flight) ? { label: 'Billed' } : null)}
-      onPress={() => openFlight(flight.id)}
+      onPress={() => router.push(`/flights/${flight.id}`)}
     />
   );
 }

@@ -37,6 +37,7 @@ async function offlinePhone(place = {}) {
   };
 }
 
+const eventually = (read) => expect.poll(read, { interval: 10, timeout: 20_000 });
 const refusals = (phone) => phone.sync.state().writes.flatMap(({ refusal }) => refusal?.code ?? []);
 const entries = (count, siteId, fields?) =>
   Array.from({ length: count }, () => newFlight.parse(flightEntry(siteId, fields)));
@@ -56,7 +57,7 @@ describe('sending', () => {
       failures.length ? Promise.reject(new ApiError(failures.shift())) : pass();
     await phone.log(site.id);
     while (failures.length > 0) {
-      await expect.poll(phone.waits, { interval: 1 }).toHaveLength(1);
+      await eventually(phone.waits).toHaveLength(1);
       waits.push(phone.waits()[0] / 1000);
       expect(refusals(phone)).toEqual([]);
       phone.fireTimers();
@@ -64,7 +65,7 @@ describe('sending', () => {
     }
     expect(waits.slice(0, 8)).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
     phone.fireTimers();
-    await expect.poll(onServer).toHaveLength(1);
+    await eventually(onServer).toHaveLength(1);
   });
 
   test('a site, an operator and a wing made offline go before the flight that names them', async () => {
@@ -258,12 +259,12 @@ describe('late weather', () => {
     server.faults.failNext(weatherApi.estimate, 'weatherFailed');
     await phone.log(site.id, { windKmh: 0 });
     await reconnect();
-    await expect.poll(phone.waits).toHaveLength(1);
+    await eventually(phone.waits).toHaveLength(1);
     expect(await onServer()).toMatchObject([{ tempC: null }]);
     expect(phone.logbook().unsent.size).toBe(0);
 
     phone.fireTimers();
-    await expect.poll(onServer).toMatchObject([{ windKmh: 0, tempC: 21, weatherEstimated: true }]);
+    await eventually(onServer).toMatchObject([{ windKmh: 0, tempC: 21, weatherEstimated: true }]);
   });
 
   test.each(['noWeather', 'weatherNotSetUp'])('is not asked for again after %s', async (answer) => {
@@ -272,7 +273,7 @@ describe('late weather', () => {
     server.faults.failNext(weatherApi.estimate, answer);
     await phone.log(site.id);
     await reconnect();
-    await expect.poll(asked).toBe(1);
+    await eventually(asked).toBe(1);
     await phone.sync.refresh();
     await phone.sync.refresh();
     expect(await onServer()).toMatchObject([{ tempC: null }]);

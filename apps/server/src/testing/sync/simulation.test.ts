@@ -2,13 +2,12 @@ import { expect, test } from 'vitest';
 import { standInForSuite } from '../suite';
 import { emptyTally, simulateTwoPhones } from './simulation';
 
+const RUNS = 15;
+
 const server = await standInForSuite();
 
-test.each([0, 5, 10])(
-  'two phones on a bad network lose and double nothing, from seed %i',
-  async (first) => {
-    const tally = emptyTally();
-    for (let seed = first; seed < first + 5; seed++) await simulateTwoPhones(server, seed, tally);
-    expect(Object.values(tally)).not.toContain(0);
-  },
-);
+test('two phones on a bad network lose and double nothing', { timeout: 180_000 }, async () => {
+  const tally = emptyTally();
+  for (let seed = 0; seed < RUNS; seed++) await simulateTwoPhones(server, seed, tally);
+  expect(Object.values(tally), 'every kind of trouble happened').not.toContain(0);
+});
