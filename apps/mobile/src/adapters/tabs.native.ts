@@ -4,6 +4,4 @@ export function inOneTabAtATime(_name: string, work: () => Promise<void>) {
   return work();
 }
 
-export function onStoredByAnotherTab(_listener: () => void) {
-  return () => {};
-}
+export const onStoredByAnotherTab: (listener: () => void) => () => void = () => () => {};
