@@ -24,7 +24,7 @@ test('the archive holds the log, and a flight that is still pending', async ({
 
   await button(page, 'Settings').click();
   const download = page.waitForEvent('download');
-  await button(page, 'Export all data').click();
+  await button(page, /^Export all data/).click();
   const files = unzipSync(await readFile(await (await download).path()));
   expect(strFromU8(files['flights.csv'])).toContain('Synced Guest');
   expect(strFromU8(files['flights-pending.csv'])).toContain('Waiting Guest');
@@ -39,7 +39,7 @@ test('deleting the account offers the export first, then clears server and devic
   await button(page, 'Settings').click();
   await button(page, 'Delete account').click();
   await expect(screenOf(page).getByText(/for 10 years/)).toBeVisible();
-  await expect(button(page, 'Export all data')).toBeVisible();
+  await expect(button(page, /^Export all data/)).toBeVisible();
   await snap(page, 'delete-account');
 
   await deleteAccount(page);

@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { Button } from '@/theme/Button';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState } from 'react';
 import { ItemCard } from '@/theme/ItemCard';
 import { exportAllData } from './export-all';
 
-export function ExportAllButton() {
+export function ExportAllCard() {
+  const [packing, setPacking] = useState(false);
   return (
-    <Button
-      variant="secondary"
+    <ItemCard
       icon={DownloadSimpleIcon}
-      label="Export all data"
-      onPress={exportAllData}
+      title="Export all data"
+      detail={packing ? 'Packing the archive…' : 'Flights, invoices, documents and scans'}
+      onPress={() => {
+        setPacking(true);
+        return exportAllData().finally(() => setPacking(false));
+      }}
     />
   );
 }
@@ -19,13 +23,13 @@ export function ExportAllButton() {
 export function AccountActions() {
   return (
     <>
+      <ExportAllCard />
       <ItemCard
         icon={TrashIcon}
         iconTone="danger"
         title="Delete account"
         onPress={() => router.push('/settings/delete-account')}
       />
-      <ExportAllButton />
     </>
   );
 }

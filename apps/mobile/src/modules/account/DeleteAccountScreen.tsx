@@ -11,7 +11,7 @@ import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { Text } from '@/theme/Text';
-import { ExportAllButton } from './AccountActions';
+import { ExportAllCard } from './AccountActions';
 
 export function DeleteAccountScreen() {
   const [soleAdminProblem, setSoleAdminProblem] = useState<string | null>(null);
@@ -49,9 +49,9 @@ export function DeleteAccountScreen() {
       <Notice
         tone="warning"
         title="Export first"
-        message="The law requires you to keep the invoices that you issued for 10 years. The export holds them, with your flights, documents and scans."
+        message="The law requires you to keep the invoices that you issued for 10 years. The export holds them."
       />
-      <ExportAllButton />
+      <ExportAllCard />
 
       <SectionLabel>What goes</SectionLabel>
       <Card>
