@@ -67,7 +67,7 @@ test("an admin switches between the operator's figures and their own", async ({
 
   await page.goto(`/statistics?operatorId=${operatorId}`);
   await expect(cellsOf(page, 'Pilots', 'Bor Šturm')).toHaveText(['Bor Šturm', '200', '€34,000.00']);
-  await expect(screenOf(page).getByText('−33%')).toBeVisible();
+  await expect(screenOf(page).getByText('Same days of 2026+14.9%')).toBeVisible();
   await snap(page, 'statistics');
   await expectAccessible(page);
   await page.getByRole('table', { name: 'Passenger origin' }).scrollIntoViewIfNeeded();

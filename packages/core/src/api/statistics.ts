@@ -51,7 +51,13 @@ export const statisticsApi = {
     summary: "The pilot's figures, or an operator's for its admins. With no dates, of every flight",
     access: 'signedIn',
     query: z
-      .object({ from: isoDate.optional(), to: isoDate.optional(), operatorId: id.optional() })
+      .object({
+        from: isoDate.optional(),
+        to: isoDate.optional(),
+        operatorId: id.optional(),
+        /** Compares a period that is still running with only as much of the previous one. */
+        soFar: z.stringbool().optional(),
+      })
       .refine(({ from, to }) => !from || !to || from <= to, {
         path: ['to'],
         error: 'The period ends before it starts',

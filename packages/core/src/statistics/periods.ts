@@ -24,12 +24,18 @@ export function calendarPeriod(length: PeriodLength, date: IsoDate, offset = 0):
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
-/** Whole months compare with as many months before them, and any other period with as many days. */
-export function previousPeriod(period: DateRange): DateRange {
-  const from = isWholeMonths(period)
-    ? addMonths(period.from, -countMonths(period))
-    : addDays(period.from, -1 - daysBetween(period.from, period.to));
-  return { from, to: addDays(period.from, -1) };
+/**
+ * Whole months compare with as many months before them, and any other period with as many days.
+ * While `today` has yet to reach the period's end, the previous one stops at the same point.
+ */
+export function previousPeriod(period: DateRange, today?: IsoDate): DateRange {
+  const { from, to } = period;
+  const earlier = (date: IsoDate) =>
+    isWholeMonths(period)
+      ? addMonths(date, -countMonths(period))
+      : addDays(date, -1 - daysBetween(from, to));
+  const isRunning = today !== undefined && from <= today && today < to;
+  return { from: earlier(from), to: isRunning ? earlier(today) : addDays(from, -1) };
 }
 
 /** Each `YYYY-MM` that the period touches. */

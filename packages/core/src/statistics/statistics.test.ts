@@ -19,6 +19,20 @@ test.each([
   expect(previousPeriod({ from, to })).toEqual({ from: previousFrom, to: previousTo });
 });
 
+test.each([
+  ['year', '2027-07-22', '2026-07-22'],
+  ['year', '2028-02-29', '2027-02-28'],
+  ['month', '2027-07-01', '2027-06-01'],
+  ['month', '2027-03-30', '2027-02-28'],
+  ['month', '2027-02-28', '2027-01-31'],
+])('the %s that is running on %s is compared up to %s', (length, today, to) => {
+  expect(previousPeriod(calendarPeriod(length, today), today).to).toBe(to);
+});
+
+test('a period that is over is compared with the whole of the previous one', () => {
+  expect(previousPeriod(YEAR, '2028-07-22')).toEqual(previousPeriod(YEAR));
+});
+
 test('stepping back from the 31st skips no month', () => {
   expect(calendarPeriod('month', '2028-03-31', -1)).toEqual({
     from: '2028-02-01',

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { FlownDay, Statistics, Tally } from '../api/statistics';
 import { daysBetween, monthOf, weekdayOf, type DateRange } from '../dates';
 import { sumAmounts, toAmount, type Amount } from '../money';
-import { counterpartMonths, monthsOf, previousPeriod } from './periods';
+import { counterpartMonths, monthsOf } from './periods';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -60,7 +60,7 @@ function longestRun(days: readonly FlownDay[]): Statistics['longestRun'] {
 const mostFlightsFirst = <Entry extends Tally>(entries: readonly Entry[]) =>
   [...entries].sort((a, b) => b.flights - a.flights || Number(b.revenue) - Number(a.revenue));
 
-interface Sums extends Pick<Statistics, 'sources' | 'pilots'> {
+interface Sums extends Pick<Statistics, 'sources' | 'pilots' | 'previousPeriod'> {
   /** One entry for each date with a flight, in any order. */
   days: readonly FlownDay[];
   previousDays: readonly FlownDay[];
@@ -78,7 +78,7 @@ export function summarise(period: DateRange, sums: Sums): Statistics {
   return {
     ...period,
     ...compare(months, sumAmounts(months.map((month) => month.previousRevenue))),
-    previousPeriod: previousPeriod(period),
+    previousPeriod: sums.previousPeriod,
     flownDays: days.length,
     months,
     weekdays: weekdayAverages(days),

@@ -1,5 +1,5 @@
 import type { Statistics, Tally } from '@tandem/core/api/statistics';
-import { formatDate } from '@tandem/core/dates';
+import { daysBetween, formatDate } from '@tandem/core/dates';
 import { SOURCE_LABELS } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import { formatChange, type PeriodLength, periodName, weekdayName } from '@tandem/core/statistics';
@@ -29,7 +29,10 @@ function TableSection(table: ComponentProps<typeof FigureTable>) {
 export function Figures({ statistics, length }: { statistics: Statistics; length: PeriodLength }) {
   const { months, weekdays, pilots, sources } = statistics;
   const name = periodName(length, statistics);
-  const previousName = periodName(length, statistics.previousPeriod);
+  const { previousPeriod } = statistics;
+  const isPartial = daysBetween(previousPeriod.to, statistics.from) > 1;
+  const previousName = periodName(length, previousPeriod);
+  const sameDays = isPartial && `Same days of ${previousName}`;
 
   return (
     <>
@@ -37,7 +40,7 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
         label={`Revenue · ${name}`}
         figure={formatEuros(statistics.revenue)}
         facts={[
-          { label: `Against ${previousName}`, value: formatChange(statistics.change) },
+          { label: sameDays || `Against ${previousName}`, value: formatChange(statistics.change) },
           { label: 'Flights', value: String(statistics.flights) },
           { label: 'Days flown', value: String(statistics.flownDays) },
         ]}
@@ -45,7 +48,7 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
 
       <SectionLabel>Revenue by month</SectionLabel>
       <Card>
-        <RevenueBars months={months} periodName={name} previousName={previousName} />
+        <RevenueBars months={months} periodName={name} previousName={sameDays || previousName} />
         <FigureTable
           label="Revenue by month"
           heads={['Month', 'Revenue', 'Change']}

@@ -25,7 +25,7 @@ export function StatisticsScreen({ operatorId }: { operatorId?: string }) {
 
   const statistics = useApi(
     statisticsApi.get,
-    { query: { ...period, operatorId: company?.id } },
+    { query: { ...period, operatorId: company?.id, soFar: 'true' } },
     { persist: choice.offset === 0 },
   );
   const hasPending = usePendingCount() > 0;

@@ -1,4 +1,5 @@
 import { statisticsApi } from '@tandem/core/api/statistics';
+import { localDate } from '@tandem/core/dates';
 import { previousPeriod, summarise } from '@tandem/core/statistics';
 import type { Api } from '../../http/api';
 import { closePeriod, scopeOf, sumByDay, sumPeriod } from './queries';
@@ -7,9 +8,12 @@ export function statisticsRoutes(api: Api): void {
   api.serve(statisticsApi.get, async (call) => {
     const scope = scopeOf(call, call.query.operatorId);
     const period = await closePeriod(call, scope, call.query);
+    const today = localDate(call.now, call.caller.profile.timezone);
+    const previous = previousPeriod(period, call.query.soFar ? today : undefined);
     return summarise(period, {
       ...(await sumPeriod(call, scope, period)),
-      previousDays: await sumByDay(call, scope, previousPeriod(period)),
+      previousPeriod: previous,
+      previousDays: await sumByDay(call, scope, previous),
     });
   });
 }
