@@ -211,7 +211,7 @@ test("two tabs keep, show and send each other's flights", async ({ page, context
   await Promise.all([openToday(page), openToday(tab)]);
   await loseSignal(page);
   await Promise.all([repeat(page, 2), repeat(tab, 1)]);
-  await expect(badges(tab, 'Pending')).toHaveCount(3);
+  await expect(screenOf(tab).getByText('3 pending')).toBeVisible();
   await page.close();
   await regainSignal(tab);
   await expect(badges(tab, 'Pending')).toHaveCount(0);

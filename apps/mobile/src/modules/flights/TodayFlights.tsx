@@ -1,3 +1,5 @@
+import type { Flight } from '@tandem/core/api/flights';
+import type { Logbook } from '@tandem/core/sync';
 import { useState } from 'react';
 import { useLogbookQuery } from '@/modules/sync';
 import { Button } from '@/theme/Button';
@@ -6,9 +8,18 @@ import { Text } from '@/theme/Text';
 import { FlightCard } from './FlightCard';
 import { RefusedNotice } from './RefusedNotice';
 import { useTodaysFlights } from './today';
+import { joined } from './wording';
 
 /** More would push the destinations out of sight. */
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
+
+/** Counts the flights that are folded away too. */
+function unsentSummary(flights: Flight[], { unsent }: Logbook) {
+  const waiting = flights.flatMap(({ id }) => unsent.get(id) ?? []);
+  const refused = waiting.filter((each) => each.refused).length;
+  const pending = waiting.length - refused;
+  return joined(pending > 0 && `${pending} pending`, refused > 0 && `${refused} refused`);
+}
 
 export function TodayFlights() {
   const { data: logbook, error } = useLogbookQuery();
@@ -18,7 +29,9 @@ export function TodayFlights() {
   return (
     <>
       <RefusedNotice />
-      <SectionLabel>Today’s flights</SectionLabel>
+      <SectionLabel aside={logbook && unsentSummary(flights, logbook)}>
+        Today’s flights
+      </SectionLabel>
       {flights.length === 0 && (
         <Text colour="muted" className="pb-2">
           {logbook ? 'None yet. Log one after you land, signal or not.' : whileUnknown}
