@@ -11,7 +11,7 @@ async function administer(serverUrl: string, statement: string): Promise<void> {
 }
 
 /** An empty database on the PostgreSQL server at `serverUrl`. */
-export async function createPostgresDatabase(serverUrl: string) {
+async function createPostgresDatabase(serverUrl: string) {
   const name = `tandem_test_${randomUUID().replaceAll('-', '')}`;
   await administer(serverUrl, `create database ${name}`);
   return {
