@@ -36,7 +36,7 @@ export function ItemCard({ title, detail, icon, amount, pill, trailing, ...props
     >
       {square}
       <View className={square ? 'flex-1' : 'flex-1 pl-1'}>
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={cramped ? 6 : 3}>
           {title}
         </Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
