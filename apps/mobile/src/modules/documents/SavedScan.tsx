@@ -10,7 +10,13 @@ export function SavedScan({ document, side }: { document: PilotDocument; side: S
   const { data, error } = useScan(document, side);
   if (data) {
     return (
-      <Image alt={`Scan of the ${side}`} source={data} resizeMode="contain" style={{ flex: 1 }} />
+      <Image
+        accessible
+        aria-label={`Scan of the ${side}`}
+        source={data}
+        resizeMode="contain"
+        style={{ flex: 1 }}
+      />
     );
   }
   if (!error) return <Spinner />;

@@ -73,7 +73,8 @@ function ZoomedScan({ document, side }: { document: PilotDocument; side: Side })
       {data && room ? (
         <ResumableZoom maxScale={6}>
           <Image
-            alt={`Scan of the ${side}`}
+            accessible
+            aria-label={`Scan of the ${side}`}
             source={data}
             resizeMode="contain"
             // Android would otherwise decode it at the screen's size, which blurs when zoomed.

@@ -24,7 +24,7 @@ onSignInEnd(async (accountId, ending) => {
 });
 
 /** Sends what waits, and keeps the calendar and the phone's scans in step with the documents. */
-export function useWaitingDocuments() {
+export function useDocumentUpkeep() {
   const { id } = useProfile();
   const { data: documents, dataUpdatedAt } = useDocuments();
 

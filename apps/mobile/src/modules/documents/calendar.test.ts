@@ -1,0 +1,143 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Calendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import { shareFile } from '@/adapters/files';
+import { useAccount } from '@/data/account';
+import {
+  addToCalendar,
+  chooseCalendar,
+  entryOf,
+  followDocuments,
+  useCalendarRecord,
+} from './calendar';
+
+jest.mock('expo-calendar/legacy', () => require('../../testing/phone-calendar'));
+jest.mock('@/adapters/files', () => ({ shareFile: jest.fn() }));
+
+const { phone } = Calendar;
+const medical = {
+  id: 'first-medical',
+  seriesId: 'first-medical',
+  type: 'medical',
+  title: '',
+  number: 'SVN.MED.40817',
+  expiresOn: '2027-03-31',
+  createdAt: '2025-03-31T10:00:00.000Z',
+};
+const renewal = { ...medical, id: 'second', expiresOn: '2029-03-31', createdAt: '2027-03-01' };
+
+const agenda = () =>
+  [...phone.events.values()]
+    .filter(({ deleted }) => !deleted)
+    .map((one) => `${one.calendarId} ${one.startDate.toISOString().slice(0, 10)} ${one.title}`);
+const isInCalendar = (document) => entryOf(useCalendarRecord.getState(), document) !== undefined;
+
+beforeEach(async () => {
+  Platform.OS = 'android';
+  Calendar.resetPhone();
+  await AsyncStorage.clear();
+  useAccount.setState({ profile: { id: 'ana' } });
+});
+
+test('two taps at once make one event, which leaves out the number', async () => {
+  await Promise.all([addToCalendar([medical]), addToCalendar([medical])]);
+
+  expect(agenda()).toEqual(['home 2027-03-31 Medical expires']);
+  expect(JSON.stringify([...phone.events.values()])).not.toContain('40817');
+  expect(isInCalendar(medical)).toBe(true);
+});
+
+test.each([
+  ['is gone', () => phone.events.clear()],
+  ['is only marked deleted', () => (phone.events.get('1').deleted = true)],
+])('an event that %s is offered again, and made again', async (_how, deleteByHand) => {
+  await addToCalendar([medical]);
+  deleteByHand();
+
+  await followDocuments([medical]);
+  expect([agenda(), isInCalendar(medical)]).toEqual([[], false]);
+
+  await addToCalendar([medical]);
+  expect(agenda()).toEqual(['home 2027-03-31 Medical expires']);
+});
+
+test('a new date and a renewal move the event, and a deletion removes it', async () => {
+  await addToCalendar([medical]);
+
+  await followDocuments([{ ...medical, expiresOn: '2027-06-30', title: 'Class 2' }]);
+  expect(agenda()).toEqual(['home 2027-06-30 Class 2 expires']);
+  await followDocuments([medical, renewal]);
+  expect(agenda()).toEqual(['home 2029-03-31 Medical expires']);
+  expect(Calendar.createEventAsync).toHaveBeenCalledTimes(1);
+
+  await followDocuments([]);
+  expect(agenda()).toEqual([]);
+});
+
+test('an id from another phone is never used on the event that has it here', async () => {
+  await addToCalendar([medical]);
+  const dentist = { title: 'Dentist', notes: null, startDate: new Date('2027-03-31T09:00Z') };
+  Calendar.resetPhone();
+  await Calendar.createEventAsync('home', dentist);
+
+  await followDocuments([medical, renewal]);
+  await followDocuments([]);
+
+  expect(agenda()).toEqual(['home 2027-03-31 Dentist']);
+  expect(Calendar.updateEventAsync).not.toHaveBeenCalled();
+});
+
+test('a second phone that shares the calendar finds the event instead of adding one', async () => {
+  await addToCalendar([medical]);
+  await AsyncStorage.clear();
+
+  await addToCalendar([medical]);
+
+  expect(agenda()).toHaveLength(1);
+});
+
+test('another account on the phone leaves these events alone', async () => {
+  await addToCalendar([medical]);
+  useAccount.setState({ profile: { id: 'bor' } });
+
+  await followDocuments([]);
+
+  expect([agenda().length, isInCalendar(medical)]).toEqual([1, false]);
+});
+
+test('choosing a calendar moves the events there, and later ones follow', async () => {
+  await addToCalendar([medical]);
+
+  await chooseCalendar({ id: 'work', name: 'Work' });
+  await addToCalendar([{ ...medical, id: 'policy', seriesId: 'policy', type: 'insurance' }]);
+
+  expect(agenda()).toEqual([
+    'work 2027-03-31 Medical expires',
+    'work 2027-03-31 Insurance expires',
+  ]);
+});
+
+test('without access nothing is written, and a change waits until it is back', async () => {
+  await addToCalendar([medical]);
+  phone.granted = false;
+
+  expect(await addToCalendar([renewal])).toBe('denied');
+  await followDocuments([medical, renewal]);
+  expect([agenda(), isInCalendar(renewal)]).toEqual([['home 2027-03-31 Medical expires'], false]);
+
+  phone.granted = true;
+  await followDocuments([medical, renewal]);
+  expect(agenda()).toEqual(['home 2029-03-31 Medical expires']);
+});
+
+test('with no writable calendar the event leaves as a file', async () => {
+  phone.calendars = phone.calendars.slice(0, 1);
+
+  expect(await addToCalendar([medical])).toBe('asFile');
+
+  expect(shareFile).toHaveBeenCalledWith({
+    name: 'expiry-dates.ics',
+    mediaType: 'text/calendar',
+    content: expect.stringContaining('DTSTART;VALUE=DATE:20270331'),
+  });
+});
