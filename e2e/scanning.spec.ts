@@ -57,6 +57,7 @@ test('acceptance check 7: a scanned medical becomes an all-day event, in four ta
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('only with your consent');
+  await expect(page.getByRole('alert')).toBeInViewport();
   await snap(page, 'consent');
   await page.getByRole('switch').click();
   await button(page, 'Save').click();
@@ -161,7 +162,7 @@ test('glare gets its own hint and no date, and a retake mends it', async ({ page
   expect(await documentsOf(pilot)).toMatchObject([{ expiresOn: null }]);
 });
 
-test('with the reader busy and a reply lost, typing still gives one document', async ({
+test('with the reader busy and a save that breaks off, typing still gives one document', async ({
   page,
   pilot,
   server,
@@ -222,6 +223,7 @@ test('a waiting photo leaves at sign-out', async ({ page, pilot }) => {
   await button(page, 'Take the photo').click();
   await button(page, 'Back').click();
   await expect(screenOf(page).getByText('Not saved')).toBeVisible();
+  expect(await documentsOf(pilot)).toEqual([]);
   expect(await waitingPhotos(page)).toBe(1);
 
   await page.goto('/settings');
@@ -230,7 +232,6 @@ test('a waiting photo leaves at sign-out', async ({ page, pilot }) => {
 
   await expect.poll(() => waitingPhotos(page)).toBe(0);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('drafts');
-  expect(await documentsOf(pilot)).toEqual([]);
 });
 
 test.describe('with the camera denied', () => {

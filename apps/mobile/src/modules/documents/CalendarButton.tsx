@@ -14,7 +14,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
 
 const DONE = {
   added: 'Added to your calendar, with reminders',
-  asFile: 'Open the calendar file to finish adding it',
+  asFile: 'Open the file to add it to a calendar',
 };
 
 export function CalendarButton({ documents, ...button }: Props) {

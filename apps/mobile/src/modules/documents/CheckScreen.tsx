@@ -1,13 +1,10 @@
 import { DOCUMENT_TYPE_LABELS } from '@tandem/core/documents';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
 import { confirm } from '@/theme/confirm';
 import { optionsOf } from '@/theme/fields/choice';
 import { PickerField } from '@/theme/fields/PickerField';
 import { SwitchField } from '@/theme/fields/SwitchField';
 import { TextField } from '@/theme/fields/TextField';
-import { IconButton } from '@/theme/IconButton';
 import { goBack } from '@/theme/navigation';
 import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
@@ -49,11 +46,20 @@ export function CheckScreen({ draft }: { draft: Draft }) {
       problem={form.problem}
       tools={
         hasWork(draft) && (
-          <IconButton icon={TrashIcon} label="Discard" onPress={() => askAndDiscard(draft)} />
+          <Button compact variant="quiet" label="Discard" onPress={() => askAndDiscard(draft)} />
         )
       }
       actions={
         <>
+          {values.type === 'medical' && !form.hasConsented && (
+            <SwitchField
+              control={control}
+              name="consents"
+              label="I consent to my medicals being kept"
+              hint="This is health data, kept on the logbook's server for you alone. Withdrawing, in Documents, deletes it."
+              className="w-full border-t border-line px-1"
+            />
+          )}
           {scanned && (
             <Button
               variant="secondary"
@@ -86,16 +92,6 @@ export function CheckScreen({ draft }: { draft: Draft }) {
         onEdit={() => claim('number')}
       />
       <ExpiryField draft={draft} form={form} reading={reading} />
-      {values.type === 'medical' && !form.hasConsented && (
-        <Card>
-          <SwitchField
-            control={control}
-            name="consents"
-            label="I consent to my medicals being kept"
-            hint="A medical is health data. It is kept on the logbook's server, for you alone. You can withdraw in Documents at any time, which deletes it."
-          />
-        </Card>
-      )}
       <TextField
         control={control}
         name="title"

@@ -33,7 +33,7 @@ export function DraftSides({ draft, isReading }: { draft: Draft; isReading: bool
 
   return (
     <Card bare className="p-3">
-      <View className={`flex-row gap-2 ${photos.length > 0 || draft.isEdit ? 'h-36' : 'h-20'}`}>
+      <View className={`flex-row gap-2 ${photos.length > 0 || draft.isEdit ? 'h-32' : 'h-20'}`}>
         {SIDES.map((side) => (
           <SideSlot key={side} draft={draft} side={side} />
         ))}

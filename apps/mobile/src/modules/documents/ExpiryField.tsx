@@ -75,7 +75,7 @@ function DateCutOut({ draft, date }: { draft: Draft; date: string | undefined })
     const box = photo?.reading?.choices.find((choice) => choice.date === date)?.box;
     if (!photo?.reading || !box) continue;
     return (
-      <View role="img" aria-label="Where the date was read" className="h-20">
+      <View role="img" aria-label="Where the date was read" className="h-[72px]">
         <PhotoWindow
           photo={photo}
           rotation={photo.reading.rotation}

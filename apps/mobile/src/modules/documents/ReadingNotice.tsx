@@ -16,7 +16,6 @@ export function ReadingNotice({ draft, reader }: { draft: Draft; reader: DraftRe
   if (reader.needsAgreement) {
     return (
       <Notice
-        tone="accent"
         icon={ScanIcon}
         title="Fill in the form from the photo?"
         message="Your photos, a medical's too, go to the logbook's own server to be read. It keeps nothing until you save. You are asked only once."

@@ -32,7 +32,6 @@ export function RenewalNotice({ draft, form }: { draft: Draft; form: DraftForm }
   }
   return (
     <Notice
-      tone="accent"
       icon={ArrowsClockwiseIcon}
       title="You already have this number"
       message={`${documentName(match)} · ${describeValidity(match)}`}

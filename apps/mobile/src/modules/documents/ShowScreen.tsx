@@ -4,7 +4,6 @@ import { Redirect } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useState } from 'react';
 import { Image, View } from 'react-native';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
 import type { PhotoSize } from '@/adapters/photos';
 import { Chips } from '@/theme/Chips';
 import { describeFailure } from '@/theme/failure';
@@ -12,6 +11,7 @@ import { IconButton } from '@/theme/IconButton';
 import { Spinner } from '@/theme/Loaded';
 import { Notice } from '@/theme/Notice';
 import { Text } from '@/theme/Text';
+import { Zoomable } from '@/theme/Zoomable';
 import { NightScreen } from './NightScreen';
 import { scannedSides, shareAsPdf, useScan } from './saved-scans';
 import { useDocuments } from './use-documents';
@@ -71,7 +71,7 @@ function ZoomedScan({ document, side }: { document: PilotDocument; side: Side })
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {data && room ? (
-        <ResumableZoom maxScale={6}>
+        <Zoomable>
           <Image
             accessible
             aria-label={`Scan of the ${side}`}
@@ -81,7 +81,7 @@ function ZoomedScan({ document, side }: { document: PilotDocument; side: Side })
             resizeMethod="scale"
             style={{ width: room.width, height: room.height }}
           />
-        </ResumableZoom>
+        </Zoomable>
       ) : (
         <Spinner />
       )}

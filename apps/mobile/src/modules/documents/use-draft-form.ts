@@ -66,7 +66,7 @@ export function useDraftForm(draft: Draft, reading: Reading | null) {
       const value = read[name];
       if (value === undefined) continue;
       setValue(name, value);
-      if (value) clearErrors(name);
+      if (value) clearErrors(name === 'noExpiry' ? 'expiresOn' : name);
     }
   }, [id, reading, setValue, clearErrors]);
 

@@ -5,6 +5,8 @@ import { countOf } from '@tandem/core/fields';
 import { now } from '@/data/clock';
 import type { Fact } from '@/theme/LeadBlock';
 
+const DAYS_IN_A_MONTH = 365.25 / 12;
+
 export function describeValidity({ expiresOn }: PilotDocument) {
   return expiresOn ? `until ${formatDate(expiresOn, 'short')}` : 'no expiry';
 }
@@ -12,7 +14,11 @@ export function describeValidity({ expiresOn }: PilotDocument) {
 export function daysLeftFigure(daysLeft: number | null) {
   if (daysLeft === null) return 'No expiry';
   if (daysLeft < 0) return 'Expired';
-  return daysLeft === 0 ? 'Last day' : countOf(daysLeft, 'day');
+  if (daysLeft === 0) return 'Last day';
+  if (daysLeft < 100) return countOf(daysLeft, 'day');
+  // Rounded down, so that it never promises more time than there is.
+  const months = Math.floor(daysLeft / DAYS_IN_A_MONTH);
+  return months < 24 ? countOf(months, 'month') : countOf(Math.floor(months / 12), 'year');
 }
 
 export function expiryFacts(document: PilotDocument, timezone: string): Fact[] {
