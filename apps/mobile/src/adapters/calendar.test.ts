@@ -2,7 +2,7 @@ import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { deviceCalendar } from './calendar.native';
 
-jest.mock('expo-calendar/legacy', () => require('../testing/phone-calendar'));
+jest.mock('expo-calendar/legacy', () => jest.requireActual('../testing/phone-calendar'));
 
 const event = { key: 'k', date: '2027-03-31', title: 'Medical expires', notes: 'Reference k' };
 const common = { title: event.title, notes: event.notes, allDay: true, availability: 'free' };

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notifier } from './notifications.native';
 
-jest.mock('expo-notifications', () => require('../testing/phone-notifications'));
+jest.mock('expo-notifications', () => jest.requireActual('../testing/phone-notifications'));
 
 const planned = (id, firesAt = '2099-03-11T08:00:00.000Z') => ({
   id,

@@ -54,7 +54,9 @@ export function photoShelf(accountId: string, kind: ShelfKind): PhotoShelf {
     async find(name) {
       const uri = addresses.get(prefix + name);
       if (uri) return { uri };
-      const blob = await inStore<Blob | undefined>((store) => store.get(prefix + name));
+      const blob = await inStore(
+        (store) => store.get(prefix + name) as IDBRequest<Blob | undefined>,
+      );
       return blob && addressFor(prefix + name, blob);
     },
 

@@ -8,7 +8,7 @@ import { useReviewReminder } from '@/modules/reviews';
 import { NotificationsBanner, useAlertSchedule } from '.';
 import { useNotificationPermission } from './permission';
 
-jest.mock('expo-notifications', () => require('../../testing/phone-notifications'));
+jest.mock('expo-notifications', () => jest.requireActual('../../testing/phone-notifications'));
 jest.mock('@/modules/documents', () => ({ useDocuments: jest.fn() }));
 jest.mock('@/modules/equipment', () => ({ useInspectedEquipment: jest.fn() }));
 jest.mock('@/modules/reviews', () => ({ useReviewReminder: jest.fn() }));

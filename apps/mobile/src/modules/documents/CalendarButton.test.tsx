@@ -3,7 +3,7 @@ import * as Calendar from 'expo-calendar/legacy';
 import { openSettings } from 'expo-linking';
 import { CalendarButton } from './CalendarButton';
 
-jest.mock('expo-calendar/legacy', () => require('../../testing/phone-calendar'));
+jest.mock('expo-calendar/legacy', () => jest.requireActual('../../testing/phone-calendar'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 test('denied access is explained, with a way to the settings', async () => {

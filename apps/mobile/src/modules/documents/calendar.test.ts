@@ -11,7 +11,7 @@ import {
   useCalendarRecord,
 } from './calendar';
 
-jest.mock('expo-calendar/legacy', () => require('../../testing/phone-calendar'));
+jest.mock('expo-calendar/legacy', () => jest.requireActual('../../testing/phone-calendar'));
 jest.mock('@/adapters/files', () => ({ shareFile: jest.fn() }));
 
 const { phone } = Calendar;

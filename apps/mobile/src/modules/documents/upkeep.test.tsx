@@ -15,7 +15,7 @@ import { saveDraft, sendPendingDrafts } from './saving';
 import { useDocumentUpkeep } from './upkeep';
 
 jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
-jest.mock('@/adapters/token', () => require('@/testing/account').keychainInMemory());
+jest.mock('@/adapters/token', () => jest.requireActual('@/testing/account').keychainInMemory());
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const fields = { type: 'licence', title: '', number: 'SI-JP-2741', expiresOn: '2031-03-31' };
