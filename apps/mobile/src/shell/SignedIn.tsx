@@ -6,7 +6,7 @@ import { refresh } from '@/data/api';
 import { persisterFor } from '@/data/cache';
 import { keepSignInFresh } from '@/data/sign-in';
 import { useAlertSchedule } from '@/modules/alerts';
-import { useWaitingDocuments } from '@/modules/documents';
+import { useDocumentUpkeep } from '@/modules/documents';
 import { useLogbookSync } from '@/modules/flights';
 import { useShiftNotices } from '@/modules/shifts';
 import { ScreenStack } from './ScreenStack';
@@ -26,7 +26,7 @@ export function SignedIn() {
 
 function BackgroundWork({ accountId }: { accountId: string }) {
   useLogbookSync();
-  useWaitingDocuments();
+  useDocumentUpkeep();
   useAlertSchedule();
   useShiftNotices();
 

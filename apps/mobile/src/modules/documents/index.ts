@@ -1,4 +1,4 @@
 export { DOCUMENT_ICONS } from './icons';
 export { useDocuments } from './use-documents';
 export { useDraftCount } from './drafts';
-export { useDocumentUpkeep as useWaitingDocuments } from './upkeep';
+export { useDocumentUpkeep } from './upkeep';
