@@ -39,6 +39,8 @@ const WORD_GAP = 0.55;
 const PROSE_WORDS = 5;
 const PROSE_LETTERS = 40;
 const LONGEST_LABEL = 66;
+/** A line that ends in a short word, the day of a date or a sign for "number" goes on below. */
+const BREAKS_OFF = /( \p{Ll}{1,3}|\D\d\d?\.?|[ -](?:[Nn]\.?[°º]|[Nn][or]?\.|[sš]t\.|br\.))$/u;
 
 const heightOf = (glyphs: readonly Glyph[]) => mean(glyphs.map(({ height }) => height));
 const textOf = (glyphs: readonly Glyph[]) => glyphs.map(({ text }) => text).join('');
@@ -124,7 +126,7 @@ function continuesParagraph(before: Glyph[], after: Glyph[]): boolean {
     Math.abs(lower.x - upper.x) < height &&
     readsAsProse(textOf(before)) &&
     !/\p{L}{3}[.!]$/u.test(textOf(before)) &&
-    (/^[\p{Ll}\d]/u.test(textOf(after)) || /( \p{Ll}{1,3}|\D\d\d?\.?)$/u.test(textOf(before)))
+    (/^[\p{Ll}\d]/u.test(textOf(after)) || BREAKS_OFF.test(textOf(before)))
   );
 }
 

@@ -153,6 +153,17 @@ describe('the number', () => {
     [licence('Member #    Expires', '785460      12/25/2027'), '785460'],
     [licence('Association # 98765'), '98765'],
     [licence('N.VL637786'), 'VL637786'],
+    [
+      insurance(
+        'Le pilote est garanti en responsabilite civile par le contrat n°',
+        'FRA2809786, ayant pris effet ce jour',
+      ),
+      'FRA2809786',
+    ],
+    [
+      insurance('Replaces policy no.   010332610088', 'Policy no.            058757369797'),
+      '058757369797',
+    ],
     [licence('No. Sl-JP-45O6'), 'SI-JP-4506'],
     [licence('Tel. 041 555 123', 'Issued 14.03.2026'), null],
   ])('of %j', (page, number) => {

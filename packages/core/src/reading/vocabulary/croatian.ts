@@ -26,6 +26,6 @@ export const croatian: Language = {
     certificate:
       'certifikat, certifikata, svjedodžba, svjedodžbe, potvrda, potvrde, uvjerenje, uverenja',
     policy: 'polisa, polise, ugovora',
-    otherNumber: 'OIB, JMBG',
+    otherNumber: 'OIB, JMBG, zamjena',
   },
 };

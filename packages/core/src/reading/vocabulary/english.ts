@@ -33,7 +33,7 @@ export const english: Language = {
     policy: 'policy, contract',
     member: 'member, membership',
     otherNumber:
-      'tel, phone, telephone, fax, mobile, emergency, VAT, tax, IBAN, account, customer, client, invoice, passport, AME, examiner, PO Box, form, serial, company, registered, claims, sum insured, limit',
+      'tel, phone, telephone, fax, mobile, emergency, VAT, tax, IBAN, account, customer, client, invoice, passport, AME, examiner, PO Box, form, serial, company, registered, claims, sum insured, limit, replaces, supersedes',
     monthFirst: 'United States, USA, USHPA, FAA, mm/dd/yy',
     dayFirst:
       'United Kingdom, British, BHPA, European, EASA, Ireland, Australia, New Zealand, dd/mm/yy',

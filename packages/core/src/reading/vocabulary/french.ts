@@ -30,6 +30,6 @@ export const french: Language = {
     certificate: 'certificat, attestation, carte',
     policy: 'contrat, police',
     member: 'adhérent, membre',
-    otherNumber: 'SIREN, SIRET, ORIAS, RPPS, téléphone, sociétaire, CEDEX',
+    otherNumber: 'SIREN, SIRET, ORIAS, RPPS, téléphone, sociétaire, CEDEX, remplace',
   },
 };

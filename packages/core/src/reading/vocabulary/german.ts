@@ -35,6 +35,6 @@ export const german: Language = {
     policy: 'Versicherungsschein, Police, Polizze, Vertrag',
     member: 'Mitglied, Mitglieds',
     otherNumber:
-      'Kunden, Kundennummer, Telefon, Steuer, Rechnung, Postfach, Konto, HRB, Deckungssumme, Versicherungssumme',
+      'Kunden, Kundennummer, Telefon, Steuer, Rechnung, Postfach, Konto, HRB, Deckungssumme, Versicherungssumme, ersetzt',
   },
 };

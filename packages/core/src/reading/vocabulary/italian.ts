@@ -28,6 +28,6 @@ export const italian: Language = {
     certificate: 'certificato',
     policy: 'polizza, contratto',
     member: 'socio',
-    otherNumber: 'codice fiscale, partita IVA, telefono, cliente, agenzia, massimale',
+    otherNumber: 'codice fiscale, partita IVA, telefono, cliente, agenzia, massimale, sostituisce',
   },
 };

@@ -29,6 +29,6 @@ export const slovenian: Language = {
     certificate: 'spričevalo, spričevala, potrdilo, potrdila',
     policy: 'polica, police, pogodba, pogodbe',
     member: 'članska, člana',
-    otherNumber: 'davčna, matična, EMŠO, DDV, račun, telefon, vsota',
+    otherNumber: 'davčna, matična, EMŠO, DDV, račun, telefon, vsota, nadomešča',
   },
 };

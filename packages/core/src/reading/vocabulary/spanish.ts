@@ -27,6 +27,6 @@ export const spanish: Language = {
     certificate: 'certificado, tarjeta',
     policy: 'póliza, contrato',
     member: 'federado',
-    otherNumber: 'DNI, NIF, CIF, NIE, teléfono, examinador, colegiado',
+    otherNumber: 'DNI, NIF, CIF, NIE, teléfono, examinador, colegiado, sustituye',
   },
 };
