@@ -91,6 +91,19 @@ test("voiding one sale leaves the other, and the flight's lock", async () => {
   await expect(remove()).resolves.toBeUndefined();
 });
 
+test("an operator's invoice is not offered the flights for another operator", async () => {
+  const { pilot, admin, operatorId, site, flight } = await flownForOperator();
+  const otherId = await seedOperator(server, { admins: [admin], pilots: [pilot] });
+  await addFlight(pilot, site.id, { operatorId: otherId });
+  const untagged = await addFlight(pilot, site.id);
+
+  const { items } = await pilot.call(invoicesApi.unbilledFlights, {
+    query: { recipientOperatorId: operatorId },
+  });
+
+  expect(items.map(({ id }) => id).sort()).toEqual([flight.id, untagged.id].sort());
+});
+
 test('paid flights are suggested for the operator, and not for the customer', async () => {
   const { pilot, admin, operatorId, site, flight } = await flownForOperator();
   const paid = await addFlight(pilot, site.id, { operatorId, paymentMethod: 'cash' });

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import {
   MAX_INVOICE_FLIGHTS,
   type InvoiceLine,
@@ -83,6 +83,12 @@ export function priceFlights(call: IssuerCall, ids: string[], recipientOperatorI
   return findPriced(call, termsOfSale(call, recipientOperatorId), among(ids));
 }
 
+/** A flight for one operator is not offered for another's invoice. */
+function notFlownForAnother(operatorId: string | null) {
+  if (operatorId === null) return undefined;
+  return or(isNull(flights.operatorId), eq(flights.operatorId, operatorId));
+}
+
 export async function listUnbilledFlights(call: IssuerCall, query: UnbilledQuery) {
   const { recipientOperatorId = null, from, to, only, invoiceId, cursor } = query;
   const terms = termsOfSale(call, recipientOperatorId);
@@ -92,7 +98,7 @@ export async function listUnbilledFlights(call: IssuerCall, query: UnbilledQuery
     only && terms.suggested,
     from ? gte(flights.localDate, from) : undefined,
     to ? lte(flights.localDate, to) : undefined,
-    listed ? among(listed.map(({ id }) => id)) : undefined,
+    listed ? among(listed.map(({ id }) => id)) : notFlownForAnother(recipientOperatorId),
     logOrder.after(cursor),
   );
   return logOrder.page(await findPriced(call, terms, wanted), MAX_INVOICE_FLIGHTS);
