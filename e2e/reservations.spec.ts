@@ -67,3 +67,21 @@ test("a read-only operator's reservations stay readable", async ({ page, context
   await button(page, 'New reservation').click();
   await expect(page).toHaveURL(/\/plan$/);
 });
+
+test('a day without a shift gets one from the reservation', async ({ server, phoneOf }) => {
+  const company = await seedCompany(server);
+  const { id, date } = await company.addReservation({ date: daysAhead(server, 5) });
+  const page = await phoneOf(company.admin);
+  await page.goto(`/reservations/${id}`);
+  await button(page, 'Confirm').click();
+  await button(page, 'Assign to a shift').click();
+
+  await button(page, 'New shift').click();
+  await expect(field(page, 'Date')).toHaveValue(date);
+  await field(page, 'Site').selectOption(company.site.id);
+  await button(page, 'Post shift').click();
+  await button(page, 'Assign to a shift').click();
+  await button(page, /09:00–17:00/).click();
+
+  await expect(button(page, 'Change shift')).toBeVisible();
+});

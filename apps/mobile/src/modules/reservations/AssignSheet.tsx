@@ -2,6 +2,7 @@ import { type Reservation, reservationsApi } from '@tandem/core/api/reservations
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { formatDate } from '@tandem/core/dates';
 import { isClosed, shiftHours } from '@tandem/core/shifts';
+import { router } from 'expo-router';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { useState } from 'react';
 import { send } from '@/data/api';
@@ -30,6 +31,11 @@ export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, on
       (failure: unknown) => setProblem(describeFailure(failure)),
     );
 
+  function postShift() {
+    onClose();
+    router.push({ pathname: '/shifts/new', params: { operatorId, date } });
+  }
+
   return (
     <Sheet title={`Shifts on ${formatDate(date, 'weekday')}`} problem={problem} onClose={onClose}>
       <Loaded
@@ -38,7 +44,8 @@ export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, on
           <Empty
             icon={CalendarCheckIcon}
             title="No shift that day"
-            message="Post one under Shifts, then assign this reservation."
+            message="Post one, then assign this reservation."
+            action={{ label: 'New shift', onPress: postShift }}
           />
         }
       >

@@ -18,12 +18,13 @@ type Fields = z.output<typeof reservationFields>;
 
 interface Props {
   title: string;
+  aside?: string;
   values: Record<keyof Fields, string>;
   dateHint?: string;
   save: (fields: Fields) => Promise<unknown>;
 }
 
-export function ReservationForm({ title, values, dateHint, save }: Props) {
+export function ReservationForm({ title, aside, values, dateHint, save }: Props) {
   const form = useSchemaForm({
     schema: reservationFields,
     defaultValues: values,
@@ -39,6 +40,7 @@ export function ReservationForm({ title, values, dateHint, save }: Props) {
   return (
     <Screen
       title={title}
+      aside={aside}
       back="/reservations"
       problem={form.problem}
       actions={<Button label="Save reservation" onPress={form.submit} />}

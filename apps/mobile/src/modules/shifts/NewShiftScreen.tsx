@@ -1,7 +1,7 @@
 import { invalidField } from '@tandem/core/api/errors';
 import type { Operator } from '@tandem/core/api/operators';
 import { newShift, shiftsApi } from '@tandem/core/api/shifts';
-import { addDays, instantAt } from '@tandem/core/dates';
+import { addDays, instantAt, isoDate } from '@tandem/core/dates';
 import { isOver } from '@tandem/core/shifts';
 import { useState } from 'react';
 import { newId } from '@/adapters/ids';
@@ -26,17 +26,23 @@ import { showToast } from '@/theme/toast';
 
 const TITLE = 'New shift';
 
-function useShiftForm(operator: Operator) {
+/** What a link may fill in. */
+interface Props {
+  operatorId?: string;
+  date?: string;
+}
+
+function useShiftForm(operator: Operator, linkedDate: string | undefined) {
   const [id] = useState(newId);
   const sites = useSites();
-  const date = addDays(useToday(operator.timezone), 1);
+  const tomorrow = addDays(useToday(operator.timezone), 1);
   return useSchemaForm({
     schema: newShift,
     defaultValues: {
       id,
       operatorId: operator.id,
       siteId: '',
-      date,
+      date: isoDate.safeParse(linkedDate).data ?? tomorrow,
       startTime: '09:00',
       endTime: '17:00',
       places: '1',
@@ -56,8 +62,14 @@ function useShiftForm(operator: Operator) {
   });
 }
 
-function ShiftForm({ operators, usual }: { operators: Operator[]; usual: Operator }) {
-  const form = useShiftForm(usual);
+interface FormProps {
+  operators: Operator[];
+  usual: Operator;
+  date?: string;
+}
+
+function ShiftForm({ operators, usual, date }: FormProps) {
+  const form = useShiftForm(usual, date);
   const { control } = form;
   useLeaveGuard(form);
 
@@ -97,11 +109,12 @@ function ShiftForm({ operators, usual }: { operators: Operator[]; usual: Operato
   );
 }
 
-export function NewShiftScreen() {
+export function NewShiftScreen({ operatorId, date }: Props) {
   const query = useOperatorsQuery();
   const operators = query.data?.filter(isAdminOf) ?? [];
-  const usual = operators.find(({ subscribed }) => subscribed) ?? operators[0];
-  if (usual) return <ShiftForm operators={operators} usual={usual} />;
+  const linked = operators.find(({ id }) => id === operatorId);
+  const usual = linked ?? operators.find(({ subscribed }) => subscribed) ?? operators[0];
+  if (usual) return <ShiftForm operators={operators} usual={usual} date={date} />;
   return (
     <Screen title={TITLE} back="/shifts">
       <Loaded query={query}>
