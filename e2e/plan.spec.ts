@@ -5,6 +5,14 @@ import { DAY_MS } from '@tandem/core/dates';
 import { addFlight, addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
+import {
+  flightsOnServer,
+  logFlight,
+  loseSignal,
+  openToday,
+  regainSignal,
+  seedLastFlight,
+} from './testing/logbook';
 import { button, screenOf, snap, title } from './testing/screen';
 
 test.beforeEach(({ server }) => server.clock.set('2027-07-15T10:00:00Z'));
@@ -55,4 +63,27 @@ test('a purchase in the trial keeps its days, and one whose reply is lost counts
   await expect(title(page, 'Today')).toBeVisible();
   await expect(button(page, /^Trial/)).toBeHidden();
   expect((await pilot.call(profileApi.get)).planState).toBe('active');
+});
+
+test('a flight that waited too long is refused, and syncs by itself after a purchase', async ({
+  page,
+  server,
+  pilot,
+}) => {
+  await seedLastFlight(pilot);
+  await openToday(page);
+  await loseSignal(page);
+  await logFlight(page);
+  server.clock.advance(20 * DAY_MS);
+  await regainSignal(page);
+  await expect(
+    screenOf(page)
+      .getByText(/refused/i)
+      .first(),
+  ).toBeVisible();
+  expect(await flightsOnServer(pilot)).toHaveLength(1);
+
+  await button(page, /^Your account is read-only/).click();
+  await button(page, 'Buy monthly').click();
+  await expect.poll(() => flightsOnServer(pilot)).toHaveLength(2);
 });

@@ -1,5 +1,6 @@
 import { profileApi } from '@tandem/core/api/profile';
 import { expect, test } from './testing/fixtures';
+import { logFlight, loseSignal, openToday, seedLastFlight } from './testing/logbook';
 import { button, field, screenOf, snap, title } from './testing/screen';
 
 test('invoice details are saved as they were meant', async ({ page, pilot }) => {
@@ -103,4 +104,14 @@ test('the second half of a double tap presses nothing on what the first opened',
 
   await button(page, /^Profile/).click();
   await expect(title(page, 'Profile')).toBeVisible();
+});
+
+test('signing out warns of flights that are still pending', async ({ page, pilot }) => {
+  await seedLastFlight(pilot);
+  await openToday(page);
+  await loseSignal(page);
+  await logFlight(page);
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 flight not synced yet');
 });
