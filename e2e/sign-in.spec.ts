@@ -95,7 +95,8 @@ test('onboarding keeps what was typed when a field is wrong', async ({ page, ser
 });
 
 test('a 401 leads to Sign-in and says why', async ({ page, server, pilot }) => {
-  await page.goto('/settings/profile');
+  // Once start-up is over, Save is the first call to meet the 401.
+  await page.goto('/settings/profile', { waitUntil: 'networkidle' });
   await field(page, 'Name').fill('Ana Novak');
   await pilot.call(signInApi.signOut);
   await button(page, 'Save').click();
