@@ -1,8 +1,10 @@
 import type { Route } from '@playwright/test';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { claim, daysAhead, seedCompany } from '../apps/server/src/testing/operators';
+import { addFlight, addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, signInAs, test } from './testing/fixtures';
+import { flightsOnServer, logFlight } from './testing/logbook';
 import { button, field, screenOf, snap, title } from './testing/screen';
 
 test('acceptance check 8: two pilots claim the last place at the same moment', async ({
@@ -143,4 +145,26 @@ test('the roster shows who is on duty, day by day', async ({ page, context, serv
 
   await field(page, 'From').fill(daysAhead(server, 3));
   await expect(screenOf(page).getByText('Nobody on duty')).toBeVisible();
+});
+
+test("a running shift's first flight starts from its site and operator", async ({
+  server,
+  phoneOf,
+}) => {
+  server.clock.set('2027-07-15T08:00:00Z');
+  const company = await seedCompany(server, ['Ana Kovač']);
+  const [pilot] = company.pilots;
+  const ownSite = await addSite(pilot, { name: 'Vogel' });
+  await addFlight(pilot, ownSite.id, { startAt: '2027-07-14T10:00:00Z' });
+  await claim(pilot, await company.addShift({ date: '2027-07-15' }));
+  const page = await phoneOf(pilot);
+  await page.goto('/');
+  await expect(screenOf(page).getByText('Next shift')).toBeVisible();
+  await expect(button(page, 'Repeat')).toBeVisible();
+
+  await logFlight(page);
+
+  await expect
+    .poll(() => flightsOnServer(pilot))
+    .toMatchObject([{ siteId: company.site.id, operatorId: company.id }, { siteId: ownSite.id }]);
 });

@@ -65,6 +65,30 @@ describe('the next flight', () => {
     expect(prefilledFlight({ ...known, flights }, profile, NOW).price).toBe('150.00');
   });
 
+  test.each([
+    [
+      'follows a shift that has begun since the last',
+      '2027-07-15T07:00:00Z',
+      ['kuk', 'other', '70.00'],
+    ],
+    [
+      'ignores a shift that is still to begin',
+      '2027-07-15T12:00:00Z',
+      [siteId, operatorId, '65.00'],
+    ],
+    [
+      'ignores a shift that began before the last',
+      '2027-07-14T07:00:00Z',
+      [siteId, operatorId, '65.00'],
+    ],
+  ])('%s', (_, startsAt, expected) => {
+    const sites = [...known.sites, { id: 'kuk', timezone: ZONE }];
+    const contacts = [...known.contacts, { id: 'other', usualFee: '70.00' }];
+    const shift = { siteId: 'kuk', operatorId: 'other', startsAt };
+    const next = prefilledFlight({ ...known, sites, contacts }, profile, NOW, shift);
+    expect([next.siteId, next.operatorId, next.pilotFee]).toEqual(expected);
+  });
+
   test('leaves out what has been put away', () => {
     const putAway = {
       ...known,

@@ -1,3 +1,4 @@
+import type { Shift } from '@tandem/core/api/shifts';
 import { enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import { router } from 'expo-router';
@@ -5,6 +6,7 @@ import { newId } from '@/adapters/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
+import { useNextShift } from '@/modules/shifts';
 import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { hideToast, showToast } from '@/theme/toast';
@@ -22,10 +24,10 @@ async function takeBack(subjectId: string) {
 }
 
 /** Logs what Log flight would offer. With its site archived there is a choice to make first. */
-async function repeatLastFlight() {
+async function repeatLastFlight(shift: Shift | null) {
   const logbook = currentLogbook();
   const at = now().toISOString();
-  const parsed = flightForm.safeParse(prefilledFlight(logbook, currentProfile(), at)).data;
+  const parsed = flightForm.safeParse(prefilledFlight(logbook, currentProfile(), at, shift)).data;
   if (!parsed) return openLogFlight();
 
   const { siteId, price } = parsed;
@@ -41,6 +43,7 @@ async function repeatLastFlight() {
 
 export function LogActions() {
   const hasFlown = useSyncState(({ logbook }) => logbook.flights.length > 0);
+  const shift = useNextShift();
   return (
     <>
       <Button
@@ -49,7 +52,11 @@ export function LogActions() {
         onPress={withPlan(() => router.push('/log-day'))}
       />
       {hasFlown && (
-        <Button variant="secondary" label="Repeat" onPress={withPlan(repeatLastFlight)} />
+        <Button
+          variant="secondary"
+          label="Repeat"
+          onPress={withPlan(() => repeatLastFlight(shift))}
+        />
       )}
       <Button label="Log flight" onPress={openLogFlight} />
     </>

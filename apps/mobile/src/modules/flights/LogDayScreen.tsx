@@ -1,3 +1,4 @@
+import type { Shift } from '@tandem/core/api/shifts';
 import { formatDate } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import {
@@ -16,6 +17,7 @@ import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { OperatorField } from '@/modules/contacts';
+import { useNextShift } from '@/modules/shifts';
 import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { DateField } from '@/theme/fields/DateField';
@@ -45,11 +47,12 @@ export function LogDayScreen() {
   );
 }
 
-const nextDay = () =>
-  prefilledDay(prefilledFlight(currentLogbook(), currentProfile(), now().toISOString()));
+const nextDay = (shift: Shift | null) =>
+  prefilledDay(prefilledFlight(currentLogbook(), currentProfile(), now().toISOString(), shift));
 
 function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
-  const [defaultValues] = useState(() => draft.restored ?? nextDay());
+  const shift = useNextShift();
+  const [defaultValues] = useState(() => draft.restored ?? nextDay(shift));
   const form = useDayForm(defaultValues, async ({ date, operatorId, rows }) => {
     const { sites } = currentLogbook();
     await draft.save(

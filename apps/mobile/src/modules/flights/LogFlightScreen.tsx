@@ -1,3 +1,4 @@
+import type { Shift } from '@tandem/core/api/shifts';
 import { formatDate, localDate, wallClock } from '@tandem/core/dates';
 import { enteredFlight, prefilledFlight, startOf } from '@tandem/core/flights';
 import { useEffect, useRef, useState } from 'react';
@@ -5,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { currentProfile } from '@/data/account';
 import { now, useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
+import { useNextShift } from '@/modules/shifts';
 import { useSites } from '@/modules/sites';
 import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
@@ -32,9 +34,9 @@ export function LogFlightScreen() {
   );
 }
 
-function nextFlight(): FlightValues {
+function nextFlight(shift: Shift | null): FlightValues {
   const shownAt = now().toISOString();
-  const prefilled = prefilledFlight(currentLogbook(), currentProfile(), shownAt);
+  const prefilled = prefilledFlight(currentLogbook(), currentProfile(), shownAt, shift);
   return { ...prefilled, shownAt, estimating: true, typedWeather: [] };
 }
 
@@ -53,7 +55,8 @@ function useClockOfSite({ getValues, setValue }: FlightForm, timezone: string) {
 }
 
 function NewFlightForm({ draft, onStartAfresh }: DraftProps<FlightValues>) {
-  const [defaultValues] = useState(() => draft.restored ?? nextFlight());
+  const shift = useNextShift();
+  const [defaultValues] = useState(() => draft.restored ?? nextFlight(shift));
   const sites = useSites();
   const form = useFlightForm(defaultValues, async (parsed, { shownAt }) => {
     const zone = timezoneOfSite(sites, parsed.siteId);

@@ -1,2 +1,2 @@
-export { useNextShiftFact } from './next-shift';
+export { useNextShift, useNextShiftFact } from './next-shift';
 export { ShiftCancellations, useShiftNotices } from './notices';
