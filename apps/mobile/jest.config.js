@@ -1,6 +1,7 @@
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['<rootDir>/src/testing/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/patience.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   // The first test on a cold cache compiles React Native.
   testTimeout: 120_000,
