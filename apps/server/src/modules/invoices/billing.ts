@@ -107,7 +107,8 @@ export async function listUnbilledFlights(call: IssuerCall, query: UnbilledQuery
 /** What each month's invoice to each operator, or to customers, would start with. */
 export function unbilledByMonth(call: IssuerCall) {
   const operatorId = call.operatorId ? sql<null>`null::uuid` : sql<string>`${flights.operatorId}`;
-  const month = sql<string>`to_char(${flights.localDate}, 'YYYY-MM')`;
+  const monthStart = sql`date_trunc('month', ${flights.localDate}::timestamp)`;
+  const month = sql<string>`to_char(${monthStart}, 'YYYY-MM')`;
   const { billable, suggested, unitPrice } = termsOfSale(call, operatorId);
   const since = monthRange(addMonths(call.today, -MONTHS_SUGGESTED)).from;
   return withIssuersRights(call, async () =>
@@ -115,7 +116,7 @@ export function unbilledByMonth(call: IssuerCall) {
       .select({ operatorId, month, count: count(), total: sql<string>`sum(${unitPrice})` })
       .from(flights)
       .where(and(issuersFlights(call), gte(flights.localDate, since), billable, suggested))
-      .groupBy(flights.operatorId, month)
+      .groupBy(flights.operatorId, monthStart)
       .orderBy(desc(month), desc(count()), flights.operatorId),
   );
 }
