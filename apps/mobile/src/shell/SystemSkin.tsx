@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { useColours, useSkinChoice, useSkinName } from '@/theme/skin';
+import { useColours, useChosenSkin, useActiveSkin } from '@/theme/skin';
 
 /** Dresses what the system draws (bars, dialogs, pickers) in the chosen skin. */
 export function SystemSkin() {
-  const choice = useSkinChoice();
-  const skin = useSkinName();
+  const choice = useChosenSkin();
+  const skin = useActiveSkin();
   const { page } = useColours();
 
   useEffect(() => {

@@ -10,26 +10,26 @@ export type SkinChoice = 'system' | keyof typeof skins;
 
 const stored = deviceStorage<SkinChoice>('skin', 1);
 
-export const useSkinChoice = create<SkinChoice>(() => 'system');
+export const useChosenSkin = create<SkinChoice>(() => 'system');
 
 export async function restoreSkinChoice() {
-  useSkinChoice.setState((await stored.read()) ?? 'system');
+  useChosenSkin.setState((await stored.read()) ?? 'system');
 }
 
 export async function chooseSkin(choice: SkinChoice) {
-  useSkinChoice.setState(choice);
+  useChosenSkin.setState(choice);
   await stored.write(choice);
 }
 
-export function useSkinName() {
-  const choice = useSkinChoice();
+export function useActiveSkin() {
+  const choice = useChosenSkin();
   const system = useSystemIsDark() ? 'dark' : 'light';
   return choice === 'system' ? system : choice;
 }
 
 /** The skin's colours, for what cannot take a class: SVG and native controls. */
 export function useColours() {
-  return skins[useSkinName()];
+  return skins[useActiveSkin()];
 }
 
 const asVariables = (colours: Record<string, string>) =>
@@ -40,7 +40,7 @@ const variables = { light: asVariables(skins.light), dark: asVariables(skins.dar
 /** Gives colour classes their values. A modal needs its own, as it leaves the page on the web. */
 export function SkinScope({ children }: { children: ReactNode }) {
   return (
-    <View className="flex-1" style={variables[useSkinName()]}>
+    <View className="flex-1" style={variables[useActiveSkin()]}>
       {children}
     </View>
   );

@@ -14,7 +14,7 @@ import { optionsOf } from '@/theme/fields/choice';
 import { ItemCard } from '@/theme/ItemCard';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
-import { chooseSkin, useSkinChoice } from '@/theme/skin';
+import { chooseSkin, useChosenSkin } from '@/theme/skin';
 import { Text } from '@/theme/Text';
 import { showFailure } from '@/theme/toast';
 import { SignOut } from './SignOut';
@@ -65,7 +65,7 @@ export function SettingsScreen() {
       <Chips
         label="Appearance"
         options={SKINS}
-        value={useSkinChoice()}
+        value={useChosenSkin()}
         onChange={(skin) => void chooseSkin(skin).catch(showFailure)}
       />
 

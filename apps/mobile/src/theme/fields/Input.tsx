@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { PillProps } from '../Pill';
-import { useColours, useSkinName } from '../skin';
+import { useColours, useActiveSkin } from '../skin';
 import { FieldBox, FieldPill } from './FieldShell';
 
 export interface InputProps extends TextInputProps {
@@ -24,7 +24,7 @@ export function Input({ label, invalid, disabled, pill, onBlur, ...props }: Inpu
         aria-label={label}
         aria-invalid={invalid}
         readOnly={disabled}
-        keyboardAppearance={useSkinName()}
+        keyboardAppearance={useActiveSkin()}
         placeholderTextColor={colours.muted}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}

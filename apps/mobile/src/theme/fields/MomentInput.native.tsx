@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import { useColours, useSkinName } from '../skin';
+import { useColours, useActiveSkin } from '../skin';
 import type { MomentProps } from './choice';
 import { MomentBox, momentInWords } from './MomentBox';
 
@@ -23,7 +23,7 @@ export function MomentInput(props: MomentProps) {
   const { mode, label } = props;
   const [turnedTo, setTurnedTo] = useState<Date | null>(null);
   const colours = useColours();
-  const skin = useSkinName();
+  const skin = useActiveSkin();
 
   function choose(instant: Date) {
     setTurnedTo(null);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useColours, useSkinName } from '../skin';
+import { useColours, useActiveSkin } from '../skin';
 import { fonts, radii } from '../tokens';
 import type { MomentProps } from './choice';
 import { MomentBox } from './MomentBox';
@@ -34,7 +34,7 @@ export function MomentInput(props: MomentProps) {
           fontFamily: fonts.regular,
           color: colours.ink,
           background: colours.card,
-          colorScheme: useSkinName(),
+          colorScheme: useActiveSkin(),
         }}
       />
     </MomentBox>
