@@ -21,6 +21,11 @@ import { useFlightForm } from './use-flight-form';
 
 const TITLE = 'Flight';
 
+function whyLocked({ operatorInvoiceLineId }: Flight) {
+  const remedy = operatorInvoiceLineId ? 'Ask the operator to void theirs' : 'Void the invoice';
+  return `This flight is on an issued invoice. ${remedy} to change its price, fee, date or operator, or to delete it.`;
+}
+
 export function EditFlightScreen({ id }: { id: string }) {
   const onPhone = useLogbook().flights.find((flight) => flight.id === id);
   const loaded = useSyncState((state) => state.loaded);
@@ -96,9 +101,7 @@ function EditFlightForm({ flight }: { flight: Flight }) {
       {refused?.refusal && (
         <Notice tone="danger" title="The server refused this" message={refused.refusal.message} />
       )}
-      {billed && (
-        <Notice message="This flight is on an issued invoice. Void the invoice to change its price, fee, date or operator, or to delete it." />
-      )}
+      {billed && <Notice message={whyLocked(flight)} />}
       <FlightFields
         control={form.control}
         getValues={form.getValues}
