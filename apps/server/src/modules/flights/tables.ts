@@ -58,6 +58,9 @@ export const flights = pgTable(
     index().on(table.pilotId, table.localDate, table.startAt, table.id),
     index().on(table.siteId, table.localDate, table.startAt, table.id),
     index().on(table.operatorId, table.localDate, table.startAt, table.id),
+    // Without these, deleting one item of equipment would read every pilot's flights twice.
+    index().on(table.wingId),
+    index().on(table.harnessId),
     ...rowRights({
       owner: sql`${table.pilotId} = ${callerId}`,
       reader: callerIsAdminOf(table.operatorId),
