@@ -336,6 +336,8 @@ CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator
 CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_site_id_local_date_start_at_id_index" ON "flights" USING btree ("site_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_operator_id_local_date_start_at_id_index" ON "flights" USING btree ("operator_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "flights_wing_id_index" ON "flights" USING btree ("wing_id");--> statement-breakpoint
+CREATE INDEX "flights_harness_id_index" ON "flights" USING btree ("harness_id");--> statement-breakpoint
 CREATE INDEX "invoice_events_invoice_id_index" ON "invoice_events" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "invoice_events_actor_id_index" ON "invoice_events" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "invoice_lines_invoice_id_position_index" ON "invoice_lines" USING btree ("invoice_id","position");--> statement-breakpoint
