@@ -10,6 +10,7 @@ import {
   pickPhoto,
   READING,
   scanFromLibrary,
+  seedDocument,
 } from './testing/documents';
 import { expect, type Pilot } from './testing/fixtures';
 import { button, field, screenOf, snap, title } from './testing/screen';
@@ -19,6 +20,21 @@ const chip = (page: Page, name: string | RegExp) => page.getByRole('radio', { na
 async function keptScan(pilot: Pilot, side: 'front' | 'back' = 'front') {
   const [params] = await documentsOf(pilot);
   return sharp(await pilot.call(documentsApi.image, { params, query: { side } })).metadata();
+}
+
+/** Holds these requests back until the returned function is called. */
+async function hold(page: Page, address: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(address, (route) => released.then(() => route.continue()));
+  return release;
+}
+
+async function restartWhenPending(page: Page) {
+  await expect(screenOf(page).getByText('Pending')).toBeVisible();
+  // On going back, the address changes a moment after the screen.
+  await expect(page).toHaveURL('/documents');
+  await page.reload();
 }
 
 async function waitingPhotos(page: Page) {
@@ -78,16 +94,14 @@ test('acceptance check 7: a scanned medical becomes an all-day event, in four ta
     { type: 'medical', number: 'SVN.MED.40817', expiresOn: '2028-05-14' },
   ]);
   expect((await keptScan(pilot)).format).toBe('jpeg');
-  expect(await waitingPhotos(page)).toBe(0);
+  await expect.poll(() => waitingPhotos(page)).toBe(0);
 });
 
 test('a late reading fills in around what was typed, and another class is one tap', async ({
   page,
   pilot,
 }) => {
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/documents/read', (route) => held.then(() => route.continue()));
+  const release = await hold(page, '**/documents/read');
   await pilot.call(documentsApi.giveConsent);
   await page.goto('/documents');
   await scanFromLibrary(page, 'medical.jpg');
@@ -180,11 +194,9 @@ test('with the reader busy and a save that breaks off, typing still gives one do
   server.faults.failNext(documentsApi.putImage, 'lostReply');
   await field(page, 'Expires on').fill('2031-03-31');
   await button(page, 'Save').click();
-  await expect(screenOf(page).getByText('Pending')).toBeVisible();
-  await page.reload();
+  await restartWhenPending(page);
 
-  await expect(button(page, /^Licence.*Valid$/)).toBeVisible();
-  await expect(screenOf(page).getByText('Pending')).toHaveCount(0);
+  await expect(button(page, /^Licence/)).toHaveText([/Valid$/]);
   expect(await documentsOf(pilot)).toMatchObject([
     { expiresOn: '2031-03-31', imageRef: expect.any(String) },
   ]);
@@ -202,18 +214,26 @@ test('with no signal the photo and the fields wait through a restart', async ({ 
   await expect(field(page, 'Number')).toHaveValue('TP-1');
   await field(page, 'Expires on').fill('2028-01-31');
   await button(page, 'Save').click();
-  await expect(screenOf(page).getByText('Pending')).toBeVisible();
-  await page.reload();
+  await restartWhenPending(page);
   await expect(screenOf(page).getByText('Pending')).toBeVisible();
   await snap(page, 'pending');
   expect(await documentsOf(pilot)).toEqual([]);
 
+  const releasePhoto = await hold(page, '**/image?*');
   await page.unroute('**/api/**');
   await page.context().setOffline(true);
   await page.context().setOffline(false);
 
-  await expect(button(page, /^Insurance.*Valid$/)).toBeVisible();
-  expect(await documentsOf(pilot)).toMatchObject([{ number: 'TP-1', expiresOn: '2028-01-31' }]);
+  // The fields have arrived and the photo has not. The licence proves that the list is fresh.
+  await expect.poll(() => documentsOf(pilot)).toMatchObject([{ imageRef: null }]);
+  await seedDocument(pilot, { type: 'licence', expiresOn: null });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(button(page, /^Licence/)).toBeVisible();
+  await expect(button(page, /^Insurance/)).toHaveText([/Pending$/]);
+  releasePhoto();
+
+  await expect(button(page, /^Insurance/)).toHaveText([/Valid$/]);
+  expect(await documentsOf(pilot)).toMatchObject([{ number: 'TP-1', expiresOn: '2028-01-31' }, {}]);
   expect((await keptScan(pilot)).format).toBe('jpeg');
 });
 
@@ -221,6 +241,7 @@ test('a waiting photo leaves at sign-out', async ({ page, pilot }) => {
   await page.goto('/documents');
   await button(page, 'Scan a document').click();
   await button(page, 'Take the photo').click();
+  await expect(title(page, 'Check the scan')).toBeVisible();
   await button(page, 'Back').click();
   await expect(screenOf(page).getByText('Not saved')).toBeVisible();
   expect(await documentsOf(pilot)).toEqual([]);

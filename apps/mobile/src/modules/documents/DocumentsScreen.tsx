@@ -27,7 +27,8 @@ import { daysLeftFigure, expiryFacts } from './wording';
 
 export function DocumentsScreen() {
   const query = useDocuments();
-  const drafts = useDrafts().drafts?.filter(hasWork) ?? [];
+  const stored = useDrafts().drafts;
+  const drafts = stored?.filter(hasWork) ?? [];
   return (
     <Screen
       title="Documents"
@@ -38,7 +39,8 @@ export function DocumentsScreen() {
         <DraftCard key={draft.id} draft={draft} />
       ))}
       <Loaded
-        query={query}
+        // Which documents are fully saved is known only once the drafts have been read.
+        query={stored ? query : { ...query, data: undefined }}
         isEmpty={(documents) => documents.length + drafts.length === 0}
         empty={
           <Empty
@@ -48,11 +50,18 @@ export function DocumentsScreen() {
           />
         }
       >
-        {(documents) => <DocumentList documents={currentDocuments(documents)} />}
+        {(documents) => (
+          <DocumentList documents={currentDocuments(fullySaved(documents, drafts))} />
+        )}
       </Loaded>
       <ConsentNote />
     </Screen>
   );
+}
+
+/** The server has a new document's fields before its photos. Until it has all, the draft shows. */
+function fullySaved(documents: PilotDocument[], drafts: Draft[]) {
+  return documents.filter(({ id }) => !drafts.some((draft) => draft.id === id && !draft.isEdit));
 }
 
 function DocumentList({ documents }: { documents: PilotDocument[] }) {
@@ -102,10 +111,11 @@ function stateOf({ pending, refusal }: Draft): { detail: string; pill: PillProps
 
 function DraftCard({ draft }: { draft: Draft }) {
   const { type, title } = draft.values;
+  const name = type ? documentName({ type, title }) : 'New document';
   return (
     <ItemCard
       icon={type ? DOCUMENT_ICONS[type] : ScanIcon}
-      title={type ? documentName({ type, title }) : 'New document'}
+      title={draft.isEdit ? `Changes to ${name}` : name}
       {...stateOf(draft)}
       onPress={() => router.push(draftPath(draft.id))}
     />

@@ -49,7 +49,6 @@ async function sendDraft(client: typeof call, draft: Draft, save: Save) {
     }
   }
   showSaved(document);
-  await dropDraft(draft.id);
 }
 
 /** With no connection the draft stays pending. Any other failure is the form's to show. */
@@ -60,6 +59,7 @@ export function saveDraft(id: string, fields: DocumentFields) {
     const save = { fields, queuedAt: draft.pending?.queuedAt ?? now().toISOString() };
     try {
       await sendDraft(call, draft, save);
+      await dropDraft(id);
       return 'saved';
     } catch (error) {
       if (!isOffline(error)) throw error;
@@ -80,6 +80,8 @@ async function sendIfPending(id: string) {
   if (!(await isStillStored(id))) return dropDraft(id);
   try {
     await sendDraft(callInBackground, draft, draft.pending);
+    // An upload can take minutes, and what the pilot does to the draft meanwhile must not be lost.
+    if (findDraft(id) === draft && !openDraftIds.has(id)) await dropDraft(id);
   } catch (error) {
     if (mayPass(error)) return;
     await changeDraft(id, () => ({ pending: null, refusal: describeFailure(error) }));

@@ -103,6 +103,20 @@ test('a pending document is sent after a restart, as of when it was saved', asyn
   expect(allDrafts()).toEqual([]);
 });
 
+test('a change made while a pending document is being sent is not lost', async () => {
+  const draft = await saveWithNoSignal();
+  const changed = { ...draft, values: { ...draft.values, title: 'Tandem' }, pending: null };
+  sendRequest.mockImplementation(async ({ image }) => {
+    if (image) await keepDraft(changed);
+    return json(200, licence);
+  });
+
+  await sendPendingDrafts();
+
+  expect(allDrafts()).toEqual([changed]);
+  expect(await waiting.find('photo')).toBeDefined();
+});
+
 test('a fault leaves it pending, and a refusal keeps it with the reason', async () => {
   await saveWithNoSignal();
 
