@@ -61,7 +61,7 @@ export const operatorsApi = {
   create: endpoint({
     method: 'POST',
     path: '/operators',
-    summary: 'Create an operator, with the caller as its admin',
+    summary: 'Create an operator, with the caller as its admin. Sent again, it is an edit',
     access: 'entry',
     body: newOperator,
     reply: operator,

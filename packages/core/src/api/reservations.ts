@@ -15,6 +15,9 @@ export const reservationFields = z.object({
   source: z.enum(PASSENGER_SOURCES, 'Choose where the booking came from'),
 });
 
+const newReservation = reservationFields.extend({ id, operatorId: id });
+export type NewReservation = z.output<typeof newReservation>;
+
 const reservation = z.object({
   id: z.string(),
   operatorId: z.string(),
@@ -45,9 +48,9 @@ export const reservationsApi = {
   create: endpoint({
     method: 'POST',
     path: '/reservations',
-    summary: 'Take a reservation',
+    summary: 'Take a reservation. Sent again, it is an edit',
     access: 'signedIn',
-    body: reservationFields.extend({ id, operatorId: id }),
+    body: newReservation,
     reply: reservation,
   }),
   get: endpoint({

@@ -6,7 +6,7 @@ import { byId, endpoint, pageOf, pageQuery } from './endpoint';
 const MAX_PLACES = 200;
 const MAX_ROSTER_DAYS = 62;
 
-/** The date and times are those of the site's clocks. */
+/** The date and times are those of the site's clocks. The operator's members get to see the site. */
 export const newShift = z
   .object({
     id,
@@ -99,7 +99,7 @@ export const shiftsApi = {
   create: endpoint({
     method: 'POST',
     path: '/shifts',
-    summary: "Post a shift, which shows its site to the operator's members. For admins",
+    summary: 'Post a shift. Sent again, it replaces the first until that is claimed. For admins',
     access: 'signedIn',
     body: newShift,
     reply: shift,

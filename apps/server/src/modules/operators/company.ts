@@ -7,7 +7,7 @@ import type { Call } from '../../http/api';
 import { eraseReservations } from '../reservations';
 import { cancelComingShifts } from '../shifts';
 import { isActiveAdmin } from './access';
-import { endMembership } from './members';
+import { endMemberships } from './members';
 import { memberships, operators } from './tables';
 import { changeTeamAsAdmin } from './team';
 
@@ -17,6 +17,8 @@ export function createOperator({ db, caller }: Call, company: z.output<typeof ne
   const runsIt = exists(db.select().from(memberships).where(and(isFounder, isActiveAdmin())));
   return withSystemRights(db, async () => {
     await insertOnce(db, operators, company, runsIt);
+    // Sent again after a lost reply, its details may have changed.
+    await updateById(db, operators, company.id, company);
     await db
       .insert(memberships)
       .values({ ...founder, role: 'admin', status: 'active' })
@@ -36,7 +38,5 @@ export async function closeOperator(call: Call, operatorId: string): Promise<voi
   await cancelComingShifts(call, operatorId);
   await eraseReservations(db, operatorId);
   await updateById(db, operators, operatorId, { archived: true });
-  await withSystemRights(db, async () => {
-    for (const member of members) await endMembership(call, member);
-  });
+  await withSystemRights(db, () => endMemberships(call, operatorId, members));
 }

@@ -8,7 +8,7 @@ import type { Mail } from '../../adapters/mail';
 import type { Call } from '../../http/api';
 import { profiles } from '../profile';
 import { assertMayRunOperator } from './access';
-import { endMembership } from './members';
+import { endMemberships } from './members';
 import { invitedMember } from './queries';
 import { invitationMails as mails, memberships } from './tables';
 import { changeTeam, changeTeamAsAdmin, ownMembership } from './team';
@@ -90,6 +90,6 @@ export function acceptInvitation(call: Call, operatorId: string) {
 
 export function declineInvitation(call: Call, operatorId: string) {
   return changeTeam(call, operatorId, (team) =>
-    endMembership(call, ownMembership(call, team, 'invited')),
+    endMemberships(call, operatorId, [ownMembership(call, team, 'invited')]),
   );
 }

@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Role } from '@tandem/core/api/operators';
 import { onlyRow, updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { reopenPlacesOf } from '../shifts';
-import { assertMember } from './access';
+import { assertMember, isActive } from './access';
 import { memberships, type Membership } from './tables';
 import { changeTeam, changeTeamAsAdmin, isSoleAdmin, ownMembership, type Team } from './team';
 
@@ -22,16 +22,15 @@ function assertAnotherAdminRemains(team: Team, member: Membership): void {
 }
 
 /** Needs system rights. Whoever was once a member keeps a row, which their past flights rely on. */
-export async function endMembership(call: Call, member: Membership): Promise<void> {
+export async function endMemberships(call: Call, operatorId: string, members: Membership[]) {
   const { db, now } = call;
-  const { id, userId, operatorId, status } = member;
-  if (userId === null) {
-    await db.delete(memberships).where(eq(memberships.id, id));
-    return;
-  }
-  const endedAt = status === 'active' ? now.toISOString() : member.endedAt;
-  await updateById(db, memberships, id, { status: 'removed', endedAt });
-  await reopenPlacesOf(call, userId, operatorId);
+  const ids = members.map(({ id }) => id);
+  const ending = inArray(memberships.id, ids);
+  await db.delete(memberships).where(and(ending, isNull(memberships.userId)));
+  await db.update(memberships).set({ endedAt: now.toISOString() }).where(and(ending, isActive()));
+  await db.update(memberships).set({ status: 'removed' }).where(ending);
+  const pilotIds = members.flatMap(({ userId }) => userId ?? []);
+  await reopenPlacesOf(call, pilotIds, operatorId);
 }
 
 export function changeRole(call: Call, { id, memberId }: MemberAddress, role: Role) {
@@ -46,7 +45,7 @@ export function removeMember(call: Call, { id, memberId }: MemberAddress) {
   return changeTeamAsAdmin(call, id, (team) => {
     const member = memberOf(team, memberId);
     assertAnotherAdminRemains(team, member);
-    return endMembership(call, member);
+    return endMemberships(call, id, [member]);
   });
 }
 
@@ -55,6 +54,6 @@ export function leaveOperator(call: Call, operatorId: string) {
   return changeTeam(call, operatorId, (team) => {
     const own = ownMembership(call, team, 'active');
     assertAnotherAdminRemains(team, own);
-    return endMembership(call, own);
+    return endMemberships(call, operatorId, [own]);
   });
 }

@@ -19,9 +19,16 @@ test('whoever creates an operator is its admin, and nobody else can take its id'
   const [founder, stranger] = [await server.signIn(), await server.signIn()];
   const body = { id: randomUUID(), name: 'Soča Tandem', timezone: 'europe/ljubljana' };
   await Promise.all([1, 2].map(() => founder.call(operatorsApi.create, { body })));
+  await founder.call(operatorsApi.create, { body: { ...body, name: 'Soča Air' } });
 
   expect(await operatorsOf(founder)).toMatchObject([
-    { id: body.id, timezone: 'Europe/Ljubljana', role: 'admin', subscribed: true },
+    {
+      id: body.id,
+      name: 'Soča Air',
+      timezone: 'Europe/Ljubljana',
+      role: 'admin',
+      subscribed: true,
+    },
   ]);
   await expect(stranger.call(operatorsApi.create, { body })).rejects.toMatchObject({ status: 409 });
   expect(await operatorsOf(stranger)).toEqual([]);

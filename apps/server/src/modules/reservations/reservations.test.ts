@@ -75,13 +75,13 @@ test('cancelling a shift returns its reservations to confirmed, in a race too', 
   }
 });
 
-test('the list pages by day and slot from a date, and a create sent twice is one', async () => {
+test('the list pages by day and slot from a date, and of a create sent twice the last wins', async () => {
   const { id, admin, addReservation } = await seedDesk();
   await addReservation({ date: daysAhead(server, -1) });
   const last = await addReservation({ date: daysAhead(server, 2), slot: '08:00' });
   const second = await addReservation({ slot: '15:30' });
-  const first = await addReservation({ slot: '09:00' });
-  await addReservation({ id: first.id });
+  const firstTry = await addReservation({ slot: '19:00' });
+  const first = await addReservation({ id: firstTry.id, slot: '09:00' });
   const query = { operatorId: id, from: daysAhead(server, 0), limit: 2 };
 
   const page = await admin.call(reservationsApi.list, { query });

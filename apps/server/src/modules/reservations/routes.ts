@@ -4,11 +4,11 @@ import { reservationsApi, type Reservation } from '@tandem/core/api/reservations
 import { clockTime, isoDate } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
-import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
+import { onlyRow, updateById } from '../../adapters/database/rows';
 import type { Api } from '../../http/api';
-import { assertAdmin, assertMayRunOperator } from '../operators';
+import { assertAdmin } from '../operators';
 import { reservations } from './tables';
-import { assignReservation, confirmReservation, editReservation } from './writes';
+import { assignReservation, confirmReservation, editReservation, takeReservation } from './writes';
 
 const soonestFirst = keyset<Reservation>({
   columns: [reservations.date, reservations.slot, reservations.id],
@@ -38,11 +38,7 @@ export function reservationRoutes(api: Api): void {
     return soonestFirst.page(rows, limit);
   });
 
-  api.serve(reservationsApi.create, async (call) => {
-    const { db, body } = call;
-    await assertMayRunOperator(call, body.operatorId);
-    return insertOnce(db, reservations, body, eq(reservations.operatorId, body.operatorId));
-  });
+  api.serve(reservationsApi.create, (call) => takeReservation(call, call.body));
 
   api.serve(reservationsApi.get, async ({ db, params }) =>
     onlyRow(await db.select().from(reservations).where(eq(reservations.id, params.id))),

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { ApiError, invalidField } from '@tandem/core/api/errors';
-import type { Reservation } from '@tandem/core/api/reservations';
+import type { NewReservation, Reservation } from '@tandem/core/api/reservations';
 import { isClosed } from '@tandem/core/shifts';
 import type { Db } from '../../adapters/database/connection';
-import { onlyRow, updateById } from '../../adapters/database/rows';
+import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { assertMayRunOperator } from '../operators';
 import { lockShift } from '../shifts';
@@ -28,6 +28,14 @@ export function editReservation(call: Call, id: string, changes: Changes) {
     const leavesShift = status === 'assigned' && (changes.date ?? date) !== date;
     return leavesShift ? { ...changes, ...UNASSIGNED } : changes;
   });
+}
+
+/** Sent again after a lost reply, it is an edit: the form may have changed in between. */
+export async function takeReservation(call: Call, reservation: NewReservation) {
+  const { id, operatorId, ...fields } = reservation;
+  await assertMayRunOperator(call, operatorId);
+  await insertOnce(call.db, reservations, reservation, eq(reservations.operatorId, operatorId));
+  return editReservation(call, id, fields);
 }
 
 export function confirmReservation(call: Call, id: string) {

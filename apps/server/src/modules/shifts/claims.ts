@@ -33,13 +33,13 @@ export async function releasePlace({ db, caller, now }: Call, shiftId: string): 
   );
 }
 
-/** Needs system rights. For a pilot who leaves an operator; past places stay on the roster. */
-export async function reopenPlacesOf({ db, now }: Call, pilotId: string, operatorId: string) {
+/** Needs system rights. For pilots who leave an operator; past places stay on the roster. */
+export async function reopenPlacesOf({ db, now }: Call, pilotIds: string[], operatorId: string) {
   const coming = db
     .select({ id: shifts.id })
     .from(shifts)
     .where(and(eq(shifts.operatorId, operatorId), isComing(now)));
   await db
     .delete(shiftClaims)
-    .where(and(eq(shiftClaims.pilotId, pilotId), inArray(shiftClaims.shiftId, coming)));
+    .where(and(inArray(shiftClaims.pilotId, pilotIds), inArray(shiftClaims.shiftId, coming)));
 }

@@ -1,4 +1,4 @@
+export { cancelComingShifts } from './cancelling';
 export { reopenPlacesOf } from './claims';
-export { cancelComingShifts } from './posting';
 export { listClaims, lockShift } from './queries';
 export { shifts } from './tables';

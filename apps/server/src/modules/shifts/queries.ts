@@ -66,13 +66,15 @@ export async function findShift(db: Db, shiftId: string): Promise<Shift> {
   return onlyRow(await findShifts(db, eq(shifts.id, shiftId)));
 }
 
-/** The shift as it stands once the caller has its lock: claims and cancelling take turns. */
-export async function lockShift(db: Db, shiftId: string): Promise<Shift> {
+/** The shifts as they stand once the caller has their locks: claims and cancelling take turns. */
+export async function lockShifts(db: Db, matching: SQL | undefined): Promise<Shift[]> {
   // Locking a row takes the right to change it, which a pilot lacks.
-  await withSystemRights(db, () =>
-    db.select().from(shifts).where(eq(shifts.id, shiftId)).for('no key update'),
-  );
-  return findShift(db, shiftId);
+  await withSystemRights(db, () => db.select().from(shifts).where(matching).for('no key update'));
+  return findShifts(db, matching);
+}
+
+export async function lockShift(db: Db, shiftId: string): Promise<Shift> {
+  return onlyRow(await lockShifts(db, eq(shifts.id, shiftId)));
 }
 
 export function matchingFilter(call: Call, { operatorId, from, to }: ShiftFilter) {

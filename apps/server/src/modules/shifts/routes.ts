@@ -1,22 +1,13 @@
 import { eq } from 'drizzle-orm';
-import { ApiError } from '@tandem/core/api/errors';
 import { pushApi } from '@tandem/core/api/push';
 import { shiftsApi } from '@tandem/core/api/shifts';
-import { isOver, rosterOf } from '@tandem/core/shifts';
+import { rosterOf } from '@tandem/core/shifts';
 import { wholeList } from '../../adapters/database/rows';
 import type { Api } from '../../http/api';
-import { assertAdmin } from '../operators';
-import { unassignFromShift } from '../reservations';
+import { cancelShift } from './cancelling';
 import { claimPlace, releasePlace } from './claims';
-import { cancelShift, postShift } from './posting';
-import {
-  findNextShift,
-  findShift,
-  findShifts,
-  listShifts,
-  lockShift,
-  matchingFilter,
-} from './queries';
+import { postShift } from './posting';
+import { findNextShift, findShift, findShifts, listShifts, matchingFilter } from './queries';
 import { pushMessages } from './tables';
 
 export function shiftRoutes(api: Api): void {
@@ -32,13 +23,8 @@ export function shiftRoutes(api: Api): void {
   });
 
   api.serve(shiftsApi.cancel, async (call) => {
-    const { db, params, now } = call;
-    const shift = await lockShift(db, params.id);
-    assertAdmin(call, shift.operatorId);
-    if (isOver(shift, now)) throw new ApiError('shiftClosed');
-    await cancelShift(call, shift);
-    await unassignFromShift(db, shift.id);
-    return findShift(db, shift.id);
+    await cancelShift(call, call.params.id);
+    return findShift(call.db, call.params.id);
   });
 
   api.serve(shiftsApi.claim, async (call) => {

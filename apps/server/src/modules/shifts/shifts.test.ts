@@ -45,6 +45,21 @@ test('a shift sent twice is one, and bad times and places are named', async () =
   await expect(addShift({ places: 0 })).rejects.toMatchObject({ fields: { places: 'At least 1' } });
 });
 
+test('a shift sent again with changes replaces the first, until a pilot has claimed it', async () => {
+  const { admin, addShift } = await seedCompany(server);
+  const { id } = await addShift();
+  const changed = { id, operatorId: await seedOperator(server, { admins: [admin] }), places: 3 };
+  const shift = await addShift(changed);
+  expect((await admin.call(shiftsApi.list, { query: {} })).items).toMatchObject([changed]);
+
+  const claimed = await claim(admin, shift);
+  await expect(addShift({ ...changed, startTime: '07:00' })).rejects.toMatchObject({
+    status: 409,
+    message: expect.stringContaining('earlier try was posted and has been claimed'),
+  });
+  expect(await addShift(changed)).toEqual(claimed);
+});
+
 test("members see a shift's site and fly there, wherever the admin has it from", async () => {
   const { id, admin, pilots, addShift } = await seedCompany(server, ['Ana']);
   const [pilot] = pilots;
