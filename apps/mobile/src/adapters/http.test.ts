@@ -2,6 +2,7 @@ import { sendRequest } from './http';
 
 const mockWire = jest.fn();
 
+jest.useFakeTimers();
 jest.mock('./app-settings', () => ({ serverUrl: 'https://logbook.example' }));
 jest.mock('axios', () => {
   const axios = jest.requireActual('axios');
@@ -11,14 +12,14 @@ jest.mock('axios', () => {
   };
 });
 
-const { AxiosError } = jest.requireActual('axios');
+const { AxiosError, CanceledError } = jest.requireActual('axios');
 const request = { method: 'POST', url: '/api/x', headers: {}, download: false };
 
 function answer(status, contentType, data) {
   mockWire.mockResolvedValue({ status, headers: { 'content-type': contentType }, data });
 }
 
-test('JSON goes to the configured server, with 15 seconds to answer', async () => {
+test('JSON goes to the configured server', async () => {
   answer(409, 'application/json', '{"code":"shiftFull"}');
   const reply = await sendRequest({ ...request, body: { id: 1 } });
 
@@ -29,7 +30,6 @@ test('JSON goes to the configured server, with 15 seconds to answer', async () =
   });
   expect(mockWire.mock.lastCall[0]).toMatchObject({
     baseURL: 'https://logbook.example',
-    timeout: 15_000,
     data: '{"id":1}',
   });
 });
@@ -62,10 +62,44 @@ test('a download arrives as bytes, and its refusal as JSON', async () => {
   expect((await sendRequest({ ...request, download: true })).data).toEqual({ code: 'notFound' });
 });
 
-test.each([
-  ['ECONNABORTED', 'timeout'],
-  ['ERR_NETWORK', 'offline'],
-])('%s is reported as %s', async (axiosCode, code) => {
-  mockWire.mockRejectedValue(new AxiosError('', axiosCode));
-  await expect(sendRequest(request)).rejects.toMatchObject({ code });
+test('a network error is reported as offline', async () => {
+  mockWire.mockRejectedValue(new AxiosError('', 'ERR_NETWORK'));
+  await expect(sendRequest(request)).rejects.toMatchObject({ code: 'offline' });
+});
+
+describe('a call that gets no answer', () => {
+  async function start(fields) {
+    mockWire.mockImplementation(
+      ({ signal }) =>
+        new Promise((_, reject) =>
+          signal.addEventListener('abort', () => reject(new CanceledError())),
+        ),
+    );
+    const failed = jest.fn();
+    sendRequest({ ...request, ...fields }).catch(failed);
+    await jest.advanceTimersByTimeAsync(0);
+    return { failed, sent: mockWire.mock.lastCall[0] };
+  }
+
+  test('times out after 15 seconds', async () => {
+    const { failed } = await start({});
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(failed).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(failed).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+  });
+
+  test.each([
+    ['onUploadProgress', { image: { uri: 'file:///scan.jpg' } }],
+    ['onDownloadProgress', { download: true }],
+  ])('goes on while %s reports bytes, and for 15 seconds more', async (report, fields) => {
+    const { failed, sent } = await start(fields);
+    for (let second = 0; second < 60; second += 10) {
+      await jest.advanceTimersByTimeAsync(10_000);
+      sent[report]();
+    }
+    expect(failed).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(failed).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+  });
 });
