@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import type * as Tokens from './src/theme/tokens';
 
@@ -36,7 +37,13 @@ const config: ExpoConfig = {
     // Passengers' names and numbers are cached on the phone.
     allowBackup: false,
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these. The system's photo picker and the app's own folders need none.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -75,4 +82,11 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SERVER_URL, hasAndroidMapKey: Boolean(androidMapKey) },
 };
 
-export default config;
+/** expo-notifications always asks for remote push, which a free Apple account cannot sign. */
+const withLocalNotificationsOnly: ConfigPlugin = (expo) =>
+  withEntitlementsPlist(expo, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+  });
+
+export default withLocalNotificationsOnly(config);

@@ -16,6 +16,7 @@ assert.deepEqual(iosPermissions.sort(), [
 for (const key of iosPermissions) {
   assert.doesNotMatch(ios.infoPlist[key], /PRODUCT_NAME/, `${key} has a library's stock text`);
 }
+assert.deepEqual(ios.entitlements, {});
 
 // Libraries add their own at build time, such as POST_NOTIFICATIONS.
 const androidPermissions = manifest['uses-permission']
@@ -25,11 +26,9 @@ assert.deepEqual(androidPermissions.sort(), [
   'CAMERA',
   'INTERNET',
   'READ_CALENDAR',
-  'READ_EXTERNAL_STORAGE',
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
   'WRITE_CALENDAR',
-  'WRITE_EXTERNAL_STORAGE',
 ]);
 assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
 
