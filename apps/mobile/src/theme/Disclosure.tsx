@@ -21,6 +21,7 @@ export function Disclosure({ hasError = false, children, ...summary }: Props) {
     <>
       <ItemCard
         {...summary}
+        expanded={open}
         trailing={<Icon icon={open ? CaretUpIcon : CaretDownIcon} size={18} />}
         onPress={() => setOpen(!open)}
       />

@@ -20,6 +20,7 @@ interface Props {
   trailing?: ReactNode;
   onPress?: PressHandler;
   accessibilityLabel?: string;
+  expanded?: boolean;
 }
 
 /** One entry of a list. */
@@ -33,6 +34,7 @@ export function ItemCard({ title, detail, icon, amount, pill, trailing, ...props
       className="min-h-16 flex-row items-center gap-3 p-3"
       onPress={props.onPress}
       accessibilityLabel={props.accessibilityLabel}
+      expanded={props.expanded}
     >
       {square}
       <View className={square ? 'flex-1' : 'flex-1 pl-1'}>
