@@ -8,7 +8,7 @@ export interface PlanDates {
   paidUntil: Instant | null;
 }
 
-const TRIAL_DAYS = 3;
+export const TRIAL_DAYS = 3;
 const QUEUE_GRACE_DAYS = 14;
 
 export function trialEnd(firstSignIn: Date): Instant {

@@ -1,4 +1,5 @@
 import { linkRequest, signInApi } from '@tandem/core/api/sign-in';
+import { TRIAL_DAYS } from '@tandem/core/plan';
 import { useAccount } from '@/data/account';
 import { call } from '@/data/api';
 import { Button } from '@/theme/Button';
@@ -41,7 +42,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (mail: Sen
         kind="email"
         label="E-mail"
         placeholder="you@example.com"
-        hint="We send a link, so there is no password. A new account gets 3 days of full access."
+        hint={`We send a link, so there is no password. A new account gets ${TRIAL_DAYS} days of full access.`}
         autoComplete="email"
         returnKeyType="send"
         onSubmitEditing={form.submit}

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import { addDays, instantAt, type IsoDate } from '@tandem/core/dates';
-import { email } from '@tandem/core/fields';
 import { paidUntilAfter, type Purchase } from '@tandem/core/plan';
 import type { Database } from '../../adapters/database/connection';
 import { asSystem, withSystemRights } from '../../adapters/database/rights';
@@ -33,10 +32,9 @@ export function redeem({ db, caller, now }: Call, purchase: Purchase): Promise<S
 }
 
 /** The plan lasts through `until` in the pilot's timezone. False when there is no such account. */
-export function setPlanEnd(database: Database, address: string, until: IsoDate): Promise<boolean> {
+export function setPlanEnd(database: Database, email: string, until: IsoDate): Promise<boolean> {
   return asSystem(database, async (db) => {
-    const stored = email.safeParse(address).data ?? address;
-    const [profile] = await db.select().from(profiles).where(eq(profiles.email, stored));
+    const [profile] = await db.select().from(profiles).where(eq(profiles.email, email));
     if (!profile) return false;
     const paidUntil = instantAt({ date: addDays(until, 1), time: '00:00' }, profile.timezone);
     await updateById(db, profiles, profile.id, { paidUntil });
