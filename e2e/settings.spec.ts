@@ -1,4 +1,5 @@
 import { profileApi } from '@tandem/core/api/profile';
+import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
 import { logFlight, loseSignal, openToday, seedLastFlight } from './testing/logbook';
 import { button, field, screenOf, snap, title } from './testing/screen';
@@ -52,6 +53,7 @@ test('leaving a changed form asks first', async ({ page, pilot }) => {
   await field(page, 'Name').fill('Someone else');
   await button(page, 'Back').click();
   await expect(page.getByRole('dialog')).toContainText('Discard your changes?');
+  await expectAccessible(page);
   await snap(page, 'discard');
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Name')).toHaveValue('Someone else');

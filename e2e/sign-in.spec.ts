@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { profileApi } from '@tandem/core/api/profile';
-import { signInApi } from '@tandem/core/api/sign-in';
 import { DAY_MS } from '@tandem/core/dates';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
@@ -95,10 +94,9 @@ test('onboarding keeps what was typed when a field is wrong', async ({ page, ser
 });
 
 test('a 401 leads to Sign-in and says why', async ({ page, server, pilot }) => {
-  // Once start-up is over, Save is the first call to meet the 401.
-  await page.goto('/settings/profile', { waitUntil: 'networkidle' });
+  await page.goto('/settings/profile');
   await field(page, 'Name').fill('Ana Novak');
-  await pilot.call(signInApi.signOut);
+  server.faults.failNext(profileApi.update, 'signedOut');
   await button(page, 'Save').click();
 
   await expect(screenOf(page).getByText('Your sign-in has ended')).toBeVisible();
