@@ -38,11 +38,18 @@ CREATE TABLE "equipment" (
 	"serial" text DEFAULT '' NOT NULL,
 	"last_inspection" date,
 	"next_inspection" date,
-	"retired" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL
+	"retired" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "equipment" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "fleet_history" (
+	"operator_id" uuid NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "fleet_history_operator_id_equipment_id_pk" PRIMARY KEY("operator_id","equipment_id")
+);
+--> statement-breakpoint
+ALTER TABLE "fleet_history" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "deleted_flights" (
 	"pilot_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -298,6 +305,8 @@ ALTER TABLE "medical_consents" ADD CONSTRAINT "medical_consents_owner_id_profile
 ALTER TABLE "scans" ADD CONSTRAINT "scans_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fleet_history" ADD CONSTRAINT "fleet_history_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fleet_history" ADD CONSTRAINT "fleet_history_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_flights" ADD CONSTRAINT "deleted_flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +342,7 @@ CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");
 CREATE INDEX "documents_consent_id_index" ON "documents" USING btree ("consent_id");--> statement-breakpoint
 CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "fleet_history_equipment_id_index" ON "fleet_history" USING btree ("equipment_id");--> statement-breakpoint
 CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_site_id_local_date_start_at_id_index" ON "flights" USING btree ("site_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_operator_id_local_date_start_at_id_index" ON "flights" USING btree ("operator_id","local_date","start_at","id");--> statement-breakpoint
@@ -373,7 +383,10 @@ CREATE POLICY "system" ON "scans" AS PERMISSIVE FOR ALL TO "tandem_system" USING
 CREATE POLICY "owner" ON "scans" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("scans"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "system" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "equipment" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("equipment"."owner_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) or "equipment"."operator_id" = any((select nullif(current_setting('tandem.admin_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
-CREATE POLICY "reader" ON "equipment" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("equipment"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "equipment"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "equipment"."created_at"));--> statement-breakpoint
+CREATE POLICY "reader" ON "equipment" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("equipment"."id" in (select equipment_id from fleet_history));--> statement-breakpoint
+CREATE POLICY "system" ON "fleet_history" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
+CREATE POLICY "owner" ON "fleet_history" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("fleet_history"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]));--> statement-breakpoint
+CREATE POLICY "reader" ON "fleet_history" AS PERMISSIVE FOR SELECT TO "tandem_caller" USING ("fleet_history"."operator_id" = any((select nullif(current_setting('tandem.member_of', true), '')::uuid[])::uuid[]) or exists (select from memberships m where m.operator_id = "fleet_history"."operator_id" and m.user_id = (select nullif(current_setting('tandem.caller_id', true), '')::uuid) and m.ended_at >= "fleet_history"."created_at"));--> statement-breakpoint
 CREATE POLICY "system" ON "deleted_flights" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint
 CREATE POLICY "owner" ON "deleted_flights" AS PERMISSIVE FOR ALL TO "tandem_caller" USING ("deleted_flights"."pilot_id" = (select nullif(current_setting('tandem.caller_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "system" ON "flights" AS PERMISSIVE FOR ALL TO "tandem_system" USING (true);--> statement-breakpoint

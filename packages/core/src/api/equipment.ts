@@ -14,14 +14,16 @@ export const equipmentFields = z.object({
   nextInspection: clearable(isoDate),
   /** The operator whose fleet it is in. */
   operatorId: clearable(id),
+  /** The operator's property, which stays in its fleet whoever leaves. For admins. */
+  ownedByOperator: z.boolean().optional(),
   retired: z.boolean().optional(),
 });
 
-export const newEquipment = equipmentFields.extend({
-  id,
-  /** The operator's property, which stays in its fleet whoever leaves. For admins. */
-  ownedByOperator: z.boolean().optional(),
-});
+export const newEquipment = equipmentFields.extend({ id });
+export type NewEquipment = z.output<typeof newEquipment>;
+
+const equipmentChanges = equipmentFields.partial();
+export type EquipmentChanges = z.output<typeof equipmentChanges>;
 
 export const equipmentItem = z.object({
   id: z.string(),
@@ -49,7 +51,7 @@ export const equipmentApi = {
   create: endpoint({
     method: 'POST',
     path: '/equipment',
-    summary: 'Add an item',
+    summary: 'Add an item. Sent again, it is an edit',
     access: 'queuedEntry',
     body: newEquipment,
     reply: equipmentItem,
@@ -60,7 +62,7 @@ export const equipmentApi = {
     summary: 'Edit an item, or bring it back from retirement',
     access: 'entry',
     params: byId,
-    body: equipmentFields.partial(),
+    body: equipmentChanges,
     reply: equipmentItem,
   }),
   retire: endpoint({

@@ -64,7 +64,10 @@ export function EditItemScreen({ item }: { item: EquipmentItem }) {
           action={{ label: 'Bring back', onPress: bringBack }}
         />
       )}
-      <ItemFields control={form.control} isOwn={item.ownerId === pilotId} />
+      <ItemFields
+        control={form.control}
+        mayMove={item.ownerId === null || item.ownerId === pilotId}
+      />
     </Screen>
   );
 }

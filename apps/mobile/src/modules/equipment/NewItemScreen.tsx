@@ -1,12 +1,10 @@
 import { equipmentApi } from '@tandem/core/api/equipment';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { newId } from '@/adapters/ids';
 import { send } from '@/data/api';
 import { withPlan } from '@/data/plan';
-import { isAdminOf, useOperators } from '@/modules/operators';
+import { useRunsOperator } from '@/modules/operators';
 import { Button } from '@/theme/Button';
-import { SwitchField } from '@/theme/fields/SwitchField';
 import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
 import { useSchemaForm } from '@/theme/fields/use-schema-form';
 import { goBack } from '@/theme/navigation';
@@ -17,21 +15,17 @@ import { ItemFields } from './ItemFields';
 
 export function NewItemScreen({ operatorId }: { operatorId?: string }) {
   const [id] = useState(newId);
-  const companies = useOperators().filter(isAdminOf);
-  const mayStock = (fleetId?: string | null) => companies.some((each) => each.id === fleetId);
+  const ownedByOperator = useRunsOperator(operatorId);
 
   const form = useSchemaForm({
     schema: itemSchema,
-    defaultValues: { ...itemValues({ operatorId }), ownedByOperator: mayStock(operatorId) },
+    defaultValues: { ...itemValues({ operatorId }), ownedByOperator },
     async onSubmit(fields) {
-      const ownedByOperator = fields.ownedByOperator && mayStock(fields.operatorId);
-      await send(equipmentApi.create, { body: { ...fields, id, ownedByOperator } });
+      await send(equipmentApi.create, { body: { ...fields, id } });
       showToast('Saved');
       goBack('/equipment');
     },
   });
-  const { control } = form;
-  const fleetId = useWatch({ control, name: 'operatorId' });
   useLeaveGuard(form);
 
   return (
@@ -41,15 +35,7 @@ export function NewItemScreen({ operatorId }: { operatorId?: string }) {
       problem={form.problem}
       actions={<Button label="Save" onPress={withPlan(form.submit)} />}
     >
-      <ItemFields control={control} isOwn />
-      {mayStock(fleetId) && (
-        <SwitchField
-          control={control}
-          name="ownedByOperator"
-          label="The operator owns it"
-          hint="It then stays in the fleet if you leave."
-        />
-      )}
+      <ItemFields control={form.control} mayMove />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import { type EquipmentItem, newEquipment } from '@tandem/core/api/equipment';
+import { type EquipmentItem, equipmentFields } from '@tandem/core/api/equipment';
 import { INSPECTIONS_OUT_OF_ORDER, inspectionsInOrder } from '@tandem/core/equipment';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 
-export const itemSchema = newEquipment
-  .omit({ id: true, retired: true })
+export const itemSchema = equipmentFields
+  .omit({ retired: true })
   .refine(inspectionsInOrder, { path: ['nextInspection'], error: INSPECTIONS_OUT_OF_ORDER });
 
 export function itemValues(item: Partial<EquipmentItem>) {

@@ -1,4 +1,10 @@
 export { InvitationPrompt } from './InvitationPrompt';
 export { OperatorChips, useOperatorChoice } from './OperatorChips';
 export { ReadOnlyNotice, withSubscription } from './subscription';
-export { isAdminOf, useCompanyTools, useOperators, useOperatorsQuery } from './use-operators';
+export {
+  isAdminOf,
+  useCompanyTools,
+  useOperators,
+  useOperatorsQuery,
+  useRunsOperator,
+} from './use-operators';

@@ -16,6 +16,10 @@ export function useOperators(): Operator[] {
   return useOperatorsQuery().data ?? NONE;
 }
 
+export function useRunsOperator(id: string | undefined): boolean {
+  return useOperators().some((operator) => operator.id === id && isAdminOf(operator));
+}
+
 export function useOperatorQuery(id: string) {
   const { data: operators, error, refetch } = useOperatorsQuery();
   const data = operators?.find((operator) => operator.id === id);

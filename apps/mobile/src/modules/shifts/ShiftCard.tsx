@@ -8,7 +8,7 @@ import { useProfile } from '@/data/account';
 import { send } from '@/data/api';
 import { useClock } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { isAdminOf, useOperators } from '@/modules/operators';
+import { useRunsOperator } from '@/modules/operators';
 import { Button } from '@/theme/Button';
 import { ButtonBar } from '@/theme/ButtonBar';
 import { Card } from '@/theme/Card';
@@ -46,7 +46,7 @@ async function cancel({ id, claims }: Shift) {
 
 function ShiftActions({ shift }: { shift: Shift }) {
   const held = holdsPlace(shift, useProfile().id);
-  const runsIt = useOperators().some((each) => each.id === shift.operatorId && isAdminOf(each));
+  const runsIt = useRunsOperator(shift.operatorId);
   const closed = useClock((time) => isClosed(shift, time));
   const claimable = !held && shift.status === 'open';
   if (closed || !(held || runsIt || claimable)) return null;

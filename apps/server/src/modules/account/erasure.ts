@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, notExists, or } from 'drizzle-orm';
 import type { Db } from '../../adapters/database/connection';
 import { withSystemRights } from '../../adapters/database/rights';
 import type { Call } from '../../http/api';
-import { equipment } from '../equipment';
+import { eraseEquipment } from '../equipment';
 import { flights } from '../flights';
 import { eraseInvoicesOf } from '../invoices';
 import { leaveEveryOperator, operators } from '../operators';
@@ -31,16 +31,6 @@ async function eraseFlights(db: Db, pilotId: string): Promise<void> {
       notes: '',
       reviewAskedAt: null,
     })
-    .where(own);
-}
-
-/** An item that was lent to a fleet stays as a retired name, for the other pilots who flew it. */
-async function eraseEquipment(db: Db, pilotId: string): Promise<void> {
-  const own = eq(equipment.ownerId, pilotId);
-  await db.delete(equipment).where(and(own, isNull(equipment.operatorId)));
-  await db
-    .update(equipment)
-    .set({ serial: '', lastInspection: null, nextInspection: null, retired: true })
     .where(own);
 }
 

@@ -1,2 +1,3 @@
 export { listEquipment } from './queries';
 export { equipment } from './tables';
+export { eraseEquipment } from './writes';

@@ -3,9 +3,9 @@ import type { EquipmentItem } from '@tandem/core/api/equipment';
 import { anyOf, onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { memberships } from '../operators';
-import { equipment } from './tables';
+import { equipment, fleetHistory } from './tables';
 
-const NAME_ONLY = { serial: '', lastInspection: null, nextInspection: null, retired: true };
+export const NAME_ONLY = { serial: '', lastInspection: null, nextInspection: null, retired: true };
 
 /** An item is lent to a fleet only while its owner is a member, and seen only by members. */
 async function findEquipment({ db, caller }: Call, where: SQL | undefined) {
@@ -39,9 +39,13 @@ export async function listEquipment(call: Call): Promise<EquipmentItem[]> {
     .select({ id: memberships.operatorId })
     .from(memberships)
     .where(eq(memberships.userId, caller.id));
+  const fleetItemIds = db
+    .select({ id: fleetHistory.equipmentId })
+    .from(fleetHistory)
+    .where(anyOf(fleetHistory.operatorId, joinedIds));
   const found = await findEquipment(
     call,
-    or(eq(equipment.ownerId, caller.id), anyOf(equipment.operatorId, joinedIds)),
+    or(eq(equipment.ownerId, caller.id), anyOf(equipment.id, fleetItemIds)),
   );
   return found.map(({ item }) => item);
 }
