@@ -3,6 +3,8 @@ import type { ExpiryEvent } from '@tandem/core/documents';
 export interface CalendarChoice {
   id: string;
   name: string;
+  /** Tells apart two of one name, such as iCloud's and Outlook's "Calendar". */
+  account: string;
 }
 
 /** Where an event stands. The ids mean something on this device alone. */

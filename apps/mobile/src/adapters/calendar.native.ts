@@ -42,7 +42,7 @@ async function calendars() {
   const writable = all.filter((one) => one.allowsModifications && one.isVisible !== false);
   const usual = await usualCalendarId(writable);
   return writable
-    .map(({ id, title }) => ({ id, name: title }))
+    .map(({ id, title, source }) => ({ id, name: title, account: source.name }))
     .sort((one, other) => Number(other.id === usual) - Number(one.id === usual));
 }
 

@@ -66,8 +66,8 @@ test.each([
   Platform.OS = system;
 
   expect(await deviceCalendar.calendars()).toEqual([
-    { id: 'home', name: 'Home' },
-    { id: 'work', name: 'Work' },
+    { id: 'home', name: 'Home', account: 'Personal' },
+    { id: 'work', name: 'Work', account: 'Outlook' },
   ]);
   // Without the type, iOS would also demand access to Reminders.
   expect(Calendar.getCalendarsAsync.mock.calls).toEqual([['event']]);

@@ -1,12 +1,20 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { LocalImage } from './http';
 import type { PhotoShelf, ShelfKind } from './photo-shelf-types';
 
 export const keepsScansOffline: boolean = true;
 
+/**
+ * iOS backs up all but the cache, and a medical does not belong in iCloud. The system may empty the
+ * cache, so it takes only what the server can give again. Android's backup is off.
+ */
+function rootOf(kind: ShelfKind) {
+  return kind === 'saved' && Platform.OS === 'ios' ? Paths.cache : Paths.document;
+}
+
 export function photoShelf(accountId: string, kind: ShelfKind): PhotoShelf {
-  // Not the cache, which the system empties when it likes.
-  const folder = new Directory(Paths.document, 'photos-v1', accountId, kind);
+  const folder = new Directory(rootOf(kind), 'photos-v1', accountId, kind);
   const fileOf = (name: string) => new File(folder, `${name}.jpg`);
 
   function written(name: string, bytes: Uint8Array) {

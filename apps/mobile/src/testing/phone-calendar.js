@@ -15,9 +15,15 @@ module.exports = {
   resetPhone() {
     Object.assign(phone, { granted: true, events: new Map(), nextId: 1 });
     phone.calendars = [
-      { id: 'holidays', title: 'Holidays', allowsModifications: false },
-      { id: 'work', title: 'Work', allowsModifications: true },
-      { id: 'home', title: 'Home', allowsModifications: true, isPrimary: true },
+      { id: 'holidays', title: 'Holidays', allowsModifications: false, source: { name: 'Other' } },
+      { id: 'work', title: 'Work', allowsModifications: true, source: { name: 'Outlook' } },
+      {
+        id: 'home',
+        title: 'Home',
+        allowsModifications: true,
+        isPrimary: true,
+        source: { name: 'Personal' },
+      },
     ];
   },
 

@@ -1,5 +1,5 @@
 import type { PilotDocument } from '@tandem/core/api/documents';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { useState } from 'react';
 import { ItemCard } from '@/theme/ItemCard';
@@ -13,7 +13,7 @@ export function CalendarEntry({ document }: { document: PilotDocument }) {
   const [choosing, setChoosing] = useState(false);
   const { data: calendars = [] } = useQuery({
     queryKey: ['calendars', calendarId],
-    queryFn: writableCalendars,
+    queryFn: calendarId ? writableCalendars : skipToken,
   });
   if (!calendarId) return null;
 
@@ -32,8 +32,9 @@ export function CalendarEntry({ document }: { document: PilotDocument }) {
           <ItemCard
             key={calendar.id}
             title={calendar.name}
+            detail={calendar.account === calendar.name ? null : calendar.account}
             pill={calendar.id === calendarId ? { label: 'In use', tone: 'good' } : null}
-            onPress={() => chooseCalendar(calendar).finally(() => setChoosing(false))}
+            onPress={() => chooseCalendar(calendar.id).finally(() => setChoosing(false))}
           />
         ))}
       </Sheet>

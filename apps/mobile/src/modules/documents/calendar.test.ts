@@ -108,12 +108,25 @@ test('another account on the phone leaves these events alone', async () => {
 test('choosing a calendar moves the events there, and later ones follow', async () => {
   await addToCalendar([medical]);
 
-  await chooseCalendar({ id: 'work', name: 'Work' });
+  await chooseCalendar('work');
   await addToCalendar([{ ...medical, id: 'policy', seriesId: 'policy', type: 'insurance' }]);
 
   expect(agenda()).toEqual([
     'work 2027-03-31 Medical expires',
     'work 2027-03-31 Insurance expires',
+  ]);
+});
+
+test('a calendar that refuses the events leaves them, and later ones, where they were', async () => {
+  await addToCalendar([medical]);
+  Calendar.createEventAsync.mockRejectedValueOnce(new Error('Read-only'));
+
+  await expect(chooseCalendar('work')).rejects.toThrow('Read-only');
+  await addToCalendar([{ ...medical, id: 'policy', seriesId: 'policy', type: 'insurance' }]);
+
+  expect(agenda()).toEqual([
+    'home 2027-03-31 Medical expires',
+    'home 2027-03-31 Insurance expires',
   ]);
 });
 

@@ -96,15 +96,17 @@ export async function writableCalendars() {
 }
 
 /** Moves every event there, and puts later ones there too. */
-export function chooseCalendar(choice: CalendarChoice) {
+export function chooseCalendar(calendarId: string) {
   return withRecord(async () => {
     if (!deviceCalendar) return;
-    useCalendarRecord.setState({ chosenId: choice.id });
     for (const entry of useCalendarRecord.getState().entries) {
-      if (entry.calendarId === choice.id) continue;
-      await remove(deviceCalendar, entry);
-      await place(deviceCalendar, entry, [choice]);
+      const standing = await deviceCalendar.find(entry);
+      if (!standing || standing.calendarId === calendarId) continue;
+      // The new one first, so that a calendar that refuses it costs no event.
+      note(entry.key, { ...entry, ...(await deviceCalendar.add(entry, calendarId)) });
+      await deviceCalendar.remove(standing);
     }
+    useCalendarRecord.setState({ chosenId: calendarId });
   });
 }
 
