@@ -1,4 +1,5 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+import { SCAN_SIZE } from '@tandem/core/api/documents';
 import { ApiError } from '@tandem/core/api/errors';
 
 export const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
@@ -10,12 +11,24 @@ const PHOTO_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 /** Refuses anything but a photo within the limits, from its header alone. */
 export async function assertPhoto(bytes: Buffer): Promise<void> {
   if (!PHOTO_SIGNATURE.test(bytes.toString('hex', 0, 12))) throw new ApiError('notAnImage');
-  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { width, height } = await sharp(bytes, { limitInputPixels: false, failOn: 'truncated' })
     .metadata()
     .catch(damagedPhoto);
   if (width * height > MAX_IMAGE_PIXELS) {
     throw new ApiError('tooLarge', { message: 'That picture has more than 50 megapixels' });
   }
+}
+
+/** Upright, opaque and no larger than a scan. What sharp writes from it has no metadata. */
+export function openPhoto(photo: Uint8Array): Sharp {
+  // Some phones' JPEGs raise harmless warnings, on which sharp fails by default.
+  return sharp(photo, { failOn: 'truncated', autoOrient: true })
+    .resize(SCAN_SIZE, SCAN_SIZE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' });
+}
+
+export function encodeScan(picture: Sharp): Promise<Buffer> {
+  return picture.jpeg({ quality: 85 }).toBuffer();
 }
 
 export function damagedPhoto(): never {

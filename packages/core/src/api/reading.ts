@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isoDate } from '../dates';
+import { DOCUMENT_TYPES } from './documents';
 import { endpoint } from './endpoint';
 
 const fraction = z.number().min(0).max(1);
@@ -24,7 +25,7 @@ const dateChoice = z.object({ date: isoDate, label: z.string(), box });
 export type DateChoice = z.output<typeof dateChoice>;
 
 const reading = z.object({
-  type: z.enum(['licence', 'medical', 'insurance']).nullable(),
+  type: z.enum(DOCUMENT_TYPES).nullable(),
   number: z.string().nullable(),
   expiresOn: isoDate.nullable(),
   sure: z.boolean().describe('Whether expiresOn may be filled in without asking'),
@@ -33,8 +34,6 @@ const reading = z.object({
   problems: z.array(photoProblem).describe('What a new photo should mend, the likeliest first'),
   rotation,
   size: z.object({ width: z.int(), height: z.int() }).describe('The upright photo as it was read'),
-  expiryBox: box.nullable(),
-  numberBox: box.nullable(),
   corners: corners.nullable().describe("The page's outline, only when it holds all the text"),
 });
 export type Reading = z.output<typeof reading>;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { isPageShape } from '../api/reading';
-import { boxAround, surroundingsOf, turnClockwise } from '.';
+import { cropAround, surroundingsOf, turnClockwise } from '.';
 
 const topLeftPage = [
   { x: 0, y: 0 },
@@ -17,7 +17,7 @@ test('a turn carries the corners with the page, and four turns change nothing', 
   expect(turned.rotation).toBe(90);
   expect(turned.corners[0]).toEqual({ x: 0.75, y: 0 });
   expect(isPageShape(turned.corners)).toBe(true);
-  expect(boxAround(turned.corners)).toEqual({ x: 0.75, y: 0, width: 0.25, height: 0.5 });
+  expect(cropAround(turned.corners)).toEqual({ x: 0.75, y: 0, width: 0.25, height: 0.5 });
   expect([1, 2, 3].reduce(turnClockwise, turned)).toEqual(start);
 });
 

@@ -1,4 +1,6 @@
 import type { PageCorners, PhotoBox, Rotation } from '../api/reading';
+import { boxAround } from '../reading/geometry';
+import { clamp } from '../reading/numbers';
 
 /** How a photo becomes a scan: turned, then cut to the corners. Without any, it stays whole. */
 export interface Framing {
@@ -17,7 +19,7 @@ export const PHOTO_CORNERS: PageCorners = [
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
-export const withinPhoto = (fraction: number) => Math.min(Math.max(fraction, 0), 1);
+export const withinPhoto = (fraction: number) => clamp(fraction, 0, 1);
 
 /** A quarter turn clockwise, with the corners staying on the same part of the page. */
 export function turnClockwise({ rotation, corners }: Framing): Framing {
@@ -35,17 +37,15 @@ export function turnedSize(
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
-export function boxAround(points: PageCorners | null): PhotoBox {
+/** The part of the photo that holds these points. Without any, it is all of it. */
+export function cropAround(points: PageCorners | null): PhotoBox {
   if (!points) return WHOLE_PHOTO;
-  const across = points.map(({ x }) => withinPhoto(x));
-  const down = points.map(({ y }) => withinPhoto(y));
-  const [x, y] = [Math.min(...across), Math.min(...down)];
-  return { x, y, width: Math.max(...across) - x, height: Math.max(...down) - y };
+  return boxAround(points.map(({ x, y }) => ({ x: withinPhoto(x), y: withinPhoto(y) })));
 }
 
 /** A date with its surroundings, which hold its label: to the left or above. */
 export function surroundingsOf({ x, y, width, height }: PhotoBox): PhotoBox {
-  return boxAround([
+  return cropAround([
     { x: x - width * 1.8, y: y - height * 1.3 },
     { x: x + width * 1.6, y: y + height * 1.9 },
   ]);

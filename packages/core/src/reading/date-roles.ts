@@ -1,6 +1,7 @@
 import { cuesIn, cuesOf, type Caption, type Captions } from './captions';
 import { means, type Cue } from './cues';
 import { countLetters } from './letters';
+import { sum } from './numbers';
 import type { Excerpt } from './passages';
 
 export type Role =
@@ -31,10 +32,7 @@ function directionIn(line: Excerpt): 'from' | 'until' | undefined {
     const skippedLetters = new Map(
       skipped.map(({ start, end }) => [start, countLetters(text.slice(start, end))]),
     );
-    return (
-      countLetters(text.slice(cue.end, line.end)) <=
-      [...skippedLetters.values()].reduce((a, b) => a + b, 0)
-    );
+    return countLetters(text.slice(cue.end, line.end)) <= sum([...skippedLetters.values()]);
   };
   const followsValidity = (cue: Cue) =>
     cues.some(

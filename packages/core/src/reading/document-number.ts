@@ -1,13 +1,13 @@
+import type { DocumentType } from '../api/documents';
 import { captionsOf, cuesIn, cuesOf, type Captions } from './captions';
 import { means, type Cue } from './cues';
-import type { DocumentKind } from './document-type';
 import { countDigits, countLetters, overlap } from './letters';
 import { cheapest, mean } from './numbers';
 import { glyphsOf, type Excerpt, type Passage } from './passages';
 import type { Meaning } from './vocabulary';
 
-/** The words that name each kind's own number, the best first, and those that name another's. */
-const OWNERS: Record<DocumentKind, { own: Meaning[]; foreign: Meaning[] }> = {
+/** The words that name each type's own number, the best first, and those that name another's. */
+const OWNERS: Record<DocumentType, { own: Meaning[]; foreign: Meaning[] }> = {
   medical: { own: ['certificate', 'medical'], foreign: ['licence', 'member', 'policy'] },
   insurance: {
     own: ['policy', 'certificate', 'insurance'],
@@ -86,10 +86,10 @@ function labelCues(value: Excerpt, { inline, row, column }: Captions): Cue[] {
   return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists.flat();
 }
 
-function score({ passage, start, end }: Excerpt, cues: readonly Cue[], kind: DocumentKind): number {
+function score({ passage, start, end }: Excerpt, cues: readonly Cue[], type: DocumentType): number {
   const text = passage.text.slice(start, end);
   const saysNumber = means(cues, 'number') || /# ?:? ?$/.test(passage.text.slice(0, start));
-  const { own, foreign } = OWNERS[kind];
+  const { own, foreign } = OWNERS[type];
   const owner = cues.findLast((cue) => means([cue], ...own, ...foreign));
   const rank = own.findIndex((meaning) => means(cues, meaning));
   const isForeign = owner && foreign.includes(owner.meaning) && rank !== 0;
@@ -101,18 +101,19 @@ function score({ passage, start, end }: Excerpt, cues: readonly Cue[], kind: Doc
 }
 
 /** The document's own number, among those of phones, customers and other documents. */
-export function findNumber(passages: readonly Passage[], kind: DocumentKind) {
+export function findNumber(passages: readonly Passage[], type: DocumentType) {
   const candidates = passages.flatMap((passage) =>
     identifiersIn(passage).map((excerpt, index, all) => {
       const number = tidyNumber(passage.text.slice(excerpt.start, excerpt.end));
       const cues = labelCues(excerpt, captionsOf(excerpt, passages, all[index - 1]?.end));
       const standsAlone = excerpt.end - excerpt.start >= passage.text.length - 1;
-      const points = score(excerpt, cues, kind);
+      const points = score(excerpt, cues, type);
       return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
     }),
   );
-  return cheapest(
+  const best = cheapest(
     candidates.filter(({ points }) => points > 0),
     ({ points, excerpt }) => -points - mean(glyphsOf(excerpt).map(({ confidence }) => confidence)),
   );
+  return best?.number ?? null;
 }

@@ -1,7 +1,7 @@
+import type { DocumentType } from '../api/documents';
 import { addDays, addMonths, type IsoDate } from '../dates';
 import { cuesOf } from './captions';
 import { means } from './cues';
-import type { DocumentKind } from './document-type';
 import { bottomOf, grown, intersects, rightOf } from './geometry';
 import { isLetter } from './letters';
 import { classOf } from './medical-class';
@@ -14,7 +14,7 @@ export interface Evidence {
   page: RecognisedPage;
   passages: Passage[];
   dates: PageDate[];
-  kind: DocumentKind;
+  type: DocumentType;
   today: IsoDate;
   isBlurry: boolean;
 }
@@ -26,7 +26,7 @@ const CONFIDENT_IN_BLUR = 0.97;
 const CONFIDENT_LETTER = 0.7;
 const SHORT_NAME = 6;
 const SHORTEST_VALIDITY_DAYS = 25;
-const LONGEST_VALIDITY_MONTHS: Record<DocumentKind, number> = {
+const LONGEST_VALIDITY_MONTHS: Record<DocumentType, number> = {
   medical: 63,
   insurance: 40,
   licence: 123,
@@ -96,18 +96,18 @@ const strayCharacter: Check = ({ passage, start, day }) => {
   );
 };
 
-const implausible: Check = ({ date }, { dates, kind, today }) => {
+const implausible: Check = ({ date }, { dates, type, today }) => {
   const beginnings = dates.filter((other) => other.role === 'beginning' && other.day !== undefined);
   const latest = beginnings
     .map((other) => other.date)
     .sort()
     .at(-1);
-  const months = LONGEST_VALIDITY_MONTHS[kind];
+  const months = LONGEST_VALIDITY_MONTHS[type];
   if (date > addMonths(today, months) || date < addMonths(today, -LONGEST_VALIDITY_MONTHS.licence))
     return true;
   if (latest === undefined) return false;
   // A licence is renewed many times after its issue.
-  const tooFar = kind !== 'licence' && date > addMonths(latest, months);
+  const tooFar = type !== 'licence' && date > addMonths(latest, months);
   return tooFar || date < addDays(latest, SHORTEST_VALIDITY_DAYS);
 };
 
@@ -119,7 +119,7 @@ const mayBeSuperseded: Check = (date, evidence) => {
   const isPast = date.date <= evidence.today;
   return date.role === 'likelyExpiry'
     ? isPast || hasLater
-    : isPast && hasLater && evidence.kind !== 'medical';
+    : isPast && hasLater && evidence.type !== 'medical';
 };
 
 /** Whether a part of the date is visibly gone, so that the rest is not even worth offering. */

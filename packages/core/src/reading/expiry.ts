@@ -1,8 +1,8 @@
+import type { DocumentType } from '../api/documents';
 import { addMonths, type IsoDate } from '../dates';
 import { cuesOf, type Caption } from './captions';
 import { means } from './cues';
 import { isExpiryRole } from './date-roles';
-import type { DocumentKind } from './document-type';
 import { doubtsAbout, isMutilated, type Doubt, type Evidence } from './doubts';
 import { classOf } from './medical-class';
 import { classTwoCell, hasGlareOnText, hasUnansweredExpiryLabel } from './missing-values';
@@ -40,14 +40,14 @@ const MOST_GUESSES = 3;
 const FURTHEST_GUESS_MONTHS = 15 * 12;
 
 /** A licence also gives the expiry of its holder's medical or insurance, and the reverse. */
-const FOREIGN: Record<DocumentKind, Meaning[]> = {
+const FOREIGN: Record<DocumentType, Meaning[]> = {
   licence: ['medical', 'insurance'],
   medical: ['insurance'],
   insurance: ['medical', 'licence'],
 };
 
-function isForeign({ captions }: PageDate, kind: DocumentKind): boolean {
-  const own: Meaning[] = kind === 'insurance' ? [kind, 'policy'] : [kind];
+function isForeign({ captions }: PageDate, type: DocumentType): boolean {
+  const own: Meaning[] = type === 'insurance' ? [type, 'policy'] : [type];
   const subjectsIn = (caption: Caption) => {
     const [line] = caption.lines;
     const cues = cuesOf(caption);
@@ -56,7 +56,7 @@ function isForeign({ captions }: PageDate, kind: DocumentKind): boolean {
     const verb = cues.findLast((cue) => means([cue], 'expiry', 'validity'));
     return cues.filter(({ end }) => line.end - end < SUBJECT_REACH && (!verb || end <= verb.start));
   };
-  const subjects = captions.map(subjectsIn).find((cues) => means(cues, ...own, ...FOREIGN[kind]));
+  const subjects = captions.map(subjectsIn).find((cues) => means(cues, ...own, ...FOREIGN[type]));
   return subjects !== undefined && !means(subjects, ...own);
 }
 
@@ -131,11 +131,11 @@ function ratingOf({ captions }: PageDate): string {
 }
 
 function labelledExpiry(evidence: Evidence): ExpiryFinding {
-  const { dates, kind } = evidence;
+  const { dates, type } = evidence;
   const offers = inOrder(
     dates
-      .filter((printed) => isExpiryRole(printed.role) && !isForeign(printed, kind))
-      .map((printed) => ({ printed, label: kind === 'licence' ? ratingOf(printed) : PLAIN_LABEL })),
+      .filter((printed) => isExpiryRole(printed.role) && !isForeign(printed, type))
+      .map((printed) => ({ printed, label: type === 'licence' ? ratingOf(printed) : PLAIN_LABEL })),
     LICENCE_ORDER,
   );
   const [best] = offers;
@@ -170,14 +170,14 @@ export function guessExpiry({ dates, today }: Pick<Evidence, 'dates' | 'today'>)
 }
 
 export function findExpiry(evidence: Evidence): ExpiryFinding {
-  const finding = evidence.kind === 'medical' ? medicalExpiry(evidence) : labelledExpiry(evidence);
+  const finding = evidence.type === 'medical' ? medicalExpiry(evidence) : labelledExpiry(evidence);
   const unlabelled = evidence.dates.filter(
     ({ role, captions }) => role === undefined && !classOf(captions),
   );
   if (hasGlareOnText(evidence) || (finding.expiry && finding.doubts.length === 0)) return finding;
   const { offers } = guessExpiry({
     ...evidence,
-    dates: unlabelled.filter((date) => !isForeign(date, evidence.kind)),
+    dates: unlabelled.filter((date) => !isForeign(date, evidence.type)),
   });
   return { ...finding, offers: [...finding.offers, ...offers] };
 }

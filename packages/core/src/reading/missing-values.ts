@@ -74,18 +74,18 @@ export function classTwoCell({
 
 /** Whether the document shows that it does not expire. Silence alone is no proof: it has a back. */
 export function showsNoExpiry(evidence: Evidence): boolean {
-  const { passages, dates, kind, today } = evidence;
-  if (kind === 'medical' || hasGlareOnText(evidence)) return false;
+  const { passages, dates, type, today } = evidence;
+  if (type === 'medical' || hasGlareOnText(evidence)) return false;
   if (dates.some(({ date, role }) => date > today && role !== 'unrelated')) return false;
   const cues = passages.flatMap((passage) => passage.cues);
   // "Unlimited" on an insurance letter is usually a sum.
   const isStated = passages.some(
     (passage) =>
       means(passage.cues, 'noExpiry') &&
-      (kind === 'licence' || means(passage.cues, 'expiry', 'validity')),
+      (type === 'licence' || means(passage.cues, 'expiry', 'validity')),
   );
   return (
-    (isStated || (kind === 'licence' && means(cues, 'lifelong'))) &&
+    (isStated || (type === 'licence' && means(cues, 'lifelong'))) &&
     !hasUnansweredExpiryLabel(evidence)
   );
 }

@@ -1,7 +1,7 @@
 import type { DateChoice, PhotoBox, PhotoProblem, Reading } from '../api/reading';
 import type { IsoDate } from '../dates';
 import { findNumber } from './document-number';
-import { documentKind } from './document-type';
+import { findType } from './document-type';
 import { findExpiry, guessExpiry, type Offer } from './expiry';
 import { bottomOf, grown, rightOf } from './geometry';
 import { showsNoExpiry } from './missing-values';
@@ -11,7 +11,7 @@ import { boxInPhoto, toPassages, type Excerpt } from './passages';
 import { photoProblems } from './photo-problems';
 import type { RecognisedPage } from './recognised-page';
 
-export type DocumentFields = Omit<Reading, 'rotation' | 'corners' | 'size'>;
+export type PageReading = Omit<Reading, 'rotation' | 'corners' | 'size'>;
 
 function fractionsOf(excerpt: Excerpt, page: RecognisedPage): PhotoBox {
   const { lineHeight } = excerpt.passage;
@@ -35,7 +35,7 @@ function choicesOf(offers: readonly Offer[], page: RecognisedPage): DateChoice[]
   );
 }
 
-const UNREAD: DocumentFields = {
+const UNREAD: PageReading = {
   type: null,
   number: null,
   expiresOn: null,
@@ -43,17 +43,15 @@ const UNREAD: DocumentFields = {
   noExpiry: false,
   choices: [],
   problems: [],
-  expiryBox: null,
-  numberBox: null,
 };
 
 /** Chooses a document's type, number and expiry date from the text that was recognised on it. */
-export function readDocument(page: RecognisedPage, today: IsoDate): DocumentFields {
+export function readDocument(page: RecognisedPage, today: IsoDate): PageReading {
   const passages = toPassages(page.lines, today);
   const dates = findPageDates(passages);
-  const kind = documentKind(passages);
+  const type = findType(passages);
   const problems = photoProblems(page);
-  if (!kind) {
+  if (!type) {
     const isPoorPhoto = problems.includes('dark') || problems.includes('blurry');
     if (!isPoorPhoto) return { ...UNREAD, problems: [...problems, 'notADocument'] };
     // A certificate has several dates; one alone is as likely on a ticket or a receipt.
@@ -61,23 +59,21 @@ export function readDocument(page: RecognisedPage, today: IsoDate): DocumentFiel
     return { ...UNREAD, problems, choices: choicesOf(offers, page) };
   }
 
-  const evidence = { page, passages, dates, kind, today, isBlurry: problems.includes('blurry') };
+  const evidence = { page, passages, dates, type, today, isBlurry: problems.includes('blurry') };
   const { offers, expiry, doubts } = findExpiry(evidence);
-  const number = findNumber(passages, kind);
+  const number = findNumber(passages, type);
   const sure = expiry !== undefined && doubts.length === 0;
   const noExpiry =
     [offers, doubts, problems].every(({ length }) => length === 0) && showsNoExpiry(evidence);
   const cutOff: PhotoProblem[] = doubts.includes('touchesFrame') ? ['cutOff'] : [];
   return {
-    type: kind,
-    number: number?.number ?? null,
+    type,
+    number,
     expiresOn: expiry?.date ?? null,
     sure,
     noExpiry,
     choices: choicesOf(offers, page),
     // A photo that gave everything needs no retake, however it looks.
     problems: sure && number ? [] : [...new Set([...cutOff, ...problems])],
-    expiryBox: expiry ? fractionsOf(expiry, page) : null,
-    numberBox: number ? fractionsOf(number.excerpt, page) : null,
   };
 }

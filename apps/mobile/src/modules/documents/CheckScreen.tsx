@@ -8,6 +8,7 @@ import { TextField } from '@/theme/fields/TextField';
 import { goBack } from '@/theme/navigation';
 import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
+import { useRoom } from '@/theme/use-room';
 import { type Draft, dropDraft, hasWork, photoOf } from './drafts';
 import { DraftSides } from './DraftSides';
 import { ExpiryField, READ_PILL } from './ExpiryField';
@@ -38,6 +39,18 @@ export function CheckScreen({ draft }: { draft: Draft }) {
   const { values, isEdit } = draft;
   const scanned = photoOf(draft, 'front') !== undefined;
   const newTitle = scanned ? 'Check the scan' : 'New document';
+  // Beside Save, where it cannot be missed. Where room is short it goes there only when needed.
+  const { cramped } = useRoom();
+  const asksBesideSave = form.formState.isSubmitted || !cramped;
+  const consent = values.type === 'medical' && !form.hasConsented && (
+    <SwitchField
+      control={control}
+      name="consents"
+      label="I consent to my medicals being kept"
+      hint="This is health data, kept on the logbook's server for you alone. Withdrawing, in Documents, deletes it."
+      className="w-full border-t border-line px-1"
+    />
+  );
 
   return (
     <Screen
@@ -51,15 +64,7 @@ export function CheckScreen({ draft }: { draft: Draft }) {
       }
       actions={
         <>
-          {values.type === 'medical' && !form.hasConsented && (
-            <SwitchField
-              control={control}
-              name="consents"
-              label="I consent to my medicals being kept"
-              hint="This is health data, kept on the logbook's server for you alone. Withdrawing, in Documents, deletes it."
-              className="w-full border-t border-line px-1"
-            />
-          )}
+          {asksBesideSave && consent}
           {scanned && (
             <Button
               variant="secondary"
@@ -98,6 +103,7 @@ export function CheckScreen({ draft }: { draft: Draft }) {
         label="Title"
         placeholder="Optional, such as Tandem rating"
       />
+      {!asksBesideSave && consent}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { type Side, SIDES } from '@tandem/core/api/documents';
-import { boxAround, imageRefOf } from '@tandem/core/documents';
+import { cropAround, imageRefOf } from '@tandem/core/documents';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { CropIcon } from 'phosphor-react-native/src/icons/Crop';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -11,6 +11,7 @@ import { Icon } from '@/theme/Icon';
 import { IconButton } from '@/theme/IconButton';
 import { useColours } from '@/theme/skin';
 import { Text } from '@/theme/Text';
+import { useRoom } from '@/theme/use-room';
 import { changePhoto, framedName, framingOf, removePhoto, straightened } from './draft-photos';
 import { type Draft, type DraftPhoto, photoOf } from './drafts';
 import { adjustSide, photographSide } from './navigation';
@@ -24,6 +25,7 @@ export function DraftSides({ draft, isReading }: { draft: Draft; isReading: bool
   const photos = SIDES.flatMap((side) => photoOf(draft, side) ?? []);
   const cutByReader = photos.filter(({ framing, reading }) => !framing && reading?.corners);
   const colours = useColours();
+  const { cramped } = useRoom();
 
   async function keepWhole() {
     for (const photo of cutByReader) {
@@ -51,7 +53,7 @@ export function DraftSides({ draft, isReading }: { draft: Draft; isReading: bool
             <Button
               compact
               variant="quiet"
-              label="Use whole photo"
+              label={cramped ? 'Undo' : 'Use whole photo'}
               className="-mr-3"
               onPress={keepWhole}
             />
@@ -109,6 +111,6 @@ function FramedPhoto({ photo }: { photo: DraftPhoto }) {
     queryFn: corners && photo.reading ? () => straightened(photo) : skipToken,
     staleTime: Infinity,
   });
-  if (!data) return <PhotoWindow photo={photo} rotation={rotation} box={boxAround(corners)} />;
+  if (!data) return <PhotoWindow photo={photo} rotation={rotation} box={cropAround(corners)} />;
   return <Image aria-hidden source={data} resizeMode="contain" style={{ flex: 1 }} />;
 }

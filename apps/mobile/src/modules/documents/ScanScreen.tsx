@@ -1,5 +1,5 @@
 import type { Side } from '@tandem/core/api/documents';
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
 import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
@@ -37,6 +37,7 @@ export function ScanScreen({ side, draftId, renewsId }: Props) {
   const [status, setStatus] = useState<CameraStatus>({ state: 'starting', hasTorch: false });
   const [torch, setTorch] = useState(false);
   const [preparing, setPreparing] = useState(false);
+  const navigation = useNavigation();
   const focused = useIsFocused();
   const renewed = useDocuments().data?.find(({ id }) => id === renewsId);
   const { state } = status;
@@ -50,7 +51,7 @@ export function ScanScreen({ side, draftId, renewsId }: Props) {
       setPreparing(false),
     );
     // The pilot may have closed the camera meanwhile. The draft then waits in the list.
-    if (!camera.current) return;
+    if (!navigation.isFocused()) return;
     if (open) goBack(draftPath(draft.id));
     else router.replace(draftPath(draft.id));
   }

@@ -1,6 +1,6 @@
 import type { Side } from '@tandem/core/api/documents';
 import { cornersParameter, readingApi } from '@tandem/core/api/reading';
-import { boxAround, type Framing } from '@tandem/core/documents';
+import { cropAround, type Framing } from '@tandem/core/documents';
 import { ExplainedError } from '@/adapters/explained-error';
 import type { LocalImage } from '@/adapters/http';
 import { newId } from '@/adapters/ids';
@@ -77,7 +77,7 @@ export async function straightened(photo: DraftPhoto) {
 
 async function framedOnDevice(photo: DraftPhoto) {
   const { rotation, corners } = framingOf(photo);
-  const framed = await turnAndCrop(await originalOf(photo), rotation, boxAround(corners));
+  const framed = await turnAndCrop(await originalOf(photo), rotation, cropAround(corners));
   return waitingShelf().put(`${photo.name}-${newId()}`, framed);
 }
 

@@ -28,6 +28,11 @@ export interface DraftPhoto extends PhotoSize {
   reading: Reading | null;
 }
 
+export interface Save {
+  fields: DocumentFields;
+  queuedAt: Instant;
+}
+
 /** A document, or a change to one, that the server does not have yet. */
 export interface Draft {
   /** The document's own. */
@@ -40,7 +45,7 @@ export interface Draft {
   /** A side that is left out stays as it is saved. */
   photos: Partial<Record<Side, DraftPhoto | 'removed'>>;
   /** Set once the pilot has pressed Save, for as long as there is no connection. */
-  pending: { fields: DocumentFields; queuedAt: Instant } | null;
+  pending: Save | null;
   /** Why the server turned it down after it had waited. */
   refusal: string | null;
 }

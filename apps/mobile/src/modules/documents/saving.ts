@@ -1,6 +1,5 @@
 import { type DocumentFields, documentsApi, SIDES } from '@tandem/core/api/documents';
 import { isApiError } from '@tandem/core/api/errors';
-import type { Instant } from '@tandem/core/dates';
 import { shallow } from 'zustand/shallow';
 import { call } from '@/data/api';
 import { callInBackground } from '@/data/client';
@@ -8,13 +7,16 @@ import { now } from '@/data/clock';
 import { createLine } from '@/data/line';
 import { describeFailure, isOffline } from '@/theme/failure';
 import { scanOf } from './draft-photos';
-import { allDrafts, changeDraft, type Draft, dropDraft, findDraft, isStillStored } from './drafts';
+import {
+  allDrafts,
+  changeDraft,
+  type Draft,
+  dropDraft,
+  findDraft,
+  isStillStored,
+  type Save,
+} from './drafts';
 import { showSaved } from './use-documents';
-
-interface Save {
-  fields: DocumentFields;
-  queuedAt: Instant;
-}
 
 const inTurn = createLine();
 

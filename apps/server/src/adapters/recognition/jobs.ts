@@ -1,10 +1,10 @@
 import type { Reading } from '@tandem/core/api/reading';
 import type { IsoDate } from '@tandem/core/dates';
-import type { Straightening } from './straighten-photo';
+import type { Framing } from '@tandem/core/documents';
 
 export type Job =
   | { kind: 'read'; image: Buffer; today: IsoDate }
-  | ({ kind: 'straighten'; image: Buffer } & Straightening);
+  | ({ kind: 'straighten'; image: Buffer } & Framing);
 
 export type Outcome =
   | { kind: 'read'; reading: Reading; peakMemoryBytes: number }

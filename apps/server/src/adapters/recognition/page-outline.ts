@@ -15,7 +15,7 @@ const BEYOND_CORNER = [0.05, 0.08, 0.11, 0.14, 0.17];
 const MARGIN = 0.012;
 
 /** One side of the page, turned so that it is the bottom: `y = offset + slope·x`. */
-interface Side {
+interface PageSide {
   angle: number;
   offset: number;
   slope: number;
@@ -42,7 +42,7 @@ function edgeProfile(picture: Picture, angle: number, x: number, top: number, de
 }
 
 /** The strongest straight edge that passes below all the text, between `from` and `to`. */
-function findSide(picture: Picture, angle: number, text: Point[], between: Point[]): Side {
+function findSide(picture: Picture, angle: number, text: Point[], between: Point[]): PageSide {
   const held = text.map((point) => turned(point, -angle));
   const { x: from, width } = boxAround(between.map((point) => turned(point, -angle)));
   const top = Math.max(...held.map(({ y }) => y)) - STEEPEST * width;
@@ -78,7 +78,7 @@ function findSide(picture: Picture, angle: number, text: Point[], between: Point
   return { angle, offset: best.offset, slope: best.slope, support: mean(shows) };
 }
 
-function crossing(a: Side, b: Side): Point {
+function crossing(a: PageSide, b: PageSide): Point {
   const p = turned({ x: -a.slope, y: 1 }, a.angle);
   const q = turned({ x: -b.slope, y: 1 }, b.angle);
   const determinant = p.x * q.y - p.y * q.x;
@@ -88,11 +88,11 @@ function crossing(a: Side, b: Side): Point {
   };
 }
 
-const cornersOf = (sides: Side[]) =>
+const cornersOf = (sides: PageSide[]) =>
   sides.map((side, index) => crossing(sides.at(index - 1) ?? side, side));
 
 /** Whether a side's edge goes on past its corner, as it does when a shadow was taken for a side. */
-function runsOn(picture: Picture, side: Side, ends: Point[]): boolean {
+function runsOn(picture: Picture, side: PageSide, ends: Point[]): boolean {
   const { x, width } = boxAround(ends.map((end) => turned(end, -side.angle)));
   const showsAt = (along: number) => {
     const top = side.offset + side.slope * along - 2 * REACH;

@@ -2,10 +2,10 @@ import { fork } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import type { IsoDate } from '@tandem/core/dates';
+import type { Framing } from '@tandem/core/documents';
 import { damagedPhoto } from '../images';
 import type { Job, Outcome } from './jobs';
 import { processQueue } from './process-queue';
-import type { Straightening } from './straighten-photo';
 
 /** The last in line is still answered within the 15 seconds that the app waits. */
 const CAPACITY = 8;
@@ -37,8 +37,8 @@ export function createPhotoReader() {
       return outcome.kind === 'read' ? outcome : damagedPhoto();
     },
 
-    async straighten(image: Buffer, straightening: Straightening): Promise<Buffer> {
-      const outcome = await queue.run({ kind: 'straighten', image, ...straightening });
+    async straighten(image: Buffer, framing: Framing): Promise<Buffer> {
+      const outcome = await queue.run({ kind: 'straighten', image, ...framing });
       return outcome.kind === 'straighten' ? outcome.jpeg : damagedPhoto();
     },
 

@@ -1,9 +1,7 @@
 import type { Rotation } from '@tandem/core/api/reading';
 import { clamp, type Point } from '@tandem/core/reading';
 import sharp, { type Sharp } from 'sharp';
-
-/** More pixels than this add time and memory but no legible text. */
-const LONGEST_SIDE = 2400;
+import { openPhoto } from '../images';
 
 /** Rows of red, green and blue bytes. */
 export interface Picture {
@@ -22,12 +20,7 @@ export async function toPicture(edit: Sharp): Promise<Picture> {
 }
 
 export function decodePicture(image: Uint8Array): Promise<Picture> {
-  return toPicture(
-    sharp(image, { autoOrient: true })
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace('srgb'),
-  );
+  return toPicture(openPhoto(image).toColourspace('srgb'));
 }
 
 /** Writes the colour at a place between pixels into `colour`. Beyond the edge, the edge repeats. */

@@ -1,4 +1,5 @@
 import type { PageCorners, Rotation } from '@tandem/core/api/reading';
+import { turnedSize } from '@tandem/core/documents';
 import {
   mean,
   turned,
@@ -96,12 +97,8 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     height: height * scale,
   }));
   const text = lines.flatMap(cornersOfText).map(({ x, y }) => ({ x: x / scale, y: y / scale }));
-  const isSideways = rotation === 90 || rotation === 270;
-  const size = isSideways
-    ? { width: picture.height, height: picture.width }
-    : { width: picture.width, height: picture.height };
   return {
-    page: { ...size, lines, glare, ...measureLight(preview) },
+    page: { ...turnedSize(picture, rotation), lines, glare, ...measureLight(preview) },
     rotation,
     corners: findOutline(preview, text, uprightAngle(angle, rotation)),
   };

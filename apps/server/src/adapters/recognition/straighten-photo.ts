@@ -1,14 +1,9 @@
-import type { PageCorners, Rotation } from '@tandem/core/api/reading';
+import type { PageCorners } from '@tandem/core/api/reading';
+import type { Framing } from '@tandem/core/documents';
 import { distance } from '@tandem/core/reading';
+import { encodeScan } from '../images';
 import { squareToCorners } from './perspective';
 import { editPicture, sampleColour, toPicture, type Picture } from './picture';
-
-const JPEG_QUALITY = 85;
-
-export interface Straightening {
-  rotation: Rotation;
-  corners?: PageCorners;
-}
 
 function cutOutPage(picture: Picture, outline: PageCorners): Picture {
   const corners = outline.map(({ x, y }) => ({ x: x * picture.width, y: y * picture.height }));
@@ -33,8 +28,8 @@ function cutOutPage(picture: Picture, outline: PageCorners): Picture {
 }
 
 /** The JPEG is made from bare pixels, so it carries none of the original's metadata. */
-export async function straightenPhoto(picture: Picture, { rotation, corners }: Straightening) {
+export async function straightenPhoto(picture: Picture, { rotation, corners }: Framing) {
   const upright = await toPicture(editPicture(picture).rotate(rotation));
   const page = corners ? cutOutPage(upright, corners) : upright;
-  return editPicture(page).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+  return encodeScan(editPicture(page));
 }

@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { DocumentFields, documentsApi } from '@tandem/core/api/documents';
-import { ApiError, invalidField } from '@tandem/core/api/errors';
+import { ApiError } from '@tandem/core/api/errors';
 import type { Db } from '../../adapters/database/connection';
 import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
@@ -24,7 +24,8 @@ export async function findDocument(db: Db, id: string) {
 /** The newest of a series is the current one, so a renewal must be newer whatever the clocks say. */
 async function placeInSeries(db: Db, renewsId: string, now: Date) {
   const [renewed] = await db.select().from(documents).where(eq(documents.id, renewsId));
-  if (!renewed) throw invalidField('renewsId', 'The document to renew has been deleted');
+  if (!renewed)
+    throw new ApiError('notFound', { message: 'The document to renew has been deleted' });
   const { seriesId, createdAt } = onlyRow(
     await db
       .select()

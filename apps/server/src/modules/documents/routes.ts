@@ -1,5 +1,6 @@
 import { documentsApi } from '@tandem/core/api/documents';
 import { wholeList } from '../../adapters/database/rows';
+import { damagedPhoto, encodeScan, openPhoto } from '../../adapters/images';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { consentOf, giveConsent, withdrawConsent } from './consent';
@@ -10,7 +11,7 @@ import {
   removeDocument,
   updateDocument,
 } from './queries';
-import { cleanPhoto, keepScan, readScan, removeScan } from './scans';
+import { keepScan, readScan, removeScan } from './scans';
 
 export function documentRoutes(api: Api, { keys }: Services): void {
   api.serve(documentsApi.list, async ({ db }) => wholeList(await listDocuments(db)));
@@ -21,7 +22,7 @@ export function documentRoutes(api: Api, { keys }: Services): void {
 
   // The whole photo is decoded before anything is written, so a damaged one replaces nothing.
   api.serveSlow(documentsApi.putImage, async ({ params, query, image, transact }) => {
-    const jpeg = await cleanPhoto(image);
+    const jpeg = await encodeScan(openPhoto(image)).catch(damagedPhoto);
     const place = { documentId: params.id, ...query };
     return transact(({ db }) => keepScan(db, keys.scans, place, jpeg));
   });

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import sharp from 'sharp';
-import { SCAN_SIZE } from '@tandem/core/api/documents';
 import type { Db } from '../../adapters/database/connection';
 import { onlyRow, updateById } from '../../adapters/database/rows';
-import { damagedPhoto } from '../../adapters/images';
 import { decryptScan, encryptScan, type ScanPlace } from './encryption';
 import { documents, scans } from './tables';
 
@@ -12,17 +9,6 @@ const REF_COLUMNS = { front: 'imageRef', back: 'backImageRef' } as const;
 
 const at = ({ documentId, side }: ScanPlace) =>
   and(eq(scans.documentId, documentId), eq(scans.side, side));
-
-/** An upright JPEG. sharp writes no metadata, so the photo's place and camera are gone. */
-export function cleanPhoto(photo: Buffer): Promise<Buffer> {
-  // Some phones' JPEGs raise harmless warnings, on which sharp fails by default.
-  return sharp(photo, { failOn: 'truncated', autoOrient: true })
-    .resize(SCAN_SIZE, SCAN_SIZE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(damagedPhoto);
-}
 
 export async function keepScan(db: Db, key: Buffer, place: ScanPlace, jpeg: Buffer) {
   const document = await updateById(db, documents, place.documentId, {

@@ -70,8 +70,8 @@ describe('reading a photo', () => {
         size: upright.size,
         expiresOn: '2031-03-31',
       });
-      expect(turned.expiryBox.x).toBeCloseTo(upright.expiryBox.x, 1);
-      expect(turned.expiryBox.y).toBeCloseTo(upright.expiryBox.y, 1);
+      expect(turned.choices[0].box.x).toBeCloseTo(upright.choices[0].box.x, 1);
+      expect(turned.choices[0].box.y).toBeCloseTo(upright.choices[0].box.y, 1);
     }
   });
 
@@ -103,6 +103,13 @@ describe('reading a photo', () => {
   it('reads a picture in shades of grey', async () => {
     const grey = await sharp(sample('licence.jpg')).toColourspace('b-w').png().toBuffer();
     expect(await read(grey)).toMatchObject({ expiresOn: '2031-03-31' });
+  });
+
+  it('reads a JPEG with stray bytes between its parts, as some phones write', async () => {
+    const photo = sample('licence.jpg');
+    const at = photo.indexOf('ffda', 0, 'hex');
+    const padded = Buffer.concat([photo.subarray(0, at), Buffer.alloc(4), photo.subarray(at)]);
+    expect(await read(padded)).toMatchObject({ expiresOn: '2031-03-31' });
   });
 
   it('refuses what is no whole photo, and reads the next one', async () => {

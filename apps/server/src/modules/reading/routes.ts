@@ -12,6 +12,6 @@ export function readingRoutes(api: Api): void {
   });
 
   api.serveSlow(readingApi.straighten, async ({ image, query }) => ({
-    body: await reader.straighten(image, query),
+    body: await reader.straighten(image, { ...query, corners: query.corners ?? null }),
   }));
 }

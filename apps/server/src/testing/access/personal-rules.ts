@@ -14,7 +14,7 @@ import { statisticsApi } from '@tandem/core/api/statistics';
 import { weatherApi } from '@tandem/core/api/weather';
 import { testReceipt } from '@tandem/core/plan';
 import { flightEntry } from '../samples';
-import { anyAccount, anyone, only, owner, rule, withPlan } from './rights';
+import { anyAccount, anyone, owner, rule, withPlan } from './rights';
 import type { Scene } from './scene';
 
 const noFilter = () => ({ query: {} });
@@ -89,7 +89,7 @@ const documentRules = [
   })),
   rule(
     documentsApi.create,
-    withPlan(only('pilot', 400)),
+    withPlan(owner),
     ({ own }) => ({ body: { ...licence, id: randomUUID(), renewsId: own.medical.id } }),
     'renewal',
   ),
