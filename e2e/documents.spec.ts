@@ -7,6 +7,7 @@ import {
   exportedEvents,
   pickPhoto,
   READING,
+  saveWithStandingConsent,
   scanFromLibrary,
   seedDocument,
 } from './testing/documents';
@@ -65,16 +66,16 @@ test('Renew keeps the old one as history, and moves its warning and event', asyn
   await button(page, 'Read my photos').click();
   await expect(field(page, 'Expires on')).toHaveValue('2030-11-21', READING);
   await snap(page, 'renew');
-  await button(page, 'Save').click();
+  await saveWithStandingConsent(page);
 
   await expect(button(page, /^Class 2 medical, until 27 Jul 2027/)).toBeVisible();
   await snap(page, 'renewed');
   expect(await exportedEvents(page)).toEqual([{ ...before, date: '2030-11-21' }]);
   await button(page, 'Back').click();
   await expect(button(page, /^Class 2 medical/)).toHaveText([/21 Nov 2030/]);
+  await seedDocument(pilot, { type: 'licence' });
   await page.goto('/');
-  await expect(button(page, 'Documents')).toBeVisible();
-  await expect(button(page, /expires/)).toHaveCount(0);
+  await expect(button(page, /expires/)).toHaveText([/^Licence/]);
 });
 
 test('scanning a number that is already there offers Renew', async ({ page, pilot }) => {
@@ -84,7 +85,7 @@ test('scanning a number that is already there offers Renew', async ({ page, pilo
   await expect(button(page, 'Renew it')).toBeVisible(READING);
   await snap(page, 'offer');
   await button(page, 'Renew it').click();
-  await button(page, 'Save').click();
+  await saveWithStandingConsent(page);
 
   await expect(title(page, 'Medical')).toBeVisible();
   expect(await documentsOf(pilot)).toMatchObject([
@@ -103,7 +104,7 @@ test('a document can be typed, and an edit changes its date and removes its scan
   await field(page, 'Expires on').fill('2028-04-03');
   await snap(page, 'edit');
   await button(page, 'Remove the front').click();
-  await button(page, 'Save').click();
+  await saveWithStandingConsent(page);
   await expect(screenOf(page).getByText('3 Apr 2028')).toBeVisible();
 
   await button(page, 'Back').click();
@@ -126,7 +127,7 @@ test('a document can be typed, and an edit changes its date and removes its scan
   ]);
 });
 
-test('read-only can export and withdraw consent, and meets the paywall at a scan', async ({
+test('read-only can export and withdraw consent, and meets the paywall at any change', async ({
   page,
   pilot,
   server,
@@ -135,7 +136,16 @@ test('read-only can export and withdraw consent, and meets the paywall at a scan
   server.clock.advance(4 * DAY_MS);
   await page.goto('/documents');
   expect(await exportedEvents(page, 'Add all to calendar')).toHaveLength(1);
+  await button(page, /^Medical/).click();
+  for (const change of ['Edit', 'Renew']) {
+    await button(page, change).click();
+    await expect(page).toHaveURL('/plan');
+    await page.goBack();
+  }
+  await button(page, 'Back').click();
   await button(page, 'Withdraw consent').click();
+  await expect(page.getByRole('dialog')).toContainText('cannot be undone');
+  await expectAccessible(page);
   await button(page, 'Withdraw and delete').click();
   await expect(screenOf(page).getByText('No documents yet')).toBeVisible();
   expect(await pilot.call(documentsApi.consent)).toEqual({ givenAt: null });

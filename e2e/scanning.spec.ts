@@ -9,6 +9,7 @@ import {
   exportedEvents,
   pickPhoto,
   READING,
+  saveWithStandingConsent,
   scanFromLibrary,
   seedDocument,
 } from './testing/documents';
@@ -30,11 +31,10 @@ async function hold(page: Page, address: string) {
   return release;
 }
 
-async function restartWhenPending(page: Page) {
+async function expectPending(page: Page) {
   await expect(screenOf(page).getByText('Pending')).toBeVisible();
   // On going back, the address changes a moment after the screen.
   await expect(page).toHaveURL('/documents');
-  await page.reload();
 }
 
 async function waitingPhotos(page: Page) {
@@ -78,13 +78,15 @@ test('acceptance check 7: a scanned medical becomes an all-day event, in four ta
   await page.getByRole('switch').click();
   await button(page, 'Save').click();
   await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('go for good');
+  await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(screenOf(page).getByText('No documents yet')).toBeVisible();
 
   await button(page, 'Scan a document').click();
   await button(page, 'Take the photo').click();
   await expect(chip(page, /^Class 2/)).toBeChecked(READING);
-  await button(page, 'Save').click();
+  await saveWithStandingConsent(page);
   expect(await exportedEvents(page)).toMatchObject([
     { summary: 'Medical expires', date: '2028-05-14', allDay: true },
   ]);
@@ -110,7 +112,7 @@ test('a late reading fills in around what was typed, and another class is one ta
   release();
 
   await chip(page, 'LAPL · 14 May 2029').click(READING);
-  await button(page, 'Save').click();
+  await saveWithStandingConsent(page);
 
   await expect(title(page, 'Medical')).toBeVisible();
   expect(await documentsOf(pilot)).toMatchObject([{ number: 'MINE-1', expiresOn: '2029-05-14' }]);
@@ -191,10 +193,13 @@ test('with the reader busy and a save that breaks off, typing still gives one do
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Something went wrong on our side');
 
-  server.faults.failNext(documentsApi.putImage, 'lostReply');
+  // More than once, since the app also retries by the clock.
+  server.faults.failNext(documentsApi.putImage, 'lostReply', 5);
   await field(page, 'Expires on').fill('2031-03-31');
   await button(page, 'Save').click();
-  await restartWhenPending(page);
+  await expectPending(page);
+  server.faults.clear();
+  await page.reload();
 
   await expect(button(page, /^Licence/)).toHaveText([/Valid$/]);
   expect(await documentsOf(pilot)).toMatchObject([
@@ -214,8 +219,9 @@ test('with no signal the photo and the fields wait through a restart', async ({ 
   await expect(field(page, 'Number')).toHaveValue('TP-1');
   await field(page, 'Expires on').fill('2028-01-31');
   await button(page, 'Save').click();
-  await restartWhenPending(page);
-  await expect(screenOf(page).getByText('Pending')).toBeVisible();
+  await expectPending(page);
+  await page.reload();
+  await expectPending(page);
   await snap(page, 'pending');
   expect(await documentsOf(pilot)).toEqual([]);
 

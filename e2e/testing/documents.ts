@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
 import { documentsApi } from '@tandem/core/api/documents';
 import { sample } from './camera';
-import type { Pilot } from './fixtures';
-import { button } from './screen';
+import { expect, type Pilot } from './fixtures';
+import { button, field } from './screen';
 
 /** The first read also starts the reader. */
 export const READING = { timeout: 45_000 };
@@ -41,6 +41,13 @@ export async function scanFromLibrary(page: Page, name: string) {
   await button(page, 'Scan a document').click();
   await pickPhoto(page, name);
   await button(page, 'Read my photos').click();
+}
+
+/** The form asks for consent until it has heard from the server that it was given. */
+export async function saveWithStandingConsent(page: Page) {
+  await expect(field(page, 'Type')).toHaveValue('medical');
+  await expect(page.getByRole('switch')).toHaveCount(0);
+  await button(page, 'Save').click();
 }
 
 /** The events of the calendar file that this button gives. */
