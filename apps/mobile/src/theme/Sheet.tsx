@@ -41,7 +41,12 @@ export function Sheet({ title, open = true, onClose, actions, problem, children 
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
-                <Text variant="heading" role="heading" aria-level={2} className="flex-1 py-2">
+                <Text
+                  variant="heading"
+                  role="heading"
+                  aria-level={2}
+                  className="min-w-0 flex-1 py-2"
+                >
                   {title}
                 </Text>
                 <IconButton icon={XIcon} label="Close" onPress={onClose} />
