@@ -30,6 +30,17 @@ test('invoice details are saved as they were meant', async ({ page, pilot }) => 
   });
 });
 
+test('earlier flying is typed in hours, and reads back as typed', async ({ page, pilot }) => {
+  await page.goto('/settings');
+  await button(page, /^Profile/).click();
+  await field(page, 'Hours').fill('496,35');
+  await button(page, 'Save').click();
+  await button(page, /^Profile/).click();
+
+  await expect(field(page, 'Hours')).toHaveValue('496.35');
+  expect((await pilot.call(profileApi.get)).openingMinutes).toBe(496 * 60 + 21);
+});
+
 test('a failed save is shown and loses nothing', async ({ page, context, server, pilot }) => {
   await page.goto('/settings/profile');
   await field(page, 'Name').fill('Ana Novak');
@@ -44,7 +55,7 @@ test('a failed save is shown and loses nothing', async ({ page, context, server,
   await expect(page.getByRole('alert')).toContainText('our server did not');
 
   await button(page, 'Save').dblclick();
-  await expect(button(page, /^Profile/)).toContainText(`Ana Novak · ${pilot.email}`);
+  await expect(button(page, /^Profile/)).toContainText(`Ana Novak ${pilot.email}`);
 });
 
 test('leaving a changed form asks first', async ({ page, pilot }) => {
@@ -60,7 +71,7 @@ test('leaving a changed form asks first', async ({ page, pilot }) => {
 
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
-  await expect(button(page, /^Profile/)).toContainText(`Ana Kovač · ${pilot.email}`);
+  await expect(button(page, /^Profile/)).toContainText(`Ana Kovač ${pilot.email}`);
 });
 
 test('a chosen skin outlasts a restart and overrides the system', async ({ server, phoneOf }) => {

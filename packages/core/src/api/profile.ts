@@ -33,6 +33,8 @@ export const issuerDetails = z.object({
   invoiceFooter: z.string(),
 });
 
+export const MAX_OPENING_HOURS = 100_000;
+
 export const profileFields = z.object({
   name: requiredText(200, 'Enter your name'),
   timezone,
@@ -42,7 +44,7 @@ export const profileFields = z.object({
   reviewText: clearable(text(400)),
   /** Flights and airtime from before this logbook. */
   openingFlights: wholeNumber(0, 100_000),
-  openingMinutes: wholeNumber(0, 6_000_000),
+  openingMinutes: wholeNumber(0, MAX_OPENING_HOURS * 60),
   ...issuerFields.shape,
 });
 

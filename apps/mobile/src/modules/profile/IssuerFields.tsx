@@ -1,4 +1,5 @@
 import type { issuerDetails } from '@tandem/core/api/profile';
+import { formatIban } from '@tandem/core/tax';
 import { type Control, type FieldPath, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { AddressFields, BLANK_ADDRESS } from '@/theme/fields/AddressFields';
@@ -9,7 +10,7 @@ import { TextField } from '@/theme/fields/TextField';
 export function issuerValues(issuer: z.output<typeof issuerDetails>) {
   return {
     address: issuer.address ?? BLANK_ADDRESS,
-    iban: issuer.iban ?? '',
+    iban: formatIban(issuer.iban ?? ''),
     taxNumber: issuer.taxNumber ?? '',
     vatId: issuer.vatId ?? '',
     chargesVat: issuer.chargesVat,

@@ -1,4 +1,5 @@
-import { profileFields } from '@tandem/core/api/profile';
+import { MAX_OPENING_HOURS, profileFields } from '@tandem/core/api/profile';
+import { typedNumber } from '@tandem/core/fields';
 import { useProfile } from '@/data/account';
 import { FieldPair } from '@/theme/fields/FieldShell';
 import { TextField } from '@/theme/fields/TextField';
@@ -8,13 +9,17 @@ import { Text } from '@/theme/Text';
 import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './use-profile-form';
 
-const pilotFields = profileFields.pick({
-  name: true,
-  timezone: true,
-  defaultPrice: true,
-  openingFlights: true,
-  openingMinutes: true,
-});
+// A paper logbook's total is in hours. Two places are enough to give the same minutes back.
+const HOUR_PLACES = 2;
+const inHours = (minutes: number) => String(Number((minutes / 60).toFixed(HOUR_PLACES)));
+
+const pilotFields = profileFields
+  .pick({ name: true, timezone: true, defaultPrice: true, openingFlights: true })
+  .extend({ openingHours: typedNumber({ places: HOUR_PLACES, max: MAX_OPENING_HOURS }) })
+  .transform(({ openingHours, ...fields }) => ({
+    ...fields,
+    openingMinutes: Math.round(openingHours * 60),
+  }));
 
 export function ProfileScreen() {
   const profile = useProfile();
@@ -23,7 +28,7 @@ export function ProfileScreen() {
     timezone: profile.timezone,
     defaultPrice: profile.defaultPrice ?? '',
     openingFlights: String(profile.openingFlights),
-    openingMinutes: String(profile.openingMinutes),
+    openingHours: inHours(profile.openingMinutes),
   };
   const form = useProfileForm(pilotFields, typed, backToSettings);
   const { control } = form;
@@ -56,9 +61,9 @@ export function ProfileScreen() {
         />
         <TextField
           control={control}
-          name="openingMinutes"
-          kind="whole"
-          label="Minutes"
+          name="openingHours"
+          kind="decimal"
+          label="Hours"
           className="flex-1"
         />
       </FieldPair>

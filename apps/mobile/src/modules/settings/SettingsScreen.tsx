@@ -35,7 +35,7 @@ export function SettingsScreen() {
       <ItemCard
         icon={UserIcon}
         title="Profile"
-        detail={`${profile.name} · ${profile.email}`}
+        detail={`${profile.name}\n${profile.email}`}
         onPress={open('/settings/profile')}
       />
       <ItemCard

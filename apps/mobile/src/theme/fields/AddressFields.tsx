@@ -18,7 +18,7 @@ export function AddressFields<Values extends FieldValues, Parsed>({
         <TextField {...part('postcode')} kind="code" label="Postcode" className="flex-[2]" />
         <TextField {...part('city')} kind="name" label="Town or city" className="flex-[3]" />
       </FieldPair>
-      <TextField {...part('country')} kind="name" label="Country" />
+      <TextField {...part('country')} kind="name" label="Country" placeholder="Optional" />
     </>
   );
 }
