@@ -1,6 +1,7 @@
 import { planApi } from '@tandem/core/api/plan';
 import type { BillingPeriod } from '@tandem/core/plan';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { refresh } from '@/data/api';
 import { usePlanState } from '@/data/plan';
 import { useApi } from '@/data/queries';
@@ -52,14 +53,18 @@ export function PlanScreen() {
     >
       <PlanLead />
       <Card>
-        <Text variant="strong">With the Pilot plan</Text>
-        <Text colour="muted">
-          Log and edit flights, issue invoices, add documents and equipment, and claim shifts.
-        </Text>
-        <Text variant="strong">Without it</Text>
-        <Text colour="muted">
-          You can still see, export and delete everything, and ask for reviews. Your alerts go on.
-        </Text>
+        <View>
+          <Text variant="strong">With the Pilot plan</Text>
+          <Text colour="muted">
+            Log and edit flights, issue invoices, add documents and equipment, and claim shifts.
+          </Text>
+        </View>
+        <View>
+          <Text variant="strong">Without it</Text>
+          <Text colour="muted">
+            You can still see, export and delete everything, and ask for reviews. Your alerts go on.
+          </Text>
+        </View>
       </Card>
       <Loaded query={shop}>
         {({ store }) =>
