@@ -55,9 +55,25 @@ export const flights = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.pilotId, table.localDate, table.startAt, table.id),
+    // The columns after the log's order let statistics read the index alone.
+    index('flights_of_pilot').on(
+      table.pilotId,
+      table.localDate,
+      table.startAt,
+      table.id,
+      table.operatorId,
+      table.passengerSource,
+      table.price,
+      table.pilotFee,
+    ),
     index().on(table.siteId, table.localDate, table.startAt, table.id),
     index().on(table.operatorId, table.localDate, table.startAt, table.id),
+    // A flight leaves it once billed, so finding what an operator has yet to bill reads no other.
+    index('flights_for_operator_to_bill')
+      .on(table.operatorId, table.localDate, table.price, table.invoiceLineId)
+      .where(
+        sql`operator_id is not null and payment_method = 'invoice' and operator_invoice_line_id is null`,
+      ),
     // Without these, deleting one item of equipment would read every pilot's flights twice.
     index().on(table.wingId),
     index().on(table.harnessId),
