@@ -90,7 +90,7 @@ test('120 flights: the text and both codes agree, and the UPN code has its stand
   ];
   for (const text of mandatory) expect(pages[0]).toContain(text);
   expect(pages[0]).toContain('8.541,00 €');
-  expect(pages[1]).toContain('PRILOGA: SEZNAM POLETOV (120)');
+  expect(pages[1]).toContain('PRILOGA K RAČUNU 2027-0001: SEZNAM POLETOV (120)');
   expect(pages.join()).not.toContain('Mia Berg');
 
   const upn = codes.find(({ text }) => text.startsWith('UPNQR'));
@@ -163,6 +163,7 @@ test('a void invoice has no code, and its cancellation names and reverses it', a
 
   expect([...original.codes, ...cancellation.codes]).toEqual([]);
   expect(original.pages[0]).toMatch(/Stornirano Void 31\.07\.2027/);
+  expect(original.pages[0]).toContain('SI56 1910 0000 0123 438');
   expect(cancellation.pages[0]).toMatch(/Storno računa.*2027-0001.*Wrong recipient.*−244,00 €/);
 });
 

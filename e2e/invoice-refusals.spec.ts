@@ -1,9 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { contactsApi } from '@tandem/core/api/contacts';
 import { invoicesApi } from '@tandem/core/api/invoices';
-import { addDraft, addInvoice, freeLine, VAT_PAYER } from '../apps/server/src/testing/invoices';
+import {
+  addDraft,
+  addInvoice,
+  freeLine,
+  HOTEL,
+  VAT_PAYER,
+  voidInvoice,
+} from '../apps/server/src/testing/invoices';
 import { addFlight, addSite } from '../apps/server/src/testing/samples';
+import { expectAccessible } from './testing/access';
 import { expect } from './testing/fixtures';
 import { issueFromReview, test } from './testing/invoicing';
-import { button, field, screenOf, title } from './testing/screen';
+import { button, field, screenOf, snap, title } from './testing/screen';
 
 test('a draft whose flight was billed meanwhile names it, and is mended by editing', async ({
   page,
@@ -48,6 +58,8 @@ test('lost replies make one draft and one number, and offline it needs a connect
   await button(page, 'Issue').click();
   await expect(page.getByRole('alert')).toContainText('needs a connection');
   await context.setOffline(false);
+  // The signal goes again right after the reply, so only that reply can show the number.
+  await page.route('**/api/invoices/*', (route) => route.abort());
   await button(page, 'Issue').click();
 
   await expect(title(page, '2027-0001')).toBeVisible();
@@ -55,21 +67,83 @@ test('lost replies make one draft and one number, and offline it needs a connect
   expect(items).toMatchObject([{ number: '2027-0001', grossTotal: '244.00' }]);
 });
 
-test('in read-only an invoice can be opened, and a new one meets the paywall', async ({
+test('flights with no fee are pointed out in Review, and given one there', async ({
+  page,
+  pilot,
+}) => {
+  const site = await addSite(pilot);
+  const { id: operatorId } = await pilot.call(contactsApi.create, {
+    body: { id: randomUUID(), name: 'Soča Tandem d.o.o.', address: HOTEL.recipientAddress },
+  });
+  for (const pilotFee of ['65', null, null]) {
+    await addFlight(pilot, site.id, { operatorId, price: '150', pilotFee });
+  }
+  await page.goto('/invoices');
+  await button(page, /July 2027 · 3 flights/).click();
+  await expect(screenOf(page).getByText('€445.30')).toBeVisible();
+  await button(page, 'Review').click();
+
+  const warning = screenOf(page).getByText(/2 flights are billed at their full price/);
+  await expect(warning).toBeVisible();
+  await snap(page, 'review-no-fee');
+  await button(page, 'Set my fee').click();
+  await field(page, 'My fee, €').fill('65,00');
+  await snap(page, 'fee-sheet');
+  await expectAccessible(page);
+  await button(page, 'Save fee').click();
+
+  await expect(screenOf(page).getByText('3 × €65.00')).toBeVisible();
+  await expect(warning).toBeHidden();
+  await issueFromReview(page, '2027-0001');
+});
+
+test('in read-only every entry meets the paywall, and sharing and deleting work', async ({
   server,
   phoneOf,
 }) => {
   server.clock.set('2027-07-01T10:00:00Z');
   const lapsed = await server.signIn(VAT_PAYER);
-  await addInvoice(lapsed);
-  server.clock.set('2027-07-10T10:00:00Z');
+  const [, paid, voided] = [
+    await addInvoice(lapsed),
+    await addInvoice(lapsed),
+    await addInvoice(lapsed),
+  ];
+  await lapsed.call(invoicesApi.markPaid, { params: paid, body: { paidOn: '2027-07-01' } });
+  await voidInvoice(lapsed, voided);
+  await addDraft(lapsed, { lines: [freeLine('80')] });
+  await addFlight(lapsed, (await addSite(lapsed)).id);
+  server.clock.set('2027-07-20T10:00:00Z');
   const page = await phoneOf(lapsed);
+  const printed = page.locator('#print-frame');
+  async function expectPaywall(...entries: (string | RegExp)[]) {
+    for (const entry of entries) {
+      await button(page, entry).click();
+      await expect(page).toHaveURL(/\/plan$/);
+      await button(page, 'Back').click();
+    }
+  }
   await page.goto('/invoices');
 
+  await expectPaywall('New invoice', /July 2027 · 1 flight/);
   await button(page, /2027-0001/).click();
   await expect(page.getByRole('img', { name: 'UPN QR code' })).toBeVisible();
-  await button(page, 'Back').click();
-  await button(page, 'New invoice').click();
+  await expectPaywall('Mark paid', 'Void');
+  await button(page, 'Share PDF').click();
+  await expect(printed).toHaveAttribute('title', /^Račun 2027-0001/);
 
-  await expect(page).toHaveURL(/\/plan$/);
+  await page.goto(`/invoices/${paid.id}`);
+  await expectPaywall('Mark unpaid');
+
+  await page.goto(`/invoices/${voided.id}`);
+  await expectPaywall('Corrected copy');
+  await button(page, 'Share cancellation').click();
+  await expect(printed).toHaveAttribute('title', /^Storno 2027-0003/);
+
+  await button(page, 'Back').click();
+  await button(page, /Not issued yet/).click();
+  await expectPaywall('Edit', 'Issue invoice');
+  await button(page, 'Delete draft').click();
+  await button(page, 'Delete').click();
+  await expect(title(page, 'Invoices')).toBeVisible();
+  await expect(button(page, /Not issued yet/)).toBeHidden();
 });

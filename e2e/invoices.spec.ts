@@ -64,9 +64,10 @@ test('acceptance check 5: two flights at 22% show 244.00, and the code scans as 
   ]);
 });
 
-test('month end: 90 flights are billed to an operator and shared in five taps', async ({
+test('month end: 90 flights are billed to an operator in four taps, and shared with no signal', async ({
   page,
   pilot,
+  context,
 }) => {
   const [kobala, stol] = [await addSite(pilot), await addSite(pilot, { name: 'Stol' })];
   const operator = await pilot.call(contactsApi.create, {
@@ -95,6 +96,7 @@ test('month end: 90 flights are billed to an operator and shared in five taps', 
   await snap(page, 'review');
   await expectAccessible(page);
   await issueFromReview(page, '2027-0001');
+  await context.setOffline(true);
   await button(page, 'Share PDF').click();
 
   const printed = page.locator('#print-frame');
@@ -103,8 +105,9 @@ test('month end: 90 flights are billed to an operator and shared in five taps', 
   await button(page, /Preview the invoice/).click();
   const preview = screenOf(page).locator('iframe');
   await expect(preview).toHaveAttribute('sandbox', '');
-  await expect(preview.contentFrame().getByText('Priloga: seznam poletov (90)')).toBeAttached();
+  await expect(preview.contentFrame().getByText('2027-0001: seznam poletov (90)')).toBeAttached();
   await snap(page, 'preview');
+  await context.setOffline(false);
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await expect(button(page, /2027-0001 · Due 8 Aug/)).toBeVisible();
@@ -139,8 +142,10 @@ test('missing details are asked for in place, and what was typed stays', async (
   await button(page, 'Save details').click();
   await expect(sheet.getByRole('alert')).toContainText('That IBAN is not valid');
   await snap(page, 'issuer-details');
+  await expectAccessible(page);
   await field(page, 'IBAN').fill('si56 1910 0000 0123 438');
   await button(page, 'Save details').click();
+  await expect(sheet).toBeHidden();
   await page.getByRole('switch', { name: 'Prices include VAT' }).click();
   await snap(page, 'new-terms');
   await button(page, 'Review').click();
@@ -149,6 +154,7 @@ test('missing details are asked for in place, and what was typed stays', async (
   await button(page, 'Issue invoice').click();
   await field(page, 'First number of 2027').fill('41');
   await snap(page, 'issue-sheet');
+  await expectAccessible(page);
   await button(page, 'Issue').click();
   await expect(title(page, '2027-0041')).toBeVisible();
 });
@@ -172,6 +178,8 @@ test('a passenger is billed, marked paid with Undo, voided and billed again', as
     .toContain('IBAN: SI56 1910 0000 0123 438\nAmount: €122.00\nReference: SI00 20270001');
 
   await button(page, 'Mark paid').click();
+  await snap(page, 'paid-sheet');
+  await expectAccessible(page);
   await button(page, 'Save payment').click();
   await expect(screenOf(page).getByText('Paid 31 Jul')).toBeVisible();
   await expect(page.getByRole('img', { name: 'UPN QR code' })).toBeHidden();
@@ -182,6 +190,7 @@ test('a passenger is billed, marked paid with Undo, voided and billed again', as
   await button(page, 'Void').click();
   await field(page, 'Reason').fill('Wrong price');
   await snap(page, 'void-sheet');
+  await expectAccessible(page);
   await button(page, 'Void invoice').click();
   await expect(screenOf(page).getByText('Voided on 31 July 2027')).toBeVisible();
   await expect(screenOf(page)).toContainText(/Issued.*Marked paid.*Marked unpaid.*Voided/);
@@ -218,6 +227,7 @@ test('the list leads with what is owed, filters, and deletes a draft', async ({
   await page.getByRole('radio', { name: 'Drafts' }).click();
   await button(page, /Tom Lee/).click();
   await button(page, 'Delete draft').click();
+  await expectAccessible(page);
   await button(page, 'Delete').click();
   await expect(screenOf(page).getByText('None of these')).toBeVisible();
 });

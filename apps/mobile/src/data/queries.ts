@@ -4,7 +4,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useMemo } from 'react';
 import type { LocalImage } from '@/adapters/http';
 import { useProfile } from './account';
-import { persisterFor } from './cache';
+import { persisterFor, queryClient } from './cache';
 import { callInBackground } from './client';
 
 interface QueryOptions {
@@ -26,6 +26,8 @@ function useSharedOptions({ persist, enabled, keepPrevious, refetchInterval }: Q
   };
 }
 
+const keyOf = ({ path }: Endpoint, input: object) => [path, input];
+
 function read<E extends Endpoint>(endpoint: E, input: object) {
   return callInBackground(endpoint, ...([input] as unknown as CallArguments<E, LocalImage>));
 }
@@ -38,9 +40,18 @@ export function useApi<E extends Endpoint>(
 ) {
   return useQuery<CallResult<E>>({
     ...(useSharedOptions(options) as object),
-    queryKey: [endpoint.path, input],
+    queryKey: keyOf(endpoint, input),
     queryFn: () => read(endpoint, input),
   });
+}
+
+/** Gives a read the answer that a write has just brought. */
+export function showAnswer<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>,
+  answer: CallResult<E>,
+) {
+  queryClient.setQueryData(keyOf(endpoint, input), answer);
 }
 
 type ItemOf<E extends Endpoint> = CallResult<E> extends Page<infer Item> ? Item : never;
@@ -54,7 +65,7 @@ export function usePagedApi<E extends Endpoint>(
   const { query } = input as { query?: object };
   const pages = useInfiniteQuery({
     ...(useSharedOptions(options) as object),
-    queryKey: [endpoint.path, input, 'pages'],
+    queryKey: [...keyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam: cursor }) =>
       read(endpoint, { ...input, query: { ...query, cursor } }) as Promise<Page<ItemOf<E>>>,
     initialPageParam: null as string | null,

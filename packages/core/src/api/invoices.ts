@@ -58,7 +58,13 @@ const issuer = issuerDetails.extend({ name: z.string() });
 export type Issuer = z.output<typeof issuer>;
 
 /** A flight as the annex lists it: no passenger and no pilot. */
-const annexFlight = z.object({ id: z.string(), localDate: z.string(), startTime: z.string() });
+const annexFlight = z.object({
+  id: z.string(),
+  localDate: z.string(),
+  startTime: z.string(),
+  /** Set when an operator is billed the flight's whole price, and not a pilot fee. */
+  whyFullPrice: z.enum(['noFee', 'notForRecipient']).nullable(),
+});
 export type AnnexFlight = z.output<typeof annexFlight>;
 
 const invoiceLine = z.object({
@@ -165,6 +171,8 @@ export type InvoiceOverview = z.output<typeof overview>;
 const listQuery = ofIssuer.extend({
   ...pageQuery.shape,
   status: z.enum([...INVOICE_STATUSES, 'overdue']).optional(),
+  /** Only the invoice with this line, which is how a billed flight names its invoice. */
+  lineId: id.optional(),
 });
 export type InvoiceListQuery = z.output<typeof listQuery>;
 
@@ -188,6 +196,7 @@ export const issueOptions = z.object({
 });
 export type IssueOptions = z.output<typeof issueOptions>;
 
+export const missingFee = z.object({ pilotFee: typedAmount });
 export const payment = z.object({ paidOn: isoDate });
 export const voiding = z.object({ reason: requiredText(300, 'Say why this invoice is void') });
 
@@ -238,6 +247,13 @@ export const invoicesApi = {
     path: '/invoices/:id',
     summary: "Replace a draft's content",
     body: draftFields,
+    ...oneInvoice,
+  }),
+  setMissingFee: endpoint({
+    method: 'PUT',
+    path: '/invoices/:id/pilot-fee',
+    summary: "Give a pilot fee to those of a draft's flights that lack one, in the logbook too",
+    body: missingFee,
     ...oneInvoice,
   }),
   remove: endpoint({

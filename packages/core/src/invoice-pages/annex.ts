@@ -1,5 +1,4 @@
-import type { Invoice } from '../api/invoices';
-import { flightsOn, groupFlights, type BilledFlight } from '../invoices';
+import { flightsOn, groupFlights, type BilledFlight, type IssuedInvoice } from '../invoices';
 import { html } from './markup';
 import { day, euros, term } from './wording';
 
@@ -11,8 +10,8 @@ function byDay(flights: BilledFlight[]) {
   return [...days];
 }
 
-/** Every flight by its take-off time, a row for each day, site and price. */
-export function annex({ lines }: Invoice) {
+/** A row for each day, site and price. It names its invoice, as it may be a sheet of its own. */
+export function annex({ number, lines }: IssuedInvoice) {
   const flights = flightsOn(lines);
   if (flights.length === 0) return null;
   const rows = byDay(flights).flatMap(([date, flown]) =>
@@ -28,7 +27,7 @@ export function annex({ lines }: Invoice) {
     ),
   );
   return html`<section class="annex">
-    <h2>${term('annex', ` (${flights.length})`)}</h2>
+    <h2>${term('annex', ` ${number}: seznam poletov (${flights.length})`)}</h2>
     <table>
       <thead>
         <tr>

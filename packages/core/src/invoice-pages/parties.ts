@@ -1,6 +1,7 @@
 import type { Invoice } from '../api/invoices';
 import type { Address } from '../fields';
 import { isVatPayer } from '../invoices';
+import { formatIban } from '../tax';
 import { html } from './markup';
 import { term, type Term } from './wording';
 
@@ -23,6 +24,7 @@ export function parties({ issuer, recipientName, recipientAddress, recipientVatI
     ${party('issuer', issuer.name, issuer.address, [
       ['vatId', isVatPayer(issuer) ? issuer.vatId : null],
       ['taxNumber', taxNumber],
+      ['account', issuer.iban && formatIban(issuer.iban)],
     ])}
     ${party('recipient', recipientName, recipientAddress, [['vatId', recipientVatId]])}
   </section>`;

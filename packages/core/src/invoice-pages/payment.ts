@@ -1,4 +1,4 @@
-import { paymentPurpose, type IssuedInvoice } from '../invoices';
+import { paymentPurpose, PURPOSE_CODE, type IssuedInvoice } from '../invoices';
 import { QUIET_ZONE, sepaSymbol, symbolPath, upnSymbol, type QrSymbol } from '../payment-codes';
 import { formatIban } from '../tax';
 import { html } from './markup';
@@ -39,7 +39,7 @@ export function payment({ issuer, number, reference, upnPayload, sepaPayload }: 
         <dt>${term('reference')}</dt>
         <dd><b>${reference}</b></dd>
         <dt>${term('purposeCode')}</dt>
-        <dd>OTHR</dd>
+        <dd>${PURPOSE_CODE}</dd>
         <dt>${term('purpose')}</dt>
         <dd>${paymentPurpose(number)}</dd>
       </dl>

@@ -61,6 +61,7 @@ td .term i::before { content: '\\A'; white-space: pre; }
 .totals { flex: none; min-width: 76mm; }
 .totals p { display: flex; justify-content: space-between; align-items: baseline; gap: 6mm; padding: .8mm 0; }
 .totals .gross { margin-top: 1.5mm; padding-top: 2mm; border-top: .3mm solid ${INK}; font-size: 11pt; font-weight: 600; }
+.totals .gross:first-child { margin-top: 0; padding-top: 0; border: 0; }
 .gross b { font-size: 18pt; font-variant-numeric: normal; }
 
 .payment { display: flex; align-items: center; gap: 4mm; margin-top: 7mm; padding: 2mm 2mm 2.5mm; border: .2mm solid ${RULE}; border-radius: 3mm; }

@@ -17,11 +17,11 @@ function earliestFirst(a: AnnexFlight, b: AnnexFlight): number {
 export function groupFlights(flights: readonly BilledFlight[]): LineContent[] {
   const lines = new Map<string, Omit<LineContent, 'qty'>>();
   for (const flight of [...flights].sort(earliestFirst)) {
-    const { id, localDate, startTime, siteName, unitPrice } = flight;
+    const { id, localDate, startTime, whyFullPrice, siteName, unitPrice } = flight;
     const key = `${unitPrice} ${siteName}`;
     const description = `Tandem flight, ${siteName}`;
     const line = lines.get(key) ?? { description, unitPrice, siteName, flights: [] };
-    line.flights.push({ id, localDate, startTime });
+    line.flights.push({ id, localDate, startTime, whyFullPrice });
     lines.set(key, line);
   }
   return [...lines.values()].map((line) => ({ ...line, qty: String(line.flights.length) }));
@@ -34,6 +34,17 @@ export function flightsOn(lines: readonly LineContent[]): BilledFlight[] {
       siteName === null ? [] : flights.map((flight) => ({ ...flight, siteName, unitPrice })),
     )
     .sort(earliestFirst);
+}
+
+export function flightsAtFullPrice(
+  lines: readonly LineContent[],
+  why: AnnexFlight['whyFullPrice'],
+) {
+  return flightsOn(lines).filter(({ whyFullPrice }) => whyFullPrice === why);
+}
+
+export function freeLinesOf<Line extends LineContent>(lines: readonly Line[]): Line[] {
+  return lines.filter(({ siteName }) => siteName === null);
 }
 
 export function daysFlown(lines: readonly LineContent[]): DateRange | null {

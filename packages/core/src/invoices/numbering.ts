@@ -8,6 +8,9 @@ export function paymentReference(number: string): string {
   return `SI00 ${number.replace(/\D/g, '')}`;
 }
 
+/** ISO 20022's code for a payment of no particular kind. */
+export const PURPOSE_CODE = 'OTHR';
+
 export function paymentPurpose(number: string): string {
   return `Plačilo računa ${number}`;
 }

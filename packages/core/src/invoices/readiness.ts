@@ -2,7 +2,13 @@ import type { FieldErrors } from '../api/errors';
 import type { Invoice, Issuer, Recipient } from '../api/invoices';
 import { addDays, type DateRange, type IsoDate } from '../dates';
 import { iban } from '../tax';
-import { daysFlown, spansMonths } from './flight-lines';
+import {
+  daysFlown,
+  flightsAtFullPrice,
+  nameFlight,
+  spansMonths,
+  type BilledFlight,
+} from './flight-lines';
 import { isVatPayer } from './totals';
 
 export const USUAL_DAYS_TO_PAY = 8;
@@ -42,14 +48,36 @@ export function draftProblems(draft: Invoice, today: IsoDate): FieldErrors {
   });
 }
 
-/** What an accountant would query, though it does not block the issue. */
-export function draftWarnings(draft: Invoice): string[] {
+function fullPriceWarning(flights: BilledFlight[], cause: string, remedy: string) {
+  const [first] = flights;
+  if (!first) return false;
+  const which =
+    flights.length === 1
+      ? `1 flight is billed at its full price (${nameFlight(first)})`
+      : `${flights.length} flights are billed at their full price (the first on ${nameFlight(first)})`;
+  return `${which}: ${cause}. ${remedy}.`;
+}
+
+/** What the recipient or an accountant would query, by topic. None of it blocks the issue. */
+export function draftWarnings(draft: Invoice): FieldErrors {
+  const { lines } = draft;
   const lacksGround = isVatPayer(draft.issuer) && draft.vatRate === '0' && !draft.note;
-  return [
-    spansMonths(draft.lines) &&
+  return found({
+    noFee: fullPriceWarning(
+      flightsAtFullPrice(lines, 'noFee'),
+      'no pilot fee was logged',
+      'If the operator pays you less, set your fee here or in the logbook',
+    ),
+    notForRecipient: fullPriceWarning(
+      flightsAtFullPrice(lines, 'notForRecipient'),
+      'the logbook does not name this operator',
+      'If that is a mistake, tap Edit and change the flights',
+    ),
+    months:
+      spansMonths(lines) &&
       'These flights are from more than one month. An invoice may cover one tax period only.',
-    lacksGround && 'With 0% VAT, give the ground of the exemption in the note.',
-  ].filter((warning) => warning !== false);
+    exemption: lacksGround && 'With 0% VAT, give the ground of the exemption in the note.',
+  });
 }
 
 export function dueDateOf({ dueDate }: Pick<Invoice, 'dueDate'>, issueDate: IsoDate): IsoDate {

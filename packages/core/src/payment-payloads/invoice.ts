@@ -1,6 +1,6 @@
 import type { Invoice } from '../api/invoices';
 import type { Address } from '../fields';
-import { isPayable, paymentPurpose } from '../invoices';
+import { isPayable, paymentPurpose, PURPOSE_CODE } from '../invoices';
 import type { Party, PaymentOrder } from './order';
 import { sepaPayload } from './sepa';
 import { upnPayload } from './upn';
@@ -21,7 +21,7 @@ export function invoicePayloads(invoice: Invoice): Pick<Invoice, 'upnPayload' | 
     iban: issuer.iban,
     amount: invoice.grossTotal,
     reference: invoice.reference,
-    purposeCode: 'OTHR',
+    purposeCode: PURPOSE_CODE,
     purpose: paymentPurpose(invoice.number),
     dueDate: invoice.dueDate,
   };

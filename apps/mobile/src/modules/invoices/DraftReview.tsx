@@ -1,5 +1,5 @@
 import { type Invoice, invoicesApi } from '@tandem/core/api/invoices';
-import { draftProblems, draftWarnings, issuerProblems } from '@tandem/core/invoices';
+import { draftProblems, issuerProblems } from '@tandem/core/invoices';
 import { router } from 'expo-router';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
@@ -9,8 +9,8 @@ import { Button } from '@/theme/Button';
 import { confirm } from '@/theme/confirm';
 import { IconButton } from '@/theme/IconButton';
 import { goBack } from '@/theme/navigation';
-import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
+import { DraftWarnings } from './DraftWarnings';
 import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
 import { issuerIdOf, listHref, useEntryGuard, useOverview } from './issuer';
 import { IssuerDetailsSheet, MissingIssuerDetails } from './IssuerDetails';
@@ -68,9 +68,7 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
     >
       <QueryState query={query} />
       <MissingIssuerDetails issuerId={issuerId} issuer={issuer} />
-      {draftWarnings(draft).map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
+      <DraftWarnings draft={draft} />
       <InvoiceAmounts invoice={draft} label="Total to bill" />
       <InvoiceFacts invoice={draft} issueDate={today} />
       {sheet === 'details' && <IssuerDetailsSheet {...{ issuerId, issuer }} onClose={close} />}

@@ -1,13 +1,13 @@
-import { type Invoice, invoicesApi } from '@tandem/core/api/invoices';
+import type { Invoice } from '@tandem/core/api/invoices';
 import { isoDate, monthOf } from '@tandem/core/dates';
 import { daysFlown, flightsOn } from '@tandem/core/invoices';
-import { useApi } from '@/data/queries';
 import { useContacts } from '@/modules/contacts';
 import { newValues, revisedValues } from './draft-values';
 import { DraftForm } from './DraftForm';
 import { type IssuerId, issuerIdOf, useOverview } from './issuer';
 import { monthToBill, operatorChoice, SOMEONE_NEW } from './recipients';
 import { NO_FLIGHTS } from './use-chosen-flights';
+import { useInvoice } from './use-invoice';
 import { Waiting } from './Waiting';
 
 interface NewProps {
@@ -60,7 +60,7 @@ function Revision({ invoice }: { invoice: Invoice }) {
 
 /** Edits a draft, or makes a corrected copy of a void invoice. */
 export function ReviseInvoiceScreen({ id }: { id: string }) {
-  const invoice = useApi(invoicesApi.get, { params: { id } });
+  const invoice = useInvoice(id);
   if (!invoice.data) return <Waiting title="Invoice" query={invoice} />;
   return <Revision invoice={invoice.data} />;
 }

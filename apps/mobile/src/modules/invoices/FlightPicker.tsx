@@ -12,12 +12,15 @@ import { Button } from '@/theme/Button';
 import { ButtonBar } from '@/theme/ButtonBar';
 import { Icon } from '@/theme/Icon';
 import { Loaded } from '@/theme/Loaded';
+import { Pill } from '@/theme/Pill';
 import { Sheet } from '@/theme/Sheet';
 import { Text } from '@/theme/Text';
 import { MonthSelect } from './MonthSelect';
 import type { Sale } from './use-chosen-flights';
 
 const SHOWN_AT_A_TIME = 100;
+
+const FULL_PRICE_LABELS = { noFee: 'No fee', notForRecipient: 'Not their flight' };
 
 interface ChoiceProps {
   flight: UnbilledFlight;
@@ -26,7 +29,7 @@ interface ChoiceProps {
 }
 
 function FlightChoice({ flight, isChosen, onToggle }: ChoiceProps) {
-  const { localDate, startTime, siteName, passengerName, paymentMethod } = flight;
+  const { localDate, startTime, siteName, passengerName, paymentMethod, whyFullPrice } = flight;
   const paid =
     paymentMethod !== 'invoice' && `Paid: ${PAYMENT_LABELS[paymentMethod].toLowerCase()}`;
   return (
@@ -46,7 +49,10 @@ function FlightChoice({ flight, isChosen, onToggle }: ChoiceProps) {
         <Text variant="strong">{`${formatDate(localDate, 'day')}, ${startTime}`}</Text>
         <Text variant="detail">{[siteName, passengerName, paid].filter(Boolean).join(' · ')}</Text>
       </View>
-      <Text>{formatEuros(flight.unitPrice)}</Text>
+      <View className="max-w-[45%] items-end gap-0.5">
+        <Text>{formatEuros(flight.unitPrice)}</Text>
+        {whyFullPrice && <Pill tone="warning" label={FULL_PRICE_LABELS[whyFullPrice]} />}
+      </View>
     </Pressable>
   );
 }

@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useToday } from '@/data/clock';
 import { usePagedApi } from '@/data/queries';
+import { isAdminOf, useOperators } from '@/modules/operators';
 import { Button } from '@/theme/Button';
 import { Chips } from '@/theme/Chips';
 import { Empty } from '@/theme/Empty';
@@ -20,10 +21,10 @@ import { ItemCard } from '@/theme/ItemCard';
 import { LeadBlock } from '@/theme/LeadBlock';
 import { List } from '@/theme/List';
 import { Loaded } from '@/theme/Loaded';
+import { ScopeChips } from '@/theme/ScopeChips';
 import { Screen } from '@/theme/Screen';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { type IssuerId, useEntryGuard, useOverview } from './issuer';
-import { IssuerChoice } from './IssuerChoice';
 import { ReadyToBill } from './ReadyToBill';
 import { QueryState } from './Waiting';
 import { standing, statusPill } from './wording';
@@ -81,6 +82,7 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
   const [filter, setFilter] = useState<Filter>('all');
   const status = filter === 'all' ? undefined : filter;
   const overview = useOverview(issuerId);
+  const companies = useOperators().filter(isAdminOf);
   const asEntry = useEntryGuard(issuerId);
   const invoices = usePagedApi(
     invoicesApi.list,
@@ -108,7 +110,12 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
       scroll={false}
       actions={<Button label="New invoice" onPress={startNew} />}
     >
-      <IssuerChoice issuerId={issuerId} />
+      <ScopeChips
+        label="Whose invoices"
+        operators={companies}
+        operatorId={issuerId}
+        onChange={(chosen) => router.setParams({ issuerId: chosen ?? '' })}
+      />
       <Loaded query={overview}>
         {(figures) => (
           <List

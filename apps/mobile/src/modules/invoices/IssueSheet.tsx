@@ -12,6 +12,7 @@ import { useSchemaForm } from '@/theme/fields/use-schema-form';
 import { Sheet } from '@/theme/Sheet';
 import { Text } from '@/theme/Text';
 import { showToast } from '@/theme/toast';
+import { showInvoice } from './use-invoice';
 
 interface Props {
   draft: Invoice;
@@ -24,14 +25,15 @@ export function IssueSheet({ draft, overview, onClose }: Props) {
     schema: issueOptions,
     defaultValues: { firstNumber: '1' },
     async onSubmit({ firstNumber }) {
-      const { number } = await send(invoicesApi.issue, {
+      const issued = await send(invoicesApi.issue, {
         params: { id: draft.id },
         query: {
           reviewedTotal: draft.grossTotal,
           firstNumber: firstNumber === 1 ? undefined : firstNumber,
         },
       });
-      showToast(`Invoice ${number} issued`);
+      showInvoice(issued);
+      showToast(`Invoice ${issued.number} issued`);
     },
   });
   return (

@@ -1,15 +1,14 @@
-import { invoicesApi } from '@tandem/core/api/invoices';
 import type { PrintablePage } from '@tandem/core/invoice-pages';
 import { type IssuedInvoice, wasIssued } from '@tandem/core/invoices';
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { PdfView } from '@/adapters/PdfView';
-import { useApi } from '@/data/queries';
 import { Button } from '@/theme/Button';
 import { Loaded, Spinner } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
 import { type PageKind, printablePage, sharePage } from './printing';
+import { useInvoice } from './use-invoice';
 import { Waiting } from './Waiting';
 
 function Preview({ invoice, kind }: { invoice: IssuedInvoice; kind: PageKind }) {
@@ -32,7 +31,7 @@ function Preview({ invoice, kind }: { invoice: IssuedInvoice; kind: PageKind }) 
 }
 
 export function PdfScreen({ id, kind }: { id: string; kind: PageKind }) {
-  const query = useApi(invoicesApi.get, { params: { id } }, { persist: true });
+  const query = useInvoice(id);
   const invoice = query.data;
   if (!invoice) return <Waiting title="Preview" query={query} />;
   if (!wasIssued(invoice) || (kind === 'cancellation' && invoice.status !== 'void')) {

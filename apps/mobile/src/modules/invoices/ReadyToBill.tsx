@@ -7,12 +7,11 @@ import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState } from 'react';
 import { useContacts } from '@/modules/contacts';
-import { Button } from '@/theme/Button';
 import { ItemCard } from '@/theme/ItemCard';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { type IssuerId, useEntryGuard } from './issuer';
 
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 
 interface Props {
   issuerId: IssuerId;
@@ -31,7 +30,16 @@ export function ReadyToBill({ issuerId, unbilled }: Props) {
     contacts.find(({ id }) => id === operatorId)?.name ?? 'Operator';
   return (
     <>
-      <SectionLabel>Ready to bill</SectionLabel>
+      <SectionLabel
+        action={
+          shown.length < unbilled.length && {
+            label: `Show all ${unbilled.length}`,
+            onPress: () => setShowsAll(true),
+          }
+        }
+      >
+        Ready to bill
+      </SectionLabel>
       {shown.map(({ operatorId, month, count, total }) => (
         <ItemCard
           key={`${month} ${operatorId}`}
@@ -46,13 +54,6 @@ export function ReadyToBill({ issuerId, unbilled }: Props) {
           )}
         />
       ))}
-      {shown.length < unbilled.length && (
-        <Button
-          variant="quiet"
-          label={`Show ${unbilled.length - shown.length} more`}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
     </>
   );
 }

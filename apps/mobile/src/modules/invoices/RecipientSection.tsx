@@ -1,4 +1,5 @@
 import { type InvoiceOverview, invoicesApi } from '@tandem/core/api/invoices';
+import { monthRange } from '@tandem/core/dates';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,6 +23,18 @@ interface Props {
   onChoose: (choice: RecipientChoice) => void;
 }
 
+/** Passengers' flights that are ready to bill. Without a first day, the whole log would be read. */
+function useAwaitingInvoice(issuerId: IssuerId, { unbilled }: InvoiceOverview) {
+  const earliest = unbilled.filter(({ operatorId }) => operatorId === null).at(-1);
+  const from = earliest && monthRange(earliest.month).from;
+  const { data } = useApi(
+    invoicesApi.unbilledFlights,
+    { query: { issuerId, from, only: 'suggested' } },
+    { enabled: from !== undefined },
+  );
+  return data?.items ?? [];
+}
+
 /** A known recipient is one card. The fields open for a new one, or to correct it. */
 export function RecipientSection({ control, issuerId, overview, onChoose }: Props) {
   const [name, address, vatId, operatorId] = useWatch({
@@ -29,8 +42,8 @@ export function RecipientSection({ control, issuerId, overview, onChoose }: Prop
     name: ['recipientName', 'recipientAddress', 'recipientVatId', 'recipientOperatorId'],
   });
   const contacts = useContacts();
-  const awaiting = useApi(invoicesApi.unbilledFlights, { query: { issuerId, only: 'suggested' } });
-  const choices = recipientChoices(issuerId ? [] : contacts, awaiting.data?.items ?? [], overview);
+  const awaiting = useAwaitingInvoice(issuerId, overview);
+  const choices = recipientChoices(issuerId ? [] : contacts, awaiting, overview);
   const [chosen, setChosen] = useState(operatorId || (name && `earlier ${name}`));
   const [isOpen, setIsOpen] = useState(!address.street);
 

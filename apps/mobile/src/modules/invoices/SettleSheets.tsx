@@ -6,17 +6,19 @@ import { Button } from '@/theme/Button';
 import { DateField } from '@/theme/fields/DateField';
 import { TextField } from '@/theme/fields/TextField';
 import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { Notice } from '@/theme/Notice';
 import { Sheet } from '@/theme/Sheet';
 import { Text } from '@/theme/Text';
 import { showToast } from '@/theme/toast';
+import { showInvoice } from './use-invoice';
 
 interface Props {
   invoice: IssuedInvoice;
   onClose: () => void;
 }
 
-export function undoPayment({ id }: IssuedInvoice) {
-  return send(invoicesApi.undoPayment, { params: { id } });
+export async function undoPayment({ id }: IssuedInvoice) {
+  showInvoice(await send(invoicesApi.undoPayment, { params: { id } }));
 }
 
 export function PaidSheet({ invoice, onClose }: Props) {
@@ -24,7 +26,7 @@ export function PaidSheet({ invoice, onClose }: Props) {
     schema: payment,
     defaultValues: { paidOn: useToday() },
     async onSubmit(body) {
-      await send(invoicesApi.markPaid, { params: { id: invoice.id }, body });
+      showInvoice(await send(invoicesApi.markPaid, { params: { id: invoice.id }, body }));
       onClose();
       showToast(`${invoice.number} marked paid`, { undo: () => undoPayment(invoice) });
     },
@@ -46,7 +48,7 @@ export function VoidSheet({ invoice, onClose }: Props) {
     schema: voiding,
     defaultValues: { reason: '' },
     async onSubmit(body) {
-      await send(invoicesApi.void, { params: { id: invoice.id }, body });
+      showInvoice(await send(invoicesApi.void, { params: { id: invoice.id }, body }));
       onClose();
     },
   });
@@ -66,6 +68,12 @@ export function VoidSheet({ invoice, onClose }: Props) {
         This cannot be undone. The invoice keeps its number, its flights can be billed again, and
         you get a cancellation to send.
       </Text>
+      {invoice.status === 'paid' && (
+        <Notice
+          tone="warning"
+          message="It has been paid. Refund the money, or mark its corrected copy paid."
+        />
+      )}
       <TextField
         control={form.control}
         name="reason"

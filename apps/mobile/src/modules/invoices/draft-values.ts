@@ -7,7 +7,7 @@ import {
   type Recipient,
   USUAL_VAT_RATE,
 } from '@tandem/core/api/invoices';
-import { isVatPayer, recipientProblems } from '@tandem/core/invoices';
+import { freeLinesOf, isVatPayer, recipientProblems } from '@tandem/core/invoices';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { BLANK_ADDRESS } from '@/theme/fields/AddressFields';
@@ -61,7 +61,7 @@ export type DraftControl = Control<DraftValues, unknown, z.output<typeof draftFo
 export function revisedValues(invoice: Invoice): DraftValues {
   const { vatRate, pricesIncludeVat } = invoice;
   const isCopy = invoice.status === 'void';
-  const freeLines = invoice.lines.filter(({ siteName }) => siteName === null);
+  const freeLines = freeLinesOf(invoice.lines);
   const followsFlights = isCopy && freeLines.length < invoice.lines.length;
   return {
     ...recipientValues(invoice),

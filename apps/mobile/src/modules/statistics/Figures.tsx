@@ -31,7 +31,10 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
   const name = periodName(length, statistics);
   const { previousPeriod } = statistics;
   const isPartial = daysBetween(previousPeriod.to, statistics.from) > 1;
-  const previousName = periodName(length, previousPeriod);
+  const previousName =
+    length === 'month'
+      ? formatDate(previousPeriod.from, 'monthName')
+      : periodName(length, previousPeriod);
   const sameDays = isPartial && `Same days of ${previousName}`;
 
   return (
@@ -54,7 +57,7 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
           heads={['Month', 'Revenue', 'Change']}
           wide={1}
           lines={months
-            .filter(({ flights }) => flights > 0)
+            .filter(({ flights, change }) => flights > 0 || change !== null)
             .map(({ month, revenue, change }) => ({
               key: month,
               cells: [formatDate(month, 'monthName'), formatEuros(revenue), formatChange(change)],

@@ -91,6 +91,16 @@ test("voiding one sale leaves the other, and the flight's lock", async () => {
   await expect(remove()).resolves.toBeUndefined();
 });
 
+test("a billed flight's line leads to its invoice, for that invoice's issuer alone", async () => {
+  const { pilot, flight, sales } = await flownForOperator();
+  const [own] = [await sales.toOperator(), await sales.toHotel(), await addInvoice(pilot)];
+  const billed = await pilot.call(flightsApi.get, { params: flight });
+  const found = async (lineId) => (await pilot.call(invoicesApi.list, { query: { lineId } })).items;
+
+  expect(await found(billed.invoiceLineId)).toMatchObject([{ id: own.id, number: '2027-0001' }]);
+  expect(await found(billed.operatorInvoiceLineId)).toEqual([]);
+});
+
 test("an operator's invoice is not offered the flights for another operator", async () => {
   const { pilot, admin, operatorId, site, flight } = await flownForOperator();
   const otherId = await seedOperator(server, { admins: [admin], pilots: [pilot] });

@@ -1,7 +1,7 @@
-import { and, count, desc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gte, isNull, lte, or, sql, sum, type SQL } from 'drizzle-orm';
 import {
   MAX_INVOICE_FLIGHTS,
-  type InvoiceLine,
+  type AnnexFlight,
   type UnbilledQuery,
 } from '@tandem/core/api/invoices';
 import { addMonths, monthRange, wallClock } from '@tandem/core/dates';
@@ -15,15 +15,17 @@ import { invoiceLines, invoices } from './tables';
 
 const MONTHS_SUGGESTED = 12;
 
+type WhyFullPrice = AnnexFlight['whyFullPrice'];
+
 /** An operator may not itself read its pilots' sites and invoices, nor write their flights. */
-function withIssuersRights<Result>(call: IssuerCall, work: () => Promise<Result>) {
+export function withIssuersRights<Result>(call: IssuerCall, work: () => Promise<Result>) {
   return call.operatorId ? withSystemRights(call.db, work) : work();
 }
 
-const issuersFlights = ({ operatorId, issuerId }: IssuerCall) =>
+export const issuersFlights = ({ operatorId, issuerId }: IssuerCall) =>
   eq(operatorId ? flights.operatorId : flights.pilotId, issuerId);
 
-const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
+export const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
 
 const awaitingInvoice = eq(flights.paymentMethod, 'invoice');
 
@@ -41,6 +43,7 @@ function termsOfSale(call: IssuerCall, recipientOperatorId: string | null | SQL)
       billable: sql<boolean>`(${flights.operatorInvoiceLineId} is null and (${flights.invoiceLineId} is null or ${soldToOperator}))`,
       suggested: awaitingInvoice,
       unitPrice: sql<string>`${flights.price}`,
+      whyFullPrice: sql<WhyFullPrice>`null`,
     };
   }
   const recipient = sql`${recipientOperatorId}::uuid`;
@@ -49,6 +52,9 @@ function termsOfSale(call: IssuerCall, recipientOperatorId: string | null | SQL)
     billable: sql<boolean>`(${flights.invoiceLineId} is null and (${flights.operatorInvoiceLineId} is null or ${toItsOperator}))`,
     suggested: sql`(${toItsOperator} or (${recipient} is null and ${flights.operatorId} is null and ${awaitingInvoice}))`,
     unitPrice: sql<string>`case when ${toItsOperator} then ${flightEarnings} else ${flights.price} end`,
+    whyFullPrice: sql<WhyFullPrice>`case when ${recipient} is null then null
+      when not ${toItsOperator} then 'notForRecipient'
+      when ${flights.pilotFee} is null then 'noFee' end`,
   };
 }
 
@@ -67,6 +73,7 @@ async function findPriced(call: IssuerCall, terms: Terms, only: SQL | undefined)
         passengerName: flights.passengerName,
         paymentMethod: flights.paymentMethod,
         unitPrice: terms.unitPrice,
+        whyFullPrice: terms.whyFullPrice,
         billable: terms.billable,
       })
       .from(flights)
@@ -106,47 +113,32 @@ export async function listUnbilledFlights(call: IssuerCall, query: UnbilledQuery
 
 /** What each month's invoice to each operator, or to customers, would start with. */
 export function unbilledByMonth(call: IssuerCall) {
-  const operatorId = call.operatorId ? sql<null>`null::uuid` : sql<string>`${flights.operatorId}`;
-  const monthStart = sql`date_trunc('month', ${flights.localDate}::timestamp)`;
-  const month = sql<string>`to_char(${monthStart}, 'YYYY-MM')`;
+  const operatorId = sql<string | null>`${call.operatorId ? sql`null::uuid` : flights.operatorId}`;
   const { billable, suggested, unitPrice } = termsOfSale(call, operatorId);
   const since = monthRange(addMonths(call.today, -MONTHS_SUGGESTED)).from;
+  // By day first: an index gives that order, and a month is then worked out once a day.
+  const days = call.db
+    .select({
+      operatorId: operatorId.as('recipient'),
+      month: sql<string>`to_char(${flights.localDate}, 'YYYY-MM')`.as('month'),
+      count: count().as('flown'),
+      total: sum(unitPrice).as('total'),
+    })
+    .from(flights)
+    .where(and(issuersFlights(call), gte(flights.localDate, since), billable, suggested))
+    .groupBy(flights.operatorId, flights.localDate)
+    .as('days');
+  const flown = sum(days.count).mapWith(Number);
   return withIssuersRights(call, async () =>
     call.db
-      .select({ operatorId, month, count: count(), total: sql<string>`sum(${unitPrice})` })
-      .from(flights)
-      .where(and(issuersFlights(call), gte(flights.localDate, since), billable, suggested))
-      .groupBy(flights.operatorId, monthStart)
-      .orderBy(desc(month), desc(count()), flights.operatorId),
-  );
-}
-
-/** Holds off edits and other invoices. One order for everyone keeps two invoices from deadlock. */
-export async function lockFlights(call: IssuerCall, ids: string[]): Promise<void> {
-  await withIssuersRights(call, async () =>
-    call.db
-      .select({ id: flights.id })
-      .from(flights)
-      .where(and(issuersFlights(call), among(ids)))
-      .orderBy(flights.id)
-      .for('update'),
-  );
-}
-
-/** Points each flight at its line, or frees it. The flights must be locked. */
-export async function markFlights(call: IssuerCall, lines: InvoiceLine[], as: 'billed' | 'free') {
-  const flightIds = lines.flatMap((line) => line.flights.map(({ id }) => id));
-  const lineIds = lines.flatMap((line) => line.flights.map(() => line.id));
-  const column = call.operatorId ? 'operatorInvoiceLineId' : 'invoiceLineId';
-  const marks = sql`unnest(${sql.param(flightIds)}::uuid[], ${sql.param(lineIds)}::uuid[]) as marks(flight_id, line_id)`;
-  await withIssuersRights(call, async () =>
-    call.db
-      .update(flights)
-      .set({
-        [column]: as === 'billed' ? sql`marks.line_id` : null,
-        updatedAt: call.now.toISOString(),
+      .select({
+        operatorId: days.operatorId,
+        month: days.month,
+        count: flown,
+        total: sql<string>`${sum(days.total)}`,
       })
-      .from(marks)
-      .where(eq(flights.id, sql`marks.flight_id`)),
+      .from(days)
+      .groupBy(sql`${days.operatorId}, ${days.month}`)
+      .orderBy(desc(days.month), desc(flown), asc(days.operatorId)),
   );
 }

@@ -79,7 +79,7 @@ async function addLines({ db }: IssuerCall, invoiceId: string, lines: LineConten
     .values(lines.map((line, position) => ({ ...line, id: randomUUID(), invoiceId, position })));
 }
 
-/** Sent again, it answers with the invoice as it now is. */
+/** Sent again, as after a lost reply, it replaces the draft: the form may have changed since. */
 export async function createDraft(call: IssuerCall, id: string, fields: DraftFields) {
   const { db, caller, operatorId, issuersOwn } = call;
   const { columns, lines } = await contentOf(call, fields);
@@ -95,9 +95,10 @@ export async function createDraft(call: IssuerCall, id: string, fields: DraftFie
   const [earlier] = await db
     .select()
     .from(invoices)
-    .where(and(issuersOwn, eq(invoices.id, id)));
+    .where(and(issuersOwn, eq(invoices.id, id)))
+    .for('update');
   if (!earlier) throw new ApiError('idTaken');
-  return completeInvoice(call, earlier);
+  return replaceDraft({ ...call, row: earlier }, fields);
 }
 
 function assertDraft({ row }: OpenInvoice): void {

@@ -1,4 +1,5 @@
 import { and, eq, exists, inArray, isNull, ne, not, sql } from 'drizzle-orm';
+import { FORMER_PILOT } from '@tandem/core/operators';
 import type { Db } from '../../adapters/database/connection';
 import { operators } from '../operators';
 import { invoiceEvents, invoiceLines, invoices } from './tables';
@@ -7,7 +8,7 @@ const REMOVED = 'Removed';
 
 /** Keeps whether VAT was charged, on which the amounts depend. */
 const anonymousIssuer = sql`${invoices.issuer} || jsonb_build_object(
-  'name', 'Former pilot', 'address', null, 'iban', null, 'taxNumber', null, 'invoiceFooter', '',
+  'name', ${FORMER_PILOT}::text, 'address', null, 'iban', null, 'taxNumber', null, 'invoiceFooter', '',
   'vatId', case when ${invoices.issuer} ->> 'vatId' is not null then ${REMOVED}::text end)`;
 
 const setErasing = (db: Db, value: 'on' | 'off') =>

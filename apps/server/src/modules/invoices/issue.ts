@@ -11,7 +11,8 @@ import {
   type BilledFlight,
 } from '@tandem/core/invoices';
 import { formatEuros } from '@tandem/core/money';
-import { lockFlights, markFlights, priceFlights } from './billing';
+import { priceFlights } from './billing';
+import { lockFlights, markFlights } from './flight-writes';
 import { changeState } from './history';
 import { assertMayWrite } from './issuers';
 import { takeNumber } from './numbering';

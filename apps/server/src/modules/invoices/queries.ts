@@ -20,6 +20,12 @@ const listOrder = keyset<StoredInvoice>({
 export const overdue = ({ today }: IssuerCall) =>
   and(eq(invoices.status, 'issued'), lt(invoices.dueDate, today));
 
+const hasLine = ({ db }: Call, lineId: string) =>
+  inArray(
+    invoices.id,
+    db.select({ id: invoiceLines.invoiceId }).from(invoiceLines).where(eq(invoiceLines.id, lineId)),
+  );
+
 export interface OpenInvoice extends IssuerCall {
   row: StoredInvoice;
 }
@@ -78,13 +84,20 @@ export async function findInvoice(call: Call, invoiceId: string): Promise<Invoic
 
 export async function pageOfInvoices(
   call: IssuerCall,
-  { status, cursor, limit }: InvoiceListQuery,
+  { status, lineId, cursor, limit }: InvoiceListQuery,
 ) {
   const inStatus = status === 'overdue' ? overdue(call) : status && eq(invoices.status, status);
   const rows = await call.db
     .select()
     .from(invoices)
-    .where(and(call.issuersOwn, inStatus, listOrder.after(cursor)))
+    .where(
+      and(
+        call.issuersOwn,
+        inStatus,
+        lineId ? hasLine(call, lineId) : undefined,
+        listOrder.after(cursor),
+      ),
+    )
     .orderBy(...listOrder.order)
     .limit(limit + 1);
   return listOrder.page(rows, limit);

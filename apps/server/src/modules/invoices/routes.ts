@@ -4,6 +4,7 @@ import { listUnbilledFlights } from './billing';
 import { createDraft, deleteDraft, replaceDraft } from './drafts';
 import { issueInvoice } from './issue';
 import { asNamedIssuer } from './issuers';
+import { setMissingFee } from './missing-fee';
 import { invoiceOverview } from './overview';
 import { findInvoice, listInvoices, openInvoice } from './queries';
 import { setPayment, voidInvoice } from './settle';
@@ -26,6 +27,9 @@ export function invoiceRoutes(api: Api): void {
   );
   api.serve(invoicesApi.get, (call) => findInvoice(call, call.params.id));
   api.serve(invoicesApi.replace, async (call) => replaceDraft(await locked(call), call.body));
+  api.serve(invoicesApi.setMissingFee, async (call) =>
+    setMissingFee(await locked(call), call.body.pilotFee),
+  );
   api.serve(invoicesApi.remove, async (call) => deleteDraft(await locked(call)));
   api.serve(invoicesApi.issue, async (call) => issueInvoice(await locked(call), call.query));
   api.serve(invoicesApi.markPaid, async (call) => setPayment(await locked(call), call.body.paidOn));

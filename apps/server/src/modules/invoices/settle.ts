@@ -2,7 +2,7 @@ import { ApiError, invalidField } from '@tandem/core/api/errors';
 import type { Invoice } from '@tandem/core/api/invoices';
 import type { IsoDate } from '@tandem/core/dates';
 import { flightsOn } from '@tandem/core/invoices';
-import { lockFlights, markFlights } from './billing';
+import { lockFlights, markFlights } from './flight-writes';
 import { changeState } from './history';
 import { assertMayWrite } from './issuers';
 import { completeInvoice, type OpenInvoice } from './queries';

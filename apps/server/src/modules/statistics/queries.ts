@@ -1,11 +1,10 @@
 import { and, between, count, eq, max, min, sql, type SQL } from 'drizzle-orm';
 import type { PassengerSource } from '@tandem/core/api/flights';
 import { localDate, type DateRange } from '@tandem/core/dates';
+import { FORMER_PILOT } from '@tandem/core/operators';
 import type { Call } from '../../http/api';
 import { flightEarnings, flights } from '../flights';
 import { assertAdmin, memberNames } from '../operators';
-
-const FORMER_PILOT = 'Former pilot';
 
 /** Whose flights are counted, and what each one brings in. */
 interface Scope {

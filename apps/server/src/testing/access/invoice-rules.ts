@@ -36,6 +36,7 @@ function rulesOf({ name, mayName, mayOpen, idIn, invoicesIn }: Issuer) {
     rule(invoicesApi.create, withPlan(mayName), draft, name),
     rule(invoicesApi.get, mayOpen, about('issued'), name),
     rule(invoicesApi.replace, mayChange, about('draft', { body: content }), name),
+    rule(invoicesApi.setMissingFee, mayChange, about('draft', { body: { pilotFee: '65' } }), name),
     rule(invoicesApi.remove, mayOpen, about('draft'), name),
     rule(invoicesApi.issue, mayChange, about('draft', { query: {} }), name),
     rule(invoicesApi.markPaid, mayChange, payment, name),

@@ -1,0 +1,85 @@
+import { beforeEach, expect, test } from 'vitest';
+import { flightsApi } from '@tandem/core/api/flights';
+import { invoicesApi } from '@tandem/core/api/invoices';
+import { draftWarnings } from '@tandem/core/invoices';
+import { addDraft, addInvoice, freeLine, issue, VAT_PAYER } from '../../testing/invoices';
+import { addFlight, addSite, seedOperator } from '../../testing/samples';
+import { standInForSuite } from '../../testing/suite';
+
+const server = await standInForSuite();
+beforeEach(() => server.clock.set('2027-07-31T10:00:00Z'));
+
+/** Four flights sold for 150.00: one with a fee of 70.00, two with none, and one of the pilot's own. */
+async function draftToOperator() {
+  const pilot = await server.signIn(VAT_PAYER);
+  const operatorId = await seedOperator(server, { admins: [pilot], ...VAT_PAYER });
+  const site = await addSite(pilot);
+  const fly = (day, fields) =>
+    addFlight(pilot, site.id, { startAt: `2027-07-${day}T10:00:00Z`, price: '150', ...fields });
+  const flights = [
+    await fly(11, { operatorId, pilotFee: '70' }),
+    await fly(12, { operatorId }),
+    await fly(13, { operatorId }),
+    await fly(14, {}),
+  ];
+  const flightIds = flights.map(({ id }) => id);
+  const draft = await addDraft(pilot, {
+    flightIds,
+    recipientOperatorId: operatorId,
+    lines: [freeLine('20')],
+    note: 'Order 118',
+  });
+  return {
+    pilot,
+    operatorId,
+    flightIds,
+    draft,
+    setFee: (pilotFee) =>
+      pilot.call(invoicesApi.setMissingFee, { params: draft, body: { pilotFee } }),
+    loggedFees: () =>
+      Promise.all(
+        flights.map(async (params) => (await pilot.call(flightsApi.get, { params })).pilotFee),
+      ),
+  };
+}
+
+test('only an invoice to an operator warns of flights at their full price', async () => {
+  const { pilot, operatorId, flightIds, draft } = await draftToOperator();
+
+  expect(draftWarnings(draft)).toEqual({
+    noFee: expect.stringMatching(/^2 flights .* full price \(the first on 12 Jul 2027 at 12:00/),
+    notForRecipient: expect.stringMatching(/^1 flight .* full price \(14 Jul 2027 at 12:00/),
+  });
+  const toPassenger = await addDraft(pilot, { flightIds });
+  const toHotel = await addDraft(pilot, { issuerId: operatorId, flightIds: [flightIds[1]] });
+  expect([toPassenger, toHotel].map(draftWarnings)).toEqual([{}, {}]);
+});
+
+test('a fee goes to the flights that lack one, in the draft and in the logbook', async () => {
+  const { pilot, draft, setFee, loggedFees } = await draftToOperator();
+
+  const repriced = await setFee('65,50');
+
+  expect(repriced).toMatchObject({ netTotal: '371.00', note: 'Order 118' });
+  expect(draftWarnings(repriced)).not.toHaveProperty('noFee');
+  expect(await loggedFees()).toEqual(['70.00', '65.50', '65.50', null]);
+  expect(await issue(pilot, draft)).toMatchObject({ netTotal: '371.00' });
+});
+
+test('a flight that the operator has billed keeps its lock, and no fee is set', async () => {
+  const { pilot, operatorId, flightIds, setFee, loggedFees } = await draftToOperator();
+  await addInvoice(pilot, { issuerId: operatorId, flightIds: [flightIds[2]] });
+
+  await expect(setFee('65')).rejects.toMatchObject({
+    code: 'flightBilled',
+    message: expect.stringContaining('13 Jul 2027'),
+  });
+  expect(await loggedFees()).toEqual(['70.00', null, null, null]);
+});
+
+test('an issued invoice takes no fee', async () => {
+  const { pilot, draft, setFee } = await draftToOperator();
+  await issue(pilot, draft);
+
+  await expect(setFee('65')).rejects.toMatchObject({ code: 'invoiceFrozen' });
+});
