@@ -343,9 +343,10 @@ CREATE INDEX "documents_consent_id_index" ON "documents" USING btree ("consent_i
 CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "equipment_operator_id_index" ON "equipment" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "fleet_history_equipment_id_index" ON "fleet_history" USING btree ("equipment_id");--> statement-breakpoint
-CREATE INDEX "flights_pilot_id_local_date_start_at_id_index" ON "flights" USING btree ("pilot_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "flights_of_pilot" ON "flights" USING btree ("pilot_id","local_date","start_at","id","operator_id","passenger_source","price","pilot_fee");--> statement-breakpoint
 CREATE INDEX "flights_site_id_local_date_start_at_id_index" ON "flights" USING btree ("site_id","local_date","start_at","id");--> statement-breakpoint
 CREATE INDEX "flights_operator_id_local_date_start_at_id_index" ON "flights" USING btree ("operator_id","local_date","start_at","id");--> statement-breakpoint
+CREATE INDEX "flights_for_operator_to_bill" ON "flights" USING btree ("operator_id","local_date","price","invoice_line_id") WHERE operator_id is not null and payment_method = 'invoice' and operator_invoice_line_id is null;--> statement-breakpoint
 CREATE INDEX "flights_wing_id_index" ON "flights" USING btree ("wing_id");--> statement-breakpoint
 CREATE INDEX "flights_harness_id_index" ON "flights" USING btree ("harness_id");--> statement-breakpoint
 CREATE INDEX "invoice_events_invoice_id_index" ON "invoice_events" USING btree ("invoice_id");--> statement-breakpoint
