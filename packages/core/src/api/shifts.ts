@@ -86,7 +86,11 @@ export const shiftsApi = {
     path: '/shifts/next',
     summary: 'The running or next shift on which the caller holds a place',
     access: 'signedIn',
-    reply: z.object({ shift: shift.nullable() }),
+    reply: z.object({
+      shift: shift.nullable(),
+      /** The last one that ended in the past day, whose flights may still be unlogged. */
+      previous: shift.nullable(),
+    }),
   }),
   get: endpoint({
     method: 'GET',

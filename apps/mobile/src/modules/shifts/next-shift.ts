@@ -6,12 +6,24 @@ import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
 import type { Fact } from '@/theme/LeadBlock';
 
+function useHeldShifts() {
+  const enabled = useOperators().length > 0;
+  const { data } = useApi(shiftsApi.next, {}, { persist: true, enabled });
+  return (enabled && data) || { shift: null, previous: null };
+}
+
 /** The pilot's running or next shift. A saved answer is dropped once that shift is over. */
 export function useNextShift(): Shift | null {
-  const enabled = useOperators().length > 0;
-  const shift = useApi(shiftsApi.next, {}, { persist: true, enabled }).data?.shift ?? null;
+  const { shift } = useHeldShifts();
   const over = useClock((time) => shift !== null && isOver(shift, time));
-  return enabled && !over ? shift : null;
+  return over ? null : shift;
+}
+
+/** Running or over. With no signal, that may be the one that was saved as the next. */
+export function useLastBegunShift(): Shift | null {
+  const { shift, previous } = useHeldShifts();
+  const begun = useClock((time) => shift !== null && new Date(shift.startsAt) <= time);
+  return begun ? shift : previous;
 }
 
 export function useNextShiftFact(): Fact | null {

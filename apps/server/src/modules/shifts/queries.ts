@@ -1,7 +1,7 @@
 import { and, eq, exists, gt, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Claim, Shift, ShiftFilter } from '@tandem/core/api/shifts';
-import { instant, isoDate } from '@tandem/core/dates';
+import { DAY_MS, instant, isoDate } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
 import { shownName } from '@tandem/core/operators';
 import { shiftStatus } from '@tandem/core/shifts';
@@ -94,19 +94,18 @@ export async function listShifts(
   return soonestFirst.page(await findShifts(call.db, matching, limit + 1), limit);
 }
 
-export async function findNextShift(call: Call): Promise<Shift | null> {
-  const { db, caller, now } = call;
+export async function findNextShift({ db, caller, now }: Call) {
   const ownClaim = db
     .select()
     .from(shiftClaims)
     .where(and(eq(shiftClaims.shiftId, shifts.id), eq(shiftClaims.pilotId, caller.id)));
-  const matching = and(
-    inArray(shifts.operatorId, caller.memberOf),
-    isComing(now),
-    exists(ownClaim),
-  );
-  const [next] = await findShifts(db, matching, 1);
-  return next ?? null;
+  const held = and(inArray(shifts.operatorId, caller.memberOf), exists(ownClaim));
+  const dayAgo = new Date(now.getTime() - DAY_MS);
+  const justOver = and(isComing(dayAgo), lte(shifts.endsAt, now.toISOString()));
+
+  const [next] = await findShifts(db, and(held, isComing(now)), 1);
+  const previous = (await findShifts(db, and(held, justOver))).at(-1);
+  return { shift: next ?? null, previous: previous ?? null };
 }
 
 /** Every place that the caller holds or held, with operators since left too. */

@@ -13,7 +13,7 @@ import { pushMessages } from './tables';
 export function shiftRoutes(api: Api): void {
   api.serve(shiftsApi.list, (call) => listShifts(call, call.query));
 
-  api.serve(shiftsApi.next, async (call) => ({ shift: await findNextShift(call) }));
+  api.serve(shiftsApi.next, findNextShift);
 
   api.serve(shiftsApi.get, ({ db, params }) => findShift(db, params.id));
 
