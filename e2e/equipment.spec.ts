@@ -135,11 +135,11 @@ test("an admin stocks the fleet and is warned of members' items; a member only l
   await expect(button(page, /^Gin/)).toContainText('10 days');
   await snap(page, 'equipment-fleet');
   await page.goto('/');
-  await expect(button(page, /^(Ozone|Gin).* due for inspection/)).toHaveCount(2);
+  await expect(button(page, /^(Ozone|Gin).*inspection due/)).toHaveCount(2);
 
   const phone = await phoneOf(member);
   await phone.goto('/');
-  await expect(button(phone, /^(Ozone|Gin).* due for inspection/)).toHaveText([/^Ozone/]);
+  await expect(button(phone, /^(Ozone|Gin).*inspection due/)).toHaveText([/^Ozone/]);
   await button(phone, 'Equipment').click();
   await phone.getByRole('radio', { name: 'Sample Tandem d.o.o.' }).click();
   await button(phone, /^Gin/).click();

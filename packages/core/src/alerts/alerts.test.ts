@@ -16,7 +16,7 @@ describe('alerts', () => {
     expect(notificationSchedule(subjects, null, at('2027-07-01T10:00Z'))).toMatchObject([
       {
         firesAt: '2027-07-07T07:00:00.000Z',
-        title: 'Advance Bipro is due for inspection in 14 days',
+        title: 'Advance Bipro inspection due in 14 days',
         path: '/equipment/h',
       },
       { firesAt: '2027-07-18T07:00:00.000Z', body: 'Due on Wed 21 July 2027' },
@@ -100,7 +100,7 @@ describe('the schedule', () => {
 
     expect(notificationSchedule(subjects, null, at('2027-06-30'))[0]).toMatchObject({
       title: '2 dates are coming up',
-      body: 'Medical expires in 3 days\nGin Fuse is due for inspection in 14 days',
+      body: 'Medical expires in 3 days\nGin Fuse inspection due in 14 days',
       path: '/',
     });
   });
@@ -111,15 +111,15 @@ describe('the schedule', () => {
 });
 
 test.each([
-  ['2027-08-01', 'Valid', 'good', 'Medical expires in 31 days'],
-  ['2027-07-31', '30 days', 'warning', 'Medical expires in 30 days'],
-  ['2027-07-02', '1 day', 'danger', 'Medical expires tomorrow'],
-  ['2027-07-01', 'Today', 'danger', 'Medical expires today'],
-  ['2027-06-30', 'Expired', 'danger', 'Medical expired yesterday'],
-  ['2027-06-20', 'Expired', 'danger', 'Medical expired 11 days ago'],
+  ['2027-08-01', 'Valid', 'good', 'expires in 31 days'],
+  ['2027-07-31', '30 days', 'warning', 'expires in 30 days'],
+  ['2027-07-02', '1 day', 'danger', 'expires tomorrow'],
+  ['2027-07-01', 'Today', 'danger', 'expires today'],
+  ['2027-06-30', 'Expired', 'danger', 'expired yesterday'],
+  ['2027-06-20', 'Expired', 'danger', 'expired 11 days ago'],
 ])('on 1 July, an expiry on %s reads "%s"', (dueOn, label, tone, sentence) => {
   const urgency = urgencyOf('document', dueOn, '2027-07-01');
 
   expect(urgency).toMatchObject({ label, tone, needsAttention: tone !== 'good' });
-  expect(describeDue(medical(dueOn), urgency.daysLeft)).toBe(sentence);
+  expect(describeDue('document', urgency.daysLeft)).toBe(sentence);
 });

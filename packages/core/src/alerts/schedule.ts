@@ -21,7 +21,8 @@ export function subjectPath({ type, id }: AlertSubject): string {
   return `${LIST_PATHS[type]}/${id}`;
 }
 
-const headline = ({ subject, thresholdDays }: Alert) => describeDue(subject, thresholdDays);
+const headline = ({ subject, thresholdDays }: Alert) =>
+  `${subject.name} ${describeDue(subject.type, thresholdDays)}`;
 
 function announce(alerts: [Alert, ...Alert[]]): PlannedNotification {
   const [first] = alerts;

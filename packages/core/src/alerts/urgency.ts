@@ -29,8 +29,8 @@ const WORDS = {
     undated: 'No date',
     distant: 'In date',
     past: 'Overdue',
-    will: 'is due for inspection',
-    did: 'was due for inspection',
+    will: 'inspection due',
+    did: 'inspection was due',
   },
 };
 
@@ -57,10 +57,10 @@ function relativeDay(daysLeft: number): string {
   return daysLeft === 0 ? 'today' : daysLeft === 1 ? 'tomorrow' : 'yesterday';
 }
 
-/** `Medical expires in 12 days`, `Gin Fuse was due for inspection yesterday`. */
-export function describeDue({ type, name }: { type: SubjectType; name: string }, daysLeft: number) {
+/** What follows a subject's name: `expires in 12 days`, `inspection was due yesterday`. */
+export function describeDue(type: SubjectType, daysLeft: number): string {
   const { will, did } = WORDS[type];
-  return `${name} ${daysLeft < 0 ? did : will} ${relativeDay(daysLeft)}`;
+  return `${daysLeft < 0 ? did : will} ${relativeDay(daysLeft)}`;
 }
 
 /** Sorts the earliest date first, and things without a date last. */

@@ -1,54 +1,73 @@
-import { describeDue, subjectPath, urgencyOf } from '@tandem/core/alerts';
-import { daysBetween, formatDate } from '@tandem/core/dates';
+import { type AlertSubject, describeDue, subjectPath, urgencyOf } from '@tandem/core/alerts';
+import { daysBetween } from '@tandem/core/dates';
 import { router } from 'expo-router';
 import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { useToday } from '@/data/clock';
 import { DOCUMENT_ICONS, useDocuments } from '@/modules/documents';
 import { Button } from '@/theme/Button';
-import { ItemCard } from '@/theme/ItemCard';
+import { Card } from '@/theme/Card';
+import { IconSquare } from '@/theme/Icon';
+import { Pill } from '@/theme/Pill';
+import { Text } from '@/theme/Text';
+import { usePress } from '@/theme/use-press';
+import { useRoom } from '@/theme/use-room';
 import { useAlertSubjects } from './use-alert-subjects';
 
 /** A fleet can have dozens, which would push the rest of Today off the screen. */
-const SHOWN_AT_FIRST = 3;
+const LINES_AT_FIRST = 3;
 
 const ACTIONS = { document: 'Renew', equipment: 'Inspect' };
+
+function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
+  const { id, type, name, dueOn } = subject;
+  const { cramped } = useRoom();
+  const document = useDocuments().data?.find((each) => each.id === id);
+  const { working, ...press } = usePress(() => router.push(subjectPath(subject)));
+  return (
+    <Pressable
+      role="button"
+      className="min-h-12 flex-row items-center gap-3 px-3 py-1 active:opacity-70"
+      {...press}
+    >
+      {!cramped && <IconSquare icon={document ? DOCUMENT_ICONS[document.type] : BackpackIcon} />}
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={cramped ? 3 : 1}>
+          {name}
+        </Text>
+        <Text variant="detail">{describeDue(type, daysBetween(today, dueOn))}</Text>
+      </View>
+      <Pill label={ACTIONS[type]} tone={urgencyOf(type, dueOn, today).tone} />
+    </Pressable>
+  );
+}
 
 /** Whatever is due within the first alert's reach or already past, whether or not an alert fired. */
 export function ExpiryWarnings() {
   const today = useToday();
   const [showsAll, setShowsAll] = useState(false);
-  const documents = useDocuments().data;
-  const due = useAlertSubjects()
-    .subjects.map((subject) => ({ subject, ...urgencyOf(subject.type, subject.dueOn, today) }))
-    .filter(({ needsAttention }) => needsAttention);
-  const shown = showsAll ? due : due.slice(0, SHOWN_AT_FIRST);
+  const due = useAlertSubjects().subjects.filter(
+    ({ type, dueOn }) => urgencyOf(type, dueOn, today).needsAttention,
+  );
+  if (due.length === 0) return null;
 
-  function iconOf(id: string) {
-    const type = documents?.find((document) => document.id === id)?.type;
-    return type ? DOCUMENT_ICONS[type] : BackpackIcon;
-  }
-
+  // The button takes a line too, so it is not worth having for one more.
+  const shown = showsAll || due.length <= LINES_AT_FIRST + 1 ? due : due.slice(0, LINES_AT_FIRST);
   return (
-    <>
-      {shown.map(({ subject, tone }) => (
-        <ItemCard
-          key={subject.id}
-          icon={iconOf(subject.id)}
-          title={describeDue(subject, daysBetween(today, subject.dueOn))}
-          detail={formatDate(subject.dueOn, 'full')}
-          pill={{ label: ACTIONS[subject.type], tone }}
-          onPress={() => router.push(subjectPath(subject))}
-        />
+    <Card bare className="py-2">
+      {shown.map((subject) => (
+        <Warning key={subject.id} subject={subject} today={today} />
       ))}
       {shown.length < due.length && (
         <Button
           compact
           variant="quiet"
           label={`Show ${due.length - shown.length} more`}
+          className="-mb-2"
           onPress={() => setShowsAll(true)}
         />
       )}
-    </>
+    </Card>
   );
 }
