@@ -1,4 +1,5 @@
-const USUAL_TEXT = 'Thank you for flying with me today! Would you leave a short review?';
+export const USUAL_REVIEW_TEXT =
+  'Thank you for flying with me today! Would you leave a short review?';
 
 interface Sender {
   name: string;
@@ -8,7 +9,7 @@ interface Sender {
 
 /** The pilot's wording, followed by the link and the sender unless it already holds them. */
 export function reviewMessage({ name, reviewUrl, reviewText }: Sender): string {
-  const text = reviewText ?? USUAL_TEXT;
+  const text = reviewText ?? USUAL_REVIEW_TEXT;
   const missing = [reviewUrl, name].filter((part) => !text.includes(part));
   return [text, ...missing].join('\n');
 }

@@ -11,8 +11,10 @@ import { confirm } from '@/theme/confirm';
 import { IconSquare } from '@/theme/Icon';
 import { Text } from '@/theme/Text';
 import { showToast } from '@/theme/toast';
+import { useRoom } from '@/theme/use-room';
 
 function InvitationCard({ operatorId, operatorName, role }: Invitation) {
+  const { cramped } = useRoom();
   const params = { id: operatorId };
 
   async function accept() {
@@ -33,7 +35,7 @@ function InvitationCard({ operatorId, operatorName, role }: Invitation) {
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconSquare icon={EnvelopeSimpleIcon} />
+        {!cramped && <IconSquare icon={EnvelopeSimpleIcon} />}
         <View className="flex-1">
           <Text variant="strong">{`${operatorName} invites you`}</Text>
           <Text variant="detail">

@@ -33,6 +33,7 @@ async function close({ id, name }: Operator) {
     message:
       'Every membership ends, coming shifts are cancelled and reservations are deleted. Nobody can open its invoices or statistics afterwards, so save the invoices first: they must be kept for 10 years. Pilots keep their flights.',
     action: 'Close for good',
+    cancel: 'Keep it',
     destructive: true,
   });
   if (!agreed) return;

@@ -6,7 +6,9 @@ import { Chips } from '@/theme/Chips';
 export function useOperatorChoice(operators: Operator[], linkedId: string | undefined) {
   const [chosenId, choose] = useState(linkedId);
   const operator = operators.find(({ id }) => id === chosenId) ?? operators[0];
-  return { operators, operator, choose };
+  // With several, the chips name it.
+  const soleName = operators.length === 1 ? operator?.name : undefined;
+  return { operators, operator, soleName, choose };
 }
 
 export function OperatorChips(choice: ReturnType<typeof useOperatorChoice>) {

@@ -36,8 +36,8 @@ export function OperatorScreen({ id }: { id: string }) {
         {(operator) => (
           <>
             <ReadOnlyNotice operator={operator} />
-            <Members operator={operator} />
             <CompanyLinks operator={operator} />
+            <Members operator={operator} />
             <LeaveOrClose operator={operator} />
           </>
         )}

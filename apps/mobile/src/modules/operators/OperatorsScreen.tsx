@@ -1,5 +1,6 @@
 import { ROLE_LABELS } from '@tandem/core/operators';
 import { router } from 'expo-router';
+import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useProfile } from '@/data/account';
 import { refresh } from '@/data/api';
@@ -50,9 +51,10 @@ export function OperatorsScreen() {
           ))
         }
       </Loaded>
-      <Button
-        variant="quiet"
-        label="Operators that do not use the app"
+      <ItemCard
+        icon={AddressBookIcon}
+        title="Private operators"
+        detail="Those that do not use the app"
         onPress={() => router.push('/contacts')}
       />
     </Screen>

@@ -6,8 +6,10 @@ const NONE: Operator[] = [];
 
 export const isAdminOf = ({ role }: Operator) => role === 'admin';
 
+const useOperatorList = () => useApi(operatorsApi.list, {}, { persist: true });
+
 export function useOperatorsQuery() {
-  const { data, error, refetch } = useApi(operatorsApi.list, {}, { persist: true });
+  const { data, error, refetch } = useOperatorList();
   return { data: data?.items, error, refetch };
 }
 
@@ -21,9 +23,11 @@ export function useRunsOperator(id: string | undefined): boolean {
 }
 
 export function useOperatorQuery(id: string) {
-  const { data: operators, error, refetch } = useOperatorsQuery();
-  const data = operators?.find((operator) => operator.id === id);
-  return { data, error: error ?? (operators && !data ? new ApiError('notFound') : null), refetch };
+  const { data: list, error, refetch, isFetching } = useOperatorList();
+  const data = list?.items.find((operator) => operator.id === id);
+  // One that was just created or joined is only in the list that is still on its way.
+  const missing = list && !data && !isFetching;
+  return { data, error: error ?? (missing ? new ApiError('notFound') : null), refetch };
 }
 
 export function useCompanyTools() {

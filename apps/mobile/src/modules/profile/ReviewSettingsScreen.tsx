@@ -1,4 +1,5 @@
 import { profileFields } from '@tandem/core/api/profile';
+import { USUAL_REVIEW_TEXT } from '@tandem/core/reviews';
 import { useProfile } from '@/data/account';
 import { TextField } from '@/theme/fields/TextField';
 import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
@@ -11,7 +12,7 @@ export function ReviewSettingsScreen() {
   const typed = { reviewUrl: reviewUrl ?? '', reviewText: reviewText ?? '' };
   const form = useProfileForm(reviewFields, typed, backToSettings);
   return (
-    <ProfileFormScreen title="Review request" form={form}>
+    <ProfileFormScreen title="Review message" form={form}>
       <TextField
         control={form.control}
         name="reviewUrl"
@@ -25,7 +26,8 @@ export function ReviewSettingsScreen() {
         name="reviewText"
         kind="notes"
         label="Message"
-        hint="Leave it empty for the usual wording."
+        placeholder={USUAL_REVIEW_TEXT}
+        hint="Optional. The link and your name are added at the end."
       />
     </ProfileFormScreen>
   );

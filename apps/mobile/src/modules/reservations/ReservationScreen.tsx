@@ -50,10 +50,11 @@ function Details({ phone, date, slot, groupSize, source, status, shiftId }: Rese
   );
 }
 
-async function cancel({ id, name }: Reservation) {
+async function cancel({ id, name, shiftId }: Reservation) {
+  const leaves = shiftId ? 'leaves its shift, and ' : '';
   const agreed = await confirm({
     title: 'Cancel this reservation?',
-    message: `It leaves its shift, and stays in the list as cancelled. The app does not tell ${name}.`,
+    message: `It ${leaves}stays in the list as cancelled. The app does not tell ${name}.`,
     action: 'Cancel reservation',
     cancel: 'Keep it',
     destructive: true,

@@ -30,6 +30,7 @@ function ReservationCard({ id, name, slot, groupSize, source, status }: Reservat
   return (
     <ItemCard
       icon={AddressBookIcon}
+      iconTone={status === 'cancelled' ? 'neutral' : undefined}
       title={`${slot} · ${name}`}
       detail={`${countOf(groupSize, 'passenger')} · ${SOURCE_LABELS[source]}`}
       pill={STATUS_PILLS[status]}
@@ -89,7 +90,7 @@ export function ReservationsScreen({ operatorId }: { operatorId?: string }) {
   return (
     <Screen
       title="Reservations"
-      aside={operator.name}
+      aside={choice.soleName}
       scroll={false}
       actions={<Button label="New reservation" onPress={withSubscription(operator, take)} />}
     >

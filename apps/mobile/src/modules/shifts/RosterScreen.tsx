@@ -74,7 +74,7 @@ export function RosterScreen({ operatorId }: { operatorId?: string }) {
   const choice = useOperatorChoice(query.data ?? [], operatorId);
   const { operator } = choice;
   return (
-    <Screen title="Roster" aside={operator?.name} onRefresh={() => refresh()}>
+    <Screen title="Roster" aside={choice.soleName} onRefresh={() => refresh()}>
       <OperatorChips {...choice} />
       {operator ? (
         <Days operator={operator} />

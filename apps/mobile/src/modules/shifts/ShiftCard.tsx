@@ -17,6 +17,7 @@ import { IconSquare } from '@/theme/Icon';
 import { Pill, type PillProps } from '@/theme/Pill';
 import { Text } from '@/theme/Text';
 import { showToast } from '@/theme/toast';
+import { useRoom } from '@/theme/use-room';
 
 function pillOf(shift: Shift): PillProps {
   if (shift.status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };
@@ -78,15 +79,18 @@ function ShiftActions({ shift }: { shift: Shift }) {
 
 export function ShiftCard({ shift }: { shift: Shift }) {
   const { id: ownId } = useProfile();
+  const { cramped } = useRoom();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconSquare icon={CalendarCheckIcon} />
+        {!cramped && <IconSquare icon={CalendarCheckIcon} />}
         <View className="flex-1">
-          <Text variant="strong">{`${shiftHours(shift)} · ${shift.siteName}`}</Text>
-          <Text variant="detail">{shift.operatorName}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="strong">{shiftHours(shift)}</Text>
+            <Pill {...pillOf(shift)} />
+          </View>
+          <Text variant="detail">{`${shift.siteName} · ${shift.operatorName}`}</Text>
         </View>
-        <Pill {...pillOf(shift)} />
       </View>
       {shift.note !== '' && <Text>{shift.note}</Text>}
       {shift.claims.length > 0 && (
