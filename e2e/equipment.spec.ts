@@ -20,6 +20,7 @@ const itemsOf = async (pilot) => (await pilot.call(equipmentApi.list)).items;
 
 test('acceptance check 6: a harness due in 20 days has alerts at 14 and 3 days, not 30', async ({
   page,
+  server,
   pilot,
 }) => {
   await page.goto('/equipment');
@@ -36,8 +37,11 @@ test('acceptance check 6: a harness due in 20 days has alerts at 14 and 3 days, 
   ]);
 
   await field(page, 'Maker').fill('Advance');
-  await field(page, 'Model').fill('Bipro 4');
   await field(page, 'Last inspection').fill('2025-08-04');
+  server.faults.failNext(equipmentApi.create, 'lostReply');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(['This needs a connection']);
+  await field(page, 'Model').fill('Bipro 4');
   await button(page, 'Save').click();
   await expect(button(page, /^Advance Bipro 4/)).toContainText('20 days');
   await button(page, /^Advance Bipro 4/).click();
@@ -102,7 +106,11 @@ test('with no signal the list still shows, and an edit waits in its form', async
   await expect(button(page, /^Ozone/)).toContainText('MG4');
 });
 
-test('in read-only, adding and saving open the paywall', async ({ page, server, pilot }) => {
+test('in read-only, adding and saving open the paywall, and retiring works', async ({
+  page,
+  server,
+  pilot,
+}) => {
   await addEquipment(pilot);
   server.clock.advance(4 * DAY_MS);
   await page.goto('/equipment');
@@ -111,6 +119,11 @@ test('in read-only, adding and saving open the paywall', async ({ page, server, 
   await button(page, 'Back').click();
   await button(page, /^Ozone/).click();
   await button(page, 'Save').click();
+  await expect(title(page, 'Plan')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Retire').click();
+  await button(page, /^Ozone.*Retired/).click();
+  await button(page, 'Bring back').click();
   await expect(title(page, 'Plan')).toBeVisible();
 });
 
@@ -134,12 +147,23 @@ test("an admin stocks the fleet and is warned of members' items; a member only l
   await button(page, 'Save').click();
   await expect(button(page, /^Gin/)).toContainText('10 days');
   await snap(page, 'equipment-fleet');
+
+  const own = { operatorId, nextInspection: '2027-08-10' };
+  for (const make of ['Niviuk', 'Skywalk', 'Supair']) await addEquipment(admin, { ...own, make });
   await page.goto('/');
-  await expect(button(page, /^(Ozone|Gin).*inspection due/)).toHaveCount(2);
+  await expect(button(page, /inspection due/)).toHaveText([/^Ozone/, /^Gin/, /^Niviuk/]);
+  await expectAccessible(page);
+  await button(page, 'Show 2 more').click();
+  await button(page, /^Supair.*inspection due in 26 days/).click();
+  await page.getByRole('switch', { name: 'The operator owns it' }).click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => itemsOf(admin))
+    .toContainEqual(expect.objectContaining({ make: 'Supair', ownerId: null }));
 
   const phone = await phoneOf(member);
   await phone.goto('/');
-  await expect(button(phone, /^(Ozone|Gin).*inspection due/)).toHaveText([/^Ozone/]);
+  await expect(button(phone, /inspection due/)).toHaveText([/^Ozone/]);
   await button(phone, 'Equipment').click();
   await phone.getByRole('radio', { name: 'Sample Tandem d.o.o.' }).click();
   await button(phone, /^Gin/).click();

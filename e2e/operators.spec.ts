@@ -4,6 +4,8 @@ import { expectAccessible } from './testing/access';
 import { expect, signInAs, test } from './testing/fixtures';
 import { button, field, screenOf, snap, title } from './testing/screen';
 
+test.beforeEach(({ server }) => server.clock.set('2027-07-15T08:00:00Z'));
+
 test('a pilot founds an operator, invites another, hands over and leaves', async ({
   page,
   pilot,
@@ -33,6 +35,7 @@ test('a pilot founds an operator, invites another, hands over and leaves', async
     'That pilot is already a member',
   );
   await snap(page, 'invite');
+  await expectAccessible(page);
   await field(page, 'E-mail address').fill(' Bor.Leban@example.com');
   await button(page, 'Send invitation').click();
   await expect(button(page, /^bor.leban@example.com\s*Invited/)).toBeVisible();
@@ -43,13 +46,16 @@ test('a pilot founds an operator, invites another, hands over and leaves', async
   await phone.goto('/');
   await expect(screenOf(phone).getByText('Soča Tandem invites you')).toBeVisible();
   await snap(phone, 'invitation');
+  await expectAccessible(phone);
   await button(phone, 'Accept').click();
   await expect(button(phone, 'Roster')).toBeVisible();
   await expect(button(phone, 'Reservations')).toBeHidden();
 
   await page.reload();
   await button(page, /^Bor Leban/).click();
+  await expect(button(page, 'Make admin')).toBeVisible();
   await snap(page, 'member');
+  await expectAccessible(page);
   await button(page, 'Make admin').click();
   await expect(button(page, /^Bor Leban.*Admin$/)).toBeVisible();
   await button(page, 'Leave operator').click();
@@ -67,7 +73,7 @@ test('an admin edits the details, removes a member and closes', async ({
   await signInAs(context, admin);
   await page.goto(`/operators/${id}`);
 
-  await button(page, /^Company details/).click();
+  await button(page, 'Company details').click();
   await field(page, 'Company name').fill('Soča Tandem');
   await field(page, 'IBAN').fill('si56 1910 0000 0123 438');
   await snap(page, 'company-details');
@@ -81,10 +87,12 @@ test('an admin edits the details, removes a member and closes', async ({
   await button(page, /^Ana Kovač/).click();
   await button(page, 'Remove').click();
   await button(page, 'Remove member').click();
-  await expect(button(page, /^Ana Kovač/)).toBeHidden();
+  await expect(button(page, /^(Ana Kovač|Maja Zupan)/)).toHaveText([/^Maja Zupan/]);
   expect((await pilots[0].call(operatorsApi.list)).items).toEqual([]);
 
   await button(page, 'Close operator').click();
+  await expect(page.getByRole('dialog')).toContainText('save the invoices first');
+  await expectAccessible(page);
   await button(page, 'Close for good').click();
   await expect(screenOf(page).getByText('No operators yet')).toBeVisible();
 });
@@ -101,7 +109,7 @@ test("a pilot declines an invitation, and is offered none of an admin's tools", 
 
   await button(page, 'Decline').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Decline' }).click();
-  await expect(screenOf(page).getByText(/invites you/)).toBeHidden();
+  await expect(page.getByText(/invites you/)).toBeHidden();
 
   await button(page, /^Sample Tandem/).click();
   await expect(screenOf(page).getByText('Maja Zupan')).toBeVisible();
@@ -111,4 +119,48 @@ test("a pilot declines an invitation, and is offered none of an admin's tools", 
     'Roster',
     'Leave operator',
   ]);
+});
+
+test("a read-only operator's entries open the paywall, and cancelling still works", async ({
+  server,
+  phoneOf,
+}) => {
+  const { id, admin, addShift, addReservation } = await seedCompany(server);
+  await addShift();
+  await addReservation();
+  await server.signIn({ email: admin.email, trialEndsAt: server.clock.now().toISOString() });
+  const page = await phoneOf(admin);
+  const back = () => button(page, 'Back').click();
+  async function expectPaywall(...actions: string[]) {
+    for (const action of actions) {
+      await button(page, action).click();
+      await expect(title(page, 'Plan'), action).toBeVisible();
+      await back();
+    }
+  }
+
+  await page.goto(`/operators/${id}`);
+  await expect(screenOf(page).getByText(/is read-only until/)).toBeVisible();
+  await expectPaywall('Invite a pilot', 'Company details');
+
+  await button(page, 'Shifts').click();
+  await expectPaywall('New shift');
+  await button(page, /^Cancel shift:/).click();
+  await button(page, 'Cancel shift').click();
+  await expect(screenOf(page).getByText('Cancelled', { exact: true })).toBeVisible();
+  await back();
+
+  await button(page, 'Reservations').click();
+  await expectPaywall('New reservation');
+  await button(page, /Müller family/).click();
+  await expectPaywall('Edit', 'Confirm');
+  await button(page, 'Cancel reservation').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel reservation' }).click();
+
+  await button(page, 'Bring back').click();
+  await button(page, /^Buy/).click();
+  await expect(page.getByRole('status')).toContainText('Your plan is active');
+  await back();
+  await button(page, 'Bring back').click();
+  await expect(button(page, 'Assign to a shift')).toBeVisible();
 });

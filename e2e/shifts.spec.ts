@@ -1,11 +1,17 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+import { operatorsApi } from '@tandem/core/api/operators';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { claim, daysAhead, seedCompany } from '../apps/server/src/testing/operators';
-import { addFlight, addSite } from '../apps/server/src/testing/samples';
+import { addFlight, addSite, seedOperator } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, signInAs, test } from './testing/fixtures';
 import { flightsOnServer, logFlight } from './testing/logbook';
 import { button, field, screenOf, snap, title } from './testing/screen';
+
+test.beforeEach(({ server }) => server.clock.set('2027-07-15T08:00:00Z'));
+
+/** Brings a phone's next look at the server forward, in place of waiting for it. */
+const skipSeconds = (phone: Page, seconds: number) => phone.clock.fastForward(seconds * 1000);
 
 test('acceptance check 8: two pilots claim the last place at the same moment', async ({
   server,
@@ -22,6 +28,7 @@ test('acceptance check 8: two pilots claim the last place at the same moment', a
     if (tapped.push(route) === 2) await Promise.all(tapped.map((held) => held.continue()));
   }
   for (const phone of phones) {
+    await phone.clock.install();
     await phone.route('**/claim', hold, { times: 1 });
     await phone.goto('/shifts');
     await button(phone, /^Claim a place/).click();
@@ -40,6 +47,8 @@ test('acceptance check 8: two pilots claim the last place at the same moment', a
   await snap(loser, 'shift-just-filled');
 
   await button(winner, /^Release place/).click();
+  await expect(button(winner, /^Claim a place/)).toBeVisible();
+  await skipSeconds(loser, 4);
   await expect(button(loser, /^Claim a place/)).toBeVisible();
 });
 
@@ -52,6 +61,7 @@ test('an admin posts a shift, and a pilot sees it arrive, fill and be cancelled'
   const { admin, pilots } = await seedCompany(server, ['Ana Kovač', 'Bor Leban']);
   await signInAs(context, admin);
   const phone = await phoneOf(pilots[0]);
+  for (const each of [page, phone]) await each.clock.install();
   await phone.goto('/shifts');
   await expect(screenOf(phone).getByText('No coming shifts')).toBeVisible();
   await expect(button(phone, 'New shift')).toBeHidden();
@@ -68,11 +78,14 @@ test('an admin posts a shift, and a pilot sees it arrive, fill and be cancelled'
   await expectAccessible(page);
   await field(page, 'Date').fill(daysAhead(server, 1));
   await button(page, 'Post shift').click();
+  await expect(screenOf(page).getByText('3 of 3 free')).toBeVisible();
 
+  await skipSeconds(phone, 4);
   await button(phone, /^Claim a place/).click();
   await expect(screenOf(phone).getByText('Your next shift')).toBeVisible();
   const [shift] = (await admin.call(shiftsApi.list, { query: {} })).items;
   await claim(pilots[1], shift);
+  for (const each of [page, phone]) await skipSeconds(each, 4);
   await expect(screenOf(phone).getByText('Bor Leban')).toBeVisible();
   await expect(screenOf(page).getByText('1 of 3 free')).toBeVisible();
   await snap(phone, 'shifts-pilot');
@@ -83,7 +96,10 @@ test('an admin posts a shift, and a pilot sees it arrive, fill and be cancelled'
   await expect(screenOf(phone).getByText('Next shift')).toBeVisible();
   await button(page, /^Cancel shift:/).click();
   await expect(page.getByRole('dialog')).toContainText('2 pilots will be told');
+  await expectAccessible(page);
   await button(page, 'Cancel shift').click();
+  await expect(screenOf(page).getByText('Cancelled', { exact: true })).toBeVisible();
+  await skipSeconds(phone, 10);
   await expect(phone.getByRole('status')).toContainText('cancelled your shift at Kobala');
   await expect(screenOf(phone).getByText('Next shift')).toBeHidden();
 });
@@ -126,8 +142,18 @@ test('a claim needs a connection, and a plan', async ({ page, context, server })
   await expect(page).toHaveURL(/\/plan$/);
 });
 
-test('the roster shows who is on duty, day by day', async ({ page, context, server }) => {
-  const { pilots, addShift } = await seedCompany(server, ['Ana Kovač', 'Bor Leban']);
+test('the roster shows who is on duty, by day and by operator', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { admin, pilots, addShift } = await seedCompany(server, ['Ana Kovač', 'Bor Leban']);
+  const operatorId = await seedOperator(server, { admins: [admin], pilots });
+  await admin.call(operatorsApi.update, {
+    params: { id: operatorId },
+    body: { name: 'Vogel Air' },
+  });
+  await claim(admin, await addShift({ operatorId }));
   const morning = await addShift({ places: 2 });
   for (const pilot of pilots) await claim(pilot, morning);
   await claim(pilots[0], await addShift({ startTime: '14:00', endTime: '18:00' }));
@@ -143,6 +169,10 @@ test('the roster shows who is on duty, day by day', async ({ page, context, serv
   await snap(page, 'roster');
   await expectAccessible(page);
 
+  await page.getByRole('radio', { name: 'Vogel Air' }).click();
+  await expect(screenOf(page).getByText('Maja Zupan')).toBeVisible();
+  await expect(screenOf(page).getByText('Ana Kovač')).toBeHidden();
+
   await field(page, 'From').fill(daysAhead(server, 3));
   await expect(screenOf(page).getByText('Nobody on duty')).toBeVisible();
 });
@@ -151,7 +181,6 @@ test("a running shift's first flight starts from its site and operator", async (
   server,
   phoneOf,
 }) => {
-  server.clock.set('2027-07-15T08:00:00Z');
   const company = await seedCompany(server, ['Ana Kovač']);
   const [pilot] = company.pilots;
   const ownSite = await addSite(pilot, { name: 'Vogel' });

@@ -1,11 +1,12 @@
 import type { Operator } from '@tandem/core/api/operators';
-import { openPaywall } from '@/data/plan';
+import { openPaywall, withPlan } from '@/data/plan';
 import { Notice } from '@/theme/Notice';
 import { isAdminOf } from './use-operators';
 
 /** Wraps an admin's entry. While no admin has a plan, it opens the paywall instead. */
 export function withSubscription(operator: Pick<Operator, 'subscribed'>, action: () => unknown) {
-  return operator.subscribed ? action : openPaywall;
+  // A plan that was just bought counts before the operator has been fetched again.
+  return operator.subscribed ? action : withPlan(action);
 }
 
 export function ReadOnlyNotice({ operator }: { operator: Operator }) {
