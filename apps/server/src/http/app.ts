@@ -15,6 +15,7 @@ import type { Services } from '../services';
 import { createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
+import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
@@ -32,9 +33,10 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     // The multipart parser would read such an upload to its end before refusing it.
-    if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES)
-      throw new ApiError('tooLarge');
+    const length = Number(request.headers['content-length']);
+    if (length > MAX_UPLOAD_BYTES) throw new ApiError('tooLarge');
   });
+  app.addHook('onRequest', ignoreTypeOfEmptyBody).addHook('preValidation', ignoreBlankParameters);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
   const api = createApi(app, services);
@@ -47,6 +49,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_REQUEST_MS,
+    frameworkErrors: handleError,
     trustProxy: services.settings.TRUST_PROXY ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);

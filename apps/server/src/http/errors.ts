@@ -14,12 +14,19 @@ const BY_SQL_STATE: Record<string, ErrorCode> = {
   '42501': 'notFound', // Row-level security refused a write.
 };
 
+const WHY_UNREADABLE: Record<string, string> = {
+  FST_ERR_BAD_URL: 'The address is not a valid URL',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the body as application/json',
+};
+
 function causeCode({ cause }: Error): string | undefined {
   return cause instanceof Error && 'code' in cause ? String(cause.code) : undefined;
 }
 
 function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error.validationContext === 'params') return new ApiError('notFound');
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields: FieldErrors = {};
     for (const { instancePath, message = 'Not valid' } of error.validation) {
@@ -30,9 +37,9 @@ function asApiError(error: FastifyError): ApiError {
   const { statusCode = 500 } = error;
   const known = BY_HTTP_STATUS[statusCode] ?? BY_SQL_STATE[causeCode(error) ?? ''];
   if (known) return new ApiError(known);
-  return statusCode < 500
-    ? new ApiError('invalidInput', { message: 'The request could not be read' })
-    : new ApiError('serverFault');
+  if (statusCode >= 500) return new ApiError('serverFault');
+  const message = WHY_UNREADABLE[error.code] ?? 'The request could not be read';
+  return new ApiError('invalidInput', { message });
 }
 
 /** Messages and addresses stay out of the log: they quote query parameters, which are personal. */
@@ -53,7 +60,7 @@ function logFault(error: FastifyError, request: FastifyRequest): void {
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, fields } = asApiError(error);
   const callerHungUp = error.code === 'ECONNRESET' && request.socket.destroyed;
-  if ((code === 'serverFault' && !callerHungUp) || (status >= 500 && error.cause))
-    logFault(error, request);
+  const isFault = code === 'serverFault' ? !callerHungUp : status >= 500 && Boolean(error.cause);
+  if (isFault) logFault(error, request);
   return reply.code(status).type('application/json').send({ code, message, fields });
 }
