@@ -1,6 +1,6 @@
 import type { Client } from '@tandem/core/api/client';
 import type { Endpoint } from '@tandem/core/api/endpoint';
-import { isApiError } from '@tandem/core/api/errors';
+import { isApiError, needsPlan } from '@tandem/core/api/errors';
 import type { LocalImage } from '@/adapters/http';
 import { queryClient } from './cache';
 import { callInBackground } from './client';
@@ -13,7 +13,7 @@ export const call: Client<LocalImage> = async (endpoint, ...input) => {
   try {
     return await callInBackground(endpoint, ...input);
   } catch (error) {
-    if (isApiError(error, 'planRequired')) openPaywall();
+    if (needsPlan(error)) openPaywall();
     throw error;
   }
 };

@@ -70,12 +70,15 @@ test('a list pages, and its first page opens with no signal for that account alo
   expect(another.result.current.data).toBeUndefined();
 });
 
-test('a 402 opens the paywall, unless the call was made in the background', async () => {
-  signInAs('ana');
-  sendRequest.mockResolvedValue(json(402, { code: 'planRequired', message: '' }));
+test.each(['planRequired', 'operatorReadOnly'])(
+  '%s opens the paywall, unless the call was made in the background',
+  async (code) => {
+    signInAs('ana');
+    sendRequest.mockResolvedValue(json(402, { code, message: '' }));
 
-  await expect(callInBackground(list, { query: {} })).rejects.toMatchObject({ status: 402 });
-  expect(router.navigate).not.toHaveBeenCalled();
-  await expect(call(list, { query: {} })).rejects.toMatchObject({ status: 402 });
-  expect(router.navigate).toHaveBeenCalledWith('/plan');
-});
+    await expect(callInBackground(list, { query: {} })).rejects.toMatchObject({ status: 402 });
+    expect(router.navigate).not.toHaveBeenCalled();
+    await expect(call(list, { query: {} })).rejects.toMatchObject({ status: 402 });
+    expect(router.navigate).toHaveBeenCalledWith('/plan');
+  },
+);

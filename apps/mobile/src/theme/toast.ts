@@ -1,4 +1,4 @@
-import { isApiError } from '@tandem/core/api/errors';
+import { isApiError, needsPlan } from '@tandem/core/api/errors';
 import { create } from 'zustand';
 import { describeFailure } from './failure';
 
@@ -17,7 +17,7 @@ export function showToast(message: string, options?: Omit<Toast, 'message'>) {
 
 export function showFailure(error: unknown) {
   // These two open a screen that explains them.
-  if (isApiError(error, 'signedOut', 'planRequired')) return;
+  if (isApiError(error, 'signedOut') || needsPlan(error)) return;
   useToast.setState({ toast: { message: describeFailure(error), failed: true } });
 }
 

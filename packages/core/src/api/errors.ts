@@ -76,6 +76,11 @@ export function invalidField(path: string, message: string): ApiError {
   return new ApiError('invalidInput', { message, fields: { [path]: message } });
 }
 
+/** The caller's own plan has ended. An operator's tools refuse an admin for no other reason. */
+export function needsPlan(error: unknown): boolean {
+  return isApiError(error, 'planRequired', 'operatorReadOnly');
+}
+
 export function isApiError(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
 }

@@ -1,5 +1,6 @@
 import { accountApi } from '@tandem/core/api/account';
 import { isApiError } from '@tandem/core/api/errors';
+import { FORMER_PILOT } from '@tandem/core/operators';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { call } from '@/data/api';
@@ -64,8 +65,8 @@ export function DeleteAccountScreen() {
       <SectionLabel>What stays</SectionLabel>
       <Card>
         <Text>
-          An operator keeps the flights flown for it and your invoices to it, under “Former pilot”,
-          without your details or your passengers’.
+          An operator keeps the flights flown for it and your invoices to it, under “{FORMER_PILOT}
+          ”, without your details or your passengers’.
         </Text>
       </Card>
     </Screen>

@@ -46,7 +46,7 @@ export function SettingsScreen() {
       />
       <ItemCard
         icon={ChatTextIcon}
-        title="Review request"
+        title="Review message"
         detail={profile.reviewUrl ? 'Your link and message' : 'No review link yet'}
         onPress={open('/settings/reviews')}
       />
