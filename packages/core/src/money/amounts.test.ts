@@ -75,3 +75,7 @@ test('formats euros', () => {
     '−€325.00',
   ]);
 });
+
+test('a JSON number is refused with the form that is wanted', () => {
+  expect(typedAmount.safeParse(85.5).error.issues[0].message).toContain('such as "85.50"');
+});

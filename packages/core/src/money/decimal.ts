@@ -13,6 +13,9 @@ const PLAIN_DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_DIGITS = /^\d{1,3}([\s.,'’]\d{3})+([.,]\d*)?$/;
 const THOUSANDS_OR_FRACTION = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** For callers of the API: JSON numbers are floats, which cannot hold every amount. */
+const NOT_AS_TEXT = 'Send it as a decimal string, such as "85.50"';
+
 function whyUnreadable(text: string): string | null {
   if (text === '') return 'Enter a number';
   if (THOUSANDS_OR_FRACTION.test(text)) {
@@ -28,7 +31,7 @@ function whyUnreadable(text: string): string | null {
 /** A number as people type it, with a comma or a point, read into an exact decimal. */
 export function typedDecimal({ places, max, min = 0 }: DecimalRule) {
   return z
-    .string('Enter a number')
+    .string({ error: ({ input }) => (typeof input === 'number' ? NOT_AS_TEXT : 'Enter a number') })
     .trim()
     .max(24, { error: 'That number is too long', abort: true })
     .transform((typed, context) => {
