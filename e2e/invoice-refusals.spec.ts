@@ -12,7 +12,7 @@ import {
 import { addFlight, addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect } from './testing/fixtures';
-import { issueFromReview, test } from './testing/invoicing';
+import { issueFromReview, test, untilSaved } from './testing/invoicing';
 import { button, field, screenOf, snap, title } from './testing/screen';
 
 test('a draft whose flight was billed meanwhile names it, and is mended by editing', async ({
@@ -34,6 +34,25 @@ test('a draft whose flight was billed meanwhile names it, and is mended by editi
 
   await issueFromReview(page, '2027-0002');
   await expect(screenOf(page).getByText('€24.40')).toBeVisible();
+});
+
+test('an invoice that was opened before is shown and shared when the server is out of reach', async ({
+  page,
+  pilot,
+}) => {
+  const { id } = await addInvoice(pilot);
+  await page.goto(`/invoices/${id}`);
+  await untilSaved(page, 'upnPayload');
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(screenOf(page).getByText('No connection. Showing what was saved.')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'UPN QR code' })).toBeVisible();
+  await button(page, 'Share PDF').click();
+
+  await expect(page.locator('#print-frame').contentFrame().locator('.gross')).toContainText(
+    '122,00',
+  );
 });
 
 test('lost replies make one draft and one number, and offline it needs a connection', async ({
@@ -83,7 +102,7 @@ test('flights with no fee are pointed out in Review, and given one there', async
   await expect(screenOf(page).getByText('€445.30')).toBeVisible();
   await button(page, 'Review').click();
 
-  const warning = screenOf(page).getByText(/2 flights are billed at their full price/);
+  const warning = screenOf(page).getByText('2 flights with no pilot fee');
   await expect(warning).toBeVisible();
   await snap(page, 'review-no-fee');
   await button(page, 'Set my fee').click();

@@ -4,6 +4,7 @@ import { addDays } from '@tandem/core/dates';
 import { addFlight, addSite, flightEntry, seedOperator } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
+import { untilSaved } from './testing/invoicing';
 import { button, screenOf, snap } from './testing/screen';
 
 test.beforeEach(({ server }) => server.clock.set('2027-07-22T10:00:00Z'));
@@ -85,6 +86,7 @@ test('saved figures show when the server cannot be reached, and unsaved ones say
   await addFlight(pilot, (await addSite(pilot)).id);
   await page.goto('/statistics');
   await expect(screenOf(page).getByText('Best day')).toBeVisible();
+  await untilSaved(page, 'bestDay');
 
   await page.route(`**/api${statisticsApi.get.path}*`, (route) => route.abort());
   await page.reload();

@@ -18,3 +18,8 @@ export async function issueFromReview(page: Page, number: string) {
   await button(page, 'Issue').click();
   await expect(title(page, number)).toBeVisible();
 }
+
+/** An answer reaches the device's storage a moment after it reaches the screen. */
+export async function untilSaved(page: Page, text: string) {
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+}

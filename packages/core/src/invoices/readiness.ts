@@ -1,14 +1,9 @@
 import type { FieldErrors } from '../api/errors';
-import type { Invoice, Issuer, Recipient } from '../api/invoices';
+import type { AnnexFlight, Invoice, Issuer, Recipient } from '../api/invoices';
 import { addDays, type DateRange, type IsoDate } from '../dates';
+import { countOf } from '../fields';
 import { iban } from '../tax';
-import {
-  daysFlown,
-  flightsAtFullPrice,
-  nameFlight,
-  spansMonths,
-  type BilledFlight,
-} from './flight-lines';
+import { daysFlown, flightsAtFullPrice, nameFlight, spansMonths } from './flight-lines';
 import { isVatPayer } from './totals';
 
 export const USUAL_DAYS_TO_PAY = 8;
@@ -48,36 +43,48 @@ export function draftProblems(draft: Invoice, today: IsoDate): FieldErrors {
   });
 }
 
-function fullPriceWarning(flights: BilledFlight[], cause: string, remedy: string) {
-  const [first] = flights;
-  if (!first) return false;
-  const which =
-    flights.length === 1
-      ? `1 flight is billed at its full price (${nameFlight(first)})`
-      : `${flights.length} flights are billed at their full price (the first on ${nameFlight(first)})`;
-  return `${which}: ${cause}. ${remedy}.`;
+interface DraftWarning {
+  topic: NonNullable<AnnexFlight['whyFullPrice']> | 'months' | 'exemption';
+  title: string;
+  message: string;
 }
 
-/** What the recipient or an accountant would query, by topic. None of it blocks the issue. */
-export function draftWarnings(draft: Invoice): FieldErrors {
-  const { lines } = draft;
+const FULL_PRICE_WORDING = {
+  noFee: ['with no pilot fee', 'If you are paid less, set your fee.'],
+  notForRecipient: ['not logged for this operator', 'If that is a mistake, tap Edit.'],
+} as const;
+
+function fullPriceWarning({ lines }: Invoice, topic: keyof typeof FULL_PRICE_WORDING) {
+  const flights = flightsAtFullPrice(lines, topic);
+  const [first] = flights;
+  if (!first) return false;
+  const [cause, remedy] = FULL_PRICE_WORDING[topic];
+  const others = flights.length > 1 ? `, and ${flights.length - 1} more` : '';
+  return {
+    topic,
+    title: `${countOf(flights.length, 'flight')} ${cause}`,
+    message: `Billed at the full price: ${nameFlight(first)}${others}. ${remedy}`,
+  };
+}
+
+/** What the recipient or an accountant would query, though it does not block the issue. */
+export function draftWarnings(draft: Invoice): DraftWarning[] {
   const lacksGround = isVatPayer(draft.issuer) && draft.vatRate === '0' && !draft.note;
-  return found({
-    noFee: fullPriceWarning(
-      flightsAtFullPrice(lines, 'noFee'),
-      'no pilot fee was logged',
-      'If the operator pays you less, set your fee here or in the logbook',
-    ),
-    notForRecipient: fullPriceWarning(
-      flightsAtFullPrice(lines, 'notForRecipient'),
-      'the logbook does not name this operator',
-      'If that is a mistake, tap Edit and change the flights',
-    ),
-    months:
-      spansMonths(lines) &&
-      'These flights are from more than one month. An invoice may cover one tax period only.',
-    exemption: lacksGround && 'With 0% VAT, give the ground of the exemption in the note.',
-  });
+  const warnings: (DraftWarning | false)[] = [
+    fullPriceWarning(draft, 'noFee'),
+    fullPriceWarning(draft, 'notForRecipient'),
+    spansMonths(draft.lines) && {
+      topic: 'months',
+      title: 'Flights from more than one month',
+      message: 'An invoice may cover one tax period only.',
+    },
+    lacksGround && {
+      topic: 'exemption',
+      title: 'VAT at 0%',
+      message: 'Give the ground of the exemption in the note.',
+    },
+  ];
+  return warnings.filter((warning) => warning !== false);
 }
 
 export function dueDateOf({ dueDate }: Pick<Invoice, 'dueDate'>, issueDate: IsoDate): IsoDate {

@@ -41,7 +41,8 @@ export function DraftForm({ title, issuerId, overview, ...start }: Props) {
     schema: draftForm,
     defaultValues: start.values,
     async onSubmit(fields): Promise<void> {
-      if (!flights.data) throw new ExplainedError('The flights have not loaded yet');
+      if (!flights.data)
+        throw flights.error ?? new ExplainedError('The flights have not loaded yet');
       if (flights.data.length + fields.lines.length === 0)
         throw new ExplainedError(NOTHING_TO_BILL);
       await save({ ...fields, flightIds: flights.data.map(({ id }) => id) });

@@ -40,11 +40,11 @@ export function DraftWarnings({ draft }: { draft: Invoice }) {
   const setFee = { label: 'Set my fee', onPress: withPlan(() => setAsksFee(true)) };
   return (
     <>
-      {Object.entries(draftWarnings(draft)).map(([topic, message]) => (
+      {draftWarnings(draft).map(({ topic, ...wording }) => (
         <Notice
           key={topic}
           tone="warning"
-          message={message}
+          {...wording}
           action={topic === 'noFee' ? setFee : undefined}
         />
       ))}

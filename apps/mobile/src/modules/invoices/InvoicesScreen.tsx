@@ -125,7 +125,7 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
             header={
               <>
                 <Owed overview={figures} />
-                <ReadyToBill issuerId={issuerId} unbilled={figures.unbilled} />
+                <ReadyToBill issuerId={issuerId} overview={figures} />
                 {(figures.recipients.length > 0 || status) && filters}
               </>
             }

@@ -51,7 +51,7 @@ export function IssueSheet({ draft, overview, onClose }: Props) {
       }
     >
       <Text>
-        {`${formatEuros(draft.grossTotal)} to ${draft.recipientName}. Once issued, it cannot be changed, only voided.`}
+        {`${draft.recipientName} is billed ${formatEuros(draft.grossTotal)}. Once issued, the invoice cannot be changed, only voided.`}
       </Text>
       {overview?.hasIssuedThisYear === false && (
         <TextField

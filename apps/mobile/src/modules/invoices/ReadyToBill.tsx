@@ -10,19 +10,21 @@ import { useContacts } from '@/modules/contacts';
 import { ItemCard } from '@/theme/ItemCard';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { type IssuerId, useEntryGuard } from './issuer';
+import { inBillingOrder } from './recipients';
 
 const SHOWN_AT_FIRST = 2;
 
 interface Props {
   issuerId: IssuerId;
-  unbilled: InvoiceOverview['unbilled'];
+  overview: InvoiceOverview;
 }
 
 /** Each card starts an invoice with that month's flights already on it. */
-export function ReadyToBill({ issuerId, unbilled }: Props) {
+export function ReadyToBill({ issuerId, overview }: Props) {
   const contacts = useContacts();
   const asEntry = useEntryGuard(issuerId);
   const [showsAll, setShowsAll] = useState(false);
+  const unbilled = inBillingOrder(overview);
   if (unbilled.length === 0) return null;
 
   const shown = showsAll ? unbilled : unbilled.slice(0, SHOWN_AT_FIRST);

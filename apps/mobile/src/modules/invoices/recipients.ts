@@ -71,9 +71,16 @@ export function recipientChoices(
   ];
 }
 
-/** Last month while it has flights to bill, since month end often comes a few days late. */
-export function monthToBill({ unbilled, today }: InvoiceOverview, operatorId: string | null) {
-  const months = unbilled.filter((due) => due.operatorId === operatorId).map((due) => due.month);
+/** Last month leads, since month end often comes a few days late. Then the latest come first. */
+export function inBillingOrder({ unbilled, today }: InvoiceOverview) {
   const lastMonth = monthOf(addMonths(today, -1));
-  return months.includes(lastMonth) ? lastMonth : (months[0] ?? monthOf(today));
+  return [
+    ...unbilled.filter(({ month }) => month === lastMonth),
+    ...unbilled.filter(({ month }) => month !== lastMonth),
+  ];
+}
+
+export function monthToBill(overview: InvoiceOverview, operatorId: string | null) {
+  const first = inBillingOrder(overview).find((due) => due.operatorId === operatorId);
+  return first?.month ?? monthOf(overview.today);
 }

@@ -46,13 +46,19 @@ async function draftToOperator() {
 test('only an invoice to an operator warns of flights at their full price', async () => {
   const { pilot, operatorId, flightIds, draft } = await draftToOperator();
 
-  expect(draftWarnings(draft)).toEqual({
-    noFee: expect.stringMatching(/^2 flights .* full price \(the first on 12 Jul 2027 at 12:00/),
-    notForRecipient: expect.stringMatching(/^1 flight .* full price \(14 Jul 2027 at 12:00/),
-  });
+  expect(draftWarnings(draft)).toMatchObject([
+    {
+      title: '2 flights with no pilot fee',
+      message: expect.stringContaining('12 Jul 2027 at 12:00, Kobala, and 1 more.'),
+    },
+    {
+      title: '1 flight not logged for this operator',
+      message: expect.stringContaining('14 Jul 2027 at 12:00, Kobala.'),
+    },
+  ]);
   const toPassenger = await addDraft(pilot, { flightIds });
   const toHotel = await addDraft(pilot, { issuerId: operatorId, flightIds: [flightIds[1]] });
-  expect([toPassenger, toHotel].map(draftWarnings)).toEqual([{}, {}]);
+  expect([toPassenger, toHotel].map(draftWarnings)).toEqual([[], []]);
 });
 
 test('a fee goes to the flights that lack one, in the draft and in the logbook', async () => {
@@ -61,7 +67,7 @@ test('a fee goes to the flights that lack one, in the draft and in the logbook',
   const repriced = await setFee('65,50');
 
   expect(repriced).toMatchObject({ netTotal: '371.00', note: 'Order 118' });
-  expect(draftWarnings(repriced)).not.toHaveProperty('noFee');
+  expect(draftWarnings(repriced)).toMatchObject([{ topic: 'notForRecipient' }]);
   expect(await loggedFees()).toEqual(['70.00', '65.50', '65.50', null]);
   expect(await issue(pilot, draft)).toMatchObject({ netTotal: '371.00' });
 });
