@@ -10,7 +10,7 @@ import { expectAccessible } from './testing/access';
 import { readCodes } from './testing/codes';
 import { expect } from './testing/fixtures';
 import { issueFromReview, test } from './testing/invoicing';
-import { button, field, screenOf, snap, title } from './testing/screen';
+import { button, field, screenOf, setSkin, snap, title } from './testing/screen';
 
 async function scan(page: Page, name: string) {
   const code = page.getByRole('img', { name });
@@ -53,7 +53,7 @@ test('acceptance check 5: two flights at 22% show 244.00, and the code scans as 
     'latin1',
   );
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setSkin(page, colorScheme);
     expect(await scan(page, 'UPN QR code')).toMatchObject([
       { version: '15', level: 'M', eci: 4, bytes: latin2 },
     ]);

@@ -1,7 +1,8 @@
 import { addInvoice, VAT_PAYER } from '../apps/server/src/testing/invoices';
 import { addFlight, addSite, seedOperator } from '../apps/server/src/testing/samples';
 import { expect, test } from './testing/fixtures';
-import { button, field, screenOf, snap, title } from './testing/screen';
+import { issueFromReview } from './testing/invoicing';
+import { button, field, screenOf, snap } from './testing/screen';
 
 test("an admin bills a hotel for two pilots' flights, in the company's own numbers", async ({
   server,
@@ -30,11 +31,9 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   await button(page, 'Issue invoice').click();
   await field(page, 'IBAN').fill('de89 3704 0044 0532 0130 00');
   await button(page, 'Save details').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await button(page, 'Issue invoice').click();
-  await button(page, 'Issue').click();
+  await expect(screenOf(page).getByText(/DE89 3704/)).toBeVisible();
+  await issueFromReview(page, '2027-0001');
 
-  await expect(title(page, '2027-0001')).toBeVisible();
   await expect(screenOf(page)).toContainText(/€366\.00.*FromSample Tandem d\.o\.o\.IBANDE89/);
   await button(page, 'Back').click();
   await expect(button(page, /Hotel Krn/)).toBeVisible();
