@@ -6,6 +6,15 @@ export function shiftHours({ startTime, endTime }: Pick<Shift, 'startTime' | 'en
   return `${startTime}–${endTime}`;
 }
 
+/** `09:00–13:00 · Kobala`. */
+export function shiftTitle(shift: Pick<Shift, 'startTime' | 'endTime' | 'siteName'>): string {
+  return `${shiftHours(shift)} · ${shift.siteName}`;
+}
+
+export function claimantNames({ claims }: Pick<Shift, 'claims'>): string {
+  return claims.map(({ name }) => name).join(', ');
+}
+
 export function cancellationMessage(shift: Shift) {
   const when = `${formatDate(shift.date, 'weekday')}, ${shiftHours(shift)}`;
   return {

@@ -9,46 +9,39 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { Button } from '@/theme/Button';
 import { ButtonBar } from '@/theme/ButtonBar';
+import { useRoom } from '@/theme/use-room';
 import { withSubscription } from './subscription';
 import { isAdminOf } from './use-operators';
 
 function linksOf(operator: Operator) {
   const { id } = operator;
+  const open = (href: string) => () => router.push(href);
   const forMembers = [
-    { label: 'Shifts', icon: CalendarCheckIcon, href: '/shifts' },
-    { label: 'Roster', icon: UsersThreeIcon, href: `/roster?operatorId=${id}` },
+    { label: 'Shifts', icon: CalendarCheckIcon, onPress: open('/shifts') },
+    { label: 'Roster', icon: UsersThreeIcon, onPress: open(`/roster?operatorId=${id}`) },
   ];
+  const edit = withSubscription(operator, open(`/operators/${id}/edit`));
   const forAdmins = [
-    { label: 'Reservations', icon: AddressBookIcon, href: `/reservations?operatorId=${id}` },
-    { label: 'Invoices', icon: ReceiptIcon, href: `/invoices?issuerId=${id}` },
-    { label: 'Fleet', icon: BackpackIcon, href: `/equipment?operatorId=${id}` },
-    { label: 'Statistics', icon: ChartBarIcon, href: `/statistics?operatorId=${id}` },
+    {
+      label: 'Reservations',
+      icon: AddressBookIcon,
+      onPress: open(`/reservations?operatorId=${id}`),
+    },
+    { label: 'Invoices', icon: ReceiptIcon, onPress: open(`/invoices?issuerId=${id}`) },
+    { label: 'Fleet', icon: BackpackIcon, onPress: open(`/equipment?operatorId=${id}`) },
+    { label: 'Statistics', icon: ChartBarIcon, onPress: open(`/statistics?operatorId=${id}`) },
+    { label: 'Company details', icon: BuildingsIcon, onPress: edit },
   ];
   return isAdminOf(operator) ? [...forMembers, ...forAdmins] : forMembers;
 }
 
 export function CompanyLinks({ operator }: { operator: Operator }) {
-  const edit = withSubscription(operator, () => router.push(`/operators/${operator.id}/edit`));
+  const width = useRoom().cramped ? 'basis-full' : 'basis-[45%]';
   return (
     <ButtonBar>
-      {linksOf(operator).map(({ href, ...link }) => (
-        <Button
-          key={href}
-          compact
-          variant="secondary"
-          {...link}
-          onPress={() => router.push(href)}
-        />
+      {linksOf(operator).map((link) => (
+        <Button key={link.label} compact variant="secondary" className={width} {...link} />
       ))}
-      {isAdminOf(operator) && (
-        <Button
-          compact
-          variant="secondary"
-          label="Company details"
-          icon={BuildingsIcon}
-          onPress={edit}
-        />
-      )}
     </ButtonBar>
   );
 }

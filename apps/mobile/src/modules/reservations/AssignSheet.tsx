@@ -1,7 +1,7 @@
 import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { formatDate } from '@tandem/core/dates';
-import { isClosed, shiftHours } from '@tandem/core/shifts';
+import { claimantNames, isClosed, shiftTitle } from '@tandem/core/shifts';
 import { router } from 'expo-router';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { useState } from 'react';
@@ -54,8 +54,8 @@ export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, on
             <ItemCard
               key={shift.id}
               icon={CalendarCheckIcon}
-              title={`${shiftHours(shift)} · ${shift.siteName}`}
-              detail={shift.claims.map(({ name }) => name).join(', ') || 'No pilots yet'}
+              title={shiftTitle(shift)}
+              detail={claimantNames(shift) || 'No pilots yet'}
               pill={shift.id === shiftId ? { label: 'Assigned', tone: 'good' } : null}
               onPress={() => assignTo(shift.id)}
             />

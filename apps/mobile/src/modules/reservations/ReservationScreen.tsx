@@ -2,7 +2,7 @@ import { type Reservation, reservationsApi } from '@tandem/core/api/reservations
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { formatDate } from '@tandem/core/dates';
 import { SOURCE_LABELS } from '@tandem/core/flights';
-import { shiftHours } from '@tandem/core/shifts';
+import { claimantNames, shiftTitle } from '@tandem/core/shifts';
 import { router } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
@@ -24,8 +24,8 @@ function AssignedShift({ id }: { id: string }) {
   const shift = useApi(shiftsApi.get, { params: { id } }).data;
   return (
     <>
-      <DetailLine label="Shift" value={shift && `${shiftHours(shift)} · ${shift.siteName}`} />
-      <DetailLine label="Pilots" value={shift?.claims.map(({ name }) => name).join(', ')} />
+      <DetailLine label="Shift" value={shift && shiftTitle(shift)} />
+      <DetailLine label="Pilots" value={shift && claimantNames(shift)} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { Reservation } from '@tandem/core/api/reservations';
 import type { PillProps } from '@/theme/Pill';
 
-/** Warm while there is something to do about it. */
+/** Red, amber, green as a booking gets ready to fly. */
 export const STATUS_PILLS: Record<Reservation['status'], PillProps> = {
-  new: { label: 'New', tone: 'warning' },
-  confirmed: { label: 'Confirmed', tone: 'accent' },
+  new: { label: 'New', tone: 'accent' },
+  confirmed: { label: 'Confirmed', tone: 'warning' },
   assigned: { label: 'Assigned', tone: 'good' },
   cancelled: { label: 'Cancelled' },
 };

@@ -2,7 +2,7 @@ import type { Operator } from '@tandem/core/api/operators';
 import { type RosterDay, shiftsApi } from '@tandem/core/api/shifts';
 import { addDays, formatDate } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
-import { shiftHours } from '@tandem/core/shifts';
+import { shiftTitle } from '@tandem/core/shifts';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState } from 'react';
@@ -34,7 +34,7 @@ function Day({ date, freePlaces, pilots }: RosterDay) {
           key={pilotId}
           icon={UserIcon}
           title={name}
-          detail={shifts.map((shift) => `${shiftHours(shift)} · ${shift.siteName}`).join('\n')}
+          detail={shifts.map(shiftTitle).join('\n')}
         />
       ))}
     </>
