@@ -77,15 +77,22 @@ export function startSync(ports: SyncPorts, { onChange, onSent }: Listeners = {}
     }
   }
 
-  /** Never runs beside a send, whose answer an older list would undo. */
+  /**
+   * Never runs beside a send, whose answer an older list would undo. Where another browser tab
+   * could not be kept from sending meanwhile, it asks again.
+   */
   async function fetchIfWanted() {
-    if (!fetchWanted || stopped) return;
-    fetchWanted = false;
-    try {
-      await store.replaceMirror(await fetchMirror(client));
-    } catch (error) {
-      fetchWanted = true;
-      throw error;
+    while (fetchWanted && !stopped) {
+      fetchWanted = false;
+      try {
+        const before = store.held().mirror;
+        const fetched = await fetchMirror(client);
+        await store.replaceMirror(before, fetched);
+        if (store.held().mirror !== fetched) fetchWanted = true;
+      } catch (error) {
+        fetchWanted = true;
+        throw error;
+      }
     }
   }
 

@@ -53,9 +53,9 @@ export function createMirrorStorage({ storage, newId }: SyncPorts) {
       written.set(name, text);
     }
     const { flights, ...rest } = mirror;
-    revision = newId();
-    const index: Index = { ...rest, partialThrough, revision, months: [...months.keys()] };
+    const index: Index = { ...rest, partialThrough, revision: newId(), months: [...months.keys()] };
     await storage.write(INDEX, STORAGE_VERSION, index);
+    revision = index.revision;
     await removeMonthsExcept(months);
   }
 

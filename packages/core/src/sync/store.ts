@@ -65,6 +65,9 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
       .sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
   }
 
+  /** Another browser tab may have stored a newer one, which a write from here must not undo. */
+  const newestMirror = async () => (await mirrorStorage.readIfChanged()) ?? held.mirror;
+
   const retried = (wanted: (write: QueuedWrite) => boolean) =>
     revised((write) => (write.refusal && wanted(write) ? { ...write, refusal: undefined } : write));
 
@@ -76,8 +79,7 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
       change(async () => {
         const writes = await readQueue();
         const unchanged = JSON.stringify(writes) === JSON.stringify(held.writes);
-        const mirror = (await mirrorStorage.readIfChanged()) ?? held.mirror;
-        return { writes: unchanged ? held.writes : writes, mirror };
+        return { writes: unchanged ? held.writes : writes, mirror: await newestMirror() };
       }),
 
     add: (write: Write) =>
@@ -114,7 +116,7 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
     /** Swaps sent writes for the server's answer in one step, so that no row blinks. */
     confirm: (ids: string[], confirmed: Confirmed) =>
       change(async () => {
-        const mirror = withConfirmed(held.mirror, confirmed);
+        const mirror = withConfirmed(await newestMirror(), confirmed);
         await mirrorStorage.write(mirror);
         // The delete leaves last, or an interruption could bring a refused flight back.
         const writes = await revised((write) =>
@@ -124,8 +126,11 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
         return { mirror, writes: writes.filter(({ id }) => !ids.includes(id)) };
       }),
 
-    replaceMirror: (mirror: Mirror) =>
+    /** Does nothing if the mirror is no longer `before`, since what changed it may be newer. */
+    replaceMirror: (before: Mirror, mirror: Mirror) =>
       change(async () => {
+        const newest = await newestMirror();
+        if (newest !== before) return { mirror: newest };
         await mirrorStorage.write(mirror);
         return { mirror };
       }),
