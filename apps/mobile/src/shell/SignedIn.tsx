@@ -7,8 +7,8 @@ import { persisterFor } from '@/data/cache';
 import { keepSignInFresh } from '@/data/sign-in';
 import { useAlertSchedule } from '@/modules/alerts';
 import { useDocumentUpkeep } from '@/modules/documents';
-import { useLogbookSync } from '@/modules/flights';
 import { useShiftNotices } from '@/modules/shifts';
+import { useLogbookSync } from '@/modules/sync';
 import { ScreenStack } from './ScreenStack';
 
 /** The guard in front of every screen that needs an account. */

@@ -13,6 +13,7 @@ export const contactFields = z.object({
 
 export const newContact = contactFields.extend({ id });
 export const contactChanges = contactFields.extend({ archived: z.boolean() }).partial();
+export type ContactChanges = z.output<typeof contactChanges>;
 
 /** An operator as a pilot tags, filters and bills it, whether or not it uses the app. */
 export const contact = z.object({
@@ -47,10 +48,17 @@ export const contactsApi = {
   update: endpoint({
     method: 'PATCH',
     path: '/contacts/:id',
-    summary: 'Edit or archive a private contact',
+    summary: 'Edit or restore a private contact',
     access: 'queuedEntry',
     params: byId,
     body: contactChanges,
     reply: contact,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/contacts/:id',
+    summary: 'Archive a private contact. Its flights and invoices keep it',
+    access: 'signedIn',
+    params: byId,
   }),
 };

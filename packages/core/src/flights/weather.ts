@@ -1,6 +1,7 @@
 import type { Site } from '../api/sites';
 import type { Weather, WeatherRequest } from '../api/weather';
 import type { Instant } from '../dates';
+import { joined } from '../fields';
 
 export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export const DEGREES_PER_POINT = 360 / COMPASS_POINTS.length;
@@ -20,7 +21,7 @@ export function formatWind({ windKmh, windDirDeg }: Omit<Weather, 'tempC'>): str
 /** `14 km/h SW · 21 °C`, and null when nothing is known. */
 export function formatWeather(weather: Weather): string | null {
   const temperature = weather.tempC !== null && `${weather.tempC} °C`.replace('-', '−');
-  return [formatWind(weather), temperature].filter(Boolean).join(' · ') || null;
+  return joined(formatWind(weather), temperature) || null;
 }
 
 /** Undefined for a site with no coordinates. */

@@ -3,5 +3,5 @@ export * from './engine';
 export * from './logbook';
 export type { Mirror } from './mirror';
 export type { Clock, SyncPorts, SyncStorage } from './ports';
-export { isUnsentWork, type QueuedWrite, type Write } from './writes';
+export { isCreation, isUnsentWork, type QueuedWrite, type Write } from './writes';
 export * from './totals';

@@ -43,21 +43,25 @@ async function call(client: Client, write: QueuedWrite, mirror: Mirror): Promise
   const creating = <Fields>(fields: Fields) => ({ body: { ...fields, id }, queuedAt });
   const changing = <Fields>(body: Fields) => ({ ...target, body });
 
+  /** Archiving counts as a delete, which a read-only account may still do. */
+  async function archive<Item extends { id: string }>(
+    { remove }: typeof sitesApi | typeof contactsApi,
+    known: Item[],
+  ) {
+    await client(remove, target);
+    return known.filter((item) => item.id === id).map((item) => ({ ...item, archived: true }));
+  }
+
   switch (write.kind) {
     case 'addSite':
       return { sites: [await client(sitesApi.create, creating(write.fields))] };
-    case 'editSite': {
-      if (!write.fields.archived) {
-        return { sites: [await client(sitesApi.update, changing(write.fields))] };
-      }
-      // Archiving counts as a delete, which a read-only account may still do.
-      await client(sitesApi.remove, target);
-      const archived = mirror.sites.filter((site) => site.id === id);
-      return { sites: archived.map((site) => ({ ...site, archived: true })) };
-    }
+    case 'editSite':
+      if (write.fields.archived) return { sites: await archive(sitesApi, mirror.sites) };
+      return { sites: [await client(sitesApi.update, changing(write.fields))] };
     case 'addContact':
       return { contacts: [await client(contactsApi.create, creating(write.fields))] };
     case 'editContact':
+      if (write.fields.archived) return { contacts: await archive(contactsApi, mirror.contacts) };
       return { contacts: [await client(contactsApi.update, changing(write.fields))] };
     case 'addEquipment':
       return { equipment: [await client(equipmentApi.create, creating(write.fields))] };

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { contactChanges, contactFields } from '../api/contacts';
+import type { ContactChanges, contactFields } from '../api/contacts';
 import type { equipmentFields } from '../api/equipment';
 import type { FieldErrors, ErrorCode } from '../api/errors';
 import type { Flight, FlightChanges, NewFlight } from '../api/flights';
@@ -18,7 +18,7 @@ export type Write =
   | About<'addSite', z.output<typeof siteFields> & { timezone: string }>
   | About<'editSite', z.output<typeof siteChanges>>
   | About<'addContact', z.output<typeof contactFields>>
-  | About<'editContact', z.output<typeof contactChanges>>
+  | About<'editContact', ContactChanges>
   | About<'addEquipment', z.output<typeof equipmentFields>>
   // One flight, or a whole day that is saved all or none.
   | { kind: 'logFlights'; entries: NewFlight[] }

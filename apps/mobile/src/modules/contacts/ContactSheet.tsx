@@ -1,21 +1,18 @@
 import { type Contact, contactFields } from '@tandem/core/api/contacts';
 import { changedFields } from '@tandem/core/sync';
-import { useState } from 'react';
-import { newId } from '@/adapters/ids';
-import { queueWrite } from '@/modules/sync';
-import { Button } from '@/theme/Button';
+import { ArchiveButton, useQueuedForm } from '@/modules/sync';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { AddressFields, BLANK_ADDRESS } from '@/theme/fields/AddressFields';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
 import { FormSheet } from '@/theme/FormSheet';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { Text } from '@/theme/Text';
 
 /** Adds an operator that does not use the app, or edits the given one. Both work offline. */
-export function ContactSheet({ contact, onClose, onSaved }: AddingProps & { contact?: Contact }) {
-  const [subjectId] = useState(() => contact?.id ?? newId());
-  const form = useSchemaForm({
+export function ContactSheet({ contact, ...sheet }: AddingProps & { contact?: Contact }) {
+  const form = useQueuedForm({
+    ...sheet,
+    id: contact?.id,
     schema: contactFields,
     defaultValues: {
       name: contact?.name ?? '',
@@ -23,35 +20,21 @@ export function ContactSheet({ contact, onClose, onSaved }: AddingProps & { cont
       address: contact?.address ?? BLANK_ADDRESS,
       vatId: contact?.vatId ?? '',
     },
-    async onSubmit(fields) {
-      await queueWrite(
-        contact
-          ? { kind: 'editContact', subjectId, fields: changedFields(contact, fields) }
-          : { kind: 'addContact', subjectId, fields },
-      );
-      onSaved?.(subjectId);
-      onClose();
-    },
+    writeOf: (subjectId, fields) =>
+      contact
+        ? { kind: 'editContact', subjectId, fields: changedFields(contact, fields) }
+        : { kind: 'addContact', subjectId, fields },
   });
   const { control } = form;
-
-  const setArchived = (archived: boolean) =>
-    queueWrite({ kind: 'editContact', subjectId, fields: { archived } }).then(onClose);
 
   return (
     <FormSheet
       title={contact ? 'Edit operator' : 'New operator'}
       form={form}
       saveLabel="Save operator"
-      onClose={onClose}
+      onClose={sheet.onClose}
       otherAction={
-        contact && (
-          <Button
-            variant="secondary"
-            label={contact.archived ? 'Restore' : 'Archive'}
-            onPress={() => setArchived(!contact.archived)}
-          />
-        )
+        contact && <ArchiveButton kind="editContact" subject={contact} onClose={sheet.onClose} />
       }
     >
       <Text variant="detail">One that does not use this app. Only you see it.</Text>

@@ -1,9 +1,10 @@
 import type { Contact } from '@tandem/core/api/contacts';
+import { joined } from '@tandem/core/fields';
 import { formatEuros } from '@tandem/core/money';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useState } from 'react';
 import { withPlan } from '@/data/plan';
-import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
+import { archivedLast, archivePill, refreshLogbook, useLogbookQuery } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { Empty } from '@/theme/Empty';
 import { ItemCard } from '@/theme/ItemCard';
@@ -12,19 +13,16 @@ import { Screen } from '@/theme/Screen';
 import { ContactSheet } from './ContactSheet';
 
 function detailOf({ usualFee, address }: Contact) {
-  return [usualFee && `${formatEuros(usualFee)} a flight`, address?.city]
-    .filter(Boolean)
-    .join(' · ');
+  return joined(usualFee && `${formatEuros(usualFee)} a flight`, address?.city);
 }
 
 export function ContactsScreen() {
   const [editing, setEditing] = useState<{ contact?: Contact } | null>(null);
-  const edit = withPlan((contact?: Contact) => setEditing({ contact }));
   return (
     <Screen
       title="Private operators"
       onRefresh={refreshLogbook}
-      actions={<Button label="Add an operator" onPress={() => edit()} />}
+      actions={<Button label="Add an operator" onPress={withPlan(() => setEditing({}))} />}
     >
       <Loaded
         query={useLogbookQuery()}
@@ -37,23 +35,17 @@ export function ContactsScreen() {
           />
         }
       >
-        {({ contacts, unsent }) =>
-          contacts
-            .filter(({ isPrivate }) => isPrivate)
-            .sort((a, b) => Number(a.archived) - Number(b.archived))
-            .map((contact) => (
-              <ItemCard
-                key={contact.id}
-                icon={BuildingsIcon}
-                title={contact.name}
-                detail={detailOf(contact)}
-                pill={
-                  unsentPill(unsent.get(contact.id)) ??
-                  (contact.archived ? { label: 'Archived' } : null)
-                }
-                onPress={() => edit(contact)}
-              />
-            ))
+        {(logbook) =>
+          archivedLast(logbook.contacts.filter(({ isPrivate }) => isPrivate)).map((contact) => (
+            <ItemCard
+              key={contact.id}
+              icon={BuildingsIcon}
+              title={contact.name}
+              detail={detailOf(contact)}
+              pill={archivePill(contact, logbook)}
+              onPress={() => setEditing({ contact })}
+            />
+          ))
         }
       </Loaded>
       {editing && <ContactSheet {...editing} onClose={() => setEditing(null)} />}

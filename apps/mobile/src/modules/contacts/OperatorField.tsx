@@ -1,4 +1,5 @@
 import { type FieldValues, useWatch } from 'react-hook-form';
+import { optionsInUse } from '@/modules/sync';
 import { AddablePickerField } from '@/theme/fields/AddablePickerField';
 import type { ChoiceFieldProps } from '@/theme/fields/use-choice-field';
 import { ContactSheet } from './ContactSheet';
@@ -9,9 +10,7 @@ export function OperatorField<Values extends FieldValues, Parsed>(
   props: ChoiceFieldProps<Values, Parsed>,
 ) {
   const chosen: unknown = useWatch({ control: props.control, name: props.name });
-  const options = useContacts()
-    .filter(({ id, archived }) => !archived || id === chosen)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options = optionsInUse(useContacts(), chosen);
   return (
     <AddablePickerField
       {...props}

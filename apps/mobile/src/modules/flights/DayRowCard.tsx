@@ -1,3 +1,4 @@
+import { joined } from '@tandem/core/fields';
 import {
   clockChangeNote,
   CONDITION_LABELS,
@@ -26,7 +27,7 @@ import { Text } from '@/theme/Text';
 import { GearField } from './GearField';
 import { timezoneOfSite } from './timezone';
 import type { DayForm } from './use-day-form';
-import { gearSummary, joined } from './wording';
+import { gearSummary } from './wording';
 
 interface Props {
   form: DayForm;

@@ -1,13 +1,10 @@
 import { equipmentFields } from '@tandem/core/api/equipment';
 import { equipmentName } from '@tandem/core/equipment';
-import { useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
-import { newId } from '@/adapters/ids';
-import { queueWrite, useLogbook } from '@/modules/sync';
+import { useLogbook, useQueuedForm } from '@/modules/sync';
 import { AddablePickerField, type AddingProps } from '@/theme/fields/AddablePickerField';
 import { TextField } from '@/theme/fields/TextField';
 import type { ChoiceFieldProps } from '@/theme/fields/use-choice-field';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
 import { FormSheet } from '@/theme/FormSheet';
 import { Text } from '@/theme/Text';
 
@@ -34,19 +31,15 @@ export function GearField<Values extends FieldValues, Parsed>({
   );
 }
 
-function GearSheet({ type, onClose, onSaved }: AddingProps & Gear) {
-  const [subjectId] = useState(newId);
-  const form = useSchemaForm({
+function GearSheet({ type, ...sheet }: AddingProps & Gear) {
+  const form = useQueuedForm({
+    ...sheet,
     schema: equipmentFields,
     defaultValues: { type, make: '', model: '' },
-    async onSubmit(fields) {
-      await queueWrite({ kind: 'addEquipment', subjectId, fields });
-      onSaved?.(subjectId);
-      onClose();
-    },
+    writeOf: (subjectId, fields) => ({ kind: 'addEquipment', subjectId, fields }),
   });
   return (
-    <FormSheet title={`New ${type}`} form={form} saveLabel={`Save ${type}`} onClose={onClose}>
+    <FormSheet title={`New ${type}`} form={form} saveLabel={`Save ${type}`} onClose={sheet.onClose}>
       <TextField control={form.control} name="make" kind="name" label="Maker" autoFocus />
       <TextField control={form.control} name="model" kind="name" label="Model" />
       <Text variant="detail">Add its serial number and inspection dates under Equipment.</Text>

@@ -1,5 +1,5 @@
 import { formatDate } from '@tandem/core/dates';
-import { countOf } from '@tandem/core/fields';
+import { countOf, joined } from '@tandem/core/fields';
 import { totalsOf } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import type { Logbook } from '@tandem/core/sync';
@@ -28,7 +28,6 @@ import { filterOf, LogbookFilters, NO_CHOICES } from './LogbookFilters';
 import { isFiltering, LogbookTotals } from './LogbookTotals';
 import { RefusedNotice } from './RefusedNotice';
 import { useFilteredFlights } from './use-filtered-log';
-import { joined } from './wording';
 
 export function LogbookScreen() {
   const pending = usePendingCount();

@@ -1,5 +1,6 @@
 import { formatDate } from '@tandem/core/dates';
-import type { Logbook, QueuedWrite } from '@tandem/core/sync';
+import { joined } from '@tandem/core/fields';
+import { isCreation, type Logbook, type QueuedWrite } from '@tandem/core/sync';
 import { type Href, router } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { currentSync, useSyncState } from '@/modules/sync';
@@ -11,7 +12,7 @@ import { Empty } from '@/theme/Empty';
 import { List } from '@/theme/List';
 import { Screen } from '@/theme/Screen';
 import { Text } from '@/theme/Text';
-import { flightDetail, flightTitle, joined } from './wording';
+import { flightDetail, flightTitle } from './wording';
 
 const KINDS: Record<QueuedWrite['kind'], { title: string; list?: Href }> = {
   addSite: { title: 'New site', list: '/sites' },
@@ -23,7 +24,7 @@ const KINDS: Record<QueuedWrite['kind'], { title: string; list?: Href }> = {
   editFlight: { title: 'Change to a flight' },
   deleteFlight: { title: 'Deleting a flight' },
   fillWeather: { title: 'Weather of a flight' },
-  markReviewAsked: { title: 'Review request' },
+  markReviewAsked: { title: 'Review ask' },
 };
 
 /** Of a whole day, the row that the server named. */
@@ -53,14 +54,16 @@ function describe(write: QueuedWrite, { flights, names }: Logbook) {
   };
 }
 
-async function discard({ id }: QueuedWrite) {
+async function discard(write: QueuedWrite) {
   const agreed = await confirm({
     title: 'Discard this?',
-    message: 'It exists only on this device, and will be gone for good.',
+    message: isCreation(write)
+      ? 'It exists only on this device, and will be gone for good.'
+      : 'Only this change goes. What was saved before it stays.',
     action: 'Discard',
     destructive: true,
   });
-  if (agreed) await currentSync().discard(id);
+  if (agreed) await currentSync().discard(write.id);
 }
 
 function RefusedCard({ write, logbook }: { write: QueuedWrite; logbook: Logbook }) {

@@ -1,14 +1,13 @@
 import type { Flight } from '@tandem/core/api/flights';
+import { joined } from '@tandem/core/fields';
 import type { Logbook } from '@tandem/core/sync';
 import { useState } from 'react';
 import { useLogbookQuery } from '@/modules/sync';
-import { Button } from '@/theme/Button';
 import { SectionLabel } from '@/theme/SectionLabel';
 import { Text } from '@/theme/Text';
 import { FlightCard } from './FlightCard';
 import { RefusedNotice } from './RefusedNotice';
 import { useTodaysFlights } from './today';
-import { joined } from './wording';
 
 /** More would push the destinations out of sight. */
 const SHOWN_AT_FIRST = 2;
@@ -29,7 +28,15 @@ export function TodayFlights() {
   return (
     <>
       <RefusedNotice />
-      <SectionLabel aside={logbook && unsentSummary(flights, logbook)}>
+      <SectionLabel
+        aside={logbook && unsentSummary(flights, logbook)}
+        action={
+          flights.length > SHOWN_AT_FIRST && {
+            label: showingAll ? 'Show fewer' : `Show all ${flights.length}`,
+            onPress: () => setShowingAll(!showingAll),
+          }
+        }
+      >
         Today’s flights
       </SectionLabel>
       {flights.length === 0 && (
@@ -41,14 +48,6 @@ export function TodayFlights() {
         flights
           .slice(0, showingAll ? undefined : SHOWN_AT_FIRST)
           .map((flight) => <FlightCard key={flight.id} flight={flight} logbook={logbook} />)}
-      {flights.length > SHOWN_AT_FIRST && (
-        <Button
-          variant="quiet"
-          className="-my-2"
-          label={showingAll ? 'Show fewer' : `Show all ${flights.length}`}
-          onPress={() => setShowingAll(!showingAll)}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-export { useLogbookSync, usePendingCount } from '@/modules/sync';
 export { LogActions } from './LogActions';
 export { markReviewAsked, useTodaysFlights } from './today';
 export { TodayFigures } from './TodayFigures';

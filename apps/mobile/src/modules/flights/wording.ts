@@ -1,12 +1,9 @@
 import type { Flight, FlightTotals } from '@tandem/core/api/flights';
 import { formatMinutes, wallClock } from '@tandem/core/dates';
-import { countOf } from '@tandem/core/fields';
+import { countOf, joined } from '@tandem/core/fields';
 import { formatWind, PAYMENT_LABELS, SOURCE_LABELS, type TypedFlight } from '@tandem/core/flights';
 
 type Names = ReadonlyMap<string, string>;
-
-export const joined = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 export function flightTitle({ siteId, passengerName, passengerSource }: Flight, names: Names) {
   return joined(names.get(siteId), passengerName || SOURCE_LABELS[passengerSource].toLowerCase());

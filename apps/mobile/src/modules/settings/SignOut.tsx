@@ -2,7 +2,7 @@ import { countOf } from '@tandem/core/fields';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { signOut } from '@/data/sign-in';
 import { useDraftCount } from '@/modules/documents';
-import { usePendingCount } from '@/modules/flights';
+import { usePendingCount } from '@/modules/sync';
 import { confirm } from '@/theme/confirm';
 import { ItemCard } from '@/theme/ItemCard';
 

@@ -1,4 +1,5 @@
 import type { Site } from '@tandem/core/api/sites';
+import { joined } from '@tandem/core/fields';
 import { coordinatesOf } from '@tandem/core/sites';
 import type { Logbook } from '@tandem/core/sync';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
@@ -6,7 +7,7 @@ import { useState } from 'react';
 import { useProfile } from '@/data/account';
 import { withPlan } from '@/data/plan';
 import { isAdminOf, useOperators } from '@/modules/operators';
-import { refreshLogbook, unsentPill, useLogbookQuery } from '@/modules/sync';
+import { archivedLast, archivePill, refreshLogbook, useLogbookQuery } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { Empty } from '@/theme/Empty';
 import { ItemCard } from '@/theme/ItemCard';
@@ -18,13 +19,11 @@ import { PlaceCard } from './PlaceCard';
 import { SiteSheet } from './SiteSheet';
 
 function detailOf({ altitudeM, lat, timezone, operatorId }: Site, { names }: Logbook) {
-  return [
-    operatorId && `Shared with ${names.get(operatorId) ?? 'an operator'}`,
+  const place = joined(
     altitudeM !== null && `${altitudeM} m`,
     lat === null ? 'No coordinates' : timezone,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
+  return operatorId ? `${place}\nShared with ${names.get(operatorId) ?? 'an operator'}` : place;
 }
 
 function SharedSiteSheet({ site, onClose }: { site: Site; onClose: () => void }) {
@@ -66,21 +65,16 @@ export function SitesScreen() {
         }
       >
         {(logbook) =>
-          [...logbook.sites]
-            .sort((a, b) => Number(a.archived) - Number(b.archived))
-            .map((site) => (
-              <ItemCard
-                key={site.id}
-                icon={MountainsIcon}
-                title={site.name}
-                detail={detailOf(site, logbook)}
-                pill={
-                  unsentPill(logbook.unsent.get(site.id)) ??
-                  (site.archived ? { label: 'Archived' } : null)
-                }
-                onPress={() => setOpen({ site })}
-              />
-            ))
+          archivedLast(logbook.sites).map((site) => (
+            <ItemCard
+              key={site.id}
+              icon={MountainsIcon}
+              title={site.name}
+              detail={detailOf(site, logbook)}
+              pill={archivePill(site, logbook)}
+              onPress={() => setOpen({ site })}
+            />
+          ))
         }
       </Loaded>
       {open?.site && !mayEdit(open.site) ? (

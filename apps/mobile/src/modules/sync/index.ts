@@ -1,4 +1,4 @@
-export { unsentPill } from './pill';
+export { ArchiveButton, archivedLast, archivePill, optionsInUse } from './archive';
 export {
   currentLogbook,
   currentSync,
@@ -10,5 +10,7 @@ export {
   usePendingCount,
   useSyncState,
 } from './store';
+export { unsentPill } from './unsent-pill';
 export { useLogbookQuery } from './use-logbook-query';
 export { useLogbookSync } from './use-logbook-sync';
+export { useQueuedForm } from './use-queued-form';

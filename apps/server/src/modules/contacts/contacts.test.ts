@@ -12,8 +12,7 @@ test('a pilot lists private contacts beside companies, and edits only the former
   const body = { id: randomUUID(), name: 'Adria Air', usualFee: '62,5' };
   await pilot.call(contactsApi.create, { body });
   await pilot.call(contactsApi.create, { body });
-  const archive = (who, id) =>
-    who.call(contactsApi.update, { params: { id }, body: { archived: true } });
+  const archive = (who, id) => who.call(contactsApi.remove, { params: { id } });
 
   await archive(pilot, body.id);
   await expect(archive(pilot, companyId)).rejects.toMatchObject({ status: 404 });

@@ -5,9 +5,9 @@ import { contactsApi } from '@tandem/core/api/contacts';
 import { flightsApi } from '@tandem/core/api/flights';
 import { DAY_MS } from '@tandem/core/dates';
 import { matchesFilter, newestFirst, totalsOf } from '@tandem/core/flights';
+import { addEquipment } from '../../testing/equipment';
 import { addFlight, addSite, flightEntry, seedOperator } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
-import { equipment } from '../equipment';
 import { memberships } from '../operators';
 import { flights } from './tables';
 
@@ -191,16 +191,7 @@ describe('other people', () => {
     const flight = await owner.log();
     const own = await other.log();
     const operatorId = await seedOperator(server, { admins: [owner.pilot] });
-    const wingId = randomUUID();
-    await server.seed((db) =>
-      db.insert(equipment).values({
-        id: wingId,
-        ownerId: owner.pilot.id,
-        type: 'wing',
-        make: 'Ozone',
-        createdAt: flight.createdAt,
-      }),
-    );
+    const { id: wingId } = await addEquipment(owner.pilot, { type: 'wing' });
 
     for (const reference of [
       { siteId: owner.site.id },

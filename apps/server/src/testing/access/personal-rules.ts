@@ -48,6 +48,7 @@ const logbookRules = [
   rule(contactsApi.list, anyAccount),
   rule(contactsApi.create, withPlan(anyAccount), named),
   rule(contactsApi.update, withPlan(owner), ({ own }) => ({ params: own.contact, ...named() })),
+  rule(contactsApi.remove, owner, ({ own }) => ({ params: own.contact })),
 
   rule(flightsApi.list, anyAccount, noFilter),
   rule(flightsApi.totals, anyAccount, noFilter),

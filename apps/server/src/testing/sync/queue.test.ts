@@ -122,13 +122,19 @@ describe('sending', () => {
     expect(await onServer()).toMatchObject([{ notes: 'last' }]);
   });
 
-  test('a site can be archived in read-only', async () => {
+  test('a site and a private operator can be archived in read-only', async () => {
     const { phone, pilot, site, reconnect } = await offlinePhone();
+    const subjectId = randomUUID();
+    await phone.sync.add({ kind: 'addContact', subjectId, fields: { name: 'Soča' } });
     server.clock.advance(4 * DAY_MS);
-    await phone.sync.add({ kind: 'editSite', subjectId: site.id, fields: { archived: true } });
+    const fields = { archived: true };
+    await phone.sync.add({ kind: 'editSite', subjectId: site.id, fields });
+    await phone.sync.add({ kind: 'editContact', subjectId, fields });
     await reconnect();
-    expect((await pilot.call(sitesApi.list)).items).toEqual(phone.logbook().sites);
-    expect(phone.logbook().sites).toMatchObject([{ archived: true }]);
+    const { sites, contacts } = phone.logbook();
+    expect([...sites, ...contacts]).toMatchObject([fields, fields]);
+    expect((await pilot.call(sitesApi.list)).items).toEqual(sites);
+    expect((await pilot.call(contactsApi.list)).items).toEqual(contacts);
   });
 });
 
