@@ -15,31 +15,23 @@ import { goBack } from '@/theme/navigation';
 import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { showToast } from '@/theme/toast';
+import { BilledNotices } from './BilledNotices';
 import { FlightFields } from './FlightFields';
 import { timezoneOfSite } from './timezone';
 import { useFlightForm } from './use-flight-form';
 
 const TITLE = 'Flight';
 
-function whyLocked({ operatorInvoiceLineId }: Flight) {
-  const remedy = operatorInvoiceLineId ? 'Ask the operator to void theirs' : 'Void the invoice';
-  return `This flight is on an issued invoice. ${remedy} to change its price, fee, date or operator, or to delete it.`;
-}
-
 export function EditFlightScreen({ id }: { id: string }) {
   const onPhone = useLogbook().flights.find((flight) => flight.id === id);
   const loaded = useSyncState((state) => state.loaded);
   const [opened, setOpened] = useState<Flight>();
-  const older = useApi(
-    flightsApi.get,
-    { params: { id } },
-    { enabled: loaded && !onPhone && !opened },
-  );
+  const older = useApi(flightsApi.get, { params: { id } }, { enabled: loaded && !onPhone });
 
   // Changes are measured against the flight as it was opened, whatever syncs in meanwhile.
   const found = onPhone ?? (older.isFetching ? undefined : older.data);
   if (!opened && found) setOpened(found);
-  if (opened) return <EditFlightForm flight={opened} />;
+  if (opened) return <EditFlightForm flight={opened} latest={onPhone ?? older.data ?? opened} />;
   return (
     <Screen title={TITLE} back="/logbook">
       <Loaded query={{ ...older, data: undefined }}>{() => null}</Loaded>
@@ -47,7 +39,13 @@ export function EditFlightScreen({ id }: { id: string }) {
   );
 }
 
-function EditFlightForm({ flight }: { flight: Flight }) {
+interface FormProps {
+  flight: Flight;
+  /** An invoice can be issued or voided while the form is open. */
+  latest: Flight;
+}
+
+function EditFlightForm({ flight, latest }: FormProps) {
   const { sites, unsent } = useLogbook();
   const refused = unsent.get(flight.id)?.refused;
   const about = { subjectId: flight.id, flight };
@@ -84,7 +82,7 @@ function EditFlightForm({ flight }: { flight: Flight }) {
     goBack('/logbook');
   }
 
-  const billed = isBilled(flight);
+  const billed = isBilled(latest);
   return (
     <Screen
       title={TITLE}
@@ -101,7 +99,7 @@ function EditFlightForm({ flight }: { flight: Flight }) {
       {refused?.refusal && (
         <Notice tone="danger" title="The server refused this" message={refused.refusal.message} />
       )}
-      {billed && <Notice message={whyLocked(flight)} />}
+      <BilledNotices flight={latest} />
       <FlightFields
         control={form.control}
         getValues={form.getValues}

@@ -1,0 +1,44 @@
+import type { Flight } from '@tandem/core/api/flights';
+import { invoicesApi } from '@tandem/core/api/invoices';
+import { router } from 'expo-router';
+import { useApi } from '@/data/queries';
+import { isAdminOf, useOperators } from '@/modules/operators';
+import { Notice } from '@/theme/Notice';
+
+const UNLOCKS = 'to change its price, fee, date or operator, or to delete it.';
+
+/** Leads to the invoice that has this line, once the server has said which it is. */
+function InvoiceNotice(query: { lineId: string; issuerId?: string }) {
+  const invoice = useApi(invoicesApi.list, { query }).data?.items[0];
+  const whose = query.issuerId ? 'its operator’s' : 'your';
+  return (
+    <Notice
+      message={`This flight is on ${whose} invoice. Void that ${UNLOCKS}`}
+      action={
+        invoice && {
+          label: `Open invoice ${invoice.number}`,
+          onPress: () => router.push(`/invoices/${invoice.id}`),
+        }
+      }
+    />
+  );
+}
+
+/** Says which issued invoices lock a flight: the pilot's own, its operator's, or both. */
+export function BilledNotices({ flight }: { flight: Flight }) {
+  const { invoiceLineId, operatorInvoiceLineId, operatorId } = flight;
+  const issuer = useOperators().find((each) => each.id === operatorId && isAdminOf(each));
+  return (
+    <>
+      {invoiceLineId && <InvoiceNotice lineId={invoiceLineId} />}
+      {operatorInvoiceLineId &&
+        (issuer ? (
+          <InvoiceNotice lineId={operatorInvoiceLineId} issuerId={issuer.id} />
+        ) : (
+          <Notice
+            message={`This flight is on its operator’s invoice. Ask them to void that ${UNLOCKS}`}
+          />
+        ))}
+    </>
+  );
+}
