@@ -26,8 +26,10 @@ const COPIED = [
   'conditions',
 ] as const;
 
+const FOLLOWING = [...COPIED, 'time'] as const;
+
 /** What a row takes from the row above, until the pilot sets it there. */
-export type FollowingField = (typeof COPIED)[number] | 'time';
+export type FollowingField = (typeof FOLLOWING)[number];
 
 export type DayRow = Omit<TypedFlight, 'date' | 'operatorId'> & { own: FollowingField[] };
 
@@ -66,6 +68,8 @@ export function rowAfter(above: DayRow, intervalMin: string): DayRow {
   return following(above, { ...above, ...nobody, own: [] }, intervalMin);
 }
 
-export function prefilledDay({ date, operatorId, ...flight }: TypedFlight): TypedDay {
-  return { date, operatorId, intervalMin: '60', rows: [{ ...flight, time: '09:00', own: [] }] };
+/** What `row` must own so that it stays as it is when it comes to stand under `above`. */
+export function ownedUnder(above: DayRow, row: DayRow, intervalMin: string): FollowingField[] {
+  const moved = following(above, row, intervalMin);
+  return [...row.own, ...FOLLOWING.filter((field) => moved[field] !== row[field])];
 }

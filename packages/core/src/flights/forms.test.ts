@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { changedFields } from '../sync';
-import { copiedDown, prefilledDay, rowAfter } from './day';
+import { copiedDown, ownedUnder, rowAfter } from './day';
 import { clockChangeNote, enteredFlight, flightForm, startOf, typedFlight } from './form';
-import { prefilledFee, prefilledFlight } from './prefill';
+import { prefilledDay, prefilledFee, prefilledFlight } from './prefill';
 import { loggedFlight } from './rules';
 import { compassName, formatWeather } from './weather';
 
@@ -65,28 +65,28 @@ describe('the next flight', () => {
     expect(prefilledFlight({ ...known, flights }, profile, NOW).price).toBe('150.00');
   });
 
+  const ofShift = {
+    operatorId: 'other',
+    rows: [{ siteId: 'kuk', pilotFee: '70.00', time: '08:00' }],
+  };
+  const ofLast = { operatorId, rows: [{ siteId, pilotFee: '65.00', time: '09:00' }] };
+
   test.each([
-    [
-      'follows a shift that has begun since the last',
-      '2027-07-15T07:00:00Z',
-      ['kuk', 'other', '70.00'],
-    ],
-    [
-      'ignores a shift that is still to begin',
-      '2027-07-15T12:00:00Z',
-      [siteId, operatorId, '65.00'],
-    ],
-    [
-      'ignores a shift that began before the last',
-      '2027-07-14T07:00:00Z',
-      [siteId, operatorId, '65.00'],
-    ],
-  ])('%s', (_, startsAt, expected) => {
-    const sites = [...known.sites, { id: 'kuk', timezone: ZONE }];
-    const contacts = [...known.contacts, { id: 'other', usualFee: '70.00' }];
-    const shift = { siteId: 'kuk', operatorId: 'other', startsAt };
-    const next = prefilledFlight({ ...known, sites, contacts }, profile, NOW, shift);
-    expect([next.siteId, next.operatorId, next.pilotFee]).toEqual(expected);
+    ['follows a shift that has begun since the last', NOW, '2027-07-14T10:00Z', ofShift],
+    ['follows it in the evening too', '2027-07-15T21:30Z', '2027-07-14T10:00Z', ofShift],
+    ['ignores it before it begins', '2027-07-15T05:30Z', '2027-07-14T10:00Z', ofLast],
+    ['ignores it on the next day', '2027-07-15T22:30Z', '2027-07-14T10:00Z', ofLast],
+    ['ignores it once a flight is logged in it', NOW, '2027-07-15T06:00Z', ofLast],
+  ])('%s', (_, at, startAt, expected) => {
+    const withShift = {
+      ...known,
+      flights: [flown({ startAt })],
+      sites: [...known.sites, { id: 'kuk', timezone: ZONE }],
+      contacts: [...known.contacts, { id: 'other', usualFee: '70.00' }],
+    };
+    const begins = { date: '2027-07-15', startTime: '08:00', startsAt: '2027-07-15T06:00Z' };
+    const shift = { siteId: 'kuk', operatorId: 'other', ...begins };
+    expect(prefilledDay(withShift, profile, at, shift)).toMatchObject(expected);
   });
 
   test('leaves out what has been put away', () => {
@@ -146,7 +146,7 @@ describe('the start of a flight', () => {
 
 describe('a day', () => {
   function dayOf(count) {
-    const day = prefilledDay(prefilledFlight(known, profile, NOW));
+    const day = prefilledDay(known, profile, NOW);
     day.rows[0].passengerName = 'Ana';
     while (day.rows.length < count) day.rows.push(rowAfter(day.rows.at(-1), day.intervalMin));
     return day;
@@ -165,6 +165,17 @@ describe('a day', () => {
     const day = { ...dayOf(5), intervalMin: '45' };
     Object.assign(day.rows[2], { time: '22:30', own: ['time'] });
     expect(column(day, 'time')).toEqual(['09:00', '09:45', '22:30', '23:15', '']);
+  });
+
+  test('a row stays as it is when the one above is removed, and follows where it can', () => {
+    const day = dayOf(4);
+    Object.assign(day.rows[1], { price: '70', own: ['price'] });
+    const [first, , third, fourth] = copiedDown(day);
+    const own = ownedUnder(first, third, day.intervalMin);
+    const shorter = { ...day, rows: [{ ...first, siteId: 'stol' }, { ...third, own }, fourth] };
+    expect(column(shorter, 'price')).toEqual(['150.00', '70', '70']);
+    expect(column(shorter, 'time')).toEqual(['09:00', '11:00', '12:00']);
+    expect(column(shorter, 'siteId')).toEqual(['stol', 'stol', 'stol']);
   });
 });
 

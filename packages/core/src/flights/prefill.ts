@@ -4,10 +4,13 @@ import type { Flight } from '../api/flights';
 import type { Profile } from '../api/profile';
 import type { Shift } from '../api/shifts';
 import type { Site } from '../api/sites';
-import { DAY_MS, wallClock, type Instant } from '../dates';
+import { DAY_MS, localDate, wallClock, type Instant } from '../dates';
+import type { TypedDay } from './day';
 import type { TypedFlight } from './form';
 
 const USUAL_MINUTES = 20;
+const USUAL_FIRST_TIME = '09:00';
+const USUAL_MINUTES_APART = 60;
 
 interface Known {
   /** Newest first. */
@@ -17,34 +20,43 @@ interface Known {
   equipment: readonly EquipmentItem[];
 }
 
-type HeldShift = Pick<Shift, 'siteId' | 'operatorId' | 'startsAt'>;
+type Defaults = Pick<Profile, 'timezone' | 'defaultPrice'>;
+type HeldShift = Pick<Shift, 'siteId' | 'operatorId' | 'date' | 'startTime' | 'startsAt'>;
 
-function hasBegunSince(shift: HeldShift, last: Flight | undefined, at: Instant): boolean {
-  const start = Date.parse(shift.startsAt);
-  return start <= Date.parse(at) && (!last || Date.parse(last.startAt) < start);
+/** A flight dated far ahead by mistake would otherwise be the last one until that day. */
+function lastFlight({ flights }: Known, at: Instant) {
+  const misdated = ({ startAt }: Flight) => Date.parse(startAt) > Date.parse(at) + DAY_MS;
+  return flights.find((flight) => !misdated(flight)) ?? flights.at(-1);
 }
 
-/** Where the next flight is, for whom and for how much. A shift's first flight follows the shift. */
-function nextJob(known: Known, last: Flight | undefined, at: Instant, shift?: HeldShift | null) {
-  if (!shift || !hasBegunSince(shift, last, at)) return last;
-  const { siteId, operatorId } = shift;
+/** The shift, if it began today and no flight has been logged since. It may be over by now. */
+function unloggedShift(known: Known, at: Instant, shift: HeldShift | null) {
+  const site = known.sites.find(({ id }) => id === shift?.siteId);
+  if (!shift || !site || shift.date !== localDate(at, site.timezone)) return undefined;
+  const start = Date.parse(shift.startsAt);
+  const last = lastFlight(known, at);
+  return start <= Date.parse(at) && (!last || Date.parse(last.startAt) < start) ? shift : undefined;
+}
+
+/** Where a shift's first flight is, for whom and for how much. */
+function jobOfShift(known: Known, { siteId, operatorId }: HeldShift, last: Flight | undefined) {
   const alike = known.flights.find((flight) => flight.operatorId === operatorId) ?? last;
   return { siteId, operatorId, price: alike?.price, pilotFee: prefilledFee(known, operatorId) };
 }
 
 /**
  * The next flight, guessed from the last: never its passenger, notes or weather, nor a site,
- * operator or gear that has been put away since. `shift` is the pilot's running or next one.
+ * operator or gear that has been put away since. The first flight of a shift follows the shift.
  */
 export function prefilledFlight(
   known: Known,
-  profile: Pick<Profile, 'timezone' | 'defaultPrice'>,
+  profile: Defaults,
   at: Instant,
-  shift?: HeldShift | null,
+  lastShift: HeldShift | null = null,
 ): TypedFlight {
-  const misdated = ({ startAt }: Flight) => Date.parse(startAt) > Date.parse(at) + DAY_MS;
-  const last = known.flights.find((flight) => !misdated(flight)) ?? known.flights.at(-1);
-  const job = nextJob(known, last, at, shift);
+  const last = lastFlight(known, at);
+  const shift = unloggedShift(known, at, lastShift);
+  const job = shift ? jobOfShift(known, shift, last) : last;
   const sites = known.sites.filter(({ archived }) => !archived);
   const firstSite = sites.length === 1 ? sites[0] : undefined;
   const site = job ? sites.find(({ id }) => id === job.siteId) : firstSite;
@@ -72,6 +84,19 @@ export function prefilledFlight(
     weatherEstimated: false,
     notes: '',
   };
+}
+
+/** A day of one such flight, at the start of its shift if it has one. */
+export function prefilledDay(
+  known: Known,
+  profile: Defaults,
+  at: Instant,
+  lastShift: HeldShift | null = null,
+): TypedDay {
+  const { date, operatorId, ...flight } = prefilledFlight(known, profile, at, lastShift);
+  const time = unloggedShift(known, at, lastShift)?.startTime ?? USUAL_FIRST_TIME;
+  const intervalMin = String(USUAL_MINUTES_APART);
+  return { date, operatorId, intervalMin, rows: [{ ...flight, time, own: [] }] };
 }
 
 /** What an operator pays: as on the last flight for it, else its usual fee. */

@@ -6,7 +6,7 @@ import { newId } from '@/adapters/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { useNextShift } from '@/modules/shifts';
+import { useLastBegunShift } from '@/modules/shifts';
 import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { hideToast, showToast } from '@/theme/toast';
@@ -43,7 +43,7 @@ async function repeatLastFlight(shift: Shift | null) {
 
 export function LogActions() {
   const hasFlown = useSyncState(({ logbook }) => logbook.flights.length > 0);
-  const shift = useNextShift();
+  const shift = useLastBegunShift();
   return (
     <>
       <Button

@@ -1,23 +1,20 @@
-import type { Shift } from '@tandem/core/api/shifts';
-import { formatDate } from '@tandem/core/dates';
+import { formatDate, wallClock } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import {
   enteredFlight,
   MAX_DAY_ROWS,
   prefilledDay,
   prefilledFee,
-  prefilledFlight,
-  rowAfter,
   type TypedDay,
 } from '@tandem/core/flights';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { OperatorField } from '@/modules/contacts';
-import { useNextShift } from '@/modules/shifts';
+import { useLastBegunShift } from '@/modules/shifts';
 import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
 import { DateField } from '@/theme/fields/DateField';
@@ -26,13 +23,14 @@ import { TextField } from '@/theme/fields/TextField';
 import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
 import { Spinner } from '@/theme/Loaded';
 import { goBack } from '@/theme/navigation';
+import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { Text } from '@/theme/Text';
 import { showToast } from '@/theme/toast';
 import { DayRowCard } from './DayRowCard';
 import { RestoredNotice } from './RestoredNotice';
 import { timezoneOfSite } from './timezone';
-import { useDayForm } from './use-day-form';
+import { type DayForm, useDayForm } from './use-day-form';
 import { type DraftProps, useDraft, useKeptDraft } from './use-draft';
 
 const TITLE = 'Log day';
@@ -47,12 +45,31 @@ export function LogDayScreen() {
   );
 }
 
-const nextDay = (shift: Shift | null) =>
-  prefilledDay(prefilledFlight(currentLogbook(), currentProfile(), now().toISOString(), shift));
+/** Keeps flights that were logged on landing from being logged again in the evening. */
+function AlreadyLogged({ control }: Pick<DayForm, 'control'>) {
+  const date = useWatch({ control, name: 'date' });
+  // As when the form opened, or its own flights would show here while it leaves.
+  const [{ flights }] = useState(currentLogbook);
+  const times = flights
+    .filter(({ localDate }) => localDate === date)
+    .map(({ startAt, timezone }) => wallClock(startAt, timezone).time)
+    .reverse();
+  if (times.length === 0) return null;
+  return (
+    <Notice
+      title={`${countOf(times.length, 'flight')} already logged on this day`}
+      message={`At ${times.join(', ')}. What you save here is added.`}
+    />
+  );
+}
 
 function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
-  const shift = useNextShift();
-  const [defaultValues] = useState(() => draft.restored ?? nextDay(shift));
+  const shift = useLastBegunShift();
+  const [defaultValues] = useState(
+    () =>
+      draft.restored ??
+      prefilledDay(currentLogbook(), currentProfile(), now().toISOString(), shift),
+  );
   const form = useDayForm(defaultValues, async ({ date, operatorId, rows }) => {
     const { sites } = currentLogbook();
     await draft.save(
@@ -63,16 +80,15 @@ function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
     showToast(`${countOf(rows.length, 'flight')} saved to ${formatDate(date)}`);
     goBack();
   });
-  const { control, getValues, setValue } = form;
-  const { fields: rows, append, remove } = useFieldArray({ control, name: 'rows' });
+  const { control, getValues, setValue, rows } = form;
   const badRow = [...rows.keys()].find((index) => form.formState.errors.rows?.[index]);
   useKeptDraft(form, draft);
   useLeaveGuard(form);
 
+  // The form does not report a new row as the pilot's doing.
   function addRow() {
-    const day = getValues();
-    const last = day.rows.at(-1);
-    if (last) append(rowAfter(last, day.intervalMin), { shouldFocus: false });
+    form.addRow();
+    draft.note(getValues(), true);
   }
 
   function setFees(operatorId: string) {
@@ -102,6 +118,7 @@ function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
           onEdit={form.copyDown}
         />
       </FieldPair>
+      <AlreadyLogged control={control} />
       <OperatorField control={control} name="operatorId" label="Operator" onEdit={setFees} />
       <Text variant="detail">
         Site, gear, minutes and price copy down from the row above, until you change them there.
@@ -111,7 +128,7 @@ function DayGrid({ draft, onStartAfresh }: DraftProps<TypedDay>) {
           key={id}
           form={form}
           index={index}
-          onRemove={rows.length > 1 ? () => remove(index) : undefined}
+          onRemove={rows.length > 1 ? () => form.removeRow(index) : undefined}
         />
       ))}
       {rows.length < MAX_DAY_ROWS && (

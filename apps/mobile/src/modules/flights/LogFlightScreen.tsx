@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { currentProfile } from '@/data/account';
 import { now, useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { useNextShift } from '@/modules/shifts';
+import { useLastBegunShift } from '@/modules/shifts';
 import { useSites } from '@/modules/sites';
 import { currentLogbook } from '@/modules/sync';
 import { Button } from '@/theme/Button';
@@ -55,7 +55,7 @@ function useClockOfSite({ getValues, setValue }: FlightForm, timezone: string) {
 }
 
 function NewFlightForm({ draft, onStartAfresh }: DraftProps<FlightValues>) {
-  const shift = useNextShift();
+  const shift = useLastBegunShift();
   const [defaultValues] = useState(() => draft.restored ?? nextFlight(shift));
   const sites = useSites();
   const form = useFlightForm(defaultValues, async (parsed, { shownAt }) => {

@@ -1,6 +1,13 @@
-import { copiedDown, dayForm, type FollowingField, type TypedDay } from '@tandem/core/flights';
+import {
+  copiedDown,
+  dayForm,
+  type FollowingField,
+  ownedUnder,
+  rowAfter,
+  type TypedDay,
+} from '@tandem/core/flights';
 import { changedFields } from '@tandem/core/sync';
-import type { FieldPath } from 'react-hook-form';
+import { type FieldPath, useFieldArray } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm } from '@/theme/fields/use-schema-form';
 
@@ -9,6 +16,7 @@ export function useDayForm(
   onSubmit: (parsed: z.output<typeof dayForm>) => Promise<void>,
 ) {
   const form = useSchemaForm({ schema: dayForm, defaultValues, onSubmit });
+  const { fields: rows, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
 
   function copyDown() {
     const day = form.getValues();
@@ -27,7 +35,23 @@ export function useDayForm(
     copyDown();
   }
 
-  return { ...form, copyDown, noteEdit };
+  function addRow() {
+    const day = form.getValues();
+    const last = day.rows.at(-1);
+    if (last) append(rowAfter(last, day.intervalMin), { shouldFocus: false });
+  }
+
+  /** Changes no other row, now or at the next copying down. */
+  function removeRow(index: number) {
+    const day = form.getValues();
+    const [above, below] = [day.rows[index - 1], day.rows[index + 1]];
+    if (above && below) {
+      form.setValue(`rows.${index + 1}.own`, ownedUnder(above, below, day.intervalMin));
+    }
+    remove(index);
+  }
+
+  return { ...form, rows, addRow, removeRow, copyDown, noteEdit };
 }
 
 export type DayForm = ReturnType<typeof useDayForm>;

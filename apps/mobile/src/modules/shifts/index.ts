@@ -1,2 +1,2 @@
-export { useLastBegunShift, useNextShift, useNextShiftFact } from './next-shift';
+export { useLastBegunShift, useNextShiftFact } from './next-shift';
 export { ShiftCancellations, useShiftNotices } from './notices';
