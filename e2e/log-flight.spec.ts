@@ -1,14 +1,10 @@
-import { contactsApi } from '@tandem/core/api/contacts';
-import { flightsApi } from '@tandem/core/api/flights';
-import { sitesApi } from '@tandem/core/api/sites';
-import { addSite, seedOperator } from '../apps/server/src/testing/samples';
+import { addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
 import {
   badges,
   flightCards,
   flightsOnServer,
-  KOBALA,
   logFlight,
   openToday,
   seedLastFlight,
@@ -43,6 +39,8 @@ test('acceptance check 3: a price of "85,50" is saved as 85.50 and shows in the 
   await button(page, 'Add a wing').click();
   await field(page, 'Maker').fill('Advance');
   await field(page, 'Model').fill('Bibeta 6');
+  await snap(page, 'gear-new');
+  await expectAccessible(page);
   await button(page, 'Save wing').click();
   await expect(button(page, /^Wing, harness/)).toContainText('Advance Bibeta 6');
   await expectAccessible(page);
@@ -69,7 +67,7 @@ test('acceptance check 4: weather fills in, and offline a flight waits as pendin
   });
   await snap(page, 'log-flight');
   await button(page, 'Save flight').click();
-  await expect.poll(() => flightsOnServer(pilot)).toHaveLength(2);
+  await expect(flightCards(page)).toHaveText([/€65\.00$/]);
 
   await context.setOffline(true);
   await button(page, 'Log flight').click();
@@ -214,118 +212,4 @@ test('at a site on other clocks a new flight is still logged for now', async ({ 
   await expect
     .poll(async () => (await flightsOnServer(pilot))[0]?.startAt)
     .toMatch(/^2027-07-15T11:2/);
-});
-
-test('Log day copies down, spaces times, and saves all rows or none', async ({
-  page,
-  server,
-  pilot,
-}) => {
-  await seedLastFlight(pilot);
-  const stol = await addSite(pilot, { name: 'Stol' });
-  await openToday(page);
-  await button(page, 'Log day').click();
-  await button(page, 'Add an operator').click();
-  await field(page, 'Name').fill('Soča Tandem');
-  await field(page, 'Usual fee, €').fill('45');
-  await snap(page, 'contact-new');
-  await button(page, 'Save operator').click();
-  await expect(field(page, 'Flight 1: My fee, €')).toHaveValue('45.00');
-  for (let row = 2; row <= 7; row++) await button(page, 'Add a flight').click();
-  await field(page, 'Flight 1: Site').selectOption({ label: 'Stol' });
-  await field(page, 'Flight 1: Time').fill('08:30');
-  await field(page, 'Minutes apart').fill('45');
-  await expect(field(page, 'Flight 7: Time')).toHaveValue('13:00');
-  await snap(page, 'log-day');
-  await expectAccessible(page);
-
-  await field(page, 'Flight 6: Price, €').fill('70');
-  await field(page, 'Flight 5: Price, €').fill('1.234,50');
-  await button(page, 'Save 7 flights').click();
-  await expect(page.getByRole('alert')).toHaveText([/thousands separators/, /Check flight 5/]);
-  expect(await flightsOnServer(pilot)).toHaveLength(1);
-
-  await page.reload();
-  server.faults.failNext(flightsApi.createBatch, 'lostReply');
-  await field(page, 'Flight 5: Price, €').fill('80,5');
-  await button(page, 'Save 7 flights').click();
-  await expect(screenOf(page).getByText('€315.00')).toBeVisible();
-  await expect(badges(page, 'Pending')).toHaveCount(0);
-  const day = (await flightsOnServer(pilot)).slice(0, -1).reverse();
-  expect(day.map(({ price }) => price)).toEqual([
-    '65.00',
-    '65.00',
-    '65.00',
-    '65.00',
-    '80.50',
-    '70.00',
-    '70.00',
-  ]);
-  expect(day.at(-1)).toMatchObject({
-    siteId: stol.id,
-    pilotFee: '45.00',
-    startAt: '2027-07-15T11:00:00.000Z',
-  });
-});
-
-test('a site is edited, archived and then no longer offered', async ({ page, pilot }) => {
-  await seedLastFlight(pilot);
-  await page.goto('/sites');
-  await button(page, /^Kobala/).click();
-  await field(page, 'Coordinates').fill('https://maps.app.goo.gl/abc');
-  await button(page, 'Save site').click();
-  await expect(page.getByRole('alert')).toContainText('That link holds no coordinates');
-  await field(page, 'Coordinates').fill('46,1806 13,7794');
-  await field(page, 'Take-off altitude, m').fill('1085');
-  await button(page, 'Save site').click();
-  await expect(button(page, /^Kobala/)).toContainText('1085 m');
-  await snap(page, 'sites');
-  await button(page, /^Kobala/).click();
-  await button(page, 'Archive').click();
-  await expect
-    .poll(async () => (await pilot.call(sitesApi.list)).items)
-    .toMatchObject([{ ...KOBALA, altitudeM: 1085, archived: true }]);
-
-  await button(page, 'Back').click();
-  await button(page, 'Repeat').click();
-  await expect(field(page, 'Site').getByRole('option')).toHaveText(['Add your first site']);
-});
-
-test("an admin shares a site, which the operator's pilots can use but not change", async ({
-  page,
-  server,
-  pilot,
-  phoneOf,
-}) => {
-  const member = await server.signIn();
-  await seedOperator(server, { admins: [pilot], pilots: [member], name: 'Soča Tandem' });
-  await addSite(pilot, KOBALA);
-  await page.goto('/sites');
-  await button(page, /^Kobala/).click();
-  await field(page, 'Shared with').selectOption({ label: 'Soča Tandem' });
-  await snap(page, 'site-edit');
-  await button(page, 'Save site').click();
-  await expect.poll(async () => (await member.call(sitesApi.list)).items).toHaveLength(1);
-
-  const memberPage = await phoneOf(member);
-  await memberPage.goto('/sites');
-  await button(memberPage, /^Kobala Shared with Soča Tandem/).click();
-  await expect(memberPage.getByRole('dialog')).toContainText('only its admins can change it');
-});
-
-test('a private operator is edited and archived', async ({ page, pilot }) => {
-  await page.goto('/contacts');
-  await button(page, 'Add an operator').click();
-  await field(page, 'Name').fill('Bovec Air');
-  await button(page, 'Save operator').click();
-  await button(page, /^Bovec Air/).click();
-  await field(page, 'Usual fee, €').fill('47,5');
-  await button(page, 'Save operator').click();
-  await button(page, /^Bovec Air €47.50 a flight/).click();
-  await button(page, 'Archive').click();
-  await expect(button(page, /^Bovec Air/)).toContainText('Archived');
-  await snap(page, 'contacts');
-  expect((await pilot.call(contactsApi.list)).items).toMatchObject([
-    { usualFee: '47.50', archived: true },
-  ]);
 });

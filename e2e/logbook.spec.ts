@@ -46,6 +46,7 @@ test('acceptance check 11: 12 flights export as a header and 12 rows, in read-on
 
   await button(page, 'Export CSV').click();
   await snap(page, 'export');
+  await expectAccessible(page);
   const european = await download(page);
   expect(european.text.trimEnd().split('\r\n')).toHaveLength(13);
   expect(european).toMatchObject({ name: 'logbook-2027-07-19.csv', delimiter: ';' });
@@ -143,6 +144,8 @@ test('a log longer than the phone keeps is totalled, filtered, searched and edit
   await button(page, 'Filter').click();
   await field(page, 'From').fill('2027-04-30');
   await field(page, 'To').fill('2027-05-03');
+  await snap(page, 'logbook-filter');
+  await expectAccessible(page);
   await button(page, 'Show flights').click();
   await expect(screen.getByText('€1,600.00')).toBeVisible();
   await snap(page, 'logbook-filtered');
@@ -175,7 +178,7 @@ test('an empty logbook says what will appear', async ({ server, phoneOf }) => {
   await snap(page, 'logbook-empty');
 });
 
-test('a billed flight is locked, and an edit made before the billing is refused', async ({
+test('a billed flight refuses an earlier edit, and is locked until its invoice is void', async ({
   server,
   phoneOf,
 }) => {
@@ -200,5 +203,14 @@ test('a billed flight is locked, and an edit made before the billing is refused'
   await flightCards(page).click();
   await expect(field(page, 'Price, €')).not.toBeEditable();
   await expect(button(page, 'Delete')).toHaveCount(0);
+  await expect(button(page, 'Open invoice 2027-0001')).toBeVisible();
   await snap(page, 'flight-billed');
+
+  await button(page, 'Open invoice 2027-0001').click();
+  await button(page, 'Void').click();
+  await field(page, 'Reason').fill('Wrong price');
+  await button(page, 'Void invoice').click();
+  await expect(screenOf(page).getByText(/^Voided on/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(field(page, 'Price, €')).toBeEditable();
 });

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { contactsApi } from '@tandem/core/api/contacts';
 import { planApi } from '@tandem/core/api/plan';
 import { profileApi } from '@tandem/core/api/profile';
 import { DAY_MS } from '@tandem/core/dates';
@@ -6,10 +8,11 @@ import { addFlight, addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
 import { expect, test } from './testing/fixtures';
 import {
+  deleteFlight,
   flightsOnServer,
   logFlight,
-  loseSignal,
   openToday,
+  openTodayOffline,
   regainSignal,
   seedLastFlight,
 } from './testing/logbook';
@@ -42,6 +45,47 @@ test('acceptance check 2: after the trial, Log flight opens the paywall and the 
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Kobala');
 });
 
+test('after the trial, every entry in the logbook opens the paywall, and deleting works', async ({
+  page,
+  server,
+  pilot,
+}) => {
+  await seedLastFlight(pilot);
+  await pilot.call(contactsApi.create, { body: { id: randomUUID(), name: 'Bovec Air' } });
+  server.clock.advance(4 * DAY_MS);
+  async function meetPaywall(label: string) {
+    await button(page, label).click();
+    await expect(title(page, 'Plan')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await openToday(page);
+  await meetPaywall('Repeat');
+  await meetPaywall('Log day');
+  await button(page, 'Logbook').click();
+  await button(page, /^Kobala/).click();
+  await meetPaywall('Save flight');
+  await button(page, 'Back').click();
+  await deleteFlight(page, /^Kobala/);
+  await expect.poll(() => flightsOnServer(pilot)).toEqual([]);
+
+  for (const [list, name, add, save] of [
+    ['Sites', /^Kobala/, 'Add a site', 'Save site'],
+    ['Private operators', /^Bovec Air/, 'Add an operator', 'Save operator'],
+  ] as const) {
+    await button(page, list).click();
+    await meetPaywall(add);
+    await button(page, name).click();
+    await meetPaywall(save);
+    await button(page, name).click();
+    await button(page, 'Archive').click();
+    await expect(button(page, name)).toContainText('Archived');
+    await button(page, name).click();
+    await meetPaywall('Restore');
+    await button(page, 'Back').click();
+  }
+});
+
 test('a purchase in the trial keeps its days, and one whose reply is lost counts once', async ({
   page,
   server,
@@ -70,9 +114,7 @@ test('a flight that waited too long is refused, and syncs by itself after a purc
   server,
   pilot,
 }) => {
-  await seedLastFlight(pilot);
-  await openToday(page);
-  await loseSignal(page);
+  await openTodayOffline(page, pilot);
   await logFlight(page);
   server.clock.advance(20 * DAY_MS);
   await regainSignal(page);

@@ -51,8 +51,22 @@ export async function loseSignal(page: Page) {
   await page.context().route('**/api/**', (route) => route.abort());
 }
 
+/** Brings the app to the front too, so that it does not sit out its wait before the next try. */
 export async function regainSignal(page: Page) {
   await page.context().unrouteAll();
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Today with one old flight to start from, and then no signal. */
+export async function openTodayOffline(page: Page, pilot: Pilot) {
+  await seedLastFlight(pilot);
+  await openToday(page);
+  await loseSignal(page);
+}
+
+/** From a list that shows the flight, and back to it. */
+export async function deleteFlight(page: Page, name: RegExp) {
+  await button(page, name).click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 }
