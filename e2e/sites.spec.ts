@@ -47,7 +47,7 @@ test("an admin shares a site, which the operator's pilots can use but not change
 
   const memberPage = await phoneOf(member);
   await memberPage.goto('/sites');
-  await button(memberPage, /^Kobala Shared with Soča Tandem/).click();
+  await button(memberPage, /^Kobala.*Shared with Soča Tandem/).click();
   await expect(memberPage.getByRole('dialog')).toContainText('only its admins can change it');
   await snap(memberPage, 'site-shared');
   await expectAccessible(memberPage);
