@@ -1,6 +1,6 @@
 import { type InvoiceOverview, invoicesApi, type UnbilledFlight } from '@tandem/core/api/invoices';
 import { formatDate, monthRange } from '@tandem/core/dates';
-import { countOf } from '@tandem/core/fields';
+import { countOf, joined } from '@tandem/core/fields';
 import { PAYMENT_LABELS } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
@@ -47,7 +47,7 @@ function FlightChoice({ flight, isChosen, onToggle }: ChoiceProps) {
       />
       <View className="flex-1">
         <Text variant="strong">{`${formatDate(localDate, 'day')}, ${startTime}`}</Text>
-        <Text variant="detail">{[siteName, passengerName, paid].filter(Boolean).join(' · ')}</Text>
+        <Text variant="detail">{joined(siteName, passengerName, paid)}</Text>
       </View>
       <View className="max-w-[45%] items-end gap-0.5">
         <Text>{formatEuros(flight.unitPrice)}</Text>

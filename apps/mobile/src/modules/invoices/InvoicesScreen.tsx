@@ -4,7 +4,7 @@ import {
   invoicesApi,
   type ListedInvoice,
 } from '@tandem/core/api/invoices';
-import { countOf } from '@tandem/core/fields';
+import { countOf, joined } from '@tandem/core/fields';
 import { formatEuros, sumAmounts } from '@tandem/core/money';
 import { router } from 'expo-router';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
@@ -58,7 +58,7 @@ function InvoiceCard({ invoice }: { invoice: ListedInvoice }) {
   return (
     <ItemCard
       title={invoice.recipientName}
-      detail={[invoice.number, standing(invoice, today)].filter(Boolean).join(' · ')}
+      detail={joined(invoice.number, standing(invoice, today))}
       amount={formatEuros(invoice.grossTotal)}
       pill={statusPill(invoice, today)}
       onPress={() => router.push(`/invoices/${invoice.id}`)}

@@ -1,3 +1,4 @@
+import { joined } from '@tandem/core/fields';
 import { daysFlown, type LineContent, linePrice } from '@tandem/core/invoices';
 import { formatEuros } from '@tandem/core/money';
 import { ItemCard } from '@/theme/ItemCard';
@@ -9,7 +10,7 @@ export function LineCard({ line }: { line: LineContent }) {
   return (
     <ItemCard
       title={line.description}
-      detail={days ? `${quantity} · ${formatDays(days)}` : quantity}
+      detail={joined(quantity, days && formatDays(days))}
       amount={formatEuros(linePrice(line))}
     />
   );

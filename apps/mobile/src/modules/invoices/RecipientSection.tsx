@@ -1,5 +1,6 @@
 import { type InvoiceOverview, invoicesApi } from '@tandem/core/api/invoices';
 import { monthRange } from '@tandem/core/dates';
+import { joined } from '@tandem/core/fields';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -84,7 +85,7 @@ export function RecipientSection({ control, issuerId, overview, onChoose }: Prop
       ) : (
         <ItemCard
           title={name}
-          detail={[addressLine(address), vatId].filter(Boolean).join(' · ')}
+          detail={joined(addressLine(address), vatId)}
           trailing={<Icon icon={PencilSimpleIcon} colour="muted" />}
           onPress={() => setIsOpen(true)}
         />
