@@ -2,10 +2,10 @@ import type { Flight } from '@tandem/core/api/flights';
 import { earningsOf, isBilled } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import type { Logbook } from '@tandem/core/sync';
-import { router } from 'expo-router';
 import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
 import { unsentPill } from '@/modules/sync';
 import { ItemCard } from '@/theme/ItemCard';
+import { openFlight } from './open-form';
 import { flightDetail, flightTitle } from './wording';
 
 export function FlightCard({ flight, logbook }: { flight: Flight; logbook: Logbook }) {
@@ -19,7 +19,7 @@ export function FlightCard({ flight, logbook }: { flight: Flight; logbook: Logbo
       detail={[flightDetail(flight), reason].filter(Boolean).join('\n')}
       amount={formatEuros(earningsOf(flight))}
       pill={unsentPill(unsent) ?? (isBilled(flight) ? { label: 'Billed' } : null)}
-      onPress={() => router.push(`/flights/${flight.id}`)}
+      onPress={() => openFlight(flight.id)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { Shift } from '@tandem/core/api/shifts';
-import { enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
+import { earningsOf, enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
-import { router } from 'expo-router';
 import { newId } from '@/adapters/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
@@ -9,14 +8,9 @@ import { withPlan } from '@/data/plan';
 import { useLastBegunShift } from '@/modules/shifts';
 import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/Button';
-import { hideToast, showToast } from '@/theme/toast';
+import { showToast } from '@/theme/toast';
+import { openLogDay, openLogFlight } from './open-form';
 import { timezoneOfSite } from './timezone';
-
-export const openLogFlight = withPlan(() => {
-  // The last flight's "Saved" must not hang over the next one's form.
-  hideToast();
-  router.push('/log-flight');
-});
 
 async function takeBack(subjectId: string) {
   const flight = currentLogbook().flights.find(({ id }) => id === subjectId);
@@ -30,13 +24,14 @@ async function repeatLastFlight(shift: Shift | null) {
   const parsed = flightForm.safeParse(prefilledFlight(logbook, currentProfile(), at, shift)).data;
   if (!parsed) return openLogFlight();
 
-  const { siteId, price } = parsed;
+  const { siteId, price, pilotFee = null } = parsed;
   const entry = {
     ...enteredFlight(parsed, timezoneOfSite(logbook.sites, siteId), at),
     id: newId(),
   };
   await queueWrite({ kind: 'logFlights', entries: [entry] });
-  showToast(`Logged again: ${logbook.names.get(siteId)}, ${formatEuros(price)}`, {
+  const earned = formatEuros(earningsOf({ price, pilotFee }));
+  showToast(`Logged again: ${logbook.names.get(siteId)}, ${earned}`, {
     undo: () => takeBack(entry.id),
   });
 }
@@ -46,11 +41,7 @@ export function LogActions() {
   const shift = useLastBegunShift();
   return (
     <>
-      <Button
-        variant="secondary"
-        label="Log day"
-        onPress={withPlan(() => router.push('/log-day'))}
-      />
+      <Button variant="secondary" label="Log day" onPress={openLogDay} />
       {hasFlown && (
         <Button
           variant="secondary"

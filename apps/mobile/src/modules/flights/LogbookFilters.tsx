@@ -1,5 +1,4 @@
-import type { FlightFilter } from '@tandem/core/api/flights';
-import { formatDate, isoDate, monthRange } from '@tandem/core/dates';
+import { formatDate, monthRange } from '@tandem/core/dates';
 import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,21 +12,7 @@ import { MomentInput } from '@/theme/fields/MomentInput';
 import { Select } from '@/theme/fields/Select';
 import { Sheet } from '@/theme/Sheet';
 import { useLastTwelveMonths } from './LogbookTotals';
-
-/** As chosen and typed. Nothing chosen is the empty string. */
-export type Choices = Required<FlightFilter>;
-
-export const NO_CHOICES: Choices = { from: '', to: '', siteId: '', operatorId: '', passenger: '' };
-
-export function filterOf({ from, to, siteId, operatorId, passenger }: Choices): FlightFilter {
-  return {
-    from: isoDate.safeParse(from).data,
-    to: isoDate.safeParse(to).data,
-    siteId: siteId || undefined,
-    operatorId: operatorId || undefined,
-    passenger: passenger.trim() || undefined,
-  };
-}
+import { type Choices, NO_CHOICES } from './use-filter';
 
 interface Props {
   choices: Choices;
@@ -90,7 +75,7 @@ function FilterSheet({ choices, onChange, onClose }: Props & { onClose: () => vo
   const periods = {
     'This month': monthRange(today),
     'This year': { from: `${year}-01-01`, to: `${year}-12-31` },
-    'Last 12 months': useLastTwelveMonths(),
+    '12 months': useLastTwelveMonths(),
   };
   const backwards = choices.to !== '' && choices.from > choices.to;
   const choice = (name: keyof Choices, label: string) => ({

@@ -8,7 +8,7 @@ import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { refresh } from '@/data/api';
 import { refreshLogbook, useLogbookQuery, usePendingCount } from '@/modules/sync';
 import { Button } from '@/theme/Button';
@@ -23,10 +23,11 @@ import { SectionLabel } from '@/theme/SectionLabel';
 import { linesByDay, type LogLine } from './by-day';
 import { ExportSheet } from './ExportSheet';
 import { FlightCard } from './FlightCard';
-import { openLogFlight } from './LogActions';
-import { filterOf, LogbookFilters, NO_CHOICES } from './LogbookFilters';
-import { isFiltering, LogbookTotals } from './LogbookTotals';
+import { LogbookFilters } from './LogbookFilters';
+import { LogbookTotals } from './LogbookTotals';
+import { openLogFlight } from './open-form';
 import { RefusedNotice } from './RefusedNotice';
+import { isFiltering, NO_CHOICES, useFilter } from './use-filter';
 import { useFilteredFlights } from './use-filtered-log';
 
 export function LogbookScreen() {
@@ -71,8 +72,7 @@ function DayHeading({ line, whole }: { line: LogLine & { type: 'day' }; whole: b
 
 function FlightList({ logbook }: { logbook: Logbook }) {
   const [choices, setChoices] = useState(NO_CHOICES);
-  const settled = useDeferredValue(choices);
-  const filter = useMemo(() => filterOf(settled), [settled]);
+  const filter = useFilter(choices);
   const { flights, hasMore, olderFailure, ...paging } = useFilteredFlights(filter);
   const lines = useMemo(() => linesByDay(flights), [flights]);
   const unfinishedDay = hasMore ? flights.at(-1)?.localDate : undefined;

@@ -13,10 +13,9 @@ import { Disclosure } from '@/theme/Disclosure';
 import { ItemCard } from '@/theme/ItemCard';
 import { LeadBlock } from '@/theme/LeadBlock';
 import { SectionLabel } from '@/theme/SectionLabel';
+import { isFiltering } from './use-filter';
 import { useTotals } from './use-filtered-log';
 import { flightsAndAirtime } from './wording';
-
-export const isFiltering = (filter: FlightFilter) => Object.values(filter).some(Boolean);
 
 export function useLastTwelveMonths() {
   const today = useToday();
@@ -45,6 +44,7 @@ export function LogbookTotals({ filter }: { filter: FlightFilter }) {
   const shown = inView && addTotals(isWholeLog ? [inView, opening] : [inView]);
   const scope = isFiltering(filter) ? 'with this filter' : 'in all';
   const knownLastYear = lastYear?.onlyOnPhone ? null : lastYear;
+  const whyUnknown = lastYear ? 'Older flights did not load' : '—';
 
   return (
     <>
@@ -59,7 +59,7 @@ export function LogbookTotals({ filter }: { filter: FlightFilter }) {
       <Disclosure
         icon={SigmaIcon}
         title="Last 12 months, and per wing"
-        detail={knownLastYear ? flightsAndAirtime(knownLastYear) : '—'}
+        detail={knownLastYear ? flightsAndAirtime(knownLastYear) : whyUnknown}
       >
         {knownLastYear && <TotalsCard title="Last 12 months" totals={knownLastYear} />}
         <ItemCard
