@@ -62,9 +62,11 @@ test("in the evening Log day starts from that day's shift, and tells what is log
   await seedLastFlight(pilot, { startAt: '2027-07-15T05:10:00Z' });
   const shift = { date: '2027-07-15', startTime: '14:00', endTime: '18:00' };
   await claim(pilot, await company.addShift(shift));
+  await claim(pilot, await company.addShift({ date: '2027-07-16' }));
   server.clock.set('2027-07-15T19:00:00Z');
   const page = await phoneOf(pilot);
-  await Promise.all([page.waitForResponse('**/api/shifts/next'), openToday(page)]);
+  await openToday(page);
+  await expect(screenOf(page).getByText('16 Jul, 09:00')).toBeVisible();
 
   await button(page, 'Log day').click();
   await expect(screenOf(page)).toContainText(/1 flight already logged on this day\s*At 07:10/);

@@ -2,6 +2,7 @@ import type { Flight } from '../api/flights';
 import { csvWriter, type CsvColumn, type CsvDialect } from '../csv';
 import { wallClock } from '../dates';
 import { CONDITION_LABELS, PAYMENT_LABELS, SOURCE_LABELS } from './labels';
+import type { Names } from './names';
 import { earningsOf } from './rules';
 
 type Column = CsvColumn<Flight>;
@@ -13,8 +14,7 @@ const number = (title: string, value: Column['value']): Column => ({
   value,
 });
 
-/** `names` holds the names of sites, operators and equipment by id. */
-export function logbookCsv(names: ReadonlyMap<string, string>, dialect: CsvDialect) {
+export function logbookCsv(names: Names, dialect: CsvDialect) {
   const nameOf = (id: string | null) => id && names.get(id);
   return csvWriter(
     [

@@ -3,8 +3,14 @@ import type { EquipmentItem } from '../api/equipment';
 import type { Flight } from '../api/flights';
 import type { Site } from '../api/sites';
 import { HOME_TIMEZONE } from '../dates';
-import { equipmentName } from '../equipment';
-import { changedFlight, loggedFlight, newestFirst, withEstimatedWeather } from '../flights';
+import {
+  changedFlight,
+  loggedFlight,
+  namesById,
+  newestFirst,
+  withEstimatedWeather,
+  type Names,
+} from '../flights';
 import { indexById } from './mirror';
 import type { Held } from './store';
 import { isUnsentWork, subjectsOf, type QueuedWrite } from './writes';
@@ -23,8 +29,7 @@ export interface Logbook {
   sites: Site[];
   contacts: Contact[];
   equipment: EquipmentItem[];
-  /** Of sites, operators and equipment, by id. */
-  names: ReadonlyMap<string, string>;
+  names: Names;
   /** By the id of the flight, site or operator that has a write waiting. */
   unsent: ReadonlyMap<string, Unsent>;
   deletedIds: ReadonlySet<string>;
@@ -129,10 +134,7 @@ export function logbookOf(held: Held, pilotId: string): Logbook {
     sites: [...sites.values()].sort(byName),
     contacts: [...contacts.values()].sort(byName),
     equipment: [...equipment.values()],
-    names: new Map([
-      ...[...sites.values(), ...contacts.values()].map(({ id, name }) => [id, name] as const),
-      ...[...equipment.values()].map((item) => [item.id, equipmentName(item)] as const),
-    ]),
+    names: namesById([...sites.values(), ...contacts.values()], [...equipment.values()]),
     unsent: unsentSubjects(held),
     deletedIds,
   };

@@ -2,6 +2,7 @@ import { urgencyOf } from '@tandem/core/alerts';
 import type { EquipmentItem } from '@tandem/core/api/equipment';
 import { formatDate } from '@tandem/core/dates';
 import { EQUIPMENT_LABELS, equipmentName } from '@tandem/core/equipment';
+import { joined } from '@tandem/core/fields';
 import { router } from 'expo-router';
 import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
@@ -19,7 +20,7 @@ const ICONS = {
 export function EquipmentCard({ item, today }: { item: EquipmentItem; today: string }) {
   const { type, serial, nextInspection, retired } = item;
   // A fleet holds many of one model, which only their serial numbers tell apart.
-  const kind = [EQUIPMENT_LABELS[type], serial].filter(Boolean).join(' · ');
+  const kind = joined(EQUIPMENT_LABELS[type], serial);
   const due = !retired && nextInspection && `Due ${formatDate(nextInspection, 'short')}`;
   return (
     <ItemCard

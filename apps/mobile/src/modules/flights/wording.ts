@@ -1,9 +1,13 @@
 import type { Flight, FlightTotals } from '@tandem/core/api/flights';
 import { formatMinutes, wallClock } from '@tandem/core/dates';
 import { countOf, joined } from '@tandem/core/fields';
-import { formatWind, PAYMENT_LABELS, SOURCE_LABELS, type TypedFlight } from '@tandem/core/flights';
-
-type Names = ReadonlyMap<string, string>;
+import {
+  formatWind,
+  type Names,
+  PAYMENT_LABELS,
+  SOURCE_LABELS,
+  type TypedFlight,
+} from '@tandem/core/flights';
 
 export function flightTitle({ siteId, passengerName, passengerSource }: Flight, names: Names) {
   return joined(names.get(siteId), passengerName || SOURCE_LABELS[passengerSource].toLowerCase());

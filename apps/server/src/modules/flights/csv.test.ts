@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { equipmentApi } from '@tandem/core/api/equipment';
 import { flightsApi } from '@tandem/core/api/flights';
 import { DAY_MS } from '@tandem/core/dates';
-import { addSite, flightEntry } from '../../testing/samples';
+import { addEquipment } from '../../testing/equipment';
+import { seedCompany } from '../../testing/operators';
+import { addFlight, addSite, flightEntry } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
 
 const server = await standInForSuite();
@@ -63,4 +66,12 @@ test.each([0, 1201])('a log of %i flights is exported whole', async (count) => {
   expect(meta.fields).toContain('Site');
   expect(new Set(data.map(({ Id }) => Id)).size).toBe(count);
   expect(data).toHaveLength(count);
+});
+
+test("a wing that has left the operator's fleet is still named", async () => {
+  const { id: operatorId, admin, pilots, site } = await seedCompany(server, ['Ana']);
+  const wing = await addEquipment(admin, { operatorId, make: 'Gin', model: 'Fuse 3' });
+  await addFlight(pilots[0], site.id, { operatorId, wingId: wing.id });
+  await admin.call(equipmentApi.update, { params: wing, body: { operatorId: null } });
+  expect((await exportOf(pilots[0], 'comma')).data).toMatchObject([{ Wing: 'Gin Fuse 3' }]);
 });

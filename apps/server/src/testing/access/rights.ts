@@ -25,7 +25,7 @@ export interface Rights extends Record<CallerKind, Outcome> {
 }
 
 /** One caller has the right, and every other account meets `others`. */
-export function only(holder: Rights['holder'], others: Outcome = 404): Rights {
+function only(holder: Rights['holder'], others: Outcome = 404): Rights {
   const rest = { stranger: others, invited: others, removed: others, pilot: others, admin: others };
   return { ...rest, signedOut: 401, [holder]: 'allowed', readOnly: 'allowed', holder };
 }
