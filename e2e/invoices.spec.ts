@@ -10,6 +10,7 @@ import { expectAccessible } from './testing/access';
 import { readCodes } from './testing/codes';
 import { expect } from './testing/fixtures';
 import { issueFromReview, test } from './testing/invoicing';
+import { regainSignal } from './testing/logbook';
 import { button, field, screenOf, setSkin, snap, title } from './testing/screen';
 
 async function scan(page: Page, name: string) {
@@ -108,6 +109,7 @@ test('month end: 90 flights are billed to an operator in four taps, and shared w
   await expect(preview.contentFrame().getByText('2027-0001: seznam poletov (90)')).toBeAttached();
   await snap(page, 'preview');
   await context.setOffline(false);
+  await regainSignal(page);
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await expect(button(page, /2027-0001 · Due 8 Aug/)).toBeVisible();
