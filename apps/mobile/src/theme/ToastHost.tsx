@@ -8,12 +8,16 @@ import { Text } from './Text';
 import { hideToast, useToast } from './toast';
 import { raised } from './tokens';
 import { usePress } from './use-press';
+import { useRoom } from './use-room';
 
 const CLEAR_OF_ACTIONS = 92;
+/** Where text is cramped, a screen's buttons wrap onto a second line. */
+const SECOND_LINE = 64;
 
 export function ToastHost() {
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
+  const clearance = CLEAR_OF_ACTIONS + (useRoom().cramped ? SECOND_LINE : 0);
   const undo = usePress(() => {
     hideToast();
     return toast?.undo?.();
@@ -30,7 +34,7 @@ export function ToastHost() {
     <View
       role="status"
       className="absolute w-full max-w-column self-center px-4"
-      style={{ bottom: bottom + CLEAR_OF_ACTIONS, pointerEvents: toast?.undo ? 'auto' : 'none' }}
+      style={{ bottom: bottom + clearance, pointerEvents: toast?.undo ? 'auto' : 'none' }}
     >
       {toast && (
         <View
