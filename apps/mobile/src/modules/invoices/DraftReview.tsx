@@ -11,7 +11,7 @@ import { IconButton } from '@/theme/IconButton';
 import { goBack } from '@/theme/navigation';
 import { Screen } from '@/theme/Screen';
 import { DraftWarnings } from './DraftWarnings';
-import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
+import { InvoiceAmounts, InvoiceFacts, InvoiceLines } from './InvoiceParts';
 import { issuerIdOf, listHref, useEntryGuard, useOverview } from './issuer';
 import { IssuerDetailsSheet, MissingIssuerDetails } from './IssuerDetails';
 import { IssueSheet } from './IssueSheet';
@@ -70,6 +70,7 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
       <MissingIssuerDetails issuerId={issuerId} issuer={issuer} />
       <DraftWarnings draft={draft} />
       <InvoiceAmounts invoice={draft} label="Total to bill" />
+      <InvoiceLines invoice={draft} />
       <InvoiceFacts invoice={draft} issueDate={today} />
       {sheet === 'details' && <IssuerDetailsSheet {...{ issuerId, issuer }} onClose={close} />}
       {sheet === 'issue' && <IssueSheet draft={draft} overview={overview} onClose={close} />}

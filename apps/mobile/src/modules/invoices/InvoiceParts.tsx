@@ -16,21 +16,20 @@ export function InvoiceAmounts({ invoice, label }: { invoice: Invoice; label: st
     ? { label: `VAT ${invoice.vatRate}%`, value: formatEuros(invoice.vatTotal) }
     : { label: 'VAT', value: 'Not charged' };
   return (
-    <>
-      <LeadBlock
-        label={label}
-        figure={formatEuros(invoice.grossTotal)}
-        facts={[
-          { label: 'Net', value: formatEuros(invoice.netTotal) },
-          vat,
-          { label: 'Status', value: statusPill(invoice, today).label },
-        ]}
-      />
-      {invoice.lines.map((line) => (
-        <LineCard key={line.id} line={line} />
-      ))}
-    </>
+    <LeadBlock
+      label={label}
+      figure={formatEuros(invoice.grossTotal)}
+      facts={[
+        { label: 'Net', value: formatEuros(invoice.netTotal) },
+        vat,
+        { label: 'Status', value: statusPill(invoice, today).label },
+      ]}
+    />
   );
+}
+
+export function InvoiceLines({ invoice }: { invoice: Invoice }) {
+  return invoice.lines.map((line) => <LineCard key={line.id} line={line} />);
 }
 
 /** For a draft, `issueDate` is today: the dates are those that it would get. */

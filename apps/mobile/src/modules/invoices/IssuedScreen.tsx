@@ -9,7 +9,7 @@ import { ItemCard } from '@/theme/ItemCard';
 import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
 import { History } from './History';
-import { InvoiceAmounts, InvoiceFacts } from './InvoiceParts';
+import { InvoiceAmounts, InvoiceFacts, InvoiceLines } from './InvoiceParts';
 import { issuerIdOf, listHref, useEntryGuard } from './issuer';
 import { PaymentCard } from './PaymentCard';
 import { type PageKind, sharePage } from './printing';
@@ -66,6 +66,7 @@ export function IssuedScreen({ invoice, query }: { invoice: IssuedInvoice; query
       <PaymentCard invoice={invoice} />
       {voidedOn && preview('cancellation')}
       {preview('invoice')}
+      <InvoiceLines invoice={invoice} />
       <InvoiceFacts invoice={invoice} issueDate={invoice.issueDate} />
       <History invoice={invoice} />
       {sheet === 'paid' && <PaidSheet invoice={invoice} onClose={close} />}
