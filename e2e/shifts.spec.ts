@@ -188,7 +188,7 @@ test("a running shift's first flight starts from its site and operator", async (
   await claim(pilot, await company.addShift({ date: '2027-07-15' }));
   const page = await phoneOf(pilot);
   await page.goto('/');
-  await expect(screenOf(page).getByText('Next shift')).toBeVisible();
+  await expect(screenOf(page).getByText('until 13:00')).toBeVisible();
   await expect(button(page, 'Repeat')).toBeVisible();
 
   await logFlight(page);

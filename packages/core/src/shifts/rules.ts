@@ -16,6 +16,10 @@ export function holdsPlace({ claims }: Pick<Shift, 'claims'>, pilotId: string): 
   return claims.some((claim) => claim.pilotId === pilotId);
 }
 
+export function hasBegun({ startsAt }: Pick<Shift, 'startsAt'>, now: Date): boolean {
+  return Date.parse(startsAt) <= now.getTime();
+}
+
 export function isOver({ endsAt }: Pick<Shift, 'endsAt'>, now: Date): boolean {
   return Date.parse(endsAt) <= now.getTime();
 }

@@ -14,17 +14,18 @@ import { LeadBlock } from '@/theme/LeadBlock';
 import { Loaded } from '@/theme/Loaded';
 import { Screen } from '@/theme/Screen';
 import { useLive } from './live';
-import { useNextShift } from './next-shift';
+import { useHasBegun, useNextShift } from './next-shift';
 import { ShiftCancellations } from './notices';
 import { ShiftCard } from './ShiftCard';
 
 function NextShiftBlock() {
   const shift = useNextShift();
   const today = useToday();
+  const running = useHasBegun(shift);
   if (!shift) return null;
   return (
     <LeadBlock
-      label="Your next shift"
+      label={running ? 'You are on shift' : 'Your next shift'}
       figure={shiftHours(shift)}
       facts={[
         { label: 'Day', value: shift.date === today ? 'Today' : formatDate(shift.date, 'weekday') },

@@ -1,6 +1,6 @@
 import { type Shift, shiftsApi } from '@tandem/core/api/shifts';
 import { formatDate } from '@tandem/core/dates';
-import { isOver } from '@tandem/core/shifts';
+import { hasBegun, isOver } from '@tandem/core/shifts';
 import { useClock, useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
@@ -19,18 +19,23 @@ export function useNextShift(): Shift | null {
   return over ? null : shift;
 }
 
+export function useHasBegun(shift: Shift | null): boolean {
+  return useClock((time) => shift !== null && hasBegun(shift, time));
+}
+
 /** Running or over. With no signal, that may be the one that was saved as the next. */
 export function useLastBegunShift(): Shift | null {
   const { shift, previous } = useHeldShifts();
-  const begun = useClock((time) => shift !== null && new Date(shift.startsAt) <= time);
-  return begun ? shift : previous;
+  return useHasBegun(shift) ? shift : previous;
 }
 
 export function useNextShiftFact(): Fact | null {
   const shift = useNextShift();
   const today = useToday();
+  const running = useHasBegun(shift);
   if (!shift) return null;
-  const { date, startTime } = shift;
+  const { date, startTime, endTime } = shift;
+  if (running) return { label: 'On shift', value: `until ${endTime}` };
   const value = date === today ? startTime : `${formatDate(date, 'day')}, ${startTime}`;
   return { label: 'Next shift', value };
 }
