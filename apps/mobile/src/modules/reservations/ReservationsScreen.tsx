@@ -13,7 +13,7 @@ import {
   OperatorChips,
   ReadOnlyNotice,
   useOperatorChoice,
-  useOperatorsQuery,
+  useOperators,
   withSubscription,
 } from '@/modules/operators';
 import { Button } from '@/theme/Button';
@@ -22,8 +22,8 @@ import { Empty } from '@/theme/Empty';
 import { FromDate } from '@/theme/fields/FromDate';
 import { ItemCard } from '@/theme/ItemCard';
 import { Loaded } from '@/theme/Loaded';
-import { Notice } from '@/theme/Notice';
 import { Screen } from '@/theme/Screen';
+import { NoOperatorToRun } from './NoOperatorToRun';
 import { STATUS_PILLS } from './wording';
 
 function ReservationCard({ id, name, slot, groupSize, source, status }: Reservation) {
@@ -73,18 +73,9 @@ function Reservations({ operator }: { operator: Operator }) {
 }
 
 export function ReservationsScreen({ operatorId }: { operatorId?: string }) {
-  const query = useOperatorsQuery();
-  const choice = useOperatorChoice(query.data?.filter(isAdminOf) ?? [], operatorId);
+  const choice = useOperatorChoice(useOperators().filter(isAdminOf), operatorId);
   const { operator } = choice;
-  if (!operator) {
-    return (
-      <Screen title="Reservations">
-        <Loaded query={query}>
-          {() => <Notice message="Reservations are for an operator's admins." />}
-        </Loaded>
-      </Screen>
-    );
-  }
+  if (!operator) return <NoOperatorToRun />;
 
   const take = () => router.push(`/reservations/new?operatorId=${operator.id}`);
   return (
