@@ -38,6 +38,7 @@ const LICENCE_ORDER = ['Tandem', PLAIN_LABEL, OTHER_RATING];
 const SUBJECT_REACH = 60;
 const MOST_GUESSES = 3;
 const FURTHEST_GUESS_MONTHS = 15 * 12;
+const FURTHEST_BEGINNING_MONTHS = 6;
 
 /** A licence also gives the expiry of its holder's medical or insurance, and the reverse. */
 const FOREIGN: Record<DocumentType, Meaning[]> = {
@@ -155,29 +156,33 @@ function labelledExpiry(evidence: Evidence): ExpiryFinding {
   );
 }
 
+/** Nothing is issued or begins so far ahead, so such a date has been given another's label. */
+const isMislabelled = ({ role, date }: PageDate, today: IsoDate) =>
+  role === 'beginning' && date > addMonths(today, FURTHEST_BEGINNING_MONTHS);
+
 /** With no label to go by, the dates that lie ahead are offered, and none is chosen. */
 export function guessExpiry({ dates, today }: Pick<Evidence, 'dates' | 'today'>): ExpiryFinding {
   const furthest = addMonths(today, FURTHEST_GUESS_MONTHS);
   const offers = dates
-    .filter(
-      ({ role, date }) =>
-        (role === undefined || isExpiryRole(role)) && date > today && date < furthest,
-    )
+    .filter((one) => one.role === undefined || isExpiryRole(one.role) || isMislabelled(one, today))
+    .filter(({ date }) => date > today && date < furthest)
     .sort((a, b) => b.date.localeCompare(a.date))
     .slice(0, MOST_GUESSES)
     .map((printed) => ({ printed, label: 'Date on the page' }));
   return { offers, doubts: [] };
 }
 
+function isWorthAGuess(printed: PageDate, { type, today }: Evidence): boolean {
+  const { role, captions } = printed;
+  // In "holder of licence no. 123, valid until …", it may be either document that expires.
+  if (isForeign(printed, type)) return means(captions.flatMap(cuesOf), 'number');
+  return (role === undefined && !classOf(captions)) || isMislabelled(printed, today);
+}
+
 export function findExpiry(evidence: Evidence): ExpiryFinding {
   const finding = evidence.type === 'medical' ? medicalExpiry(evidence) : labelledExpiry(evidence);
-  const unlabelled = evidence.dates.filter(
-    ({ role, captions }) => role === undefined && !classOf(captions),
-  );
   if (hasGlareOnText(evidence) || (finding.expiry && finding.doubts.length === 0)) return finding;
-  const { offers } = guessExpiry({
-    ...evidence,
-    dates: unlabelled.filter((date) => !isForeign(date, evidence.type)),
-  });
+  const dates = evidence.dates.filter((printed) => isWorthAGuess(printed, evidence));
+  const { offers } = guessExpiry({ ...evidence, dates });
   return { ...finding, offers: [...finding.offers, ...offers] };
 }

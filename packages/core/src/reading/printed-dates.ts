@@ -39,6 +39,7 @@ const GLUED_ORDINAL = /^(?:(?:st|nd|rd|th)(?=\p{Lu})|er)/u;
 
 const PATTERNS = [
   String.raw`(?<!\d)(?<year>${LONG_YEAR})(?<gap>${GAP})(?<month>\d\d?)\k<gap>${DAY}(?!\d|[./]\d)`,
+  String.raw`(?<![\d./\-])(?<year>${LONG_YEAR})(?<gap>\. ?| )(?<month>\d\d)(?:\. ?| )(?<day>\d\d)(?![ ./\-]?\d)`,
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP}| )(?<second>\d\d?)(?:${GAP}| )(?<year>${LONG_YEAR})`,
   String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,

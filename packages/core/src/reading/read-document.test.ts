@@ -100,6 +100,16 @@ describe('an insurance letter', () => {
   });
 });
 
+it.each([
+  insurance('Insured pilot Nika Vzorcnik, holder of licence no. 2741', 'valid until 31.01.2028'),
+  insurance('Lizenz-Nr.  GS 58214', '01.02.2027 bis 31.01.2028'),
+  licence('Date of issue    31.01.2028'),
+])('offers, and never chooses, a date whose label may not be its own: %j', (page) => {
+  const reading = read(page);
+  expect(reading.expiresOn).toBeNull();
+  expect(datesOf(reading)).toEqual(['2028-01-31']);
+});
+
 describe('03/04/2028', () => {
   it.each([
     ['a European card', 'DOVOLJENJE PILOTA\nVelja do 03/04/2028', '2028-04-03'],

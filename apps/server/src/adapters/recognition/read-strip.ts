@@ -5,19 +5,18 @@ import type { Models } from './models';
 import type { Picture } from './picture';
 import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
-/** How a strip is shown to the recogniser. Time grows with the stretch, so words get none. */
+/** How a strip is shown to the recogniser. Time grows with the stretch, so at first it gets none. */
 interface Cut {
   stretch: number;
   heightShare: number;
 }
 
 const QUICK: Cut = { stretch: 1, heightShare: 1 };
-const FURTHER_CUTS: Cut[] = [
-  { stretch: 1.4, heightShare: 1 },
-  { stretch: 1.3, heightShare: 1.25 },
-];
+const WIDE: Cut = { stretch: 1.4, heightShare: 1 };
+const FURTHER_CUTS: Cut[] = [WIDE, { stretch: 1.3, heightShare: 1.25 }];
 const WIDTH_STEP = 16;
 const WIDEST = 2400;
+const LEAST_DIGITS = 3;
 const SETTLED = 0.9;
 const BEYOND_DOUBT = 0.995;
 /** Words with digits in them, and up to three words between, as in "4 de mayo de 2028". */
@@ -26,6 +25,9 @@ const FIGURES = /\S*\d\S*(?:(?: \S+){0,3} \S*\d\S*)*/g;
 const FULL_DATE = /^\D*\d\d\W\d\d\W\d{4}\D*$/;
 
 const textOf = (characters: DecodedCharacter[]) => characters.map(({ text }) => text).join('');
+
+const hasFigures = (characters: DecodedCharacter[]) =>
+  characters.filter(isDigit).length >= LEAST_DIGITS;
 
 const digitsReach = (characters: DecodedCharacter[], least: number) =>
   characters.filter(isDigit).every(({ confidence }) => confidence >= least);
@@ -51,7 +53,7 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models) 
   // Last first, so that putting one in leaves the others in their places.
   for (const { 0: text, index: start } of [...textOf(characters).matchAll(FIGURES)].reverse()) {
     const quick = characters.slice(start, start + text.length);
-    if (quick.filter(isDigit).length < 3) continue;
+    if (!hasFigures(quick)) continue;
     if (FULL_DATE.test(text) && digitsReach(quick, BEYOND_DOUBT)) continue;
     const from = characters[start - 1]?.position ?? 0;
     const to = characters[start + text.length]?.position ?? 1;
@@ -64,4 +66,19 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models) 
     characters.splice(start, text.length, ...consensus(readings, reach));
   }
   return characters;
+}
+
+/**
+ * Reads a line of words again, wider, since narrow print loses letters at first. A line with
+ * figures stays as it is: a doubtful digit must not get a second chance to look certain.
+ */
+export async function rereadWords(
+  picture: Picture,
+  strip: Strip,
+  characters: DecodedCharacter[],
+  models: Models,
+) {
+  if (hasFigures(characters)) return characters;
+  const again = await readCut(picture, strip, WIDE, models);
+  return hasFigures(again) ? characters : again;
 }

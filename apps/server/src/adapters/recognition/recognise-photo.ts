@@ -7,13 +7,14 @@ import {
   type RecognisedLine,
   type RecognisedPage,
 } from '@tandem/core/reading';
+import type { DecodedCharacter } from './decode-steps';
 import { findStrips } from './find-strips';
 import type { Models } from './models';
 import { isUpsideDown, uprightRotation } from './orientation';
 import { findOutline } from './page-outline';
 import { editPicture, rotatePoint, toPicture, type Picture } from './picture';
 import { findGlare, isEndCovered, measureLight, paperLevel } from './quality';
-import { readStrip } from './read-strip';
+import { readStrip, rereadWords } from './read-strip';
 import { pointOn, reversed, type Strip } from './strip';
 
 /** Light, glare and the page's outline are judged on a copy of this size. */
@@ -28,22 +29,24 @@ export interface Recognition {
   page: RecognisedPage;
   rotation: Rotation;
   corners: PageCorners | null;
+  /** The same page with its words read more carefully, which takes about as long again. */
+  lookAgain: () => Promise<RecognisedPage>;
 }
+
+type StripReader = (strip: Strip) => Promise<DecodedCharacter[]>;
 
 function uprightAngle(angle: number, rotation: Rotation): number {
   const turnedAngle = angle + (rotation * Math.PI) / 180;
   return Math.atan2(Math.sin(turnedAngle), Math.cos(turnedAngle));
 }
 
-async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, models: Models) {
+async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, read: StripReader) {
   const lines: RecognisedLine[] = [];
   for (const strip of strips) {
-    const characters = (await readStrip(picture, strip, models)).map(
-      ({ position, ...character }) => ({
-        ...character,
-        ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
-      }),
-    );
+    const characters = (await read(strip)).map(({ position, ...character }) => ({
+      ...character,
+      ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
+    }));
     if (characters.length === 0) continue;
     lines.push({
       characters,
@@ -81,12 +84,20 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     .toSorted((a, b) => b.height - a.height)
     .slice(0, MOST_LINES);
   const rotation = uprightRotation(angle);
+  const firstLook = new Map<Strip, DecodedCharacter[]>();
+  const read: StripReader = async (strip) => {
+    const characters = await readStrip(picture, strip, models);
+    firstLook.set(strip, characters);
+    return characters;
+  };
+  const reread: StripReader = (strip) =>
+    rereadWords(picture, strip, firstLook.get(strip) ?? [], models);
   // sharp makes the preview on a thread of its own while the lines are read.
   const [preview, lines] = await Promise.all([
     toPicture(
       editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
     ),
-    readLines(picture, strips, rotation, models),
+    readLines(picture, strips, rotation, read),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;
@@ -97,9 +108,11 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     height: height * scale,
   }));
   const text = lines.flatMap(cornersOfText).map(({ x, y }) => ({ x: x / scale, y: y / scale }));
+  const page = { ...turnedSize(picture, rotation), lines, glare, ...measureLight(preview) };
   return {
-    page: { ...turnedSize(picture, rotation), lines, glare, ...measureLight(preview) },
+    page,
     rotation,
     corners: findOutline(preview, text, uprightAngle(angle, rotation)),
+    lookAgain: async () => ({ ...page, lines: await readLines(picture, strips, rotation, reread) }),
   };
 }

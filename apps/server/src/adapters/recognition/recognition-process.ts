@@ -1,8 +1,10 @@
 import sharp from 'sharp';
-import { readDocument } from '@tandem/core/reading';
+import type { Reading } from '@tandem/core/api/reading';
+import type { IsoDate } from '@tandem/core/dates';
+import { betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
 import type { Job, Outcome } from './jobs';
 import { loadModels, type Models } from './models';
-import { decodePicture } from './picture';
+import { decodePicture, type Picture } from './picture';
 import { recognisePhoto } from './recognise-photo';
 import { straightenPhoto } from './straighten-photo';
 
@@ -11,20 +13,25 @@ sharp.cache(false);
 
 let models: Promise<Models> | undefined;
 
+async function readPicture(picture: Picture, today: IsoDate): Promise<Reading> {
+  models ??= loadModels();
+  const { page, rotation, corners, lookAgain } = await recognisePhoto(picture, await models);
+  const first = readDocument(page, today);
+  const best = deservesSecondLook(first)
+    ? betterReading(first, readDocument(await lookAgain(), today))
+    : first;
+  return { ...best, rotation, corners, size: { width: page.width, height: page.height } };
+}
+
 async function work(job: Job): Promise<Outcome> {
   const picture = await decodePicture(job.image).catch(() => undefined);
   if (!picture) return { kind: 'damaged' };
   if (job.kind === 'straighten') {
     return { kind: 'straighten', jpeg: await straightenPhoto(picture, job) };
   }
-  const { page, rotation, corners } = await recognisePhoto(
-    picture,
-    await (models ??= loadModels()),
-  );
-  const size = { width: page.width, height: page.height };
   return {
     kind: 'read',
-    reading: { ...readDocument(page, job.today), rotation, corners, size },
+    reading: await readPicture(picture, job.today),
     peakMemoryBytes: process.resourceUsage().maxRSS * 1024,
   };
 }

@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { betterReading, deservesSecondLook } from './second-look';
+import { read } from './testing/read-drawing';
+
+const licence = (row, options = {}) => read(`PILOT LICENCE\nNo. JP-2741\n${row}`, options);
+const clear = licence('Valid until    14.03.2029');
+const garbled = licence('Vld ntl        14.03.2029');
+
+it('looks again only when the expiry is open and the photo is good', () => {
+  expect(deservesSecondLook(garbled)).toBe(true);
+  expect(deservesSecondLook(clear)).toBe(false);
+  expect(deservesSecondLook(licence('Valid    unlimited'))).toBe(false);
+  expect(deservesSecondLook(licence('Valid until    ░░░░░░░░░░'))).toBe(false);
+});
+
+it('takes a second reading that settles the expiry', () => {
+  expect(betterReading(garbled, clear)).toEqual(clear);
+});
+
+it('keeps the first reading when the second is unsure, or of another date or type', () => {
+  const faint = licence('Valid until    14.03.2028', { faint: '14.03.2028' });
+  const policy = read('INSURANCE\nValid until    14.03.2029');
+
+  expect(betterReading(garbled, faint)).toEqual(garbled);
+  expect(betterReading(faint, clear)).toEqual(faint);
+  expect(betterReading(garbled, policy)).toEqual(garbled);
+});
