@@ -31,6 +31,9 @@ async function hold(page: Page, address: string) {
   return release;
 }
 
+const bringToFront = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 async function expectPending(page: Page) {
   await expect(screenOf(page).getByText('Pending')).toBeVisible();
   // On going back, the address changes a moment after the screen.
@@ -227,13 +230,12 @@ test('with no signal the photo and the fields wait through a restart', async ({ 
 
   const releasePhoto = await hold(page, '**/image?*');
   await page.unroute('**/api/**');
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
+  await bringToFront(page);
 
   // The fields have arrived and the photo has not. The licence proves that the list is fresh.
   await expect.poll(() => documentsOf(pilot)).toMatchObject([{ imageRef: null }]);
   await seedDocument(pilot, { type: 'licence', expiresOn: null });
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await bringToFront(page);
   await expect(button(page, /^Licence/)).toBeVisible();
   await expect(button(page, /^Insurance/)).toHaveText([/Pending$/]);
   releasePhoto();

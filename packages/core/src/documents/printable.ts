@@ -1,5 +1,6 @@
 import type { PilotDocument } from '../api/documents';
 import { formatDate } from '../dates';
+import { joined } from '../fields';
 import { html } from '../invoice-pages/markup';
 import { documentName } from './series';
 
@@ -9,7 +10,7 @@ export function documentPage(document: PilotDocument, holder: string, scans: rea
   const validity = document.expiresOn
     ? `Valid through ${formatDate(document.expiresOn)}`
     : 'No expiry';
-  const details = [holder, document.number, validity].filter(Boolean).join(' · ');
+  const details = joined(holder, document.number, validity);
   const page = html`<!doctype html>
     <html lang="en">
       <head>

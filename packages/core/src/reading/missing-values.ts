@@ -23,7 +23,9 @@ export function hasGlareOnText({ page }: Pick<Evidence, 'page'>): boolean {
 export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean {
   const labelOfUnlimited = (passage: Passage, cue: Cue) => {
     const { inline, row, column } = captionsOf({ ...cue, passage }, passages);
-    return [inline, row, column].find((caption) => means(cuesOf(caption), 'expiry', 'validity'));
+    // "The licence is unlimited" has its own subject, and answers no label beside or above it.
+    const captions = inline ? [inline] : [row, column];
+    return captions.find((caption) => means(cuesOf(caption), 'expiry', 'validity'));
   };
   const unlimited = passages.flatMap((passage) =>
     passage.cues

@@ -57,6 +57,7 @@ describe('a licence', () => {
     licence('Issued    01.05.2015'),
     licence('Valid                 unlimited', 'Tandem valid until    ░░░░░░░░░░'),
     licence('Valid                 unlimited', 'Tandem valid until'),
+    licence('Tandem valid until    .10.30', 'The licence is permanent.'),
   ])('does not take a missing date for no expiry', (page) => {
     expect(read(page)).toMatchObject(NO_DATE);
   });

@@ -2,6 +2,7 @@ import { urgencyOf } from '@tandem/core/alerts';
 import type { PilotDocument } from '@tandem/core/api/documents';
 import { formatDate } from '@tandem/core/dates';
 import { currentDocuments, documentName } from '@tandem/core/documents';
+import { joined } from '@tandem/core/fields';
 import { router } from 'expo-router';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
@@ -85,12 +86,10 @@ function DocumentList({ documents }: { documents: PilotDocument[] }) {
           key={document.id}
           icon={DOCUMENT_ICONS[document.type]}
           title={documentName(document)}
-          detail={[
+          detail={joined(
             document.expiresOn && formatDate(document.expiresOn, 'short'),
             entryOf(record, document) ? 'in calendar' : document.number,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           pill={urgencyOf('document', document.expiresOn, today)}
           onPress={() => openDocument(document.id)}
         />

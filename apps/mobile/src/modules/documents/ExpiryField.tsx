@@ -2,6 +2,7 @@ import { SIDES } from '@tandem/core/api/documents';
 import type { Reading } from '@tandem/core/api/reading';
 import { formatDate } from '@tandem/core/dates';
 import { surroundingsOf } from '@tandem/core/documents';
+import { joined } from '@tandem/core/fields';
 import { View } from 'react-native';
 import { useToday } from '@/data/clock';
 import { Chip } from '@/theme/Chips';
@@ -53,7 +54,7 @@ export function ExpiryField({ draft, form, reading }: Props) {
             <Chip
               key={`${label} ${date}`}
               role="radio"
-              label={[label, formatDate(date, 'short')].filter(Boolean).join(' · ')}
+              label={joined(label, formatDate(date, 'short'))}
               chosen={date === expiresOn}
               onPress={() => form.chooseExpiry(date)}
             />

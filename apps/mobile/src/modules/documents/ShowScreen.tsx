@@ -1,5 +1,6 @@
 import type { PilotDocument, Side } from '@tandem/core/api/documents';
 import { documentName } from '@tandem/core/documents';
+import { joined } from '@tandem/core/fields';
 import { Redirect } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useState } from 'react';
@@ -44,7 +45,7 @@ export function ShowScreen({ id, firstSide }: { id: string; firstSide: Side }) {
       <ZoomedScan key={side} document={document} side={side} />
       <View className="items-center gap-3 px-4">
         <Text colour="on-lead" className="text-center">
-          {[document.number, describeValidity(document)].filter(Boolean).join(' · ')}
+          {joined(document.number, describeValidity(document))}
         </Text>
         {scannedSides(document).length > 1 && (
           <Chips label="Side" options={SIDE_OPTIONS} value={side} onChange={setSide} />
