@@ -13,7 +13,7 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   const company = { ...VAT_PAYER, iban: null };
   const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot], ...company });
   const sold = { operatorId, price: '150', pilotFee: '65' };
-  await addFlight(admin, (await addSite(admin)).id, sold);
+  const adminsFlight = await addFlight(admin, (await addSite(admin)).id, sold);
   const flight = await addFlight(pilot, (await addSite(pilot)).id, sold);
   await addInvoice(pilot, { flightIds: [flight.id], recipientOperatorId: operatorId });
   await addInvoice(admin);
@@ -39,4 +39,11 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   await expect(button(page, /Hotel Krn/)).toBeVisible();
   await page.getByRole('radio', { name: 'Mine' }).click();
   await expect(button(page, /2027-0001/)).toHaveText([/Hotel Soča/]);
+
+  await page.goto(`/flights/${adminsFlight.id}`);
+  await button(page, 'Open invoice 2027-0001').click();
+  await expect(screenOf(page)).toContainText('Hotel Krn');
+  const pilotsPhone = await phoneOf(pilot);
+  await pilotsPhone.goto(`/flights/${flight.id}`);
+  await expect(screenOf(pilotsPhone)).toContainText('its operator’s invoice. Ask them to void');
 });

@@ -2,7 +2,7 @@ import type { Flight } from '@tandem/core/api/flights';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { router } from 'expo-router';
 import { useApi } from '@/data/queries';
-import { isAdminOf, useOperators } from '@/modules/operators';
+import { useRunsOperator } from '@/modules/operators';
 import { Notice } from '@/theme/Notice';
 
 const UNLOCKS = 'to change its price, fee, date or operator, or to delete it.';
@@ -27,13 +27,14 @@ function InvoiceNotice(query: { lineId: string; issuerId?: string }) {
 /** Says which issued invoices lock a flight: the pilot's own, its operator's, or both. */
 export function BilledNotices({ flight }: { flight: Flight }) {
   const { invoiceLineId, operatorInvoiceLineId, operatorId } = flight;
-  const issuer = useOperators().find((each) => each.id === operatorId && isAdminOf(each));
+  const issuerId = operatorId ?? undefined;
+  const runsIt = useRunsOperator(issuerId);
   return (
     <>
       {invoiceLineId && <InvoiceNotice lineId={invoiceLineId} />}
       {operatorInvoiceLineId &&
-        (issuer ? (
-          <InvoiceNotice lineId={operatorInvoiceLineId} issuerId={issuer.id} />
+        (runsIt ? (
+          <InvoiceNotice lineId={operatorInvoiceLineId} issuerId={issuerId} />
         ) : (
           <Notice
             message={`This flight is on its operator’s invoice. Ask them to void that ${UNLOCKS}`}
