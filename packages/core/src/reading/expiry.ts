@@ -5,7 +5,13 @@ import { means } from './cues';
 import { isExpiryRole } from './date-roles';
 import { doubtsAbout, isMutilated, type Doubt, type Evidence } from './doubts';
 import { classOf } from './medical-class';
-import { classTwoCell, hasGlareOnText, hasUnansweredExpiryLabel } from './missing-values';
+import {
+  classTwoCell,
+  hasGarbledExpiry,
+  hasGlareOnText,
+  hasUnansweredExpiryLabel,
+  isBesideTandemRow,
+} from './missing-values';
 import type { PageDate } from './page-dates';
 import type { Meaning } from './vocabulary';
 
@@ -122,7 +128,8 @@ function medicalExpiry(evidence: Evidence): ExpiryFinding {
     other.date !== date &&
     (isExpiryRole(other.role) ||
       (other.role === undefined && (namesClasses || other.date > evidence.today)));
-  return conclude(offers, cell === 'empty' || evidence.dates.some(mayBeClassTwo), evidence);
+  const mayBeUnread = cell === 'empty' || hasGarbledExpiry(evidence);
+  return conclude(offers, mayBeUnread || evidence.dates.some(mayBeClassTwo), evidence);
 }
 
 function ratingOf({ captions }: PageDate): string {
@@ -148,7 +155,10 @@ function labelledExpiry(evidence: Evidence): ExpiryFinding {
     printed.date !== best.printed.date &&
     label !== OTHER_RATING &&
     (printed.role === 'expiry' || isWeak);
-  const mayHideBetter = hasGlare && hasUnansweredExpiryLabel(evidence);
+  const mayHideBetter =
+    (hasGlare && hasUnansweredExpiryLabel(evidence)) ||
+    (best.label !== 'Tandem' &&
+      (hasGarbledExpiry(evidence) || isBesideTandemRow(best.printed, evidence)));
   return conclude(
     offers,
     best.label === OTHER_RATING || mayHideBetter || offers.some(isRival),

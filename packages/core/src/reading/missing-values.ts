@@ -1,11 +1,13 @@
 import { captionsOf, cuesIn, cuesOf } from './captions';
 import { means, type Cue } from './cues';
+import { labelDate } from './date-roles';
 import type { Evidence } from './doubts';
 import { boxAround, grown, intersects } from './geometry';
 import { countDigits } from './letters';
 import { classesIn } from './medical-class';
-import { isBlank, nextBelow, nextRight } from './neighbours';
+import { isAligned, isBareValue, isBlank, nextBelow, nextRight } from './neighbours';
 import { median } from './numbers';
+import type { PageDate } from './page-dates';
 import type { Passage } from './passages';
 
 /** A value may lie this many line heights beyond the last text that was read. */
@@ -43,6 +45,31 @@ export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean
   );
 }
 
+const isGarbled = (cell: Passage) => cell.dates.length === 0 && countDigits(cell.text) >= 4;
+
+/** Whether figures that make no date, such as 11/99/2027, stand where an expiry belongs. */
+export function hasGarbledExpiry({ passages }: Evidence): boolean {
+  return passages
+    .filter(isGarbled)
+    .filter(isBareValue)
+    .some((passage) => {
+      const cell = { passage, start: 0, end: passage.text.length };
+      const { role, contested } = labelDate(captionsOf(cell, passages));
+      return role === 'expiry' && !contested;
+    });
+}
+
+/** Whether this date is in a table that has a row for the tandem rating, and is not in that row. */
+export function isBesideTandemRow({ captions }: PageDate, { passages }: Evidence): boolean {
+  const label = captions.find(({ side }) => side === 'row')?.lines[0]?.passage;
+  const heading = captions.find(({ side }) => side === 'column');
+  if (!label || !means(cuesOf(heading), 'expiry', 'validity')) return false;
+  const top = Math.min(...(heading?.lines ?? []).map(({ passage }) => passage.box.y));
+  return passages.some(
+    ({ cues, box }) => means(cues, 'tandem') && box.y > top && isAligned(box, label.box),
+  );
+}
+
 function isClassTwoLabel(passage: Passage): boolean {
   const classes = classesIn({ passage, start: 0, end: passage.text.length });
   return (
@@ -67,7 +94,6 @@ export function classTwoCell({
   const cells = labels
     .flatMap((label) => [nextRight(label.box, passages), nextBelow(label.box, passages, 1)])
     .filter((cell) => cell !== undefined);
-  const isGarbled = (cell: Passage) => cell.dates.length === 0 && countDigits(cell.text) >= 4;
   if ([...labels, ...cells].some(isGarbled)) return 'unreadable';
   return cells.some(isBlank) || labels.some(({ text }) => /(n\/a|--)$/i.test(text))
     ? 'struckOut'

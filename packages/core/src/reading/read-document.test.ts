@@ -38,6 +38,18 @@ describe('a licence', () => {
     expect(read(page)).toMatchObject({ ...sureOf('2029-03-14'), noExpiry: false });
   });
 
+  it.each([
+    ['garbled', 'Tndm      14.03.2026    14.93.2029'],
+    ['missing', 'Tandem    14.03.2026'],
+  ])("is not sure of another row's date when the tandem rating's is %s", (_, tandemRow) => {
+    const page = licence(
+      'Rating    Issued        Expiry',
+      tandemRow,
+      'Istrctr   01.05.2020    01.05.2030',
+    );
+    expect(read(page).sure).toBe(false);
+  });
+
   it('offers both when licence and tandem rating expire on different days', () => {
     const reading = read(
       licence('Valid until           01.05.2030', 'Tandem valid until    14.03.2029'),
