@@ -6,6 +6,7 @@ import {
   isAligned,
   isBareValue,
   isFormatHint,
+  isInRow,
   isLabel,
   leftOf,
   nextAbove,
@@ -89,11 +90,14 @@ function rowCaption(box: Box, passages: readonly Passage[]): Caption | undefined
   if (!nearest || !isLabel(nearest)) return undefined;
   const cell = toTheLeft.filter((line) => isLabel(line) && sharedWidth(line.box, nearest.box) > 0);
   const anchor = cheapest(cell, (line) => riseBetween(line.box, box)) ?? nearest;
-  const ownColumn = passages.filter(
-    (other) => sharedWidth(other.box, box) > 0 && other.box.x > rightOf(anchor.box),
-  );
+  // A row whose cell in this column is hidden still shows in the columns before it.
+  const isEarlierCell = (other: Passage) =>
+    other.box.x < box.x && isBareValue(other) && !isInRow(other.box, box);
+  const otherRows = passages
+    .filter((other) => other.box.x > rightOf(anchor.box))
+    .filter((other) => sharedWidth(other.box, box) > 0 || isEarlierCell(other));
   const servesThisRow = (line: Passage) =>
-    ownColumn.every(
+    otherRows.every(
       (other) => riseBetween(other.box, line.box) > riseBetween(box, line.box) - 0.1 * box.height,
     );
   const stack = new Set([

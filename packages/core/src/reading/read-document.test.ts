@@ -50,6 +50,15 @@ describe('a licence', () => {
     expect(read(page).sure).toBe(false);
   });
 
+  it("does not lend the tandem rating's label to the next row when its own date is hidden", () => {
+    const page = licence(
+      'Rating        Issued        Expiry',
+      'Tandem        14.03.2026    ░░░░░░░░░░',
+      'Instructor    01.05.2020    01.05.2030',
+    );
+    expect(read(page, { rowStep: 30 })).toMatchObject(NO_DATE);
+  });
+
   it('offers both when licence and tandem rating expire on different days', () => {
     const reading = read(
       licence('Valid until           01.05.2030', 'Tandem valid until    14.03.2029'),

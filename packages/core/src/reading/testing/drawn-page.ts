@@ -13,6 +13,8 @@ interface Options {
   faint?: string;
   /** Text that has a thumb at its start. */
   covered?: string;
+  /** Pixels from one row to the next. */
+  rowStep?: number;
 }
 
 /**
@@ -21,7 +23,7 @@ interface Options {
  */
 export function drawnPage(
   drawing: string,
-  { fan = 0, faint, covered }: Options = {},
+  { fan = 0, faint, covered, rowStep = ROW }: Options = {},
 ): RecognisedPage {
   const rows = drawing.split('\n');
   const lines: RecognisedLine[] = [];
@@ -30,7 +32,7 @@ export function drawnPage(
     const angle = fan * (rowIndex / rows.length - 0.5);
     const place = (column: number) => ({
       x: MARGIN + column * LETTER,
-      y: MARGIN + rowIndex * ROW + column * LETTER * Math.tan(angle),
+      y: MARGIN + rowIndex * rowStep + column * LETTER * Math.tan(angle),
     });
     for (const { 0: text, index } of row.matchAll(/░+|[^ ░]+(?: [^ ░]+)*/g)) {
       if (text.startsWith('░')) {
