@@ -1,3 +1,4 @@
+import { takingTurns } from '../turns';
 import { createMirrorStorage } from './mirror-storage';
 import { EMPTY_MIRROR, withConfirmed, type Confirmed, type Mirror } from './mirror';
 import { STORAGE_VERSION, type SyncPorts } from './ports';
@@ -26,18 +27,16 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
   const { storage, clock, newId } = ports;
   const mirrorStorage = createMirrorStorage(ports);
   let held: Held = { mirror: EMPTY_MIRROR, writes: [] };
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = takingTurns();
   let closed = false;
 
   /** One change at a time. Screens see it only once storage has it. */
   function change(work: () => Promise<Partial<Held>>): Promise<void> {
-    const turn = lastTurn.then(async () => {
+    return inTurn(async () => {
       if (closed) throw new Error('The sign-in that owned this queue has ended');
       held = { ...held, ...(await work()) };
       onChange(held);
     });
-    lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   const keep = (write: QueuedWrite) => storage.write(QUEUE + write.id, STORAGE_VERSION, write);
@@ -136,9 +135,9 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
       }),
 
     /** Once this settles, storage is never touched again. */
-    async close() {
+    close() {
       closed = true;
-      await lastTurn;
+      return inTurn(async () => undefined);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { notificationSchedule, type PlannedNotification } from '@tandem/core/alerts';
+import { takingTurns } from '@tandem/core/turns';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { onReconnectOrForeground } from '@/adapters/network';
@@ -6,12 +7,11 @@ import { notifier } from '@/adapters/notifications';
 import { useProfile } from '@/data/account';
 import { useClock } from '@/data/clock';
 import { onSignInEnd } from '@/data/ending';
-import { createLine } from '@/data/line';
 import { useReviewReminder } from '@/modules/reviews';
 import { checkPermission, useNotificationPermission } from './permission';
 import { useAlertSubjects } from './use-alert-subjects';
 
-const inTurn = createLine();
+const inTurn = takingTurns();
 
 onSignInEnd(async (_accountId, ending) => {
   // A pilot whose sign-in ran out unnoticed still needs to hear that a medical is expiring.

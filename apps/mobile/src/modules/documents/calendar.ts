@@ -5,6 +5,7 @@ import {
   type ExpiryEvent,
   expiryEventOf,
 } from '@tandem/core/documents';
+import { takingTurns } from '@tandem/core/turns';
 import { create } from 'zustand';
 import { deviceCalendar } from '@/adapters/calendar';
 import type { CalendarChoice, DeviceCalendar, PlacedEvent } from '@/adapters/calendar-types';
@@ -12,7 +13,6 @@ import { shareFile } from '@/adapters/files';
 import { accountStorage } from '@/adapters/storage';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
-import { createLine } from '@/data/line';
 
 interface Entry extends PlacedEvent, ExpiryEvent {}
 
@@ -25,7 +25,7 @@ interface CalendarRecord {
 const NOTHING_YET: CalendarRecord = { chosenId: null, entries: [] };
 
 const stored = (accountId: string) => accountStorage<CalendarRecord>(accountId, 'calendar', 1);
-const inTurn = createLine();
+const inTurn = takingTurns();
 
 export const useCalendarRecord = create<CalendarRecord>(() => NOTHING_YET);
 

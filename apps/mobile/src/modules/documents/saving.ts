@@ -1,10 +1,10 @@
 import { type DocumentFields, documentsApi, SIDES } from '@tandem/core/api/documents';
 import { isApiError } from '@tandem/core/api/errors';
+import { takingTurns } from '@tandem/core/turns';
 import { shallow } from 'zustand/shallow';
 import { call } from '@/data/api';
 import { callInBackground } from '@/data/client';
 import { now } from '@/data/clock';
-import { createLine } from '@/data/line';
 import { describeFailure, isOffline } from '@/theme/failure';
 import { scanOf } from './draft-photos';
 import {
@@ -18,7 +18,7 @@ import {
 } from './drafts';
 import { showSaved } from './use-documents';
 
-const inTurn = createLine();
+const inTurn = takingTurns();
 
 /** Drafts whose form is on the screen. They are not sent from under the pilot's fingers. */
 export const openDraftIds = new Set<string>();

@@ -1,9 +1,9 @@
-/** Makes a line in which tasks run one at a time. A failure reaches only that task's caller. */
-export function createLine() {
+/** Gives a function that runs tasks one at a time. A failure reaches only that task's caller. */
+export function takingTurns() {
   let last: Promise<unknown> = Promise.resolve();
   return <Result>(task: () => Promise<Result>): Promise<Result> => {
     const result = last.then(task);
-    last = Promise.allSettled([result]);
+    last = result.catch(() => undefined);
     return result;
   };
 }
