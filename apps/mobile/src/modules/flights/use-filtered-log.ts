@@ -1,9 +1,12 @@
 import { type FlightFilter, flightsApi } from '@tandem/core/api/flights';
 import { matchesFilter } from '@tandem/core/flights';
 import { logbookTotals, olderPart, withServerFlights } from '@tandem/core/sync';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useApi, usePagedApi } from '@/data/queries';
 import { useLogbook, useSyncState } from '@/modules/sync';
+
+/** With fewer than this on the phone, the end of the list is in sight at once. */
+const A_FEW_SCREENS = 50;
 
 function useOlderPart(filter: FlightFilter) {
   const partialThrough = useSyncState(({ mirror }) => mirror.partialThrough);
@@ -14,7 +17,10 @@ function useOlderPart(filter: FlightFilter) {
 export function useFilteredFlights(filter: FlightFilter) {
   const logbook = useLogbook();
   const query = useOlderPart(filter);
-  const older = usePagedApi(flightsApi.list, { query: query ?? {} }, { enabled: Boolean(query) });
+  const [reachedEnd, setReachedEnd] = useState(false);
+  const onPhone = logbook.flights.filter((flight) => matchesFilter(flight, filter)).length;
+  const enabled = query !== undefined && (reachedEnd || onPhone < A_FEW_SCREENS);
+  const older = usePagedApi(flightsApi.list, { query: query ?? {} }, { enabled });
   const fetched = query && older.data;
   const flights = useMemo(
     () =>
@@ -25,9 +31,12 @@ export function useFilteredFlights(filter: FlightFilter) {
     flights,
     /** Whether there may be more after the last one. */
     hasMore: query !== undefined && (!fetched || older.hasMore),
-    loadingMore: query !== undefined && !older.error && (!fetched || older.loadingMore),
+    loadingMore: enabled && !older.error && (!fetched || older.loadingMore),
     olderFailure: query && older.error,
-    loadMore: older.loadMore,
+    loadMore() {
+      setReachedEnd(true);
+      older.loadMore();
+    },
     retry: older.refetch,
   };
 }
