@@ -28,6 +28,10 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function yearOf(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
 /** `YYYY-MM`. */
 export function monthOf(date: IsoDate): string {
   return date.slice(0, 7);

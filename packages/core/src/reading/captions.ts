@@ -1,55 +1,22 @@
-import { means, type Cue } from './cues';
-import { centreOf, rightOf, sharedWidth, type Box } from './geometry';
+import { cuesIn, cuesOf, type Caption } from './caption';
+import { captionAbove, captionBelow, TALL_HEADING_GAP } from './column-caption';
+import { means } from './cues';
 import { countLetters } from './letters';
-import {
-  gapBetween,
-  isAligned,
-  isBareValue,
-  isFormatHint,
-  isInRow,
-  isLabel,
-  leftOf,
-  nextAbove,
-  nextBelow,
-  nextRight,
-  riseBetween,
-} from './neighbours';
-import { cheapest } from './numbers';
+import { isAligned, isLabel, leftOf, nextRight, riseBetween } from './neighbours';
 import { boxOnPage, type Excerpt, type Passage } from './passages';
-
-/** The words that say what a value is. */
-export interface Caption {
-  side: 'inline' | 'row' | 'column';
-  /** The line nearest to the value comes first. */
-  lines: Excerpt[];
-  /** False for a table heading that other cells separate from the value. */
-  adjacent: boolean;
-  /** Set close above or below the value and in line with it, as only its own label is. */
-  snug: boolean;
-}
+import { rowCaption } from './row-caption';
 
 export interface Captions {
   /** Before the value, in its own line or sentence. */
   inline?: Caption;
+  /** The few words after the value, where German puts the verb. */
+  trailing?: Excerpt;
   row?: Caption;
   column?: Caption;
 }
 
 const SENTENCE_REACH = 110;
-const STACKED = 0.35;
-const SNUG = 0.7;
-const TABLE_ROW_GAP = 2.6;
-/** A short heading stands far above its cells when the heading beside it runs to many lines. */
-const TALL_HEADING_GAP = 5;
-const MOST_LABEL_LINES = 3;
-
-const whole = (passage: Passage): Excerpt => ({ passage, start: 0, end: passage.text.length });
-
-export function cuesIn({ passage, start, end }: Excerpt): Cue[] {
-  return passage.cues.filter((cue) => cue.start >= start && cue.start < end);
-}
-
-export const cuesOf = (caption: Caption | undefined) => caption?.lines.flatMap(cuesIn) ?? [];
+const TRAILING_WORDS = /^[ ,]*(?:\p{Ll}{1,3} )?\p{Ll}+/u;
 
 /** Where the sentence that reaches `end` begins. Short words before a dot are abbreviations. */
 function sentenceStart(text: string, end: number): number {
@@ -67,112 +34,9 @@ function inlineCaption({ passage, start: end }: Excerpt, notBefore: number): Cap
   return hasWords ? { side: 'inline', lines: [line], adjacent: true, snug: true } : undefined;
 }
 
-/** The lines of one label, which is often set in two languages or broken in two. */
-function stackFrom(first: Passage, next: (box: Box) => Passage | undefined): Passage[] {
-  const lines = [first];
-  for (let last = first; lines.length < MOST_LABEL_LINES;) {
-    const line = next(last.box);
-    if (!line || !isLabel(line) || !isAligned(line.box, last.box)) break;
-    if (line.lineHeight > 1.6 * last.lineHeight) break;
-    lines.push((last = line));
-  }
-  return lines;
-}
-
-function hasValueBeneath(label: Passage, passages: readonly Passage[]): boolean {
-  const below = nextBelow(label.box, passages, SNUG);
-  return below !== undefined && isBareValue(below) && isAligned(below.box, label.box);
-}
-
-function rowCaption(box: Box, passages: readonly Passage[]): Caption | undefined {
-  const toTheLeft = leftOf(box, passages).sort((a, b) => rightOf(b.box) - rightOf(a.box));
-  const nearest = toTheLeft.find((passage) => !isBareValue(passage) && !isFormatHint(passage));
-  if (!nearest || !isLabel(nearest)) return undefined;
-  const cell = toTheLeft.filter((line) => isLabel(line) && sharedWidth(line.box, nearest.box) > 0);
-  const anchor = cheapest(cell, (line) => riseBetween(line.box, box)) ?? nearest;
-  // A row whose cell in this column is hidden still shows in the columns before it.
-  const isEarlierCell = (other: Passage) =>
-    other.box.x < box.x && isBareValue(other) && !isInRow(other.box, box);
-  const otherRows = passages
-    .filter((other) => other.box.x > rightOf(anchor.box))
-    .filter((other) => sharedWidth(other.box, box) > 0 || isEarlierCell(other));
-  const servesThisRow = (line: Passage) =>
-    otherRows.every(
-      (other) => riseBetween(other.box, line.box) > riseBetween(box, line.box) - 0.1 * box.height,
-    );
-  const stack = new Set([
-    ...cell,
-    ...stackFrom(anchor, (line) => nextAbove(line, passages, STACKED)),
-    ...stackFrom(anchor, (line) => nextBelow(line, passages, STACKED)),
-  ]);
-  const isInReach = (line: Passage) =>
-    centreOf(box).y - centreOf(line.box).y < 1.1 * box.height &&
-    rightOf(line.box) < box.x + box.height;
-  const lines = [...stack]
-    .filter(isInReach)
-    .filter(servesThisRow)
-    .sort((a, b) => riseBetween(a.box, box) - riseBetween(b.box, box));
-  if (!lines.includes(anchor) || lines.some((line) => hasValueBeneath(line, passages)))
-    return undefined;
-  const adjacent = toTheLeft.every((other) => !isBareValue(other) || other.box.x < nearest.box.x);
-  return { side: 'row', lines: lines.map(whole), adjacent, snug: false };
-}
-
-/** Where recognition ran the headings of several columns together, keeps the part over `box`. */
-function partOver(heading: Passage, box: Box, passages: readonly Passage[]): Excerpt {
-  const isBeside = (other: Box) =>
-    riseBetween(other, box) < box.height / 2 &&
-    sharedWidth(other, box) < 0 &&
-    sharedWidth(other, heading.box) > other.width / 3;
-  const others = passages
-    .flatMap((passage) =>
-      passage.dates.length > 0
-        ? passage.dates.map((date) => boxOnPage({ ...date, passage }))
-        : [passage.box],
-    )
-    .filter(isBeside);
-  if (others.length === 0 || means(heading.cues, 'unrelated')) return whole(heading);
-  const from = others.some((other) => other.x < box.x) ? box.x - box.height : -Infinity;
-  const to = Math.min(
-    ...others.filter((other) => other.x > box.x).map((other) => other.x - box.height),
-  );
-  const placeOf = (x: number) => heading.glyphs.filter(({ level }) => level.x < x).length;
-  return { passage: heading, start: placeOf(from), end: placeOf(to) };
-}
-
-function captionAbove(box: Box, passages: readonly Passage[]): Caption | undefined {
-  let above = nextAbove(box, passages, TALL_HEADING_GAP);
-  let adjacent = above !== undefined && gapBetween(above.box, box) < TABLE_ROW_GAP;
-  while (above && isBareValue(above)) {
-    [above, adjacent] = [nextAbove({ ...box, y: above.box.y }, passages, TALL_HEADING_GAP), false];
-  }
-  if (!above || !isLabel(above) || above.box.height > 2 * above.lineHeight) return undefined;
-  const lines = stackFrom(above, (line) => nextAbove(line, passages, STACKED)).map((line) =>
-    partOver(line, box, passages),
-  );
-  const snug = adjacent && gapBetween(above.box, box) < SNUG && isAligned(above.box, box);
-  return { side: 'column', lines, adjacent, snug };
-}
-
-/** Some forms print the label under its value. That shows in the spacing. */
-function captionBelow(box: Box, passages: readonly Passage[]): Caption | undefined {
-  const below = nextBelow(box, passages, SNUG);
-  if (
-    !below ||
-    !isLabel(below) ||
-    !isAligned(below.box, box) ||
-    below.lineHeight > 1.4 * box.height
-  )
-    return undefined;
-  const stepTo = (other: Passage | undefined, from: Box) =>
-    other ? Math.abs(centreOf(other.box).y - centreOf(from).y) : Infinity;
-  const step = stepTo(below, box);
-  const isClosest = stepTo(nextAbove(box, passages, TABLE_ROW_GAP), box) > 1.25 * step;
-  const further = nextBelow(below.box, passages, SNUG);
-  const isTaken = further && isBareValue(further) && stepTo(further, below.box) < 1.25 * step;
-  return isClosest && !isTaken
-    ? { side: 'column', lines: [whole(below)], adjacent: true, snug: true }
-    : undefined;
+function trailingWords({ passage, end: start }: Excerpt): Excerpt {
+  const words = TRAILING_WORDS.exec(passage.text.slice(start))?.[0] ?? '';
+  return { passage, start, end: start + words.length };
 }
 
 /** In a list of "label: value" rows, the words above a value are only the previous row's value. */
@@ -195,19 +59,42 @@ function isOneTable(row: Caption, column: Caption, passages: readonly Passage[])
   return !means(cuesOf(row), 'birth') && (isLevel === true || !column.adjacent);
 }
 
+/** A heading over a list, such as "Expiry date for", ends the reach of an earlier date's label. */
+function isAboveOwnHeading(column: Caption, row: Caption, passages: readonly Passage[]): boolean {
+  const [above, label] = [column.lines.at(-1)?.passage, row.lines[0]?.passage];
+  if (!above || !label || column.snug) return false;
+  const isBetween = ({ box }: Passage, lower: Passage) =>
+    box.y > above.box.y - box.height / 2 && box.y < lower.box.y;
+  const dates = passages.filter(({ dates, box }) => dates.length > 0 && box.x > label.box.x);
+  return passages
+    .filter((passage) => isBetween(passage, label) && isAligned(passage.box, label.box))
+    .filter((passage) => isLabel(passage) && means(passage.cues, 'expiry'))
+    .filter(({ box }) => dates.every((date) => riseBetween(date.box, box) > box.height / 2))
+    .some((heading) => dates.some((date) => isBetween(date, heading)));
+}
+
+function captionsAround(
+  value: Excerpt,
+  passages: readonly Passage[],
+  hasInline: boolean,
+): Captions {
+  const others = passages.filter((passage) => passage !== value.passage);
+  // The heading of "24:00 on 1 May" stands over the start of the cell, and not over its date.
+  const box = hasInline && value.passage.dates.length === 1 ? value.passage.box : boxOnPage(value);
+  const row = rowCaption(value.passage.box, others);
+  const below =
+    (row?.adjacent && cuesOf(row).length > 0) || hasInline ? undefined : captionBelow(box, others);
+  const column = below ?? captionAbove(box, passages);
+  if (!row || !column) return { row, column };
+  if (isValueOfRowAbove(column, row, passages) || isAboveOwnHeading(column, row, passages)) {
+    return { row };
+  }
+  return row.adjacent || isOneTable(row, column, passages) ? { row, column } : { column };
+}
+
 /** Finds what may label a value, by where things stand on the page and not by reading order. */
 export function captionsOf(value: Excerpt, passages: readonly Passage[], notBefore = 0): Captions {
   const inline = inlineCaption(value, notBefore);
-  if (value.passage.isProse) return { inline };
-  const others = passages.filter((passage) => passage !== value.passage);
-  const box = boxOnPage(value);
-  const row = rowCaption(value.passage.box, others);
-  const below =
-    (row?.adjacent && cuesOf(row).length > 0) || inline ? undefined : captionBelow(box, others);
-  const column = below ?? captionAbove(box, passages);
-  if (!row || !column) return { inline, row, column };
-  if (isValueOfRowAbove(column, row, passages)) return { inline, row };
-  return row.adjacent || isOneTable(row, column, passages)
-    ? { inline, row, column }
-    : { inline, column };
+  const around = value.passage.isProse ? {} : captionsAround(value, passages, Boolean(inline));
+  return { inline, trailing: trailingWords(value), ...around };
 }

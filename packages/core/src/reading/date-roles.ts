@@ -1,4 +1,5 @@
-import { cuesIn, cuesOf, type Caption, type Captions } from './captions';
+import { cuesIn, cuesOf, hasUnknownWords, type Caption } from './caption';
+import type { Captions } from './captions';
 import { means, type Cue } from './cues';
 import { countLetters } from './letters';
 import { sum } from './numbers';
@@ -73,9 +74,24 @@ function isTwoLabels(caption: Caption | undefined): boolean {
   return !isProse && means(cues, 'expiry') && means(cues, 'issue', 'birth');
 }
 
+/** "Bis 1. Mai gültig" ends a validity, and "bis 1. Mai zu zahlen" does not. */
+function roleInSentence({ inline, trailing }: Captions): Role | undefined {
+  const role = roleIn(inline);
+  if (!trailing || !isExpiryRole(role)) return role;
+  if (means(cuesIn(trailing), 'unrelated')) return 'unrelated';
+  return means(cuesIn(trailing), 'validity', 'expiry') ? 'expiry' : role;
+}
+
+/** "Class 2:" and "on" leave it to a heading to say what their date is. "Innsbruck, on" does not. */
+function defersToHeading(inline: Caption): boolean {
+  const cues = cuesOf(inline);
+  if (means(cues, 'class', 'lapl', 'tandem', 'otherRating', 'endOfMonth')) return true;
+  return means(cues, 'filler') && !hasUnknownWords(inline);
+}
+
 /** Decides between the labels beside, before and above a date. */
-export function labelDate({ inline, row, column }: Captions): Labelling {
-  const ownRole = roleIn(inline);
+export function labelDate({ inline, trailing, row, column }: Captions): Labelling {
+  const ownRole = roleInSentence({ inline, trailing });
   if (inline && ownRole) {
     // A bare "until" takes its subject from the label to its left: "Premium   until 1 May".
     const isBare = cuesOf(inline).every((cue) => means([cue], 'from', 'until', 'filler'));
@@ -83,10 +99,7 @@ export function labelDate({ inline, row, column }: Captions): Labelling {
     const role = isBare && roleIn(row) === 'unrelated' ? 'unrelated' : ownRole;
     return { role, contested: isTwoLabels(inline), captions };
   }
-  if (
-    inline &&
-    !means(cuesOf(inline), 'class', 'lapl', 'tandem', 'otherRating', 'endOfMonth', 'filler')
-  ) {
+  if (inline && !defersToHeading(inline)) {
     return { role: undefined, contested: false, captions: [inline] };
   }
 

@@ -1,5 +1,6 @@
 import type { DocumentType } from '../api/documents';
-import { captionsOf, cuesIn, cuesOf, type Captions } from './captions';
+import { cuesIn, cuesOf, hasUnknownWords, type Caption } from './caption';
+import { captionsOf, type Captions } from './captions';
 import { means, type Cue } from './cues';
 import { countDigits, countLetters, overlap } from './letters';
 import { cheapest, mean } from './numbers';
@@ -37,18 +38,21 @@ function tidyNumber(text: string): string {
     .replace(/(?<=\d)[oO]+(?=\d)|(?<=[./-])[oO]+(?=\d\d)|o/g, (run) => '0'.repeat(run.length))
     .replace(/(?<=\d)l|l(?=\d)/g, '1')
     .replaceAll('l', 'I')
-    .replace(/^0(?=[A-Z])/, 'O')
+    .replace(/^0(?=[A-Z])|(?<=^[A-Z]{2,})0(?=[./-]\d)|(?<=[A-Z][./-])0(?=[A-Z]+[./-])/, 'O')
     .toUpperCase();
 }
 
 /** The passage's text with its dates and number labels blanked out, such as the "N." of "N.123". */
 function withoutLabels({ text, cues, dates }: Passage): string {
+  // As in "Br./No." and "CERT.NUM."
+  const followsLabel = ({ start }: Cue) =>
+    cues.some(({ end }) => /^\.?\/?$/.test(text.slice(end, start)) && end < start);
   const isLabelWord = (cue: Cue) =>
     cue.misreadLetters === 0 &&
     (cue.meaning === 'number'
       ? !/^[-\d/]/.test(text.slice(cue.end)) &&
-        !/[-./]$/.test(text.slice(0, cue.start).replace(/\p{L}{4}.$/u, ''))
-      : cue.end - cue.start > 4);
+        (followsLabel(cue) || !/[-./]$/.test(text.slice(0, cue.start).replace(/\p{L}{4}.$/u, '')))
+      : cue.end - cue.start > 4 || (cue.meaning === 'otherNumber' && text[cue.end] === ' '));
   // The raised "o" of "n.º" is read as a 9 or a 0.
   const withRaisedO = ({ start, end }: Cue) => ({
     start,
@@ -86,7 +90,16 @@ function labelCues(value: Excerpt, { inline, row, column }: Captions): Cue[] {
   return lists.find((cues) => means(cues, 'number', 'otherNumber')) ?? lists.flat();
 }
 
-function score({ passage, start, end }: Excerpt, cues: readonly Cue[], type: DocumentType): number {
+/** A label that says only "No." can mean nothing but the document's own. */
+function saysOnlyNumber(caption: Caption | undefined): boolean {
+  const cues = cuesOf(caption);
+  const isNumber = cues.length > 0 && cues.every(({ meaning }) => meaning === 'number');
+  return caption?.adjacent === true && isNumber && !hasUnknownWords(caption);
+}
+
+function score(value: Excerpt, captions: Captions, type: DocumentType): number {
+  const { passage, start, end } = value;
+  const cues = labelCues(value, captions);
   const text = passage.text.slice(start, end);
   const saysNumber = means(cues, 'number') || /# ?:? ?$/.test(passage.text.slice(0, start));
   const { own, foreign } = OWNERS[type];
@@ -94,7 +107,8 @@ function score({ passage, start, end }: Excerpt, cues: readonly Cue[], type: Doc
   const rank = own.findIndex((meaning) => means(cues, meaning));
   const isForeign = owner && foreign.includes(owner.meaning) && rank !== 0;
   if (isForeign || means(cues, 'otherNumber', 'expiry')) return 0;
-  const label = (rank < 0 ? 0 : 3 - 0.6 * rank) + (saysNumber ? 2.5 : 0);
+  const unnamed = saysOnlyNumber(captions.inline ?? captions.row) ? 1.9 : 0;
+  const label = (rank < 0 ? unnamed : 3 - 0.6 * rank) + (saysNumber ? 2.5 : 0);
   const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
   const isYear = /^(19|20)\d\d$/.test(text);
   return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0.5);
@@ -105,9 +119,9 @@ export function findNumber(passages: readonly Passage[], type: DocumentType) {
   const candidates = passages.flatMap((passage) =>
     identifiersIn(passage).map((excerpt, index, all) => {
       const number = tidyNumber(passage.text.slice(excerpt.start, excerpt.end));
-      const cues = labelCues(excerpt, captionsOf(excerpt, passages, all[index - 1]?.end));
+      const captions = captionsOf(excerpt, passages, all[index - 1]?.end);
       const standsAlone = excerpt.end - excerpt.start >= passage.text.length - 1;
-      const points = score(excerpt, cues, type);
+      const points = score(excerpt, captions, type);
       return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
     }),
   );

@@ -1,12 +1,13 @@
 import type { DocumentType } from '../api/documents';
-import { addDays, addMonths, type IsoDate } from '../dates';
-import { cuesOf } from './captions';
+import { addDays, addMonths, daysBetween, type IsoDate } from '../dates';
+import { cuesIn, cuesOf, hasUnknownWords } from './caption';
 import { means } from './cues';
 import { bottomOf, grown, intersects, rightOf } from './geometry';
 import { isLetter } from './letters';
 import { classOf } from './medical-class';
+import { median } from './numbers';
 import type { PageDate } from './page-dates';
-import { boxInPhoto, glyphsOf, type Passage } from './passages';
+import { boxInPhoto, glyphsOf, type Excerpt, type Passage } from './passages';
 import type { RecognisedPage } from './recognised-page';
 
 /** All that is known of a page when its expiry is chosen. */
@@ -25,7 +26,10 @@ const CONFIDENT = 0.9;
 const CONFIDENT_IN_BLUR = 0.97;
 const CONFIDENT_LETTER = 0.7;
 const SHORT_NAME = 6;
+const DIGIT_WIDTH = 0.3;
 const SHORTEST_VALIDITY_DAYS = 25;
+const AROUND_ISSUE_DAYS = 50;
+const USUAL_VALIDITY_MONTHS = 12;
 const LONGEST_VALIDITY_MONTHS: Record<DocumentType, number> = {
   medical: 63,
   insurance: 40,
@@ -96,12 +100,31 @@ const strayCharacter: Check = ({ passage, start, day }) => {
   );
 };
 
-const implausible: Check = ({ date }, { dates, type, today }) => {
-  const beginnings = dates.filter((other) => other.role === 'beginning' && other.day !== undefined);
-  const latest = beginnings
-    .map((other) => other.date)
+/** In a sentence, a speck of glare on the 2 of 28 leaves an 8 after too wide a space. */
+const gapBeforeDay: Check = ({ passage: { isProse, glyphs, lineHeight }, start, day }) => {
+  const gapAt = (space: number) =>
+    (glyphs[space + 1]?.level.x ?? NaN) - (glyphs[space - 1]?.level.x ?? NaN);
+  const gaps = glyphs.flatMap(({ text }, at) => (text === ' ' && gapAt(at) > 0 ? gapAt(at) : []));
+  return isProse && day?.length === 1 && gapAt(start - 1) > median(gaps) + DIGIT_WIDTH * lineHeight;
+};
+
+function latestBeginning({ dates }: Evidence): IsoDate | undefined {
+  return dates
+    .filter(({ role, day, mended }) => role === 'beginning' && day !== undefined && !mended)
+    .map(({ date }) => date)
     .sort()
     .at(-1);
+}
+
+/** Whatever label it seems to have, such a date is the letter's own, the start or a day to pay. */
+export const isAroundIssue: Check = ({ date }, evidence) => {
+  const beginning = latestBeginning(evidence);
+  return beginning !== undefined && Math.abs(daysBetween(beginning, date)) < AROUND_ISSUE_DAYS;
+};
+
+const implausible: Check = ({ date }, evidence) => {
+  const { type, today } = evidence;
+  const latest = latestBeginning(evidence);
   const months = LONGEST_VALIDITY_MONTHS[type];
   if (date > addMonths(today, months) || date < addMonths(today, -LONGEST_VALIDITY_MONTHS.licence))
     return true;
@@ -117,9 +140,43 @@ const mayBeSuperseded: Check = (date, evidence) => {
     (other) => other.role === undefined && other.date > date.date,
   );
   const isPast = date.date <= evidence.today;
-  return date.role === 'likelyExpiry'
-    ? isPast || hasLater
-    : isPast && hasLater && evidence.type !== 'medical';
+  if (date.role !== 'likelyExpiry') return isPast && hasLater && evidence.type !== 'medical';
+  const beginning = latestBeginning(evidence);
+  const mayBeStart = !beginning || date.date < addMonths(beginning, USUAL_VALIDITY_MONTHS - 1);
+  return hasLater || (isPast && mayBeStart);
+};
+
+/** A sentence gives a first day, and its last day was not read. This date is then some other. */
+const periodLeftOpen: Check = (date, { dates }) =>
+  date.passage.isProse &&
+  dates.some(
+    ({ role, captions, passage, end }) =>
+      role === 'beginning' &&
+      passage !== date.passage &&
+      means(captions.flatMap(cuesOf), 'from') &&
+      passage.dates.at(-1)?.end === end &&
+      /\d{4}/.test(passage.text.slice(end)),
+  );
+
+/** Under glare a row loses its date, and its label then looks like a line of the next row's. */
+const borrowsLabel: Check = (date, { page }) => {
+  const [own, ...others] = date.captions.find(({ side }) => side === 'row')?.lines ?? [];
+  const saysExpiry = (line: Excerpt) => means(cuesIn(line), 'expiry', 'validity', 'until');
+  const rows = grown(boxInPhoto(date), 0, date.passage.lineHeight);
+  const isBorrowed = own !== undefined && !saysExpiry(own) && others.some(saysExpiry);
+  return isBorrowed && page.glare.some((patch) => intersects(patch, rows));
+};
+
+/** Glare further along the row or down the column may hide the date that follows a passed one. */
+const passedBesideGlare: Check = (date, { page, today }) => {
+  const box = boxInPhoto(date);
+  const onwards = [
+    { ...grown(box, 0, box.height), width: page.width },
+    { ...box, height: page.height },
+  ];
+  return (
+    date.date < today && page.glare.some((patch) => onwards.some((area) => intersects(patch, area)))
+  );
 };
 
 /** Whether a part of the date is visibly gone, so that the rest is not even worth offering. */
@@ -127,7 +184,9 @@ export const isMutilated: Check = (date, evidence) => {
   const isObstructed = [touchesGlare, touchesFrame, mayBeCovered].some((check) =>
     check(date, evidence),
   );
-  return isObstructed && (unlikeOtherDates(date, evidence) || implausible(date, evidence));
+  return (
+    isObstructed && (date.mended || unlikeOtherDates(date, evidence) || implausible(date, evidence))
+  );
 };
 
 /** In a table of classes, a row or column whose heading was not understood may be the next ECG. */
@@ -139,6 +198,13 @@ const unknownHeading: Check = ({ role, captions }) => {
   );
 };
 
+/** "Until" after words that were not understood may be the last day to pay. */
+const unknownSubject: Check = ({ role, captions: [caption] }) =>
+  role === 'likelyExpiry' &&
+  caption?.side === 'inline' &&
+  cuesOf(caption).every((cue) => means([cue], 'from', 'until', 'filler')) &&
+  hasUnknownWords(caption);
+
 const CHECKS = {
   faintCharacter,
   touchesGlare,
@@ -146,9 +212,16 @@ const CHECKS = {
   mayBeCovered,
   unlikeOtherDates,
   strayCharacter,
+  gapBeforeDay,
   implausible,
+  isAroundIssue,
   mayBeSuperseded,
+  periodLeftOpen,
+  borrowsLabel,
+  passedBesideGlare,
   unknownHeading,
+  unknownSubject,
+  mendedDigits: (date) => date.mended,
   contestedLabel: (date) => date.contested,
   twoMeanings: (date) => date.alternatives.length > 0 || date.againstOrder,
 } satisfies Record<string, Check>;

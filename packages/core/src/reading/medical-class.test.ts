@@ -72,6 +72,22 @@ describe('a medical', () => {
       passengers
       29.12.2027        27.07.2028    29.12.2028`,
     ],
+    [
+      'a table with words for empty cells',
+      `
+              Klasse 1      Klasse 2      LAPL
+Untersuchung  entfällt      29.12.2026    29.12.2026
+Gültig bis    entfällt      27.07.2028    29.12.2028`,
+    ],
+    [
+      'a list under the date of birth',
+      `
+Name                  Date of birth
+Nika Vzorcnik         19.03.1984
+Expiry date for
+Class 1               29.12.2027
+Class 2               27.07.2028`,
+    ],
     ['rows with hints and dots', 'Class 2   (dd/mm/yyyy)   27/07/2028\nLAPL   ......   29/12/2028'],
     ['one line', 'Class 1: 29.12.2027 Class 2: 27.07.2028 LAPL: 29.12.2028'],
     ['brackets', 'Expires 27.07.2028 (Class 2), 29.12.2028 (LAPL)'],
@@ -103,8 +119,11 @@ describe('a medical', () => {
     expect(read(page)).toMatchObject(sureOf('2028-12-29'));
   });
 
-  it('is not sure of LAPL beside a date whose label is illegible', () => {
-    const page = 'MEDICAL CERTIFICATE\nHiesa z    27/07/2028\nLAPL       29/12/2028';
+  it.each([
+    ['a date whose label is illegible', 'Hiesa z    27/07/2028'],
+    ['what a thumb leaves of a row', 'Cl           /07/2028'],
+  ])('is not sure of LAPL beside %s', (_, row) => {
+    const page = `MEDICAL CERTIFICATE\n${row}\nLAPL       29/12/2028`;
     expect(read(page).sure).toBe(false);
   });
 });

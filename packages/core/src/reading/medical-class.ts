@@ -1,4 +1,4 @@
-import { cuesIn, type Caption } from './captions';
+import { cuesIn, type Caption } from './caption';
 import { means } from './cues';
 import type { Excerpt } from './passages';
 
@@ -29,10 +29,21 @@ export function classesIn(line: Excerpt): MedicalClass[] {
   return [...new Set(classes)];
 }
 
+/** "CLASS 2 MEDICAL CERTIFICATE" may stand level with any date of the next panel. */
+function isTitle(line: Excerpt): boolean {
+  const cues = cuesIn(line);
+  const isLabel = line.passage.dates.length > 0 || means(cues, 'expiry', 'validity', 'until');
+  return means(cues, 'medical') && means(cues, 'certificate') && !isLabel;
+}
+
 /** The class that a date's captions name. A list of every class held names none. */
 export function classOf(captions: readonly Caption[]): MedicalClass | undefined {
   for (const { lines } of captions) {
-    const classes = lines.map(classesIn).find(({ length }) => length > 0) ?? [];
+    const classes =
+      lines
+        .filter((line) => !isTitle(line))
+        .map(classesIn)
+        .find(({ length }) => length > 0) ?? [];
     const isSinglePilot = means(lines.flatMap(cuesIn), 'singlePilot');
     if (isSinglePilot && classes.every((one) => one === 'Class 1')) return 'Class 1, single pilot';
     if (classes.length === 1) return classes[0];

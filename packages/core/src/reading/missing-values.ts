@@ -1,17 +1,22 @@
-import { captionsOf, cuesIn, cuesOf } from './captions';
+import { yearOf } from '../dates';
+import { cuesIn, cuesOf } from './caption';
+import { captionsOf } from './captions';
 import { means, type Cue } from './cues';
 import { labelDate } from './date-roles';
 import type { Evidence } from './doubts';
-import { boxAround, grown, intersects } from './geometry';
+import { bottomOf, boxAround, grown, intersects } from './geometry';
 import { countDigits } from './letters';
 import { classesIn } from './medical-class';
-import { isAligned, isBareValue, isBlank, nextBelow, nextRight } from './neighbours';
+import { isAligned, isBareValue, isBlank, isInRow, nextBelow, nextRight } from './neighbours';
 import { median } from './numbers';
 import type { PageDate } from './page-dates';
 import type { Passage } from './passages';
+import type { Meaning } from './vocabulary';
 
 /** A value may lie this many line heights beyond the last text that was read. */
 const BEYOND_TEXT = { x: 6, y: 1.5 };
+const WITHOUT_DAY = /^[./-] ?\d\d?[./-] ?(\d\d){1,2}\.?$/;
+const LONE_YEAR = /(?<=^|[ ./-])(?<!(?:\d{3}|\p{L})[./-])20[2-4]\d(?![\w/-])/gu;
 
 export function hasGlareOnText({ page }: Pick<Evidence, 'page'>): boolean {
   if (page.lines.length === 0) return false;
@@ -45,7 +50,8 @@ export function hasUnansweredExpiryLabel({ passages, dates }: Evidence): boolean
   );
 }
 
-const isGarbled = (cell: Passage) => cell.dates.length === 0 && countDigits(cell.text) >= 4;
+const isGarbled = ({ dates, text }: Passage) =>
+  dates.length === 0 && countDigits(text) >= 4 && !/[$£€]/.test(text);
 
 /** Whether figures that make no date, such as 11/99/2027, stand where an expiry belongs. */
 export function hasGarbledExpiry({ passages }: Evidence): boolean {
@@ -59,15 +65,31 @@ export function hasGarbledExpiry({ passages }: Evidence): boolean {
     });
 }
 
+/** Whether the page has a date that lacks its day, or this year or a later one outside any date. */
+export function hasRestOfDate({ passages }: Evidence, earliestYear: number): boolean {
+  return passages.some(({ text, dates }) => {
+    const isOutsideDates = (at: number) => !dates.some(({ start, end }) => start <= at && at < end);
+    const years = [...text.matchAll(LONE_YEAR)].filter(({ index }) => isOutsideDates(index));
+    const isCut = dates.length === 0 && WITHOUT_DAY.test(text);
+    return isCut || years.some(([year]) => Number(year) >= earliestYear);
+  });
+}
+
 /** Whether this date is in a table that has a row for the tandem rating, and is not in that row. */
-export function isBesideTandemRow({ captions }: PageDate, { passages }: Evidence): boolean {
+export function isBesideTandemRow({ captions }: PageDate, evidence: Evidence): boolean {
+  const { passages, dates, type } = evidence;
   const label = captions.find(({ side }) => side === 'row')?.lines[0]?.passage;
   const heading = captions.find(({ side }) => side === 'column');
-  if (!label || !means(cuesOf(heading), 'expiry', 'validity')) return false;
+  if (type !== 'licence' || !label || !means(cuesOf(heading), 'expiry', 'validity')) return false;
   const top = Math.min(...(heading?.lines ?? []).map(({ passage }) => passage.box.y));
-  return passages.some(
-    ({ cues, box }) => means(cues, 'tandem') && box.y > top && isAligned(box, label.box),
-  );
+  const isInTableBelow = (row: Passage) =>
+    dates
+      .filter(({ passage }) => isInRow(passage.box, row.box))
+      .flatMap((date) => date.captions.find(({ side }) => side === 'column')?.lines[0] ?? [])
+      .some(({ passage }) => passage.box.y > bottomOf(label.box));
+  return passages
+    .filter(({ cues, box }) => means(cues, 'tandem') && box.y > top && isAligned(box, label.box))
+    .some((row) => !isInTableBelow(row));
 }
 
 function isClassTwoLabel(passage: Passage): boolean {
@@ -100,11 +122,24 @@ export function classTwoCell({
     : 'empty';
 }
 
+/** In a table of expiries, the other ratings' "unlimited" says nothing of the tandem rating. */
+function hasOpenTandemRow({ passages }: Evidence): boolean {
+  const saying = (meaning: Meaning) =>
+    passages.filter(({ cues, isProse }) => !isProse && means(cues, meaning));
+  return saying('tandem').some(
+    ({ box }) =>
+      saying('expiry').some((heading) => heading.box.y < box.y) &&
+      !saying('noExpiry').some((cell) => isInRow(cell.box, box)),
+  );
+}
+
 /** Whether the document shows that it does not expire. Silence alone is no proof: it has a back. */
 export function showsNoExpiry(evidence: Evidence): boolean {
   const { passages, dates, type, today } = evidence;
   if (type === 'medical' || hasGlareOnText(evidence)) return false;
-  if (dates.some(({ date, role }) => date > today && role !== 'unrelated')) return false;
+  if (dates.some(({ date, role, mended }) => mended || (date > today && role !== 'unrelated')))
+    return false;
+  if (hasRestOfDate(evidence, yearOf(today)) || hasOpenTandemRow(evidence)) return false;
   const cues = passages.flatMap((passage) => passage.cues);
   // "Unlimited" on an insurance letter is usually a sum.
   const isStated = passages.some(

@@ -1,7 +1,7 @@
 import { means } from './cues';
 import { bottomOf, centreOf, rightOf, sharedWidth, type Box } from './geometry';
 import { countDigits, countLetters } from './letters';
-import { cheapest } from './numbers';
+import { cheapest, sum } from './numbers';
 import type { Passage } from './passages';
 
 const SAME_ROW = 0.75;
@@ -25,7 +25,13 @@ function isInColumn(a: Box, b: Box): boolean {
   return sharedWidth(a, b) > 0.3 * Math.min(a.width, b.width);
 }
 
-export const isBlank = ({ text }: Passage) => /^([\W_]+|n[\WIl1]?a\W?|x+)$/i.test(text);
+export function isBlank({ text, cues }: Passage): boolean {
+  const said = cues.filter(({ meaning }) => meaning === 'notApplicable');
+  const saysNoMore = sum(said.map(({ start, end }) => end - start)) >= countLetters(text);
+  return (
+    /^([\W_]+|n[\WIl1]?a\W?|x+)$/i.test(text) || (said.length > 0 && saysNoMore && !/\d/.test(text))
+  );
+}
 
 /** A cell that holds a date, a number or a dash, and so labels nothing. */
 export function isBareValue(passage: Passage): boolean {
@@ -38,6 +44,8 @@ export function isBareValue(passage: Passage): boolean {
 
 export const isFormatHint = ({ text }: Passage) =>
   /^\W*(\p{L})\1\W?(\p{L})\2\W?\p{L}{2,4}\W*$/u.test(text);
+
+export const isParagraph = ({ box, lineHeight }: Passage) => box.height > 1.5 * lineHeight;
 
 export const isLabel = (passage: Passage) => passage.dates.length === 0 && !isBareValue(passage);
 

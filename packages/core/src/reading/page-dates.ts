@@ -1,5 +1,6 @@
 import type { IsoDate } from '../dates';
-import { captionsOf, type Caption } from './captions';
+import type { Caption } from './caption';
+import { captionsOf } from './captions';
 import { means } from './cues';
 import { isExpiryRole, labelDate, type Labelling } from './date-roles';
 import { classOf } from './medical-class';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates';
-import { believableAmong, findCues, type Cue } from './cues';
+import { believableAmong, findCues, means, type Cue } from './cues';
 import { boxAround, centreOf, grown, rightOf, type Box, type Point } from './geometry';
 import { overlap, type Span } from './letters';
 import { pageLeveller } from './level-page';
@@ -116,7 +116,26 @@ function readsAsProse(text: string): boolean {
   return (isWordy || text.length >= LONGEST_LABEL) && !isBilingualLabel;
 }
 
-function continuesParagraph(before: Glyph[], after: Glyph[]): boolean {
+function continuesSentence(upper: string, lower: string): boolean {
+  const goesOn = /^[\p{Ll}\d]/u.test(lower) || BREAKS_OFF.test(upper);
+  return readsAsProse(upper) && !/\p{L}{3}[.!]$/u.test(upper) && goesOn;
+}
+
+/** A narrow cell breaks its line in the middle of a date, or between the two dates of a period. */
+function continuesDate(upper: string, lower: string, today: IsoDate): boolean {
+  const dates = findPrintedDates(`${upper} ${lower}`, today);
+  const first = findPrintedDates(upper, today).at(-1);
+  if (first?.end === upper.length) return false;
+  const link = first ? upper.slice(first.end) : '';
+  const leadsOn = link.endsWith('-') || means(findCues(link), 'until', 'expiry');
+  return dates.some(({ start, end, style }) =>
+    start < upper.length
+      ? end > upper.length && style === 'name'
+      : start === upper.length + 1 && leadsOn,
+  );
+}
+
+function continuesParagraph(before: Glyph[], after: Glyph[], today: IsoDate): boolean {
   const [upper, lower] = [levelBox(before), levelBox(after)];
   const height = heightOf(before);
   const step = centreOf(lower).y - centreOf(upper).y;
@@ -124,9 +143,8 @@ function continuesParagraph(before: Glyph[], after: Glyph[]): boolean {
     step > 0.5 * height &&
     step < 1.6 * height &&
     Math.abs(lower.x - upper.x) < height &&
-    readsAsProse(textOf(before)) &&
-    !/\p{L}{3}[.!]$/u.test(textOf(before)) &&
-    (/^[\p{Ll}\d]/u.test(textOf(after)) || BREAKS_OFF.test(textOf(before)))
+    (continuesSentence(textOf(before), textOf(after)) ||
+      continuesDate(textOf(before), textOf(after), today))
   );
 }
 
@@ -141,7 +159,7 @@ function toPassage(lines: Glyph[][], today: IsoDate): Passage {
     glyphs,
     box: levelBox(glyphs),
     lineHeight: heightOf(glyphs),
-    isProse: lines.length > 1 || readsAsProse(text),
+    isProse: readsAsProse(textOf(lines[0] ?? [])),
     cues: findCues(text).filter((cue) => !isInDate(cue)),
     dates,
   };
@@ -154,9 +172,8 @@ export function toPassages(lines: readonly RecognisedLine[], today: IsoDate): Pa
   const leftToRight = pieces.sort((a, b) => levelBox(a).x - levelBox(b).x);
   const whole = chain(leftToRight, continuesLine).map(joined);
   const topToBottom = whole.sort((a, b) => levelBox(a).y - levelBox(b).y);
-  const passages = chain(topToBottom, continuesParagraph).map((paragraph) =>
-    toPassage(paragraph, today),
-  );
+  const paragraphs = chain(topToBottom, (upper, lower) => continuesParagraph(upper, lower, today));
+  const passages = paragraphs.map((paragraph) => toPassage(paragraph, today));
   const isBelievable = believableAmong(passages.flatMap(({ cues }) => cues));
   return passages.map((passage) => ({ ...passage, cues: passage.cues.filter(isBelievable) }));
 }

@@ -1,4 +1,4 @@
-import { cuesIn, cuesOf } from './captions';
+import { cuesIn, cuesOf } from './caption';
 import { means } from './cues';
 import { isExpiryRole } from './date-roles';
 import { countLetters } from './letters';
@@ -57,7 +57,9 @@ function isPeriodInCells(first: PageDate, second: PageDate): boolean {
 
 function isPeriod(first: PageDate, second: PageDate): boolean {
   return (
-    first.date < second.date && (isPeriodInText(first, second) || isPeriodInCells(first, second))
+    first.role !== 'birth' &&
+    first.date < second.date &&
+    (isPeriodInText(first, second) || isPeriodInCells(first, second))
   );
 }
 

@@ -51,8 +51,16 @@ describe('printed dates', () => {
     ['31 decenbre 2027', '2027-12-31'],
     ['13deoctubrede2027', '2027-10-13'],
     ['25.12.2026.24:00', '2026-12-25'],
+    ['16.11202712:00', '2027-11-16'],
+    ['Apr11 2029', '2029-04-30'],
+    ['SCAD.10/2028', '2028-10-31'],
   ])('mends %s', (text, date) => {
     expect(meanings(text)).toEqual([[date]]);
+  });
+
+  it.each(['25.03.2927', '2510312027', '25.63.2027'])('marks %s as mended', (text) => {
+    expect(meanings(text)).toEqual([['2027-03-25']]);
+    expect(findPrintedDates(text, TODAY)).toMatchObject([{ mended: true }]);
   });
 
   it.each([

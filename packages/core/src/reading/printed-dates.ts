@@ -1,4 +1,4 @@
-import { monthRange, type IsoDate } from '../dates';
+import { monthRange, yearOf, type IsoDate } from '../dates';
 import { overlap, type Span } from './letters';
 import { monthsNamed } from './month-names';
 import type { Language } from './vocabulary';
@@ -20,6 +20,8 @@ export interface PrintedDate extends Span {
   year: string;
   /** What stands between the numbers, or `name` for a month in words. */
   style: string;
+  /** Whether it is a date only once impossible digits are taken for what they resemble. */
+  mended: boolean;
 }
 
 /** A two-digit year further ahead than this belongs to the last century. */
@@ -28,11 +30,12 @@ const YEARS_AHEAD = 20;
 // A label's last character may be glued to a date, and be a digit: "Class227/07/2028".
 const START = String.raw`(?:(?<!\d|\d[./])|(?<=\p{L}\d)(?=\d\d))`;
 const GAP = String.raw` ?[./\-,:·] ?`;
-const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?!\d)`;
+// A time of day may be glued to the year.
+const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?:(?!\d)|(?=\d\d:\d\d))`;
 const YEAR = String.raw`(?<year>${LONG_YEAR}|\d\d(?![\d]|[:./]\d))`;
 const DAY = String.raw`(?<day>\d\d?)`;
 const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°o])(?!\p{L}))?`;
-const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}(?:\p{L}|0(?= )))`;
+const NAME = String.raw`(?<name>[\p{L}0][\p{L}01]{1,11}(?:\p{L}|[01](?= )))`;
 const OF = String.raw`(?:(?:del?|of) |d['’])?`;
 /** As in "3rdApril" and "1erjanvier", but not in the Polish "1 stycznia". */
 const GLUED_ORDINAL = /^(?:(?:st|nd|rd|th)(?=\p{Lu})|er)/u;
@@ -45,10 +48,11 @@ const PATTERNS = [
   String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,
   String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-']{0,3}${OF}${YEAR}`,
   String.raw`${START}${DAY} ?de(?<name>\p{L}{4,10}?) ?de ?(?<year>${LONG_YEAR})`,
-  String.raw`(?<!\p{L})${NAME}[ .]{0,2}${DAY}${ORDINAL}[ ,.]{1,3}(?<year>${LONG_YEAR})`,
+  // "Apr11 2029" is a misread "April 2029".
+  String.raw`(?<!\p{L})${NAME}(?!1+ )[ .]{0,2}${DAY}${ORDINAL}[ ,.]{1,3}(?<year>${LONG_YEAR})`,
   String.raw`(?<!\d)(?<year>${LONG_YEAR})[ .\-]{1,2}${NAME}[ .\-]{1,2}${DAY}(?!\d)`,
   String.raw`(?<!\p{L})${NAME}[ .,/\-]{0,2}${OF}(?<year>${LONG_YEAR})`,
-  String.raw`(?<![\d./\-]|[\d][./\-] )(?<month>\d\d?)(?<gap> ?[./\-] ?)(?<year>${LONG_YEAR})(?![/\-]\d)`,
+  String.raw`(?<![\d/\-]|(?<!\p{L}{3})\.|\d[./\-] )(?<month>\d\d?)(?<gap> ?[./\-] ?)(?<year>${LONG_YEAR})(?![/\-]\d)`,
   String.raw`(?<![\d./\-])(?<month>\d\d)(?<gap> ?/ ?)(?<year>\d\d)(?![\d./\-])`,
 ].map((pattern) => new RegExp(pattern, 'giu'));
 
@@ -61,12 +65,19 @@ function withDigitsRestored(text: string): string {
     .replace(/(?<!\p{L})[lI](?=er(?!\p{L}))/gu, '1');
 }
 
+/** In blur a slash reads as a 1, and a 0 as a 6, 8 or 9. Mends those that no date can have. */
+function withDigitsMended(text: string): string {
+  return text
+    .replace(/(?<![\d./-])([0-3]\d)[1/]([0-3]\d)[1/](20\d\d)(?!\d)/g, '$1/$2/$3')
+    .replace(/(?<![\d./-])[689](?=\d[./-]\d\d[./-]\d{4}(?!\d))/g, '0')
+    .replace(/(?<=\d\d[./-])[689](?=\d[./-]\d{4}(?!\d))/g, '0')
+    .replace(/(?<=\d\d[./-]\d\d[./-]2)[689](?=[23]\d(?!\d))/g, '0');
+}
+
 function fullYear(digits: string, today: IsoDate): number {
   if (digits.length === 4) return Number(digits);
   const inThisCentury = 2000 + Number(digits);
-  return inThisCentury > Number(today.slice(0, 4)) + YEARS_AHEAD
-    ? inThisCentury - 100
-    : inThisCentury;
+  return inThisCentury > yearOf(today) + YEARS_AHEAD ? inThisCentury - 100 : inThisCentury;
 }
 
 /** Nothing for a day that does not exist; the month's last day when there is no day. */
@@ -98,7 +109,8 @@ function interpret(parts: Partial<Record<string, string>>, year: number): Interp
 
 /** Finds the dates in a text, in reading order. */
 export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
-  const digits = withDigitsRestored(text);
+  const asRead = withDigitsRestored(text);
+  const digits = withDigitsMended(asRead);
   const dates: PrintedDate[] = [];
   for (const pattern of PATTERNS) {
     pattern.lastIndex = 0;
@@ -119,6 +131,7 @@ export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
         month,
         year,
         style: parts.gap?.trim() ?? 'name',
+        mended: match[0] !== asRead.slice(span.start, span.end),
       });
     }
   }

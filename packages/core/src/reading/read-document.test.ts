@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readingApi } from '../api/reading';
+import { readDocument } from './read-document';
+import { drawnPage } from './testing/drawn-page';
 import { datesOf, NO_DATE, read, sureOf } from './testing/read-drawing';
 
 const licence = (...rows) => ['PARAGLIDER PILOT LICENCE', ...rows].join('\n');
@@ -14,6 +16,10 @@ describe('a licence', () => {
     ['below', '\n14.03.2026     14.03.2029\nAusgestellt    Gültig bis'],
     ['glued on', 'Rilasciatoil14/03/2026\nScadenza14/03/2029'],
     ['shared', 'Issued / Expires    14.03.2026 / 14.03.2029'],
+    ['like another word', "Date d'expiration    14/03/2029"],
+    ['on both sides', 'Dieser Schein ist bis 14.03.2029 gültig.'],
+    ['broken off', 'Nach Flug vom 14.03.2026 verlängert bis\n14.03.2029'],
+    ['above the place and date of signing', 'Gültig bis    14.03.2029\nInnsbruck, am 14.03.2026'],
     ['one word', 'Validité : 14/03/2029'],
   ])('finds a label that is %s', (_, body) => {
     expect(read(licence(body))).toMatchObject({ type: 'licence', ...sureOf('2029-03-14') });
@@ -59,6 +65,28 @@ describe('a licence', () => {
     expect(read(page, { rowStep: 30 })).toMatchObject(NO_DATE);
   });
 
+  it.each([
+    ['a word in a cell', 'Solo      01.05.2015    Never'],
+    ['a rating of unknown name', 'Powered   01.05.2020    01.05.2030'],
+  ])("takes the tandem rating's row from a table with %s", (_, row) => {
+    const page = licence(
+      'Rating    Issued        Expires',
+      row,
+      'Tandem    14.03.2026    14.03.2029',
+    );
+    expect(read(page)).toMatchObject(sureOf('2029-03-14'));
+  });
+
+  it('takes the last of a table of renewals', () => {
+    const page = licence('     Valid until', '1    14.03.2026', '2    14.03.2029');
+    expect(read(page)).toMatchObject(sureOf('2029-03-14'));
+  });
+
+  it('gives no earlier renewal when glare hides the last', () => {
+    const page = licence('     Valid until', '1    14.03.2026', '2    ░░░░░░░░░░');
+    expect(read(page)).toMatchObject(NO_DATE);
+  });
+
   it('offers both when licence and tandem rating expire on different days', () => {
     const reading = read(
       licence('Valid until           01.05.2030', 'Tandem valid until    14.03.2029'),
@@ -78,6 +106,8 @@ describe('a licence', () => {
     licence('Issued    01.05.2015'),
     licence('Valid                 unlimited', 'Tandem valid until    ░░░░░░░░░░'),
     licence('Valid                 unlimited', 'Tandem valid until'),
+    licence('Valid     unlimited', 'Tndm      39.06.2029'),
+    licence('Rating    Valid until', 'Solo      unlimited', 'Tandem'),
     licence('Tandem valid until    .10.30', 'The licence is permanent.'),
   ])('does not take a missing date for no expiry', (page) => {
     expect(read(page)).toMatchObject(NO_DATE);
@@ -98,6 +128,10 @@ describe('an insurance letter', () => {
     'Copertura dalle ore 24 del 01/02/2027 alle ore 24 del 31/01/2028',
     'Tiene vigencia desde el 02/01/2027 hasta el 31/01/2028',
     "La garantie est acquise aux titulaires d'une licence jusqu'au 31/01/2028.",
+    'Schutz besteht für den Piloten (Lizenz-Nr. 46198) in der Zeit vom 01.02.2027 bis 31.01.2028.',
+    'Kritje se začne 1. 2. 2027 in preneha 31. 1. 2028 ob 24. uri.',
+    'Efecto                    Vencimiento\n00:00 h del 01/02/2027    24:00 h del 31/01/2028',
+    'Period    1 February 2027 to 31 January\n          2028, both days inclusive',
     'Period    01/02/2027 - 31/01/2028',
     'Period    01/02/2027    31/01/2028',
     'From    01/02/2027\nTo      31/01/2028',
@@ -119,6 +153,34 @@ describe('an insurance letter', () => {
     'Valid from 01.02.2027',
   ])('never takes the start for the end: %s', (period) => {
     expect(read(insurance(period))).toMatchObject(NO_DATE);
+  });
+
+  it.each([
+    'Der Vertrag verlängert sich um ein Jahr, wenn er nicht bis 31.10.2027 gekündigt wird.',
+    'It replaces the one that expired on 31.10.2026.',
+    'Premitu upiann do 22.03.2027',
+    'Cover runs from 01.02.2027 up to the 31.0x2028 for this pilot.\n\nThis offer of ours to you is valid until 30.06.2027.',
+    'Valid until    30.06.2027\nExtended to    /01/2028',
+  ])('is not sure of a date that may not be the end of its cover: %s', (text) => {
+    expect(read(insurance(text)).sure).toBe(false);
+  });
+
+  it('is not sure of a day whose first digit has left a gap in its sentence', () => {
+    const page = drawnPage(
+      insurance('The cover of this pilot is valid until 28 May 2027 at noon.'),
+    );
+    expect(readDocument(page, '2027-01-06')).toMatchObject(sureOf('2027-05-28'));
+    const { characters } = page.lines[1];
+    characters.splice(
+      characters.findIndex(({ text }) => text === '2'),
+      1,
+    );
+    expect(readDocument(page, '2027-01-06').sure).toBe(false);
+  });
+
+  it("does not lend a hidden expiry's label to the next row", () => {
+    const page = insurance('Ablauf     ░░░░░░░░░░', 'Stichtag   03.11.2027');
+    expect(read(page, { rowStep: 26 })).toMatchObject(NO_DATE);
   });
 });
 
@@ -157,6 +219,8 @@ describe('a doubtful date is not sure', () => {
     ['a lost century', '27.07.29', {}],
     ['a thumb beside it', '7.11.2028', { covered: '7.11.2028' }],
     ['a day before the issue', '27.07.2025', {}],
+    ['a mended digit', '27.07.2928', {}],
+    ['a day just after the issue', '20.04.2026', {}],
     ['a day decades off', '27.07.2078', {}],
   ])('with %s', (_, expiry, options) => {
     expect(
@@ -197,14 +261,28 @@ describe('the number', () => {
       '058757369797',
     ],
     [licence('No. Sl-JP-45O6'), 'SI-JP-4506'],
+    [licence('Card no. SL0-7484'), 'SLO-7484'],
+    [licence('Br./No.HR-MC-879139'), 'HR-MC-879139'],
+    [licence('N RPPS 10165820397', 'n CM-66-5937'), 'CM-66-5937'],
+    [licence('III Nr.    GS-417627', '', 'Mitglieds-Nr. 07915622'), 'GS-417627'],
     [licence('Tel. 041 555 123', 'Issued 14.03.2026'), null],
   ])('of %j', (page, number) => {
     expect(read(page).number).toBe(number);
   });
 });
 
-it('gives nothing from a voucher, though it has a number and an expiry', () => {
-  const reading = read('Lakeside Cafe\nVoucher no. 527007\nValid until 27/07/2029');
+it('only offers the date of a card that speaks of flying and never calls itself a licence', () => {
+  const reading = read('PARAGLIDING SUMMER\nValid until 27/07/2029');
+  expect(reading.expiresOn).toBeNull();
+  expect(datesOf(reading)).toEqual(['2029-07-27']);
+});
+
+it.each([
+  'Lakeside Cafe\nVoucher no. 527007\nValid until 27/07/2029',
+  'Nachprüfprotokoll Gleitschirm\nNr. 64531\nNächste Prüfung am 20.02.2028',
+  "FORFAIT SAISON PARAPENTE\nCarte n 6092\nValable jusqu'au 21/08/2027",
+])('gives nothing from %j, though it has a number and an expiry', (page) => {
+  const reading = read(page);
   expect(reading).toMatchObject({
     ...NO_DATE,
     type: null,

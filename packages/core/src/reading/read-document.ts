@@ -2,10 +2,11 @@ import type { DateChoice, PhotoBox, PhotoProblem, Reading } from '../api/reading
 import type { IsoDate } from '../dates';
 import { findNumber } from './document-number';
 import { findType } from './document-type';
-import { findExpiry, guessExpiry, type Offer } from './expiry';
+import { findExpiry, guessExpiry } from './expiry';
 import { bottomOf, grown, rightOf } from './geometry';
 import { showsNoExpiry } from './missing-values';
 import { clamp } from './numbers';
+import type { Offer } from './offers';
 import { findPageDates } from './page-dates';
 import { boxInPhoto, toPassages, type Excerpt } from './passages';
 import { photoProblems } from './photo-problems';

@@ -6,8 +6,9 @@ const licence = (row, options = {}) => read(`PILOT LICENCE\nNo. JP-2741\n${row}`
 const clear = licence('Valid until    14.03.2029');
 const garbled = licence('Vld ntl        14.03.2029');
 
-it('looks again only when the expiry is open and the photo is good', () => {
+it('looks again only when the expiry is open and nothing hides it', () => {
   expect(deservesSecondLook(garbled)).toBe(true);
+  expect(deservesSecondLook({ ...garbled, problems: ['blurry'] })).toBe(true);
   expect(deservesSecondLook(clear)).toBe(false);
   expect(deservesSecondLook(licence('Valid    unlimited'))).toBe(false);
   expect(deservesSecondLook(licence('Valid until    ░░░░░░░░░░'))).toBe(false);

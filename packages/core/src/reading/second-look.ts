@@ -1,8 +1,8 @@
 import type { PageReading } from './read-document';
 
-/** In a good photo of a document, an open expiry is most often due to a misread label. */
+/** Where nothing of a document is hidden, an open expiry is most often due to a misread label. */
 export function deservesSecondLook({ sure, noExpiry, problems }: PageReading): boolean {
-  return !sure && !noExpiry && problems.length === 0;
+  return !sure && !noExpiry && problems.every((one) => one === 'blurry' || one === 'dark');
 }
 
 /** A second look may settle what the first left open. It never overrules the first one's date. */

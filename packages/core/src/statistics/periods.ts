@@ -4,13 +4,14 @@ import {
   daysBetween,
   monthOf,
   monthRange,
+  yearOf,
   type DateRange,
   type IsoDate,
 } from '../dates';
 
 export type PeriodLength = 'month' | 'year';
 
-const monthNumber = (date: IsoDate) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+const monthNumber = (date: IsoDate) => yearOf(date) * 12 + Number(date.slice(5, 7));
 
 const countMonths = ({ from, to }: DateRange) => monthNumber(to) - monthNumber(from) + 1;
 
@@ -20,7 +21,7 @@ const isWholeMonths = ({ from, to }: DateRange) =>
 /** The month or year around `date`, or the one that is `offset` of them away. */
 export function calendarPeriod(length: PeriodLength, date: IsoDate, offset = 0): DateRange {
   if (length === 'month') return monthRange(addMonths(date, offset));
-  const year = Number(date.slice(0, 4)) + offset;
+  const year = yearOf(date) + offset;
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 

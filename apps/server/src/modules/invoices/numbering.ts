@@ -1,11 +1,12 @@
 import { and, eq, max, sql } from 'drizzle-orm';
 import { invalidField } from '@tandem/core/api/errors';
+import { yearOf } from '@tandem/core/dates';
 import type { IssuerCall } from './issuers';
 import { invoices } from './tables';
 
 /** The issuer's local year, and the last number that it has used in it. */
 export async function lastNumber({ db, issuersOwn, today }: IssuerCall) {
-  const year = Number(today.slice(0, 4));
+  const year = yearOf(today);
   const [last] = await db
     .select({ sequence: max(invoices.sequence) })
     .from(invoices)

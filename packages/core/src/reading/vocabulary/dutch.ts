@@ -12,7 +12,7 @@ export const dutch: Language = {
     birth: 'geboortedatum',
     exam: 'keuring, onderzoek',
     next: 'volgende',
-    unrelated: 'vorige, laatste, betaling, premie',
+    unrelated: 'vorige, laatste, betaling, premie, te betalen',
     medical: 'medisch, medische',
     insurance: 'verzekering, verzekerde, aansprakelijkheid',
     licence: 'licentie, vliegbewijs, bevoegdheid',
@@ -22,5 +22,6 @@ export const dutch: Language = {
     policy: 'polis',
     member: 'lidnummer',
     otherNumber: 'klantnummer, KvK, BSN',
+    notApplicable: 'n.v.t.',
   },
 };

@@ -3,7 +3,7 @@ import type { Language } from './language';
 export const hungarian: Language = {
   locales: ['hu'],
   phrases: {
-    expiry: 'lejárat, lejár, érvényesség vége, érvényességi idő',
+    expiry: 'lejárat, lejár, érvényesség vége, érvényességi idő, vége',
     validity: 'érvényes, időszak, tartam',
     from: 'kezdete',
     noExpiry: 'határozatlan, visszavonásig',
@@ -21,6 +21,6 @@ export const hungarian: Language = {
     number: 'szám, száma',
     certificate: 'minősítés, igazolás',
     policy: 'kötvény, kötvényszám',
-    otherNumber: 'adószám',
+    otherNumber: 'adószám, ügyfélszám',
   },
 };

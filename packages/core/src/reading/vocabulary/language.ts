@@ -11,6 +11,8 @@ export type Meaning =
   | 'noExpiry'
   /** Documents that do not expire unless they say so. */
   | 'lifelong'
+  /** What stands in a table's cell in place of a date. */
+  | 'notApplicable'
   | 'issue'
   | 'birth'
   | 'exam'
@@ -33,6 +35,8 @@ export type Meaning =
   | 'member'
   /** Marks a number as belonging to something else: a phone, a tax office, a doctor. */
   | 'otherNumber'
+  /** Papers that speak of flying and are none of ours: a voucher, a wing's inspection report. */
+  | 'otherPaper'
   /** Signs of a country that writes the month first, and of one that does not. */
   | 'monthFirst'
   | 'dayFirst';

@@ -24,5 +24,6 @@ export const polish: Language = {
     certificate: 'orzeczenie, orzeczenia',
     policy: 'polisa, polisy',
     otherNumber: 'PESEL, NIP, REGON',
+    notApplicable: 'nie dotyczy',
   },
 };

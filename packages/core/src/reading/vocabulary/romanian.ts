@@ -12,7 +12,7 @@ export const romanian: Language = {
     birth: 'nașterii',
     exam: 'examinării',
     next: 'următoarea',
-    unrelated: 'precedent, plata',
+    unrelated: 'precedent, plata, ratei',
     insurance: 'asigurare, asigurat',
     licence: 'licență',
     flying: 'parapantă',

@@ -4,10 +4,10 @@ export const scandinavian: Language = {
   locales: ['sv', 'da', 'nb'],
   phrases: {
     expiry:
-      'giltig till, giltigt till, gäller till, giltig t.o.m., utgångsdatum, sista giltighetsdag, gyldig til, gyldig ut, udløbsdato, udløber, utløpsdato, utløper',
+      'giltig till, giltigt till, gäller till, giltig t.o.m., utgångsdatum, sista giltighetsdag, gyldig til, gyldig ut, udløbsdato, udløber, utløpsdato, utløper, udløb, utløp, ophører, opphører, upphör, slutdato, sluttdato, slutdatum',
     validity: 'giltig, giltighetstid, gäller, gyldig, gjelder, gælder, försäkringstid',
     until: 'til, t.o.m.',
-    from: 'från, fra, fr.o.m.',
+    from: 'från, fra, fr.o.m., ikrafttrædelse',
     noExpiry: 'tills vidare, ubegrænset, ubegrenset',
     issue: 'utfärdad, utfärdat, utfärdande, udstedt, udstedelse, utstedt, utstedelse',
     birth: 'födelsedatum, född, fødselsdato, født',
