@@ -5,8 +5,8 @@ import { connectedRegions } from './regions';
 import { reversed, type Strip } from './strip';
 import { closerView, drawView, placeInPicture, wholeView, type View } from './view';
 
-const TEXT_PIXEL_CHANCE = 0.3;
-const TEXT_REGION_CHANCE = 0.45;
+const TEXT_PIXEL_CHANCE = 0.2;
+const TEXT_REGION_CHANCE = 0.3;
 const SMALLEST_REGION = 12;
 /** The detector marks only the core of a line; this much margin brings back the whole letters. */
 const MARGIN = 2;

@@ -17,6 +17,8 @@ const WHITE_PAPER = 246;
 const SMALLEST_GLARE = 12;
 /** Difference from the paper, in levels of one colour channel, that shows something lies on it. */
 const FOREIGN_COLOUR = 40;
+const EVEN_LIGHT = 1.06;
+const DEEPEST_SHADOW = 0.5;
 
 function greyLevels({ pixels, width, height }: Picture): Uint8Array {
   const grey = new Uint8Array(width * height);
@@ -75,7 +77,14 @@ export function isEndCovered(picture: Picture, strip: Strip, end: -1 | 1): boole
   const at = (heights: number) => end * (strip.length / 2 + heights * strip.height);
   const paper = groundColour(picture, strip, at(-2.5), at(-0.7));
   const beside = groundColour(picture, strip, at(-0.2), at(0.3));
-  return paper.some((level, channel) => Math.abs(level - (beside[channel] ?? 0)) > FOREIGN_COLOUR);
+  const light = paper.map((level, channel) => (beside[channel] ?? 0) / Math.max(1, level));
+  const [least, most] = [Math.min(...light), Math.max(...light)];
+  // The edge of a shadow changes every colour alike, and hides nothing.
+  const isShadow = most < EVEN_LIGHT * least && least > DEEPEST_SHADOW && most < 1 / DEEPEST_SHADOW;
+  return (
+    !isShadow &&
+    paper.some((level, channel) => Math.abs(level - (beside[channel] ?? 0)) > FOREIGN_COLOUR)
+  );
 }
 
 export function paperLevel(picture: Picture, strips: readonly Strip[]): number {

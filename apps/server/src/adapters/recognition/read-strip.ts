@@ -26,8 +26,17 @@ const FULL_DATE = /^\D*\d\d\W\d\d\W\d{4}\D*$/;
 
 const textOf = (characters: DecodedCharacter[]) => characters.map(({ text }) => text).join('');
 
-const hasFigures = (characters: DecodedCharacter[]) =>
-  characters.filter(isDigit).length >= LEAST_DIGITS;
+/** Each run of figures: where it is among the characters, and from where to where on the strip. */
+function figuresIn(characters: DecodedCharacter[]) {
+  return [...textOf(characters).matchAll(FIGURES)]
+    .map(({ 0: text, index: start }) => ({ text, start, end: start + text.length }))
+    .filter(({ start, end }) => characters.slice(start, end).filter(isDigit).length >= LEAST_DIGITS)
+    .map((run) => ({
+      ...run,
+      from: characters[run.start - 1]?.position ?? 0,
+      to: characters[run.end]?.position ?? 1,
+    }));
+}
 
 const digitsReach = (characters: DecodedCharacter[], least: number) =>
   characters.filter(isDigit).every(({ confidence }) => confidence >= least);
@@ -51,12 +60,9 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models) 
   const characters = await readCut(picture, strip, QUICK, models);
   const reach = (0.3 * strip.height) / strip.length;
   // Last first, so that putting one in leaves the others in their places.
-  for (const { 0: text, index: start } of [...textOf(characters).matchAll(FIGURES)].reverse()) {
-    const quick = characters.slice(start, start + text.length);
-    if (!hasFigures(quick)) continue;
+  for (const { text, start, end, from, to } of figuresIn(characters).reverse()) {
+    const quick = characters.slice(start, end);
     if (FULL_DATE.test(text) && digitsReach(quick, BEYOND_DOUBT)) continue;
-    const from = characters[start - 1]?.position ?? 0;
-    const to = characters[start + text.length]?.position ?? 1;
     const readings = [quick];
     for (const cut of FURTHER_CUTS) {
       const again = await readCut(picture, partOf(strip, from, to), cut, models);
@@ -69,8 +75,8 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models) 
 }
 
 /**
- * Reads a line of words again, wider, since narrow print loses letters at first. A line with
- * figures stays as it is: a doubtful digit must not get a second chance to look certain.
+ * Reads a line's words again, wider, since narrow print loses letters at first. Its figures stay
+ * as they are: a doubtful digit must not get a second chance to look certain.
  */
 export async function rereadWords(
   picture: Picture,
@@ -78,7 +84,16 @@ export async function rereadWords(
   characters: DecodedCharacter[],
   models: Models,
 ) {
-  if (hasFigures(characters)) return characters;
-  const again = await readCut(picture, strip, WIDE, models);
-  return hasFigures(again) ? characters : again;
+  const runs = figuresIn(characters);
+  const figures = runs.flatMap(({ start, end }) =>
+    characters.slice(Math.max(0, start - 1), end + 1),
+  );
+  if (figures.length >= characters.length) return characters;
+  const words = (await readCut(picture, strip, WIDE, models)).filter(({ position }) =>
+    runs.every(({ from, to }) => position < from || position > to),
+  );
+  if (figuresIn(words).length > 0) return characters;
+  return [...words, ...figures]
+    .sort((a, b) => a.position - b.position)
+    .filter(({ text }, index, all) => text !== ' ' || all[index - 1]?.text !== ' ');
 }

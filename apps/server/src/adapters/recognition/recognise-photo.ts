@@ -9,6 +9,7 @@ import {
 } from '@tandem/core/reading';
 import type { DecodedCharacter } from './decode-steps';
 import { findStrips } from './find-strips';
+import { fitToInk } from './fit-to-ink';
 import type { Models } from './models';
 import { isUpsideDown, uprightRotation } from './orientation';
 import { findOutline } from './page-outline';
@@ -24,6 +25,8 @@ const MOST_LINES = 160;
 const LEGIBLE = 0.8;
 /** A strip is cut a little taller than the line that it holds. */
 const LINE_SHARE = 0.9;
+/** Darkens blurred strokes far more than it lightens, since a halo reads as a gap in a letter. */
+const SHARPENING = { sigma: 3, m1: 2.5, m2: 2.5, y2: 15, y3: 60 };
 
 export interface Recognition {
   page: RecognisedPage;
@@ -86,12 +89,10 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
   const rotation = uprightRotation(angle);
   const firstLook = new Map<Strip, DecodedCharacter[]>();
   const read: StripReader = async (strip) => {
-    const characters = await readStrip(picture, strip, models);
+    const characters = await readStrip(picture, fitToInk(picture, strip), models);
     firstLook.set(strip, characters);
     return characters;
   };
-  const reread: StripReader = (strip) =>
-    rereadWords(picture, strip, firstLook.get(strip) ?? [], models);
   // sharp makes the preview on a thread of its own while the lines are read.
   const [preview, lines] = await Promise.all([
     toPicture(
@@ -113,6 +114,11 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     page,
     rotation,
     corners: findOutline(preview, text, uprightAngle(angle, rotation)),
-    lookAgain: async () => ({ ...page, lines: await readLines(picture, strips, rotation, reread) }),
+    async lookAgain() {
+      const sharper = await toPicture(editPicture(picture).sharpen(SHARPENING));
+      const reread: StripReader = (strip) =>
+        rereadWords(sharper, fitToInk(sharper, strip), firstLook.get(strip) ?? [], models);
+      return { ...page, lines: await readLines(picture, strips, rotation, reread) };
+    },
   };
 }
