@@ -54,6 +54,8 @@ const faintCharacter: Check = (date, { isBlurry }) => {
   );
 };
 
+export const isLegible: Check = (date, evidence) => !date.mended && !faintCharacter(date, evidence);
+
 const touchesGlare: Check = (date, { page }) => {
   const reach = grown(boxInPhoto(date), 0.8 * date.passage.lineHeight, 0);
   return page.glare.some((patch) => intersects(patch, reach));
@@ -206,7 +208,7 @@ const unknownSubject: Check = ({ role, captions: [caption] }) =>
   hasUnknownWords(caption);
 
 const CHECKS = {
-  faintCharacter,
+  illegible: (date, evidence) => !isLegible(date, evidence),
   touchesGlare,
   touchesFrame,
   mayBeCovered,
@@ -221,7 +223,6 @@ const CHECKS = {
   passedBesideGlare,
   unknownHeading,
   unknownSubject,
-  mendedDigits: (date) => date.mended,
   contestedLabel: (date) => date.contested,
   twoMeanings: (date) => date.alternatives.length > 0 || date.againstOrder,
 } satisfies Record<string, Check>;

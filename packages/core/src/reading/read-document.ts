@@ -2,6 +2,7 @@ import type { DateChoice, PhotoBox, PhotoProblem, Reading } from '../api/reading
 import type { IsoDate } from '../dates';
 import { findNumber } from './document-number';
 import { findType } from './document-type';
+import { isLegible } from './doubts';
 import { findExpiry, guessExpiry } from './expiry';
 import { bottomOf, grown, rightOf } from './geometry';
 import { showsNoExpiry } from './missing-values';
@@ -12,7 +13,10 @@ import { boxInPhoto, toPassages, type Excerpt } from './passages';
 import { photoProblems } from './photo-problems';
 import type { RecognisedPage } from './recognised-page';
 
-export type PageReading = Omit<Reading, 'rotation' | 'corners' | 'size'>;
+export interface PageReading extends Omit<Reading, 'rotation' | 'corners' | 'size'> {
+  /** Every date on the page whose characters are beyond doubt, whatever it is the date of. */
+  legibleDates: IsoDate[];
+}
 
 function fractionsOf(excerpt: Excerpt, page: RecognisedPage): PhotoBox {
   const { lineHeight } = excerpt.passage;
@@ -44,6 +48,7 @@ const UNREAD: PageReading = {
   noExpiry: false,
   choices: [],
   problems: [],
+  legibleDates: [],
 };
 
 /** Chooses a document's type, number and expiry date from the text that was recognised on it. */
@@ -74,6 +79,7 @@ export function readDocument(page: RecognisedPage, today: IsoDate): PageReading 
     sure,
     noExpiry,
     choices: choicesOf(offers, page),
+    legibleDates: dates.filter((one) => isLegible(one, evidence)).map(({ date }) => date),
     // A photo that gave everything needs no retake, however it looks.
     problems: sure && number ? [] : [...new Set([...cutOff, ...problems])],
   };

@@ -26,3 +26,11 @@ it('keeps the first reading when the second is unsure, or of another date or typ
   expect(betterReading(faint, clear)).toEqual(faint);
   expect(betterReading(garbled, policy)).toEqual(garbled);
 });
+
+it('only offers a date whose digits the first look could not make out', () => {
+  const faint = licence('Vld ntl        14.03.2029', { faint: '14.03.2029' });
+  for (const first of [faint, licence('Valid until    14.3x.202')]) {
+    const reading = betterReading(first, clear);
+    expect(reading).toMatchObject({ sure: false, choices: [{ date: '2029-03-14' }] });
+  }
+});

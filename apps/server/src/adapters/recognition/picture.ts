@@ -23,6 +23,11 @@ export function decodePicture(image: Uint8Array): Promise<Picture> {
   return toPicture(openPhoto(image).toColourspace('srgb'));
 }
 
+/** Darkens blurred strokes far more than it lightens, since a halo reads as a gap in a letter. */
+export function sharpened(picture: Picture): Promise<Picture> {
+  return toPicture(editPicture(picture).sharpen({ sigma: 3, m1: 2.5, m2: 2.5, y2: 5, y3: 60 }));
+}
+
 /** Writes the colour at a place between pixels into `colour`. Beyond the edge, the edge repeats. */
 export function sampleColour(picture: Picture, x: number, y: number, colour: Float32Array): void {
   const { pixels, width, height } = picture;

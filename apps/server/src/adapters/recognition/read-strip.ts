@@ -5,20 +5,22 @@ import type { Models } from './models';
 import type { Picture } from './picture';
 import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
-/** How a strip is shown to the recogniser. Time grows with the stretch, so at first it gets none. */
+/** How a strip is shown to the recogniser. Time grows with the stretch, so it starts narrow. */
 interface Cut {
   stretch: number;
   heightShare: number;
 }
 
-const QUICK: Cut = { stretch: 1, heightShare: 1 };
-const WIDE: Cut = { stretch: 1.4, heightShare: 1 };
-const FURTHER_CUTS: Cut[] = [WIDE, { stretch: 1.3, heightShare: 1.25 }];
+const QUICK: Cut = { stretch: 0.9, heightShare: 1 };
+const FURTHER_CUTS: Cut[] = [
+  { stretch: 1.25, heightShare: 1 },
+  { stretch: 1.3, heightShare: 1.25 },
+];
 const WIDTH_STEP = 16;
 const WIDEST = 2400;
 const LEAST_DIGITS = 3;
 const SETTLED = 0.9;
-const BEYOND_DOUBT = 0.995;
+const BEYOND_DOUBT = 0.985;
 /** Words with digits in them, and up to three words between, as in "4 de mayo de 2028". */
 const FIGURES = /\S*\d\S*(?:(?: \S+){0,3} \S*\d\S*)*/g;
 /** No digit can be missing from this. */
@@ -72,28 +74,4 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models) 
     characters.splice(start, text.length, ...consensus(readings, reach));
   }
   return characters;
-}
-
-/**
- * Reads a line's words again, wider, since narrow print loses letters at first. Its figures stay
- * as they are: a doubtful digit must not get a second chance to look certain.
- */
-export async function rereadWords(
-  picture: Picture,
-  strip: Strip,
-  characters: DecodedCharacter[],
-  models: Models,
-) {
-  const runs = figuresIn(characters);
-  const figures = runs.flatMap(({ start, end }) =>
-    characters.slice(Math.max(0, start - 1), end + 1),
-  );
-  if (figures.length >= characters.length) return characters;
-  const words = (await readCut(picture, strip, WIDE, models)).filter(({ position }) =>
-    runs.every(({ from, to }) => position < from || position > to),
-  );
-  if (figuresIn(words).length > 0) return characters;
-  return [...words, ...figures]
-    .sort((a, b) => a.position - b.position)
-    .filter(({ text }, index, all) => text !== ' ' || all[index - 1]?.text !== ' ');
 }

@@ -7,7 +7,6 @@ import {
   type RecognisedLine,
   type RecognisedPage,
 } from '@tandem/core/reading';
-import type { DecodedCharacter } from './decode-steps';
 import { findStrips } from './find-strips';
 import { fitToInk } from './fit-to-ink';
 import type { Models } from './models';
@@ -15,7 +14,7 @@ import { isUpsideDown, uprightRotation } from './orientation';
 import { findOutline } from './page-outline';
 import { editPicture, rotatePoint, toPicture, type Picture } from './picture';
 import { findGlare, isEndCovered, measureLight, paperLevel } from './quality';
-import { readStrip, rereadWords } from './read-strip';
+import { readStrip } from './read-strip';
 import { pointOn, reversed, type Strip } from './strip';
 
 /** Light, glare and the page's outline are judged on a copy of this size. */
@@ -25,28 +24,23 @@ const MOST_LINES = 160;
 const LEGIBLE = 0.8;
 /** A strip is cut a little taller than the line that it holds. */
 const LINE_SHARE = 0.9;
-/** Darkens blurred strokes far more than it lightens, since a halo reads as a gap in a letter. */
-const SHARPENING = { sigma: 3, m1: 2.5, m2: 2.5, y2: 15, y3: 60 };
 
 export interface Recognition {
   page: RecognisedPage;
   rotation: Rotation;
   corners: PageCorners | null;
-  /** The same page with its words read more carefully, which takes about as long again. */
-  lookAgain: () => Promise<RecognisedPage>;
 }
-
-type StripReader = (strip: Strip) => Promise<DecodedCharacter[]>;
 
 function uprightAngle(angle: number, rotation: Rotation): number {
   const turnedAngle = angle + (rotation * Math.PI) / 180;
   return Math.atan2(Math.sin(turnedAngle), Math.cos(turnedAngle));
 }
 
-async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, read: StripReader) {
+async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, models: Models) {
   const lines: RecognisedLine[] = [];
   for (const strip of strips) {
-    const characters = (await read(strip)).map(({ position, ...character }) => ({
+    const read = await readStrip(picture, fitToInk(picture, strip), models);
+    const characters = read.map(({ position, ...character }) => ({
       ...character,
       ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
     }));
@@ -87,18 +81,12 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     .toSorted((a, b) => b.height - a.height)
     .slice(0, MOST_LINES);
   const rotation = uprightRotation(angle);
-  const firstLook = new Map<Strip, DecodedCharacter[]>();
-  const read: StripReader = async (strip) => {
-    const characters = await readStrip(picture, fitToInk(picture, strip), models);
-    firstLook.set(strip, characters);
-    return characters;
-  };
   // sharp makes the preview on a thread of its own while the lines are read.
   const [preview, lines] = await Promise.all([
     toPicture(
       editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
     ),
-    readLines(picture, strips, rotation, read),
+    readLines(picture, strips, rotation, models),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;
@@ -114,11 +102,5 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     page,
     rotation,
     corners: findOutline(preview, text, uprightAngle(angle, rotation)),
-    async lookAgain() {
-      const sharper = await toPicture(editPicture(picture).sharpen(SHARPENING));
-      const reread: StripReader = (strip) =>
-        rereadWords(sharper, fitToInk(sharper, strip), firstLook.get(strip) ?? [], models);
-      return { ...page, lines: await readLines(picture, strips, rotation, reread) };
-    },
   };
 }

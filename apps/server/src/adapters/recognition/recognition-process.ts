@@ -4,7 +4,7 @@ import type { IsoDate } from '@tandem/core/dates';
 import { betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
 import type { Job, Outcome } from './jobs';
 import { loadModels, type Models } from './models';
-import { decodePicture, type Picture } from './picture';
+import { decodePicture, sharpened, type Picture } from './picture';
 import { recognisePhoto } from './recognise-photo';
 import { straightenPhoto } from './straighten-photo';
 
@@ -15,12 +15,15 @@ let models: Promise<Models> | undefined;
 
 async function readPicture(picture: Picture, today: IsoDate): Promise<Reading> {
   models ??= loadModels();
-  const { page, rotation, corners, lookAgain } = await recognisePhoto(picture, await models);
-  const first = readDocument(page, today);
-  const best = deservesSecondLook(first)
-    ? betterReading(first, readDocument(await lookAgain(), today))
-    : first;
-  return { ...best, rotation, corners, size: { width: page.width, height: page.height } };
+  const { page, ...framing } = await recognisePhoto(picture, await models);
+  let reading = readDocument(page, today);
+  if (deservesSecondLook(reading)) {
+    // Only the text is taken, since sharpening would hide blur and invent glare.
+    const { lines } = (await recognisePhoto(await sharpened(picture), await models)).page;
+    reading = betterReading(reading, readDocument({ ...page, lines }, today));
+  }
+  const { legibleDates, ...fields } = reading;
+  return { ...fields, ...framing, size: { width: page.width, height: page.height } };
 }
 
 async function work(job: Job): Promise<Outcome> {
