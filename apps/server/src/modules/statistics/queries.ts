@@ -1,4 +1,4 @@
-import { and, between, count, eq, max, min, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, max, min, sql, sum, type SQL } from 'drizzle-orm';
 import type { PassengerSource } from '@tandem/core/api/flights';
 import { localDate, type DateRange } from '@tandem/core/dates';
 import { FORMER_PILOT } from '@tandem/core/operators';
@@ -52,27 +52,35 @@ export function sumByDay({ db }: Call, scope: Scope, period: DateRange) {
     .groupBy(flights.localDate);
 }
 
-/** Sums by day, by source and by pilot, in one pass over the period's flights. */
-export async function sumPeriod(call: Call, scope: Scope, period: DateRange) {
+export async function sumBySourceAndPilot(call: Call, scope: Scope, period: DateRange) {
   const { operatorId } = scope;
   const names = operatorId ? await memberNames(call, operatorId) : undefined;
-  const groups = [flights.localDate, flights.passengerSource, ...(names ? [flights.pilotId] : [])];
-  const rows = await call.db
+  // A plain grouping first: PostgreSQL runs that in parallel, and grouping sets it does not.
+  const pairs = call.db
     .select({
-      date: sql<string | null>`${flights.localDate}::text`,
-      source: sql<PassengerSource | null>`${flights.passengerSource}`,
-      pilotId: names ? flights.pilotId : sql<null>`null`,
-      sums: tally(scope),
+      source: flights.passengerSource,
+      pilotId: flights.pilotId,
+      flights: count().as('flown'),
+      revenue: sum(scope.revenue).as('revenue'),
     })
     .from(flights)
     .where(within(scope, period))
-    .groupBy(sql`grouping sets ${groups}`);
+    .groupBy(flights.passengerSource, flights.pilotId)
+    .as('pairs');
+  const rows = await call.db
+    .select({
+      source: sql<PassengerSource | null>`${pairs.source}`,
+      pilotId: pairs.pilotId,
+      flights: sum(pairs.flights).mapWith(Number),
+      revenue: sql<string>`${sum(pairs.revenue)}`,
+    })
+    .from(pairs)
+    .groupBy(sql`grouping sets ${[pairs.source, pairs.pilotId]}`);
 
   return {
-    days: rows.flatMap(({ date, sums }) => (date ? { date, ...sums } : [])),
-    sources: rows.flatMap(({ source, sums }) => (source ? { source, ...sums } : [])),
-    pilots: rows.flatMap(({ date, source, pilotId, sums }) =>
-      date || source ? [] : { pilotId, name: names?.get(pilotId ?? '') ?? FORMER_PILOT, ...sums },
+    sources: rows.flatMap(({ source, pilotId, ...sums }) => (source ? { source, ...sums } : [])),
+    pilots: rows.flatMap(({ source, ...sums }) =>
+      names && !source ? { ...sums, name: names.get(sums.pilotId ?? '') ?? FORMER_PILOT } : [],
     ),
   };
 }

@@ -2,7 +2,7 @@ import { statisticsApi } from '@tandem/core/api/statistics';
 import { localDate } from '@tandem/core/dates';
 import { previousPeriod, summarise } from '@tandem/core/statistics';
 import type { Api } from '../../http/api';
-import { closePeriod, scopeOf, sumByDay, sumPeriod } from './queries';
+import { closePeriod, scopeOf, sumByDay, sumBySourceAndPilot } from './queries';
 
 export function statisticsRoutes(api: Api): void {
   api.serve(statisticsApi.get, async (call) => {
@@ -11,7 +11,8 @@ export function statisticsRoutes(api: Api): void {
     const today = localDate(call.now, call.caller.profile.timezone);
     const previous = previousPeriod(period, call.query.soFar ? today : undefined);
     return summarise(period, {
-      ...(await sumPeriod(call, scope, period)),
+      ...(await sumBySourceAndPilot(call, scope, period)),
+      days: await sumByDay(call, scope, period),
       previousPeriod: previous,
       previousDays: await sumByDay(call, scope, previous),
     });
