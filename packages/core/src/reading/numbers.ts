@@ -15,7 +15,8 @@ export function quantile(values: readonly number[], share: number): number {
 export const median = (values: readonly number[]) => quantile(values, 0.5);
 
 export function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
+  // Runs for every pixel, where Math.min and Math.max take several times as long.
+  return value < least ? least : value > most ? most : value;
 }
 
 /** The first item with the lowest cost. */

@@ -9,6 +9,7 @@ import {
   type NodeProto,
   type TensorProto,
 } from 'onnx-buf';
+import { sum } from '@tandem/core/reading';
 
 /** A layer as PP-OCRv4 was exported: a convolution, `a·x + b`, a hard swish, then `c·x + d`. */
 const LAYER = ['Conv', 'Mul', 'Add', 'Add', 'Clip', 'Mul', 'Div', 'Mul', 'Add'];
@@ -39,7 +40,22 @@ function scaling(
   });
 }
 
-function fuseLayer(graph: GraphProto, steps: NodeProto[], constants: Map<string, TensorProto>) {
+/** A 1 × 1 convolution has no padding, so it can itself apply the `factor·x + offset` before it. */
+function absorb([weights, bias]: TensorProto[], [factor, offset]: [number, number]): boolean {
+  if (!weights || !bias || weights.dims[2] !== 1n || weights.dims[3] !== 1n) return false;
+  const [values, inputs] = [floatsOf(weights), Number(weights.dims[1])];
+  const rowSum = (row: number) => sum([...values.subarray(row * inputs, (row + 1) * inputs)]);
+  bias.rawData = bytesOf(floatsOf(bias).map((value, row) => value + offset * rowSum(row)));
+  weights.rawData = bytesOf(values.map((weight) => weight * factor));
+  return true;
+}
+
+function fuseLayer(
+  graph: GraphProto,
+  steps: NodeProto[],
+  constants: Map<string, TensorProto>,
+  later: NodeProto[],
+) {
   const [weights, bias, a, b] = steps.slice(0, 3).flatMap(constantsOf);
   const [c, d] = steps.slice(-2).flatMap(constantsOf);
   const [convolution, result] = [steps[0], steps.at(-1)?.output[0]];
@@ -55,6 +71,10 @@ function fuseLayer(graph: GraphProto, steps: NodeProto[], constants: Map<string,
 
   const [x = '', channels = 0n] = [convolution.output[0], weights.dims[0]];
   const [copy, gate, swish] = [`${x}.copy`, `${x}.gate`, `${x}.swish`];
+  const last: [number, number] = [scalar(c), scalar(d)];
+  const [next, ...otherReaders] = later.filter(({ input }) => input.includes(result));
+  const isAbsorbed =
+    next?.opType === 'Conv' && otherReaders.length === 0 && absorb(constantsOf(next), last);
   return [
     convolution,
     // The runtime merges a hard sigmoid only into a convolution that nothing else reads.
@@ -68,14 +88,14 @@ function fuseLayer(graph: GraphProto, steps: NodeProto[], constants: Map<string,
         { name: 'beta', type: AttributeType.FLOAT, f: 1 / 2 },
       ],
     }),
-    node({ opType: 'Mul', input: [x, gate], output: [swish] }),
-    scaling(graph, { from: swish, to: result, channels }, [scalar(c), scalar(d)]),
+    node({ opType: 'Mul', input: [x, gate], output: [isAbsorbed ? result : swish] }),
+    ...(isAbsorbed ? [] : [scaling(graph, { from: swish, to: result, channels }, last)]),
   ];
 }
 
 /**
  * Gives an ONNX model that computes the same in about three quarters of the time. As exported, each
- * layer goes over its values eight more times after the convolution, and here three times.
+ * layer goes over its values eight more times after the convolution, and here two or three.
  */
 export function fuseLayers(file: Uint8Array): Uint8Array {
   const model = fromBinary(ModelProtoSchema, file);
@@ -92,7 +112,7 @@ export function fuseLayers(file: Uint8Array): Uint8Array {
   while (waiting.length > 0) {
     const isLayer = LAYER.every((opType, step) => waiting[step]?.opType === opType);
     const steps = waiting.splice(0, isLayer ? LAYER.length : 1);
-    graph.node.push(...(isLayer ? fuseLayer(graph, steps, constants) : steps));
+    graph.node.push(...(isLayer ? fuseLayer(graph, steps, constants, waiting) : steps));
   }
   return toBinary(ModelProtoSchema, model);
 }

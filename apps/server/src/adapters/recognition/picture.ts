@@ -28,21 +28,32 @@ export function sharpened(picture: Picture): Promise<Picture> {
   return toPicture(editPicture(picture).sharpen({ sigma: 3, m1: 2.5, m2: 2.5, y2: 5, y3: 60 }));
 }
 
-/** Writes the colour at a place between pixels into `colour`. Beyond the edge, the edge repeats. */
-export function sampleColour(picture: Picture, x: number, y: number, colour: Float32Array): void {
+/**
+ * Writes the colour at a place between pixels into `colour`: red at `at`, and green and blue each
+ * a `step` further. Beyond the edge, the edge repeats.
+ */
+export function sampleColour(
+  picture: Picture,
+  x: number,
+  y: number,
+  colour: Float32Array,
+  at = 0,
+  step = 1,
+): void {
   const { pixels, width, height } = picture;
-  const column = clamp(x, 0, width - 1.001);
-  const row = clamp(y, 0, height - 1.001);
-  const across = column - (column | 0);
-  const down = row - (row | 0);
-  const upper = ((row | 0) * width + (column | 0)) * 3;
+  // In 256ths of a pixel, which keeps the arithmetic whole.
+  const column = (clamp(x, 0, width - 1.001) * 256) | 0;
+  const row = (clamp(y, 0, height - 1.001) * 256) | 0;
+  const across = column & 255;
+  const down = row & 255;
+  const upper = ((row >> 8) * width + (column >> 8)) * 3;
   const lower = upper + width * 3;
   for (let channel = 0; channel < 3; channel++) {
-    const topLeft = pixels[upper + channel] ?? 0;
-    const bottomLeft = pixels[lower + channel] ?? 0;
-    const top = topLeft + ((pixels[upper + 3 + channel] ?? 0) - topLeft) * across;
-    const bottom = bottomLeft + ((pixels[lower + 3 + channel] ?? 0) - bottomLeft) * across;
-    colour[channel] = top + (bottom - top) * down;
+    const top =
+      (pixels[upper + channel] ?? 0) * (256 - across) + (pixels[upper + 3 + channel] ?? 0) * across;
+    const bottom =
+      (pixels[lower + channel] ?? 0) * (256 - across) + (pixels[lower + 3 + channel] ?? 0) * across;
+    colour[at + channel * step] = (top * (256 - down) + bottom * down) / 65_536;
   }
 }
 

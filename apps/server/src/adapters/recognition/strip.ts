@@ -58,16 +58,20 @@ function levelRange(levels: Float32Array): [darkest: number, lightest: number] {
 export function cutStrip(picture: Picture, strip: Strip, width: number): Grid {
   const plane = STRIP_HEIGHT * width;
   const values = new Float32Array(3 * plane);
-  const colour = new Float32Array(3);
   const down = turned({ x: 0, y: strip.height / STRIP_HEIGHT }, strip.angle);
   for (let column = 0; column < width; column++) {
     const middle = pointOn(strip, ((column + 0.5) / width - 0.5) * strip.length);
     for (let row = 0; row < STRIP_HEIGHT; row++) {
       const steps = row + 0.5 - STRIP_HEIGHT / 2;
-      sampleColour(picture, middle.x + down.x * steps, middle.y + down.y * steps, colour);
-      for (let channel = 0; channel < 3; channel++) {
-        values[(2 - channel) * plane + row * width + column] = colour[channel] ?? 0;
-      }
+      const red = 2 * plane + row * width + column;
+      sampleColour(
+        picture,
+        middle.x + down.x * steps,
+        middle.y + down.y * steps,
+        values,
+        red,
+        -plane,
+      );
     }
   }
   const [darkest, lightest] = levelRange(values);

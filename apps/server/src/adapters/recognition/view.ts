@@ -72,7 +72,6 @@ export async function drawView(picture: Picture, view: View): Promise<Grid> {
   const [width, height] = [padded(view.area.width), padded(view.area.height)];
   const plane = width * height;
   const values = new Float32Array(3 * plane);
-  const colour = new Float32Array(3);
   const across = turned({ x: 1, y: 0 }, view.angle);
   for (let row = 0; row < height; row++) {
     const start = turned(
@@ -80,11 +79,18 @@ export async function drawView(picture: Picture, view: View): Promise<Grid> {
       view.angle,
     );
     for (let column = 0; column < width; column++) {
-      sampleColour(source, start.x + across.x * column, start.y + across.y * column, colour);
-      for (let channel = 0; channel < 3; channel++) {
-        values[(2 - channel) * plane + row * width + column] = (colour[channel] ?? 0) / 127.5 - 1;
-      }
+      const red = 2 * plane + row * width + column;
+      sampleColour(
+        source,
+        start.x + across.x * column,
+        start.y + across.y * column,
+        values,
+        red,
+        -plane,
+      );
     }
   }
+  for (let index = 0; index < values.length; index++)
+    values[index] = (values[index] ?? 0) / 127.5 - 1;
   return { values, shape: [1, 3, height, width] };
 }
