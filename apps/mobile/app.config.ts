@@ -1,11 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
-import type * as Tokens from './src/theme/tokens';
+import type * as Tokens from './src/theme/look/tokens';
 
 // Expo compiles this file alone, not what it imports.
 const { skins }: typeof Tokens = requireTypeScript(
-  './src/theme/tokens.ts',
+  './src/theme/look/tokens.ts',
   require.resolve('./package.json'),
 );
 

@@ -1,7 +1,7 @@
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['<rootDir>/src/testing/setup.js'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/patience.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/wait-timeout.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   // The first test on a cold cache compiles React Native.
   testTimeout: 120_000,
@@ -14,7 +14,7 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@shopify/flash-list|nayuki-qr-code-generator|any-ascii|iso-8859-2))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@shopify/flash-list|nayuki-qr-code-generator|any-ascii|p-limit|yocto-queue|iso-8859-2))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -2,7 +2,7 @@ import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
-import { columnWidth, fonts, radii, skins, typeScale } from './src/theme/tokens';
+import { columnWidth, fonts, radii, skins, typeScale } from './src/theme/look/tokens';
 
 function mapValues<From, To>(record: Record<string, From>, map: (from: From, key: string) => To) {
   return Object.fromEntries(Object.entries(record).map(([key, from]) => [key, map(from, key)]));

@@ -2,8 +2,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { mark } from '../src/theme/mark';
-import { skins } from '../src/theme/tokens';
+import { mark } from '../src/theme/look/mark';
+import { skins } from '../src/theme/look/tokens';
 
 interface Picture {
   pixels: number;

@@ -1,7 +1,7 @@
 import type { Client } from '@tandem/core/api/client';
 import type { Endpoint } from '@tandem/core/api/endpoint';
 import { isApiError, needsPlan } from '@tandem/core/api/errors';
-import type { LocalImage } from '@/adapters/http';
+import type { LocalImage } from '@/adapters/network/http';
 import { queryClient } from './cache';
 import { callInBackground } from './client';
 import { openPaywall } from './plan';

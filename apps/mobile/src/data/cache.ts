@@ -4,7 +4,7 @@ import {
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
 import { type InfiniteData, QueryClient } from '@tanstack/react-query';
-import { accountStorage, accountStorageNames } from '@/adapters/storage';
+import { accountStorage, accountStorageNames } from '@/adapters/storage/storage';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'cache/query';

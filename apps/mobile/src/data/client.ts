@@ -1,6 +1,6 @@
 import { type Client, createClient } from '@tandem/core/api/client';
 import { ApiError } from '@tandem/core/api/errors';
-import { type LocalImage, sendRequest } from '@/adapters/http';
+import { type LocalImage, sendRequest } from '@/adapters/network/http';
 import { useAccount } from './account';
 import { accountIdOf, endSignIn } from './ending';
 

@@ -1,6 +1,6 @@
 import { localDate, MINUTE_MS } from '@tandem/core/dates';
 import { useSyncExternalStore } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
+import { onReconnectOrForeground } from '@/adapters/network/network';
 import { useAccount, useProfile } from './account';
 
 /** The time by the server's clock, since a phone's may be wrong. */

@@ -1,6 +1,6 @@
-import { forgetSharedFiles } from '@/adapters/files';
-import { clearAccountStorage } from '@/adapters/storage';
-import { storedToken } from '@/adapters/token';
+import { forgetSharedFiles } from '@/adapters/files/files';
+import { clearAccountStorage } from '@/adapters/storage/storage';
+import { storedToken } from '@/adapters/storage/token';
 import { jwtDecode } from 'jwt-decode';
 import { type Ending, useAccount } from './account';
 import { queryClient } from './cache';

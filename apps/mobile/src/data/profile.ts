@@ -1,6 +1,6 @@
 import { type Profile, profileApi } from '@tandem/core/api/profile';
 import type { z } from 'zod';
-import { accountStorage } from '@/adapters/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { useAccount } from './account';
 import { callInBackground } from './client';
 

@@ -4,8 +4,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { z } from 'zod';
-import { sendRequest } from '@/adapters/http';
-import { accountStorageNames } from '@/adapters/storage';
+import { sendRequest } from '@/adapters/network/http';
+import { accountStorageNames } from '@/adapters/storage/storage';
 import { json, sampleProfile, tokenFor } from '@/testing/account';
 import { useAccount } from './account';
 import { call } from './api';
@@ -13,7 +13,7 @@ import { queryClient } from './cache';
 import { callInBackground } from './client';
 import { usePagedApi } from './queries';
 
-jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
+jest.mock('@/adapters/network/http', () => ({ sendRequest: jest.fn() }));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 const list = endpoint({

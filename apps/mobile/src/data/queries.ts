@@ -2,7 +2,7 @@ import type { CallArguments, CallInput, CallResult } from '@tandem/core/api/clie
 import type { Endpoint, Page } from '@tandem/core/api/endpoint';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { LocalImage } from '@/adapters/http';
+import type { LocalImage } from '@/adapters/network/http';
 import { useProfile } from './account';
 import { persisterFor, queryClient } from './cache';
 import { callInBackground } from './client';

@@ -1,17 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@tandem/core/api/errors';
 import { profileApi } from '@tandem/core/api/profile';
-import { sendRequest } from '@/adapters/http';
-import { accountStorage, accountStorageNames } from '@/adapters/storage';
-import { storedToken } from '@/adapters/token';
+import { sendRequest } from '@/adapters/network/http';
+import { accountStorage, accountStorageNames } from '@/adapters/storage/storage';
+import { storedToken } from '@/adapters/storage/token';
 import { json, sampleProfile, tokenFor } from '@/testing/account';
 import { useAccount } from './account';
 import { callInBackground } from './client';
 import { endSignIn, onSignInEnd } from './ending';
 import { keepSignInFresh, restoreSignIn, signIn } from './sign-in';
 
-jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
-jest.mock('@/adapters/token', () => jest.requireActual('@/testing/account').keychainInMemory());
+jest.mock('@/adapters/network/http', () => ({ sendRequest: jest.fn() }));
+jest.mock('@/adapters/storage/token', () =>
+  jest.requireActual('@/testing/account').keychainInMemory(),
+);
 
 async function signInAs(id, expiresAt = undefined) {
   const jwt = tokenFor(id, expiresAt);

@@ -3,7 +3,7 @@ import { signInApi } from '@tandem/core/api/sign-in';
 import { DAY_MS } from '@tandem/core/dates';
 import { jwtDecode } from 'jwt-decode';
 import type { z } from 'zod';
-import { storedToken } from '@/adapters/token';
+import { storedToken } from '@/adapters/storage/token';
 import { useAccount } from './account';
 import { callInBackground } from './client';
 import { now } from './clock';

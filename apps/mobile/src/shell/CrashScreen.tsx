@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { View } from 'react-native';
-import { Empty } from '@/theme/Empty';
-import { SkinScope } from '@/theme/skin';
+import { Empty } from '@/theme/feedback/Empty';
+import { SkinScope } from '@/theme/look/skin';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { Button } from '@/theme/Button';
-import { Empty } from '@/theme/Empty';
-import { Screen } from '@/theme/Screen';
+import { Button } from '@/theme/controls/Button';
+import { Empty } from '@/theme/feedback/Empty';
+import { Screen } from '@/theme/layout/Screen';
 
 export function NotFoundScreen() {
   return (

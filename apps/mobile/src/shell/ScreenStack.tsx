@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useColours } from '@/theme/skin';
+import { useColours } from '@/theme/look/skin';
 
 export function ScreenStack() {
   const { page } = useColours();

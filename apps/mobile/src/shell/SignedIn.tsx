@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
+import { onReconnectOrForeground } from '@/adapters/network/network';
 import { useAccount } from '@/data/account';
 import { refresh } from '@/data/api';
 import { persisterFor } from '@/data/cache';

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
+import { onReconnectOrForeground } from '@/adapters/network/network';
 import { useAccount } from '@/data/account';
 import { restoreSignIn } from '@/data/sign-in';
-import { Loaded } from '@/theme/Loaded';
+import { Loaded } from '@/theme/feedback/Loaded';
 
 /** Holds the screens back until it is known who, if anyone, is signed in. */
 export function StartUp({ children }: { children: ReactNode }) {

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { useColours, useChosenSkin, useActiveSkin } from '@/theme/skin';
+import { useColours, useChosenSkin, useActiveSkin } from '@/theme/look/skin';
 
 /** Dresses what the system draws (bars, dialogs, pickers) in the chosen skin. */
 export function SystemSkin() {

@@ -2,13 +2,17 @@ import { ApiError } from '@tandem/core/api/errors';
 import { userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import { sendRequest } from '@/adapters/http';
+import { sendRequest } from '@/adapters/network/http';
 import { json, sampleProfile, tokenFor } from '@/testing/account';
 
 // The browser tests never load a `.native` file. This runs the real routes with them.
-jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
-jest.mock('@/adapters/token', () => jest.requireActual('@/testing/account').keychainInMemory());
-jest.mock('@/adapters/notifications', () => jest.requireActual('@/adapters/notifications.web'));
+jest.mock('@/adapters/network/http', () => ({ sendRequest: jest.fn() }));
+jest.mock('@/adapters/storage/token', () =>
+  jest.requireActual('@/testing/account').keychainInMemory(),
+);
+jest.mock('@/adapters/notifications/notifications', () =>
+  jest.requireActual('@/adapters/notifications/notifications.web'),
+);
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-vision-camera', () => ({}));

@@ -1,4 +1,4 @@
-import { takingTurns } from '../turns';
+import pLimit from 'p-limit';
 import { createMirrorStorage } from './mirror-storage';
 import { EMPTY_MIRROR, withConfirmed, type Confirmed, type Mirror } from './mirror';
 import { STORAGE_VERSION, type SyncPorts } from './ports';
@@ -27,12 +27,12 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
   const { storage, clock, newId } = ports;
   const mirrorStorage = createMirrorStorage(ports);
   let held: Held = { mirror: EMPTY_MIRROR, writes: [] };
-  const inTurn = takingTurns();
+  const oneAtATime = pLimit(1);
   let closed = false;
 
   /** One change at a time. Screens see it only once storage has it. */
   function change(work: () => Promise<Partial<Held>>): Promise<void> {
-    return inTurn(async () => {
+    return oneAtATime(async () => {
       if (closed) throw new Error('The sign-in that owned this queue has ended');
       held = { ...held, ...(await work()) };
       onChange(held);
@@ -137,7 +137,7 @@ export function createStore(ports: SyncPorts, onChange: (held: Held) => void) {
     /** Once this settles, storage is never touched again. */
     close() {
       closed = true;
-      return inTurn(async () => undefined);
+      return oneAtATime(async () => undefined);
     },
   };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 import { exportAllData } from './export-all';
 
 export function ExportAllCard() {

@@ -5,13 +5,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { call } from '@/data/api';
 import { endSignIn } from '@/data/ending';
-import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
-import { confirm } from '@/theme/confirm';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { Button } from '@/theme/controls/Button';
+import { Card } from '@/theme/content/Card';
+import { confirm } from '@/theme/feedback/confirm';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 import { ExportAllCard } from './AccountActions';
 
 export function DeleteAccountScreen() {

@@ -2,7 +2,7 @@ import { accountApi } from '@tandem/core/api/account';
 import { localDate } from '@tandem/core/dates';
 import { logbookCsv } from '@tandem/core/flights';
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { shareFile } from '@/adapters/files';
+import { shareFile } from '@/adapters/files/files';
 import { currentProfile } from '@/data/account';
 import { call } from '@/data/api';
 import { now } from '@/data/clock';

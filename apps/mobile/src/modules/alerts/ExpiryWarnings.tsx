@@ -6,13 +6,13 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useToday } from '@/data/clock';
 import { DOCUMENT_ICONS, useDocuments } from '@/modules/documents';
-import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
-import { IconSquare } from '@/theme/Icon';
-import { Pill } from '@/theme/Pill';
-import { Text } from '@/theme/Text';
-import { usePress } from '@/theme/use-press';
-import { useRoom } from '@/theme/use-room';
+import { Button } from '@/theme/controls/Button';
+import { Card } from '@/theme/content/Card';
+import { IconSquare } from '@/theme/content/Icon';
+import { Pill } from '@/theme/content/Pill';
+import { Text } from '@/theme/content/Text';
+import { usePress } from '@/theme/controls/use-press';
+import { useRoom } from '@/theme/layout/use-room';
 import { useAlertSubjects } from './use-alert-subjects';
 
 /** A fleet can have dozens, which would push the rest of Today off the screen. */

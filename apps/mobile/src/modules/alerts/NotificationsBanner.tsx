@@ -1,6 +1,6 @@
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
-import { openSystemSettings } from '@/adapters/links';
-import { Notice } from '@/theme/Notice';
+import { openSystemSettings } from '@/adapters/system/links';
+import { Notice } from '@/theme/feedback/Notice';
 import { askForNotifications, useNotificationPermission } from './permission';
 
 const ACTIONS = {

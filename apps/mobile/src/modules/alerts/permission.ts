@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { NotificationPermission } from '@/adapters/notification-types';
-import { notifier } from '@/adapters/notifications';
-import { deviceStorage } from '@/adapters/storage';
+import type { NotificationPermission } from '@/adapters/notifications/types';
+import { notifier } from '@/adapters/notifications/notifications';
+import { deviceStorage } from '@/adapters/storage/storage';
 
 const asked = deviceStorage<boolean>('asked-for-notifications', 1);
 

@@ -1,9 +1,9 @@
 import { notificationSchedule, type PlannedNotification } from '@tandem/core/alerts';
-import { takingTurns } from '@tandem/core/turns';
 import { router } from 'expo-router';
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
-import { notifier } from '@/adapters/notifications';
+import { onReconnectOrForeground } from '@/adapters/network/network';
+import { notifier } from '@/adapters/notifications/notifications';
 import { useProfile } from '@/data/account';
 import { useClock } from '@/data/clock';
 import { onSignInEnd } from '@/data/ending';
@@ -11,11 +11,11 @@ import { useReviewReminder } from '@/modules/reviews';
 import { checkPermission, useNotificationPermission } from './permission';
 import { useAlertSubjects } from './use-alert-subjects';
 
-const inTurn = takingTurns();
+const oneAtATime = pLimit(1);
 
 onSignInEnd(async (_accountId, ending) => {
   // A pilot whose sign-in ran out unnoticed still needs to hear that a medical is expiring.
-  if (ending !== 'expired') await inTurn(async () => notifier?.clear());
+  if (ending !== 'expired') await oneAtATime(async () => notifier?.clear());
 });
 
 async function apply(planned: PlannedNotification[]) {
@@ -38,7 +38,7 @@ export function useAlertSchedule() {
     // Half a schedule would cancel the other half's alerts.
     if (!complete) return;
     const planned = JSON.parse(schedule) as PlannedNotification[];
-    const rebuild = () => void Promise.allSettled([inTurn(() => apply(planned))]);
+    const rebuild = () => void Promise.allSettled([oneAtATime(() => apply(planned))]);
     rebuild();
     return onReconnectOrForeground(rebuild);
   }, [schedule, complete, permission]);

@@ -4,9 +4,9 @@ import { ArchiveButton, useQueuedForm } from '@/modules/sync';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { AddressFields, BLANK_ADDRESS } from '@/theme/fields/AddressFields';
 import { TextField } from '@/theme/fields/TextField';
-import { FormSheet } from '@/theme/FormSheet';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { FormSheet } from '@/theme/layout/FormSheet';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 
 /** Adds an operator that does not use the app, or edits the given one. Both work offline. */
 export function ContactSheet({ contact, ...sheet }: AddingProps & { contact?: Contact }) {

@@ -5,11 +5,11 @@ import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useState } from 'react';
 import { withPlan } from '@/data/plan';
 import { archivedLast, archivePill, refreshLogbook, useLogbookQuery } from '@/modules/sync';
-import { Button } from '@/theme/Button';
-import { Empty } from '@/theme/Empty';
-import { ItemCard } from '@/theme/ItemCard';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { Button } from '@/theme/controls/Button';
+import { Empty } from '@/theme/feedback/Empty';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 import { ContactSheet } from './ContactSheet';
 
 function detailOf({ usualFee, address }: Contact) {

@@ -1,11 +1,11 @@
 import type { PilotDocument } from '@tandem/core/api/documents';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { type ComponentProps, useState } from 'react';
-import { openSystemSettings } from '@/adapters/links';
-import { Button } from '@/theme/Button';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { openSystemSettings } from '@/adapters/system/links';
+import { Button } from '@/theme/controls/Button';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 import { addToCalendar, shareCalendarFile } from './calendar';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {

@@ -2,9 +2,9 @@ import type { PilotDocument } from '@tandem/core/api/documents';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { useState } from 'react';
-import { ItemCard } from '@/theme/ItemCard';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
 import { chooseCalendar, entryOf, useCalendarRecord, writableCalendars } from './calendar';
 
 /** Says which calendar holds a document's event, and lets the pilot choose another. */

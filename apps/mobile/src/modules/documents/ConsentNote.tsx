@@ -3,10 +3,10 @@ import { formatDate, localDate } from '@tandem/core/dates';
 import { View } from 'react-native';
 import { useProfile } from '@/data/account';
 import { send } from '@/data/api';
-import { Button } from '@/theme/Button';
-import { confirm } from '@/theme/confirm';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import { confirm } from '@/theme/feedback/confirm';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 import { allDrafts, dropDraft } from './drafts';
 import { useMedicalConsent } from './use-documents';
 

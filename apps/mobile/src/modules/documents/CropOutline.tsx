@@ -3,8 +3,8 @@ import { withinPhoto } from '@tandem/core/documents';
 import { useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { PhotoSize } from '@/adapters/photos';
-import { useColours } from '@/theme/skin';
+import type { PhotoSize } from '@/adapters/camera/photos';
+import { useColours } from '@/theme/look/skin';
 
 const HANDLE = 56;
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { PhotoSize } from '@/adapters/photos';
+import type { PhotoSize } from '@/adapters/camera/photos';
 
 interface Props {
   /** Only its proportions count. */

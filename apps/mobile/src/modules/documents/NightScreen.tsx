@@ -4,11 +4,11 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Glyph, Icon } from '@/theme/Icon';
-import { IconButton } from '@/theme/IconButton';
-import { goBack } from '@/theme/navigation';
-import { Text } from '@/theme/Text';
-import { type PressHandler, usePress } from '@/theme/use-press';
+import { type Glyph, Icon } from '@/theme/content/Icon';
+import { IconButton } from '@/theme/controls/IconButton';
+import { goBack } from '@/theme/layout/navigation';
+import { Text } from '@/theme/content/Text';
+import { type PressHandler, usePress } from '@/theme/controls/use-press';
 
 interface Props {
   title: string;

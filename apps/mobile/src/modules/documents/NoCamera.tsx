@@ -1,10 +1,10 @@
 import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { ScrollView, View } from 'react-native';
-import { canOpenSystemSettings, openSystemSettings } from '@/adapters/links';
-import { Button } from '@/theme/Button';
-import { Icon } from '@/theme/Icon';
-import { Text } from '@/theme/Text';
-import type { PressHandler } from '@/theme/use-press';
+import { canOpenSystemSettings, openSystemSettings } from '@/adapters/system/links';
+import { Button } from '@/theme/controls/Button';
+import { Icon } from '@/theme/content/Icon';
+import { Text } from '@/theme/content/Text';
+import type { PressHandler } from '@/theme/controls/use-press';
 
 const WORDING = {
   denied: {

@@ -3,7 +3,7 @@ import { turnedSize, WHOLE_PHOTO } from '@tandem/core/documents';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
-import type { PhotoSize } from '@/adapters/photos';
+import type { PhotoSize } from '@/adapters/camera/photos';
 import { originalOf } from './draft-photos';
 import type { DraftPhoto } from './drafts';
 import { Fitted } from './Fitted';

@@ -1,6 +1,6 @@
 import { documentName, findRenewable } from '@tandem/core/documents';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 import { changeDraft, type Draft } from './drafts';
 import { useDocuments } from './use-documents';
 import type { DraftForm } from './use-draft-form';

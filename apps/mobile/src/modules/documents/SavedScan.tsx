@@ -1,8 +1,8 @@
 import type { PilotDocument, Side } from '@tandem/core/api/documents';
 import { Image, View } from 'react-native';
-import { isOffline } from '@/theme/failure';
-import { Spinner } from '@/theme/Loaded';
-import { Text } from '@/theme/Text';
+import { isOffline } from '@/theme/feedback/failure';
+import { Spinner } from '@/theme/feedback/Loaded';
+import { Text } from '@/theme/content/Text';
 import { useScan } from './saved-scans';
 
 /** A document's scan, fitted into its parent. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { type PressHandler, usePress } from '@/theme/use-press';
+import { type PressHandler, usePress } from '@/theme/controls/use-press';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Spinner } from '@/theme/Loaded';
+import { Spinner } from '@/theme/feedback/Loaded';
 import { type Draft, useDrafts } from './drafts';
 
 /** Finds a screen's draft, and still shows it while the screen leaves after a save. */

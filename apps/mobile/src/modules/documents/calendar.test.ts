@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { shareFile } from '@/adapters/files';
+import { shareFile } from '@/adapters/files/files';
 import { useAccount } from '@/data/account';
 import {
   addToCalendar,
@@ -12,7 +12,7 @@ import {
 } from './calendar';
 
 jest.mock('expo-calendar/legacy', () => jest.requireActual('../../testing/phone-calendar'));
-jest.mock('@/adapters/files', () => ({ shareFile: jest.fn() }));
+jest.mock('@/adapters/files/files', () => ({ shareFile: jest.fn() }));
 
 const { phone } = Calendar;
 const medical = {

@@ -1,16 +1,16 @@
 import type { PilotDocument } from '@tandem/core/api/documents';
+import pLimit from 'p-limit';
 import {
   calendarFile,
   currentDocuments,
   type ExpiryEvent,
   expiryEventOf,
 } from '@tandem/core/documents';
-import { takingTurns } from '@tandem/core/turns';
 import { create } from 'zustand';
-import { deviceCalendar } from '@/adapters/calendar';
-import type { CalendarChoice, DeviceCalendar, PlacedEvent } from '@/adapters/calendar-types';
-import { shareFile } from '@/adapters/files';
-import { accountStorage } from '@/adapters/storage';
+import { deviceCalendar } from '@/adapters/calendar/calendar';
+import type { CalendarChoice, DeviceCalendar, PlacedEvent } from '@/adapters/calendar/types';
+import { shareFile } from '@/adapters/files/files';
+import { accountStorage } from '@/adapters/storage/storage';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 
@@ -25,7 +25,7 @@ interface CalendarRecord {
 const NOTHING_YET: CalendarRecord = { chosenId: null, entries: [] };
 
 const stored = (accountId: string) => accountStorage<CalendarRecord>(accountId, 'calendar', 1);
-const inTurn = takingTurns();
+const oneAtATime = pLimit(1);
 
 export const useCalendarRecord = create<CalendarRecord>(() => NOTHING_YET);
 
@@ -35,7 +35,7 @@ export function entryOf({ entries }: CalendarRecord, { seriesId, expiresOn }: Pi
 
 /** Runs `work` alone, on the account's record, and keeps what it has done even if it then fails. */
 function withRecord<Result>(work: () => Promise<Result>, accountId = currentProfile().id) {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     useCalendarRecord.setState((await stored(accountId).read()) ?? NOTHING_YET);
     return work().finally(() => stored(accountId).write(useCalendarRecord.getState()));
   });

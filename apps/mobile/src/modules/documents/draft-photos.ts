@@ -2,10 +2,10 @@ import type { Side } from '@tandem/core/api/documents';
 import { cornersParameter, readingApi } from '@tandem/core/api/reading';
 import { cropAround, type Framing } from '@tandem/core/documents';
 import { ExplainedError } from '@/adapters/explained-error';
-import type { LocalImage } from '@/adapters/http';
-import { newId } from '@/adapters/ids';
-import { discardPhoto } from '@/adapters/photo-shelf';
-import { shrinkPhoto, turnAndCrop } from '@/adapters/photos';
+import type { LocalImage } from '@/adapters/network/http';
+import { newId } from '@/adapters/system/ids';
+import { discardPhoto } from '@/adapters/storage/photo-store';
+import { shrinkPhoto, turnAndCrop } from '@/adapters/camera/photos';
 import { callInBackground } from '@/data/client';
 import {
   changeDraft,
@@ -16,7 +16,7 @@ import {
   keepDraft,
   photoOf,
   removePhotoFiles,
-  waitingShelf,
+  waitingPhotos,
 } from './drafts';
 
 async function replacePhoto(draft: Draft, side: Side, photo: DraftPhoto | 'removed') {
@@ -29,7 +29,7 @@ async function replacePhoto(draft: Draft, side: Side, photo: DraftPhoto | 'remov
 export async function attachPhoto(draft: Draft, side: Side, taken: LocalImage) {
   const { width, height, ...small } = await shrinkPhoto(taken).finally(() => discardPhoto(taken));
   const name = newId();
-  await waitingShelf().put(name, small).catch(deviceFull);
+  await waitingPhotos().put(name, small).catch(deviceFull);
   await replacePhoto(draft, side, { name, width, height, framing: null, reading: null });
 }
 
@@ -52,7 +52,7 @@ export function framingOf({ framing, reading }: DraftPhoto): Framing {
 }
 
 export async function originalOf({ name }: DraftPhoto) {
-  const image = await waitingShelf().find(name);
+  const image = await waitingPhotos().find(name);
   if (!image) throw new ExplainedError('The photo is no longer on this device. Take it again');
   return image;
 }
@@ -65,20 +65,20 @@ export function framedName(photo: DraftPhoto) {
 
 /** Only the server can take the slant out of a page. */
 export async function straightened(photo: DraftPhoto) {
-  const made = await waitingShelf().find(framedName(photo));
+  const made = await waitingPhotos().find(framedName(photo));
   if (made) return made;
   const { rotation, corners } = framingOf(photo);
   const jpeg = await callInBackground(readingApi.straighten, {
     image: await originalOf(photo),
     query: { rotation, corners: corners ? cornersParameter(corners) : undefined },
   });
-  return waitingShelf().put(framedName(photo), jpeg);
+  return waitingPhotos().put(framedName(photo), jpeg);
 }
 
 async function framedOnDevice(photo: DraftPhoto) {
   const { rotation, corners } = framingOf(photo);
   const framed = await turnAndCrop(await originalOf(photo), rotation, cropAround(corners));
-  return waitingShelf().put(`${photo.name}-${newId()}`, framed);
+  return waitingPhotos().put(`${photo.name}-${newId()}`, framed);
 }
 
 /** The picture to keep. A busy reader costs the straightening, and never the save. */

@@ -11,17 +11,21 @@ import {
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { ExplainedError } from '@/adapters/explained-error';
-import { newId } from '@/adapters/ids';
-import { photoShelf } from '@/adapters/photo-shelf';
-import type { PhotoSize } from '@/adapters/photos';
-import { accountStorage, accountStorageNames, clearAccountStorage } from '@/adapters/storage';
+import { newId } from '@/adapters/system/ids';
+import { photoStore } from '@/adapters/storage/photo-store';
+import type { PhotoSize } from '@/adapters/camera/photos';
+import {
+  accountStorage,
+  accountStorageNames,
+  clearAccountStorage,
+} from '@/adapters/storage/storage';
 import { currentProfile } from '@/data/account';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'document-drafts/';
 
 export interface DraftPhoto extends PhotoSize {
-  /** On the shelf of waiting photos. The names of pictures made from it start with this. */
+  /** In the store of waiting photos. The names of pictures made from it start with this. */
   name: string;
   /** Null until the pilot frames it. Until then the reading does. */
   framing: Framing | null;
@@ -57,7 +61,7 @@ export const allDrafts = () => useDrafts.getState().drafts ?? [];
 export const findDraft = (id: string) => allDrafts().find((draft) => draft.id === id);
 export const useDraftCount = () => useDrafts(({ drafts }) => drafts?.filter(hasWork).length ?? 0);
 
-export const waitingShelf = () => photoShelf(currentProfile().id, 'waiting');
+export const waitingPhotos = () => photoStore(currentProfile().id, 'waiting');
 
 const stored = (id: string, accountId = currentProfile().id) =>
   accountStorage<Draft>(accountId, PREFIX + id, FORMAT_VERSION);
@@ -112,7 +116,7 @@ export async function changeDraft(id: string, change: (draft: Draft) => Partial<
 }
 
 export async function removePhotoFiles(photo: DraftPhoto | undefined) {
-  if (photo) await waitingShelf().removeWhere((name) => name.startsWith(photo.name));
+  if (photo) await waitingPhotos().removeWhere((name) => name.startsWith(photo.name));
 }
 
 export async function dropDraft(id: string) {
@@ -139,5 +143,5 @@ export async function restoreDrafts(accountId: string) {
 
 export async function eraseDrafts(accountId: string) {
   await clearAccountStorage(accountId, PREFIX);
-  await photoShelf(accountId, 'waiting').removeWhere(() => true);
+  await photoStore(accountId, 'waiting').removeWhere(() => true);
 }

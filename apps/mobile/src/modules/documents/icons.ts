@@ -2,7 +2,7 @@ import type { DocumentType } from '@tandem/core/api/documents';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
-import type { Glyph } from '@/theme/Icon';
+import type { Glyph } from '@/theme/content/Icon';
 
 export const DOCUMENT_ICONS: Record<DocumentType, Glyph> = {
   licence: IdentificationCardIcon,

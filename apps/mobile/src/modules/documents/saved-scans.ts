@@ -1,22 +1,22 @@
 import { documentsApi, type PilotDocument, type Side, SIDES } from '@tandem/core/api/documents';
 import { documentPage, imageRefOf } from '@tandem/core/documents';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import { dataAddressOf, photoShelf } from '@/adapters/photo-shelf';
-import { sharePdf } from '@/adapters/print';
+import { dataAddressOf, photoStore } from '@/adapters/storage/photo-store';
+import { sharePdf } from '@/adapters/files/print';
 import { currentProfile } from '@/data/account';
 import { queryClient } from '@/data/cache';
 import { callInBackground } from '@/data/client';
 
-const savedShelf = () => photoShelf(currentProfile().id, 'saved');
+const savedPhotos = () => photoStore(currentProfile().id, 'saved');
 
 function scanQuery(document: PilotDocument, side: Side) {
   const imageRef = imageRefOf(document, side);
   async function load(name: string) {
-    const shelf = savedShelf();
+    const store = savedPhotos();
     const request = { params: { id: document.id }, query: { side } };
     return (
-      (await shelf.find(name)) ??
-      shelf.put(name, await callInBackground(documentsApi.image, request))
+      (await store.find(name)) ??
+      store.put(name, await callInBackground(documentsApi.image, request))
     );
   }
   return queryOptions({
@@ -34,7 +34,7 @@ export const scannedSides = (document: PilotDocument) =>
 
 export async function forgetStaleScans(documents: readonly PilotDocument[]) {
   const wanted = documents.flatMap((document) => SIDES.map((side) => imageRefOf(document, side)));
-  await savedShelf().removeWhere((name) => !wanted.includes(name));
+  await savedPhotos().removeWhere((name) => !wanted.includes(name));
 }
 
 /** Fetches the scans that the phone lacks, so that they open with no signal. */

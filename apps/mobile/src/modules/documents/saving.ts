@@ -1,11 +1,11 @@
 import { type DocumentFields, documentsApi, SIDES } from '@tandem/core/api/documents';
 import { isApiError } from '@tandem/core/api/errors';
-import { takingTurns } from '@tandem/core/turns';
+import pLimit from 'p-limit';
 import { shallow } from 'zustand/shallow';
 import { call } from '@/data/api';
 import { callInBackground } from '@/data/client';
 import { now } from '@/data/clock';
-import { describeFailure, isOffline } from '@/theme/failure';
+import { describeFailure, isOffline } from '@/theme/feedback/failure';
 import { scanOf } from './draft-photos';
 import {
   allDrafts,
@@ -18,7 +18,7 @@ import {
 } from './drafts';
 import { showSaved } from './use-documents';
 
-const inTurn = takingTurns();
+const oneAtATime = pLimit(1);
 
 /** Drafts whose form is on the screen. They are not sent from under the pilot's fingers. */
 export const openDraftIds = new Set<string>();
@@ -55,7 +55,7 @@ async function sendDraft(client: typeof call, draft: Draft, save: Save) {
 
 /** With no connection the draft stays pending. Any other failure is the form's to show. */
 export function saveDraft(id: string, fields: DocumentFields) {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     const draft = findDraft(id);
     if (!draft) return 'saved';
     const save = { fields, queuedAt: draft.pending?.queuedAt ?? now().toISOString() };
@@ -91,7 +91,7 @@ async function sendIfPending(id: string) {
 }
 
 export function sendPendingDrafts() {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     for (const { id } of allDrafts()) await sendIfPending(id);
   });
 }

@@ -3,8 +3,8 @@ import { ApiError } from '@tandem/core/api/errors';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { sendRequest } from '@/adapters/http';
-import { photoShelf } from '@/adapters/photo-shelf';
+import { sendRequest } from '@/adapters/network/http';
+import { photoStore } from '@/adapters/storage/photo-store';
 import { useAccount } from '@/data/account';
 import { queryClient } from '@/data/cache';
 import { endSignIn } from '@/data/ending';
@@ -14,8 +14,10 @@ import { useScan } from './saved-scans';
 import { saveDraft, sendPendingDrafts } from './saving';
 import { useDocumentUpkeep } from './upkeep';
 
-jest.mock('@/adapters/http', () => ({ sendRequest: jest.fn() }));
-jest.mock('@/adapters/token', () => jest.requireActual('@/testing/account').keychainInMemory());
+jest.mock('@/adapters/network/http', () => ({ sendRequest: jest.fn() }));
+jest.mock('@/adapters/storage/token', () =>
+  jest.requireActual('@/testing/account').keychainInMemory(),
+);
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const fields = { type: 'licence', title: '', number: 'SI-JP-2741', expiresOn: '2031-03-31' };
@@ -28,8 +30,8 @@ const licence = {
   createdAt: '',
 };
 
-const saved = photoShelf('ana', 'saved');
-const waiting = photoShelf('ana', 'waiting');
+const saved = photoStore('ana', 'saved');
+const waiting = photoStore('ana', 'waiting');
 const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
 const writes = () =>
   sendRequest.mock.calls.map(([one]) => one).filter((one) => one.method !== 'GET');
@@ -65,7 +67,7 @@ async function saveWithNoSignal() {
 
 beforeEach(async () => {
   await AsyncStorage.clear();
-  await Promise.all([saved, waiting].map((shelf) => shelf.removeWhere(() => true)));
+  await Promise.all([saved, waiting].map((store) => store.removeWhere(() => true)));
 });
 afterAll(() => queryClient.clear());
 

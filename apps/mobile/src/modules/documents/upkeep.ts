@@ -1,7 +1,7 @@
 import { currentDocuments } from '@tandem/core/documents';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
-import { keepsScansOffline, photoShelf } from '@/adapters/photo-shelf';
+import { onReconnectOrForeground } from '@/adapters/network/network';
+import { keepsScansOffline, photoStore } from '@/adapters/storage/photo-store';
 import { useProfile } from '@/data/account';
 import { onSignInEnd } from '@/data/ending';
 import { followDocuments } from './calendar';
@@ -16,7 +16,7 @@ const RETRY_MS = 30_000;
 onSignInEnd(async (accountId, ending) => {
   useDrafts.setState({ drafts: null });
   await Promise.allSettled([
-    photoShelf(accountId, 'saved').removeWhere(() => true),
+    photoStore(accountId, 'saved').removeWhere(() => true),
     // A sign-in that ran out was not the pilot's choice, so unsaved work waits for their return.
     ending !== 'expired' && eraseDrafts(accountId),
     ending === 'deleted' && followDocuments([], accountId),

@@ -8,9 +8,9 @@ import {
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { goBack } from '@/theme/navigation';
-import { showFailure, showToast } from '@/theme/toast';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { goBack } from '@/theme/layout/navigation';
+import { showFailure, showToast } from '@/theme/feedback/toast';
 import { changeDraft, type Draft, dropDraft, findDraft, hasWork } from './drafts';
 import { openDocument } from './navigation';
 import { openDraftIds, saveDraft } from './saving';

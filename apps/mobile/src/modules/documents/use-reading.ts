@@ -2,7 +2,7 @@ import { readingApi } from '@tandem/core/api/reading';
 import { joinReadings } from '@tandem/core/documents';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { accountStorage } from '@/adapters/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { useProfile } from '@/data/account';
 import { callInBackground } from '@/data/client';
 import { changePhoto, originalOf } from './draft-photos';

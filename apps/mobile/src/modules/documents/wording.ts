@@ -3,7 +3,7 @@ import type { PilotDocument } from '@tandem/core/api/documents';
 import { formatDate, wallClock } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import { now } from '@/data/clock';
-import type { Fact } from '@/theme/LeadBlock';
+import type { Fact } from '@/theme/content/LeadBlock';
 
 const DAYS_IN_A_MONTH = 365.25 / 12;
 

@@ -8,7 +8,7 @@ import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
 import { SeatIcon } from 'phosphor-react-native/src/icons/Seat';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 
 const ICONS = {
   wing: ParachuteIcon,

@@ -4,7 +4,7 @@ import { formatDate, localDate } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import { useProfile } from '@/data/account';
 import { now, useToday } from '@/data/clock';
-import { LeadBlock } from '@/theme/LeadBlock';
+import { LeadBlock } from '@/theme/content/LeadBlock';
 import { useIsInCare } from './use-equipment';
 
 export function InspectionLead({ item, label }: { item: EquipmentItem; label: string }) {

@@ -1,15 +1,15 @@
 import { equipmentApi } from '@tandem/core/api/equipment';
 import { useState } from 'react';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { send } from '@/data/api';
 import { withPlan } from '@/data/plan';
 import { useRunsOperator } from '@/modules/operators';
-import { Button } from '@/theme/Button';
-import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { goBack } from '@/theme/navigation';
-import { Screen } from '@/theme/Screen';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { goBack } from '@/theme/layout/navigation';
+import { Screen } from '@/theme/layout/Screen';
+import { showToast } from '@/theme/feedback/toast';
 import { itemSchema, itemValues } from './form';
 import { ItemFields } from './ItemFields';
 

@@ -3,7 +3,7 @@ import { invoicesApi } from '@tandem/core/api/invoices';
 import { router } from 'expo-router';
 import { useApi } from '@/data/queries';
 import { useRunsOperator } from '@/modules/operators';
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 
 const UNLOCKS = 'to change its price, fee, date or operator, or to delete it.';
 

@@ -1,12 +1,12 @@
 import type { CsvDialect } from '@tandem/core/csv';
 import { useState } from 'react';
-import { Button } from '@/theme/Button';
-import { Chips } from '@/theme/Chips';
-import { describeFailure } from '@/theme/failure';
+import { Button } from '@/theme/controls/Button';
+import { Chips } from '@/theme/controls/Chips';
+import { describeFailure } from '@/theme/feedback/failure';
 import { optionsOf } from '@/theme/fields/choice';
 import { FieldShell } from '@/theme/fields/FieldShell';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
 import { exportCsv } from './export-csv';
 
 const DIALECTS = optionsOf<CsvDialect>({ semicolon: 'Semicolons, 85,50', comma: 'Commas, 85.50' });

@@ -4,7 +4,7 @@ import { formatEuros } from '@tandem/core/money';
 import type { Logbook } from '@tandem/core/sync';
 import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
 import { unsentPill } from '@/modules/sync';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 import { openFlight } from './open-form';
 import { flightDetail, flightTitle } from './wording';
 

@@ -5,8 +5,8 @@ import { useLogbook, useQueuedForm } from '@/modules/sync';
 import { AddablePickerField, type AddingProps } from '@/theme/fields/AddablePickerField';
 import { TextField } from '@/theme/fields/TextField';
 import type { ChoiceFieldProps } from '@/theme/fields/use-choice-field';
-import { FormSheet } from '@/theme/FormSheet';
-import { Text } from '@/theme/Text';
+import { FormSheet } from '@/theme/layout/FormSheet';
+import { Text } from '@/theme/content/Text';
 
 interface Gear {
   type: 'wing' | 'harness';

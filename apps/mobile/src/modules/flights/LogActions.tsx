@@ -1,14 +1,14 @@
 import type { Shift } from '@tandem/core/api/shifts';
 import { earningsOf, enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { useLastBegunShift } from '@/modules/shifts';
 import { currentLogbook, queueWrite, useSyncState } from '@/modules/sync';
-import { Button } from '@/theme/Button';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import { showToast } from '@/theme/feedback/toast';
 import { openLogDay, openLogFlight } from './open-form';
 import { timezoneOfSite } from './timezone';
 

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '@/data/clock';
 import { useLogbook } from '@/modules/sync';
-import { Button } from '@/theme/Button';
-import { Chip } from '@/theme/Chips';
+import { Button } from '@/theme/controls/Button';
+import { Chip } from '@/theme/controls/Chips';
 import { FieldShell } from '@/theme/fields/FieldShell';
 import { Input } from '@/theme/fields/Input';
 import { MomentInput } from '@/theme/fields/MomentInput';
 import { Select } from '@/theme/fields/Select';
-import { Sheet } from '@/theme/Sheet';
+import { Sheet } from '@/theme/layout/Sheet';
 import { useLastTwelveMonths } from './LogbookTotals';
 import { type Choices, NO_CHOICES } from './use-filter';
 

@@ -1,7 +1,7 @@
 import { countOf } from '@tandem/core/fields';
 import { router } from 'expo-router';
 import { useSyncState } from '@/modules/sync';
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 
 export function RefusedNotice() {
   const count = useSyncState(({ writes }) => writes.filter(({ refusal }) => refusal).length);

@@ -4,14 +4,14 @@ import { isCreation, type Logbook, type QueuedWrite } from '@tandem/core/sync';
 import { type Href, router } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { currentSync, useSyncState } from '@/modules/sync';
-import { Button } from '@/theme/Button';
-import { ButtonBar } from '@/theme/ButtonBar';
-import { Card } from '@/theme/Card';
-import { confirm } from '@/theme/confirm';
-import { Empty } from '@/theme/Empty';
-import { List } from '@/theme/List';
-import { Screen } from '@/theme/Screen';
-import { Text } from '@/theme/Text';
+import { Button } from '@/theme/controls/Button';
+import { ButtonBar } from '@/theme/controls/ButtonBar';
+import { Card } from '@/theme/content/Card';
+import { confirm } from '@/theme/feedback/confirm';
+import { Empty } from '@/theme/feedback/Empty';
+import { List } from '@/theme/lists/List';
+import { Screen } from '@/theme/layout/Screen';
+import { Text } from '@/theme/content/Text';
 import { flightDetail, flightTitle } from './wording';
 
 const KINDS: Record<QueuedWrite['kind'], { title: string; list?: Href }> = {

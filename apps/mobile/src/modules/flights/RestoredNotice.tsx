@@ -1,4 +1,4 @@
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 
 export function RestoredNotice({ onStartAfresh }: { onStartAfresh: () => void }) {
   return (

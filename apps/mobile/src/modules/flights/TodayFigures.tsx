@@ -2,7 +2,7 @@ import { formatMinutes } from '@tandem/core/dates';
 import { totalsOf } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import { useLogbookQuery } from '@/modules/sync';
-import { type Fact, LeadBlock } from '@/theme/LeadBlock';
+import { type Fact, LeadBlock } from '@/theme/content/LeadBlock';
 import { useTodaysFlights } from './today';
 
 export function TodayFigures({ extraFacts }: { extraFacts: Fact[] }) {

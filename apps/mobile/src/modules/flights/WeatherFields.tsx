@@ -7,12 +7,12 @@ import {
 } from '@tandem/core/flights';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Button } from '@/theme/Button';
-import { Disclosure } from '@/theme/Disclosure';
+import { Button } from '@/theme/controls/Button';
+import { Disclosure } from '@/theme/controls/Disclosure';
 import { FieldPair } from '@/theme/fields/FieldShell';
 import { PickerField } from '@/theme/fields/PickerField';
 import { TextField } from '@/theme/fields/TextField';
-import { Text } from '@/theme/Text';
+import { Text } from '@/theme/content/Text';
 import { type FlightForm, WEATHER_FIELDS } from './use-flight-form';
 import { useWeatherEstimate } from './use-weather-estimate';
 

@@ -1,6 +1,6 @@
 import type { NewFlight } from '@tandem/core/api/flights';
-import { newId } from '@/adapters/ids';
-import { accountStorage, type Stored } from '@/adapters/storage';
+import { newId } from '@/adapters/system/ids';
+import { accountStorage, type Stored } from '@/adapters/storage/storage';
 import { currentProfile, useAccount } from '@/data/account';
 import { currentLogbook, queueWrite } from '@/modules/sync';
 

@@ -5,13 +5,13 @@ import { localDate } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import { logbookCsv } from '@tandem/core/flights';
 import { withServerFlights } from '@tandem/core/sync';
-import { shareFile } from '@/adapters/files';
+import { shareFile } from '@/adapters/files/files';
 import { currentProfile } from '@/data/account';
 import { call } from '@/data/api';
 import { now } from '@/data/clock';
 import { currentLogbook, syncNow } from '@/modules/sync';
-import { confirm } from '@/theme/confirm';
-import { isOffline } from '@/theme/failure';
+import { confirm } from '@/theme/feedback/confirm';
+import { isOffline } from '@/theme/feedback/failure';
 
 function csvOf(flights: Flight[], dialect: CsvDialect) {
   const { header, records } = logbookCsv(currentLogbook().names, dialect);

@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import { withPlan } from '@/data/plan';
-import { hideToast } from '@/theme/toast';
+import { hideToast } from '@/theme/feedback/toast';
 
 function openForm(href: Href) {
   // The last flight's "Saved" must not hang over the next one's form.

@@ -9,7 +9,7 @@ import {
 import { changedFields } from '@tandem/core/sync';
 import { type FieldPath, useFieldArray } from 'react-hook-form';
 import type { z } from 'zod';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
 
 export function useDayForm(
   defaultValues: TypedDay,

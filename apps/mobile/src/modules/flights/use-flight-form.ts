@@ -1,6 +1,6 @@
 import { flightForm, type TypedFlight } from '@tandem/core/flights';
 import type { z } from 'zod';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
 
 export const WEATHER_FIELDS = ['windKmh', 'windDirDeg', 'tempC'] as const;
 

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { callInBackground } from '@/data/client';
 import { useSites } from '@/modules/sites';
-import { isOffline } from '@/theme/failure';
+import { isOffline } from '@/theme/feedback/failure';
 import { type FlightForm, WEATHER_FIELDS } from './use-flight-form';
 
 function whyNoEstimate(error: unknown) {

@@ -7,9 +7,9 @@ import { send } from '@/data/api';
 import { withPlan } from '@/data/plan';
 import { currentLogbook } from '@/modules/sync';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { FormSheet } from '@/theme/FormSheet';
-import { Notice } from '@/theme/Notice';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { FormSheet } from '@/theme/layout/FormSheet';
+import { Notice } from '@/theme/feedback/Notice';
 import { showInvoice } from './use-invoice';
 
 function FeeSheet({ draft, onClose }: { draft: Invoice; onClose: () => void }) {

@@ -2,11 +2,11 @@ import { type InvoiceOverview, MAX_INVOICE_FLIGHTS } from '@tandem/core/api/invo
 import { countOf } from '@tandem/core/fields';
 import { groupFlights } from '@tandem/core/invoices';
 import { useState } from 'react';
-import { Button } from '@/theme/Button';
-import { Loaded } from '@/theme/Loaded';
-import { Notice } from '@/theme/Notice';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { Button } from '@/theme/controls/Button';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Notice } from '@/theme/feedback/Notice';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 import { FlightPicker } from './FlightPicker';
 import { LineCard } from './LineCard';
 import { MonthSelect } from './MonthSelect';

@@ -2,11 +2,11 @@ import { MAX_FREE_LINES } from '@tandem/core/api/invoices';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useFieldArray } from 'react-hook-form';
-import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
+import { Button } from '@/theme/controls/Button';
+import { Card } from '@/theme/content/Card';
 import { FieldPair } from '@/theme/fields/FieldShell';
 import { TextField } from '@/theme/fields/TextField';
-import { IconButton } from '@/theme/IconButton';
+import { IconButton } from '@/theme/controls/IconButton';
 import { BLANK_LINE, type DraftControl } from './draft-values';
 
 export function FreeLines({ control }: { control: DraftControl }) {

@@ -2,9 +2,9 @@ import type { Invoice, InvoiceEvent } from '@tandem/core/api/invoices';
 import { formatDate, wallClock } from '@tandem/core/dates';
 import { View } from 'react-native';
 import { useProfile } from '@/data/account';
-import { Card } from '@/theme/Card';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { Card } from '@/theme/content/Card';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 
 const EVENT_LABELS: Record<InvoiceEvent['kind'], string> = {
   issued: 'Issued',

@@ -4,9 +4,9 @@ import { dueDateOf, isVatPayer, servicePeriodOf } from '@tandem/core/invoices';
 import { formatEuros } from '@tandem/core/money';
 import { formatIban } from '@tandem/core/tax';
 import { useToday } from '@/data/clock';
-import { Card } from '@/theme/Card';
-import { DetailLine } from '@/theme/DetailLine';
-import { LeadBlock } from '@/theme/LeadBlock';
+import { Card } from '@/theme/content/Card';
+import { DetailLine } from '@/theme/content/DetailLine';
+import { LeadBlock } from '@/theme/content/LeadBlock';
 import { LineCard } from './LineCard';
 import { addressLine, formatDays, statusPill } from './wording';
 

@@ -6,12 +6,12 @@ import {
 } from '@tandem/core/api/invoices';
 import { formatEuros } from '@tandem/core/money';
 import { send } from '@/data/api';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 import { showInvoice } from './use-invoice';
 
 interface Props {

@@ -7,10 +7,10 @@ import type { z } from 'zod';
 import { refresh, send } from '@/data/api';
 import { updateProfile } from '@/data/profile';
 import { IssuerFields, issuerValues } from '@/modules/profile';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { FormSheet } from '@/theme/FormSheet';
-import { Notice } from '@/theme/Notice';
-import { Text } from '@/theme/Text';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { FormSheet } from '@/theme/layout/FormSheet';
+import { Notice } from '@/theme/feedback/Notice';
+import { Text } from '@/theme/content/Text';
 import { addProblems } from './draft-values';
 import type { IssuerId } from './issuer';
 

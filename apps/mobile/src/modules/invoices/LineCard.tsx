@@ -1,7 +1,7 @@
 import { joined } from '@tandem/core/fields';
 import { daysFlown, type LineContent, linePrice } from '@tandem/core/invoices';
 import { formatEuros } from '@tandem/core/money';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 import { formatDays } from './wording';
 
 export function LineCard({ line }: { line: LineContent }) {

@@ -4,13 +4,13 @@ import { formatEuros } from '@tandem/core/money';
 import { formatIban } from '@tandem/core/tax';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { useState } from 'react';
-import { copyText } from '@/adapters/clipboard';
-import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
-import { Chips } from '@/theme/Chips';
+import { copyText } from '@/adapters/system/clipboard';
+import { Button } from '@/theme/controls/Button';
+import { Card } from '@/theme/content/Card';
+import { Chips } from '@/theme/controls/Chips';
 import { optionsOf } from '@/theme/fields/choice';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 import { CODE_LABELS, type CodeKind, PaymentCode } from './PaymentCode';
 
 async function copyDetails({ issuer, grossTotal, reference, number, dueDate }: IssuedInvoice) {

@@ -2,7 +2,7 @@ import { QUIET_ZONE, sepaSymbol, symbolPath, upnSymbol } from '@tandem/core/paym
 import { useMemo } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { QrCodeSvg } from 'react-native-qr-svg';
-import { useColours } from '@/theme/skin';
+import { useColours } from '@/theme/look/skin';
 
 export const CODE_LABELS = { upn: 'UPN QR', sepa: 'SEPA QR' };
 export type CodeKind = keyof typeof CODE_LABELS;

@@ -1,6 +1,6 @@
 import { countOf } from '@tandem/core/fields';
 import { syncNow, usePendingCount } from '@/modules/sync';
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 
 /** Only flights that the server has can be billed, so say when some are still on the phone. */
 export function PendingFlights() {

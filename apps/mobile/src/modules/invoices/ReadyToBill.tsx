@@ -7,8 +7,8 @@ import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState } from 'react';
 import { useContacts } from '@/modules/contacts';
-import { ItemCard } from '@/theme/ItemCard';
-import { SectionLabel } from '@/theme/SectionLabel';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { SectionLabel } from '@/theme/content/SectionLabel';
 import { type IssuerId, useEntryGuard } from './issuer';
 import { inBillingOrder } from './recipients';
 

@@ -9,7 +9,7 @@ import { formatEuros } from '@tandem/core/money';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Text } from '@/theme/Text';
+import { Text } from '@/theme/content/Text';
 import type { DraftControl } from './draft-values';
 
 const typedQuantity = freeLine.omit({ description: true });

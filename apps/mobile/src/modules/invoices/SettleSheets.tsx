@@ -2,14 +2,14 @@ import { invoicesApi, payment, voiding } from '@tandem/core/api/invoices';
 import type { IssuedInvoice } from '@tandem/core/invoices';
 import { send } from '@/data/api';
 import { useToday } from '@/data/clock';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { DateField } from '@/theme/fields/DateField';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Notice } from '@/theme/Notice';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Notice } from '@/theme/feedback/Notice';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 import { showInvoice } from './use-invoice';
 
 interface Props {

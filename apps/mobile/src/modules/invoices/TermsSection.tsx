@@ -2,7 +2,7 @@ import { USUAL_DAYS_TO_PAY } from '@tandem/core/invoices';
 import { DateField } from '@/theme/fields/DateField';
 import { SwitchField } from '@/theme/fields/SwitchField';
 import { TextField } from '@/theme/fields/TextField';
-import { Text } from '@/theme/Text';
+import { Text } from '@/theme/content/Text';
 import type { DraftControl } from './draft-values';
 
 export function TermsSection({

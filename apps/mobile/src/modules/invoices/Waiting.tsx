@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 
 export type Query = ComponentProps<typeof Loaded>['query'];
 

@@ -3,8 +3,8 @@ import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Reg
 import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
 import { cancellationPage, type EmbeddedFonts, invoicePage } from '@tandem/core/invoice-pages';
 import type { IssuedInvoice } from '@tandem/core/invoices';
-import { readBundledFile } from '@/adapters/bundled-file';
-import { sharePdf } from '@/adapters/print';
+import { readBundledFile } from '@/adapters/files/bundled-file';
+import { sharePdf } from '@/adapters/files/print';
 
 const PAGES = { invoice: invoicePage, cancellation: cancellationPage };
 export type PageKind = keyof typeof PAGES;

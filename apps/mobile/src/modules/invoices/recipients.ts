@@ -7,7 +7,7 @@ import type {
 } from '@tandem/core/api/invoices';
 import { addMonths, monthOf } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
-import type { Option } from '@/theme/Chips';
+import type { Option } from '@/theme/controls/Chips';
 
 export interface RecipientChoice extends Option {
   recipient: Partial<Recipient & Pricing>;

@@ -1,9 +1,9 @@
 import { type DraftFields, invoicesApi } from '@tandem/core/api/invoices';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { send } from '@/data/api';
-import { goBack } from '@/theme/navigation';
+import { goBack } from '@/theme/layout/navigation';
 import type { IssuerId } from './issuer';
 import { showInvoice } from './use-invoice';
 

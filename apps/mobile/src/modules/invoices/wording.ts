@@ -2,7 +2,7 @@ import type { ListedInvoice } from '@tandem/core/api/invoices';
 import { type DateRange, formatDate, type IsoDate, monthOf } from '@tandem/core/dates';
 import { type Address, countOf } from '@tandem/core/fields';
 import { daysOverdue } from '@tandem/core/invoices';
-import type { PillProps } from '@/theme/Pill';
+import type { PillProps } from '@/theme/content/Pill';
 
 const STATUS_PILLS = {
   draft: { label: 'Draft', tone: 'neutral' },

@@ -7,9 +7,9 @@ import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { Button } from '@/theme/Button';
-import { ButtonBar } from '@/theme/ButtonBar';
-import { useRoom } from '@/theme/use-room';
+import { Button } from '@/theme/controls/Button';
+import { ButtonBar } from '@/theme/controls/ButtonBar';
+import { useRoom } from '@/theme/layout/use-room';
 import { withSubscription } from './subscription';
 import { isAdminOf } from './use-operators';
 

@@ -1,17 +1,17 @@
 import { type Operator, operatorFields, operatorsApi } from '@tandem/core/api/operators';
 import { send } from '@/data/api';
 import { IssuerFields, issuerValues } from '@/modules/profile';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
-import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Loaded } from '@/theme/Loaded';
-import { goBack } from '@/theme/navigation';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { showToast } from '@/theme/toast';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { goBack } from '@/theme/layout/navigation';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { showToast } from '@/theme/feedback/toast';
 import { useOperatorQuery } from './use-operators';
 
 const TITLE = 'Company details';

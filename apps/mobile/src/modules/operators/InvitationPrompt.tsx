@@ -4,14 +4,14 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { View } from 'react-native';
 import { send } from '@/data/api';
 import { useApi } from '@/data/queries';
-import { Button } from '@/theme/Button';
-import { ButtonBar } from '@/theme/ButtonBar';
-import { Card } from '@/theme/Card';
-import { confirm } from '@/theme/confirm';
-import { IconSquare } from '@/theme/Icon';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
-import { useRoom } from '@/theme/use-room';
+import { Button } from '@/theme/controls/Button';
+import { ButtonBar } from '@/theme/controls/ButtonBar';
+import { Card } from '@/theme/content/Card';
+import { confirm } from '@/theme/feedback/confirm';
+import { IconSquare } from '@/theme/content/Icon';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
+import { useRoom } from '@/theme/layout/use-room';
 
 function InvitationCard({ operatorId, operatorName, role }: Invitation) {
   const { cramped } = useRoom();

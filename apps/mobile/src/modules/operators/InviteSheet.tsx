@@ -4,9 +4,9 @@ import { send } from '@/data/api';
 import { ChipsField } from '@/theme/fields/ChipsField';
 import { optionsOf } from '@/theme/fields/choice';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { FormSheet } from '@/theme/FormSheet';
-import { showToast } from '@/theme/toast';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { FormSheet } from '@/theme/layout/FormSheet';
+import { showToast } from '@/theme/feedback/toast';
 
 export const ROLE_HINT =
   'Pilots claim shifts and see the roster. Admins also run members, shifts, reservations and invoices, and see all the figures.';

@@ -1,10 +1,10 @@
 import { type Operator, operatorsApi } from '@tandem/core/api/operators';
 import { call, refresh } from '@/data/api';
-import { Button } from '@/theme/Button';
-import { ButtonBar } from '@/theme/ButtonBar';
-import { confirm } from '@/theme/confirm';
-import { goBack } from '@/theme/navigation';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import { ButtonBar } from '@/theme/controls/ButtonBar';
+import { confirm } from '@/theme/feedback/confirm';
+import { goBack } from '@/theme/layout/navigation';
+import { showToast } from '@/theme/feedback/toast';
 import { isAdminOf } from './use-operators';
 
 /** Leaves the screen before the refresh takes its operator away. */

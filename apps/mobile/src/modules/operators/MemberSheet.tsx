@@ -3,11 +3,11 @@ import { ROLE_PHRASES } from '@tandem/core/operators';
 import { useState } from 'react';
 import { useProfile } from '@/data/account';
 import { send } from '@/data/api';
-import { Button } from '@/theme/Button';
-import { confirm } from '@/theme/confirm';
-import { describeFailure } from '@/theme/failure';
-import { Sheet } from '@/theme/Sheet';
-import { Text } from '@/theme/Text';
+import { Button } from '@/theme/controls/Button';
+import { confirm } from '@/theme/feedback/confirm';
+import { describeFailure } from '@/theme/feedback/failure';
+import { Sheet } from '@/theme/layout/Sheet';
+import { Text } from '@/theme/content/Text';
 import { ROLE_HINT } from './InviteSheet';
 
 export const nameOf = ({ name, email }: Member) => name ?? email ?? '';

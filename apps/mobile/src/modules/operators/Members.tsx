@@ -4,11 +4,11 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useState } from 'react';
 import { useApi } from '@/data/queries';
-import { isOffline } from '@/theme/failure';
-import { ItemCard } from '@/theme/ItemCard';
-import { Loaded } from '@/theme/Loaded';
-import type { PillProps } from '@/theme/Pill';
-import { SectionLabel } from '@/theme/SectionLabel';
+import { isOffline } from '@/theme/feedback/failure';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Loaded } from '@/theme/feedback/Loaded';
+import type { PillProps } from '@/theme/content/Pill';
+import { SectionLabel } from '@/theme/content/SectionLabel';
 import { MemberSheet, nameOf } from './MemberSheet';
 import { isAdminOf } from './use-operators';
 

@@ -1,16 +1,16 @@
 import { operatorFields, operatorsApi } from '@tandem/core/api/operators';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { useProfile } from '@/data/account';
 import { send } from '@/data/api';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
-import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Screen } from '@/theme/Screen';
-import { Text } from '@/theme/Text';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Screen } from '@/theme/layout/Screen';
+import { Text } from '@/theme/content/Text';
 
 export function NewOperatorScreen() {
   const [id] = useState(newId);

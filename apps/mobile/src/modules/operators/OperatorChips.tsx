@@ -1,6 +1,6 @@
 import type { Operator } from '@tandem/core/api/operators';
 import { useState } from 'react';
-import { Chips } from '@/theme/Chips';
+import { Chips } from '@/theme/controls/Chips';
 
 /** The operator that a company tool shows: the one chosen, else the one linked, else the first. */
 export function useOperatorChoice(operators: Operator[], linkedId: string | undefined) {

@@ -1,9 +1,9 @@
 import { ROLE_LABELS } from '@tandem/core/operators';
 import { useState } from 'react';
 import { refresh } from '@/data/api';
-import { Button } from '@/theme/Button';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { Button } from '@/theme/controls/Button';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 import { CompanyLinks } from './CompanyLinks';
 import { InviteSheet } from './InviteSheet';
 import { LeaveOrClose } from './LeaveOrClose';

@@ -5,11 +5,11 @@ import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useProfile } from '@/data/account';
 import { refresh } from '@/data/api';
 import { withPlan } from '@/data/plan';
-import { Button } from '@/theme/Button';
-import { Empty } from '@/theme/Empty';
-import { ItemCard } from '@/theme/ItemCard';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { Button } from '@/theme/controls/Button';
+import { Empty } from '@/theme/feedback/Empty';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 import { InvitationPrompt } from './InvitationPrompt';
 import { useOperatorsQuery } from './use-operators';
 

@@ -1,6 +1,6 @@
 import type { Operator } from '@tandem/core/api/operators';
 import { openPaywall, withPlan } from '@/data/plan';
-import { Notice } from '@/theme/Notice';
+import { Notice } from '@/theme/feedback/Notice';
 import { isAdminOf } from './use-operators';
 
 /** Wraps an admin's entry. While no admin has a plan, it opens the paywall instead. */

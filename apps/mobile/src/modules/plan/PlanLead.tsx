@@ -1,7 +1,7 @@
 import { formatDate, type Instant, wallClock } from '@tandem/core/dates';
 import { useProfile } from '@/data/account';
 import { usePlanState } from '@/data/plan';
-import { LeadBlock } from '@/theme/LeadBlock';
+import { LeadBlock } from '@/theme/content/LeadBlock';
 import { useTrialLeft } from './use-trial-left';
 
 export function PlanLead() {

@@ -1,7 +1,7 @@
 import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { openPaywall, usePlanState } from '@/data/plan';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 import { useTrialLeft } from './use-trial-left';
 
 export function PlanNotice() {

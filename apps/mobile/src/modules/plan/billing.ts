@@ -1,7 +1,7 @@
 import { planApi } from '@tandem/core/api/plan';
 import { type BillingService, createLocalBilling } from '@tandem/core/plan';
 import { useEffect } from 'react';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { currentProfile } from '@/data/account';
 import { call } from '@/data/api';
 import { usePlanState } from '@/data/plan';

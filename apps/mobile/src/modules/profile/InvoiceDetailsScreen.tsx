@@ -1,6 +1,6 @@
 import { issuerFields } from '@tandem/core/api/profile';
 import { useProfile } from '@/data/account';
-import { Text } from '@/theme/Text';
+import { Text } from '@/theme/content/Text';
 import { IssuerFields, issuerValues } from './IssuerFields';
 import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './use-profile-form';

@@ -3,11 +3,11 @@ import { deviceTimezone } from '@tandem/core/dates';
 import { Redirect } from 'expo-router';
 import { useAccount, useProfile } from '@/data/account';
 import { signOut } from '@/data/sign-in';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
-import { Screen } from '@/theme/Screen';
-import { Text } from '@/theme/Text';
+import { Screen } from '@/theme/layout/Screen';
+import { Text } from '@/theme/content/Text';
 import { useProfileForm } from './use-profile-form';
 
 const onboarding = profileFields.pick({

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/theme/Button';
-import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
-import { goBack } from '@/theme/navigation';
-import { Screen } from '@/theme/Screen';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { goBack } from '@/theme/layout/navigation';
+import { Screen } from '@/theme/layout/Screen';
+import { showToast } from '@/theme/feedback/toast';
 
 interface Props {
   title: string;

@@ -4,8 +4,8 @@ import { useProfile } from '@/data/account';
 import { FieldPair } from '@/theme/fields/FieldShell';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './use-profile-form';
 

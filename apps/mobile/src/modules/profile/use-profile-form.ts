@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { refresh } from '@/data/api';
 import { updateProfile } from '@/data/profile';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
 
 type ProfileChange = Partial<z.output<typeof profileFields>>;
 

@@ -8,11 +8,11 @@ import { useState } from 'react';
 import { send } from '@/data/api';
 import { now } from '@/data/clock';
 import { useApi } from '@/data/queries';
-import { Empty } from '@/theme/Empty';
-import { describeFailure } from '@/theme/failure';
-import { ItemCard } from '@/theme/ItemCard';
-import { Loaded } from '@/theme/Loaded';
-import { Sheet } from '@/theme/Sheet';
+import { Empty } from '@/theme/feedback/Empty';
+import { describeFailure } from '@/theme/feedback/failure';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Sheet } from '@/theme/layout/Sheet';
 
 interface Props {
   reservation: Reservation;

@@ -1,8 +1,8 @@
 import { reservationsApi } from '@tandem/core/api/reservations';
 import { send } from '@/data/api';
 import { useApi } from '@/data/queries';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 import { ReservationForm } from './ReservationForm';
 
 const TITLE = 'Edit reservation';

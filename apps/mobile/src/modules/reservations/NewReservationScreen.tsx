@@ -1,7 +1,7 @@
 import type { Operator } from '@tandem/core/api/operators';
 import { reservationsApi } from '@tandem/core/api/reservations';
 import { useState } from 'react';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import { send } from '@/data/api';
 import { useToday } from '@/data/clock';
 import { isAdminOf, useOperatorChoice, useOperators } from '@/modules/operators';

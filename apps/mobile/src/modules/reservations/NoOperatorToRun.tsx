@@ -1,7 +1,7 @@
 import { useOperatorsQuery } from '@/modules/operators';
-import { Loaded } from '@/theme/Loaded';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
 
 /** Shown while the pilot's operators load, and to one who runs none. */
 export function NoOperatorToRun() {

@@ -1,18 +1,18 @@
 import { reservationFields } from '@tandem/core/api/reservations';
 import { SOURCE_LABELS } from '@tandem/core/flights';
 import type { z } from 'zod';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { optionsOf } from '@/theme/fields/choice';
 import { DateField } from '@/theme/fields/DateField';
 import { FieldPair } from '@/theme/fields/FieldShell';
 import { PickerField } from '@/theme/fields/PickerField';
 import { TextField } from '@/theme/fields/TextField';
 import { TimeField } from '@/theme/fields/TimeField';
-import { useLeaveGuard } from '@/theme/fields/use-leave-guard';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { goBack } from '@/theme/navigation';
-import { Screen } from '@/theme/Screen';
-import { showToast } from '@/theme/toast';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { goBack } from '@/theme/layout/navigation';
+import { Screen } from '@/theme/layout/Screen';
+import { showToast } from '@/theme/feedback/toast';
 
 type Fields = z.output<typeof reservationFields>;
 

@@ -16,13 +16,13 @@ import {
   useOperators,
   withSubscription,
 } from '@/modules/operators';
-import { Button } from '@/theme/Button';
-import { DayList } from '@/theme/DayList';
-import { Empty } from '@/theme/Empty';
+import { Button } from '@/theme/controls/Button';
+import { DayList } from '@/theme/lists/DayList';
+import { Empty } from '@/theme/feedback/Empty';
 import { FromDate } from '@/theme/fields/FromDate';
-import { ItemCard } from '@/theme/ItemCard';
-import { Loaded } from '@/theme/Loaded';
-import { Screen } from '@/theme/Screen';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Screen } from '@/theme/layout/Screen';
 import { NoOperatorToRun } from './NoOperatorToRun';
 import { STATUS_PILLS } from './wording';
 

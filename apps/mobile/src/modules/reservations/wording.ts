@@ -1,5 +1,5 @@
 import type { Reservation } from '@tandem/core/api/reservations';
-import type { PillProps } from '@/theme/Pill';
+import type { PillProps } from '@/theme/content/Pill';
 
 /** Red, amber, green as a booking gets ready to fly. */
 export const STATUS_PILLS: Record<Reservation['status'], PillProps> = {

@@ -3,8 +3,8 @@ import type { ReachableFlight } from '@tandem/core/reviews';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { markReviewAsked } from '@/modules/flights';
-import { Button } from '@/theme/Button';
-import { ItemCard } from '@/theme/ItemCard';
+import { Button } from '@/theme/controls/Button';
+import { ItemCard } from '@/theme/content/ItemCard';
 
 interface Props {
   flight: ReachableFlight;

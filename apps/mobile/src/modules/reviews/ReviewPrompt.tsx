@@ -3,7 +3,7 @@ import { flightsToAsk } from '@tandem/core/reviews';
 import { router } from 'expo-router';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { useTodaysFlights } from '@/modules/flights';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 
 export function ReviewPrompt() {
   const waiting = flightsToAsk(useTodaysFlights()).length;

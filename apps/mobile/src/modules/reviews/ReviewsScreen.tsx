@@ -8,19 +8,19 @@ import {
 } from '@tandem/core/reviews';
 import { router } from 'expo-router';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
-import { composeText } from '@/adapters/sms';
+import { composeText } from '@/adapters/system/sms';
 import { useProfile } from '@/data/account';
 import { useToday } from '@/data/clock';
 import { markReviewAsked, useTodaysFlights } from '@/modules/flights';
 import { useLogbookQuery } from '@/modules/sync';
-import { Button } from '@/theme/Button';
-import { Card } from '@/theme/Card';
-import { Empty } from '@/theme/Empty';
-import { Loaded } from '@/theme/Loaded';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
-import { SectionLabel } from '@/theme/SectionLabel';
-import { Text } from '@/theme/Text';
+import { Button } from '@/theme/controls/Button';
+import { Card } from '@/theme/content/Card';
+import { Empty } from '@/theme/feedback/Empty';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 import { PassengerCard } from './PassengerCard';
 
 const editRequest = () => router.push('/settings/reviews');

@@ -3,8 +3,8 @@ import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { signOut } from '@/data/sign-in';
 import { useDraftCount } from '@/modules/documents';
 import { usePendingCount } from '@/modules/sync';
-import { confirm } from '@/theme/confirm';
-import { ItemCard } from '@/theme/ItemCard';
+import { confirm } from '@/theme/feedback/confirm';
+import { ItemCard } from '@/theme/content/ItemCard';
 
 function consequences(pending: number, drafts: number) {
   const warnings = [

@@ -9,15 +9,15 @@ import { send } from '@/data/api';
 import { useClock } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { useRunsOperator } from '@/modules/operators';
-import { Button } from '@/theme/Button';
-import { ButtonBar } from '@/theme/ButtonBar';
-import { Card } from '@/theme/Card';
-import { confirm } from '@/theme/confirm';
-import { IconSquare } from '@/theme/Icon';
-import { Pill, type PillProps } from '@/theme/Pill';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
-import { useRoom } from '@/theme/use-room';
+import { Button } from '@/theme/controls/Button';
+import { ButtonBar } from '@/theme/controls/ButtonBar';
+import { Card } from '@/theme/content/Card';
+import { confirm } from '@/theme/feedback/confirm';
+import { IconSquare } from '@/theme/content/Icon';
+import { Pill, type PillProps } from '@/theme/content/Pill';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
+import { useRoom } from '@/theme/layout/use-room';
 
 function pillOf(shift: Shift): PillProps {
   if (shift.status === 'cancelled') return { label: 'Cancelled', tone: 'danger' };

@@ -4,7 +4,7 @@ import { hasBegun, isOver } from '@tandem/core/shifts';
 import { useClock, useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
-import type { Fact } from '@/theme/LeadBlock';
+import type { Fact } from '@/theme/content/LeadBlock';
 
 function useHeldShifts() {
   const enabled = useOperators().length > 0;

@@ -1,12 +1,12 @@
 import { pushApi } from '@tandem/core/api/push';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { useEffect, useState } from 'react';
-import { createLocalPush, type PushService } from '@/adapters/push';
+import { createLocalPush, type PushService } from '@/adapters/notifications/push';
 import { refresh, send } from '@/data/api';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
-import { Notice } from '@/theme/Notice';
-import { showToast } from '@/theme/toast';
+import { Notice } from '@/theme/feedback/Notice';
+import { showToast } from '@/theme/feedback/toast';
 
 const MESSAGE_CHECK_MS = 10_000;
 

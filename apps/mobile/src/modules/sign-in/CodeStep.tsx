@@ -8,13 +8,13 @@ import {
 } from '@tandem/core/api/sign-in';
 import { call } from '@/data/api';
 import { signIn } from '@/data/sign-in';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
-import { Text } from '@/theme/Text';
-import { showToast } from '@/theme/toast';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
+import { Text } from '@/theme/content/Text';
+import { showToast } from '@/theme/feedback/toast';
 
 export type SentMail = { email: string } & ReplyOf<typeof signInApi.sendLink>;
 

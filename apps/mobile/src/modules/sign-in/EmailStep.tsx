@@ -2,11 +2,11 @@ import { linkRequest, signInApi } from '@tandem/core/api/sign-in';
 import { TRIAL_DAYS } from '@tandem/core/plan';
 import { useAccount } from '@/data/account';
 import { call } from '@/data/api';
-import { Button } from '@/theme/Button';
+import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
 import type { SentMail } from './CodeStep';
 import { Welcome } from './Welcome';
 

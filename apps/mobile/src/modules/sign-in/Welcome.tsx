@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { mark } from '@/theme/mark';
-import { useColours } from '@/theme/skin';
-import { Text } from '@/theme/Text';
+import { mark } from '@/theme/look/mark';
+import { useColours } from '@/theme/look/skin';
+import { Text } from '@/theme/content/Text';
 
 const FAR_RIDGE = 'M0 122 44 92l30 18 52-44 46 40 30-16 58 34 48-30 52 26v40H0Z';
 const NEAR_RIDGE = 'M0 146l62-22 54 16 62-20 70 24 54-16 58 14v18H0Z';

@@ -1,10 +1,10 @@
 import { type Coordinates, describeCoordinates } from '@tandem/core/sites';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { View } from 'react-native';
-import { PlaceMap } from '@/adapters/PlaceMap';
-import { Card } from '@/theme/Card';
-import { IconSquare } from '@/theme/Icon';
-import { Text } from '@/theme/Text';
+import { PlaceMap } from '@/adapters/map/PlaceMap';
+import { Card } from '@/theme/content/Card';
+import { IconSquare } from '@/theme/content/Icon';
+import { Text } from '@/theme/content/Text';
 
 /** Coordinates in words, under a map where the device can draw one. */
 export function PlaceCard({ place }: { place: Coordinates }) {

@@ -7,7 +7,7 @@ import { ArchiveButton, useQueuedForm } from '@/modules/sync';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
-import { FormSheet } from '@/theme/FormSheet';
+import { FormSheet } from '@/theme/layout/FormSheet';
 import { PlaceCard } from './PlaceCard';
 import { SharingField } from './SharingField';
 

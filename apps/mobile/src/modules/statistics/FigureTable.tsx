@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Text } from '@/theme/Text';
+import { Text } from '@/theme/content/Text';
 
 type Cells = readonly [name: string, middle: string, last: string];
 

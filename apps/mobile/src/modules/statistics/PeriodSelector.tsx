@@ -2,10 +2,10 @@ import type { PeriodLength } from '@tandem/core/statistics';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { View } from 'react-native';
-import { Chips } from '@/theme/Chips';
+import { Chips } from '@/theme/controls/Chips';
 import { optionsOf } from '@/theme/fields/choice';
-import { IconButton } from '@/theme/IconButton';
-import { Text } from '@/theme/Text';
+import { IconButton } from '@/theme/controls/IconButton';
+import { Text } from '@/theme/content/Text';
 
 const LENGTHS = optionsOf<PeriodLength>({ month: 'Month', year: 'Year' });
 

@@ -2,8 +2,8 @@ import type { Statistics } from '@tandem/core/api/statistics';
 import { formatDate } from '@tandem/core/dates';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useColours } from '@/theme/skin';
-import { Text } from '@/theme/Text';
+import { useColours } from '@/theme/look/skin';
+import { Text } from '@/theme/content/Text';
 
 const HEIGHT = 132;
 /** So that a small month is told from an empty one. */

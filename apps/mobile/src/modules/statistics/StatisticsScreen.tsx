@@ -6,11 +6,11 @@ import { useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { isAdminOf, useOperators } from '@/modules/operators';
 import { usePendingCount } from '@/modules/sync';
-import { Empty } from '@/theme/Empty';
-import { Loaded } from '@/theme/Loaded';
-import { Notice } from '@/theme/Notice';
-import { Screen } from '@/theme/Screen';
-import { ScopeChips } from '@/theme/ScopeChips';
+import { Empty } from '@/theme/feedback/Empty';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { Notice } from '@/theme/feedback/Notice';
+import { Screen } from '@/theme/layout/Screen';
+import { ScopeChips } from '@/theme/controls/ScopeChips';
 import { Figures } from './Figures';
 import { type PeriodChoice, PeriodSelector } from './PeriodSelector';
 

@@ -5,7 +5,7 @@ import { formatEuros } from '@tandem/core/money';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
-import { ItemCard } from '@/theme/ItemCard';
+import { ItemCard } from '@/theme/content/ItemCard';
 
 export function TopDays({ statistics }: { statistics: Statistics }) {
   const { bestDay, busiestDay, longestRun } = statistics;

@@ -1,8 +1,8 @@
 import type { Logbook } from '@tandem/core/sync';
 import { withPlan } from '@/data/plan';
-import { Button } from '@/theme/Button';
-import type { PillProps } from '@/theme/Pill';
-import { showToast } from '@/theme/toast';
+import { Button } from '@/theme/controls/Button';
+import type { PillProps } from '@/theme/content/Pill';
+import { showToast } from '@/theme/feedback/toast';
 import { queueWrite } from './store';
 import { unsentPill } from './unsent-pill';
 

@@ -1,5 +1,5 @@
 import type { Unsent } from '@tandem/core/sync';
-import type { PillProps } from '@/theme/Pill';
+import type { PillProps } from '@/theme/content/Pill';
 
 /** The badge of a flight, site or operator that has a write waiting. */
 export function unsentPill(unsent: Unsent | undefined): PillProps | null {

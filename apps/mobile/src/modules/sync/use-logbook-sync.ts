@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network';
-import { onStoredByAnotherTab } from '@/adapters/tabs';
+import { onReconnectOrForeground } from '@/adapters/network/network';
+import { onStoredByAnotherTab } from '@/adapters/storage/tabs';
 import { useProfile } from '@/data/account';
 import { usePlanState } from '@/data/plan';
 import { currentSync, MIRROR_QUERY, refreshLogbook, syncNow, useSyncState } from './store';

@@ -2,9 +2,9 @@ import type { Write } from '@tandem/core/sync';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { newId } from '@/adapters/ids';
+import { newId } from '@/adapters/system/ids';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
-import { useSchemaForm } from '@/theme/fields/use-schema-form';
+import { useSchemaForm } from '@/theme/forms/use-schema-form';
 import { queueWrite } from './store';
 
 interface Options<Values, Schema extends z.ZodType> extends AddingProps {

@@ -11,11 +11,11 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { View } from 'react-native';
 import { useCompanyTools } from '@/modules/operators';
-import { Card } from '@/theme/Card';
-import { type Glyph, IconSquare } from '@/theme/Icon';
-import { ItemCard } from '@/theme/ItemCard';
-import { Text } from '@/theme/Text';
-import { useRoom } from '@/theme/use-room';
+import { Card } from '@/theme/content/Card';
+import { type Glyph, IconSquare } from '@/theme/content/Icon';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { Text } from '@/theme/content/Text';
+import { useRoom } from '@/theme/layout/use-room';
 
 interface Destination {
   label: string;

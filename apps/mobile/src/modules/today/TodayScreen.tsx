@@ -9,8 +9,8 @@ import { InvitationPrompt } from '@/modules/operators';
 import { PlanNotice } from '@/modules/plan';
 import { ReviewPrompt } from '@/modules/reviews';
 import { ShiftCancellations, useNextShiftFact } from '@/modules/shifts';
-import { IconButton } from '@/theme/IconButton';
-import { Screen } from '@/theme/Screen';
+import { IconButton } from '@/theme/controls/IconButton';
+import { Screen } from '@/theme/layout/Screen';
 import { Destinations } from './Destinations';
 
 export function TodayScreen() {

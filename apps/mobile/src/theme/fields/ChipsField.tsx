@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Chips, type Option } from '../Chips';
+import { Chips, type Option } from '../controls/Chips';
 import { FieldShell } from './FieldShell';
 import { type ChoiceFieldProps, useChoiceField } from './use-choice-field';
 

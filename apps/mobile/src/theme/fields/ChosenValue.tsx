@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { type Glyph, Icon } from '../Icon';
-import { Text } from '../Text';
+import { type Glyph, Icon } from '../content/Icon';
+import { Text } from '../content/Text';
 import type { ChoiceProps } from './choice';
 import { FieldPill } from './FieldShell';
 

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pill, type PillProps } from '../Pill';
-import { Text } from '../Text';
-import { useRoom } from '../use-room';
+import { Pill, type PillProps } from '../content/Pill';
+import { Text } from '../content/Text';
+import { useRoom } from '../layout/use-room';
 
 /** Room for a price or a time. Fields side by side wrap before they get narrower. */
 const MIN_WIDTH = 88;

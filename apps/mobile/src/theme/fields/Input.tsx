@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import type { PillProps } from '../Pill';
-import { useColours, useActiveSkin } from '../skin';
+import type { PillProps } from '../content/Pill';
+import { useColours, useActiveSkin } from '../look/skin';
 import { FieldBox, FieldPill } from './FieldShell';
 
 export interface InputProps extends TextInputProps {

@@ -4,7 +4,7 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
 import type { MomentProps } from './choice';
 import { ChosenValue } from './ChosenValue';
 import { FieldBox } from './FieldShell';

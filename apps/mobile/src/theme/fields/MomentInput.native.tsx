@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { deviceTimezone, instantAt, wallClock } from '@tandem/core/dates';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { useColours, useActiveSkin } from '../skin';
+import { Button } from '../controls/Button';
+import { Sheet } from '../layout/Sheet';
+import { useColours, useActiveSkin } from '../look/skin';
 import type { MomentProps } from './choice';
 import { MomentBox, momentInWords } from './MomentBox';
 

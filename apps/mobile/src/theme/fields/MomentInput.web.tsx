@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useColours, useActiveSkin } from '../skin';
-import { fonts, radii } from '../tokens';
+import { useColours, useActiveSkin } from '../look/skin';
+import { fonts, radii } from '../look/tokens';
 import type { MomentProps } from './choice';
 import { MomentBox } from './MomentBox';
 

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import type { Option } from '../Chips';
+import type { Option } from '../controls/Chips';
 import { FieldShell } from './FieldShell';
 import { Select } from './Select';
 import { type ChoiceFieldProps, useChoiceField } from './use-choice-field';

@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { View } from 'react-native';
-import { Icon } from '../Icon';
-import { useColours } from '../skin';
-import { fonts, radii } from '../tokens';
+import { Icon } from '../content/Icon';
+import { useColours } from '../look/skin';
+import { fonts, radii } from '../look/tokens';
 import { itemsOf, type SelectProps } from './choice';
 import { FieldBox, FieldPill } from './FieldShell';
 

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
 
 interface Props {
   label: string;

@@ -1,5 +1,5 @@
-import type { Option } from '../Chips';
-import type { PillProps } from '../Pill';
+import type { Option } from '../controls/Chips';
+import type { PillProps } from '../content/Pill';
 
 /** A control whose value is chosen, not typed. Nothing chosen is the empty string. */
 export interface ChoiceProps {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import type { PillProps } from '../Pill';
+import type { PillProps } from '../content/Pill';
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;

@@ -1,7 +1,7 @@
 import type { ChildProcess, Serializable } from 'node:child_process';
 import { once } from 'node:events';
 import { ApiError } from '@tandem/core/api/errors';
-import { takingTurns } from '@tandem/core/turns';
+import pLimit from 'p-limit';
 
 interface Options {
   /** Starts a process that answers each message with one message. */
@@ -34,7 +34,7 @@ function answerFrom<Outcome>(child: ChildProcess, job: Serializable, timeLimitMs
 /** Runs jobs one by one in a child process, which starts on demand and is replaced if it fails. */
 export function processQueue<Job extends Serializable, Outcome>(options: Options) {
   let child: ChildProcess | undefined;
-  const inTurn = takingTurns();
+  const oneAtATime = pLimit(1);
   let inHand = 0;
   let isClosed = false;
 
@@ -67,7 +67,7 @@ export function processQueue<Job extends Serializable, Outcome>(options: Options
     async run(job: Job): Promise<Outcome> {
       if (inHand >= options.capacity) throw new ApiError('readerBusy');
       inHand++;
-      return inTurn(() => runNow(job)).finally(() => inHand--);
+      return oneAtATime(() => runNow(job)).finally(() => inHand--);
     },
 
     close(): Promise<void> {

@@ -1,4 +1,0 @@
-import type { PlaceMapProps } from './map-types';
-
-/** react-native-maps has no browser build, so there the coordinates stand alone. */
-export const PlaceMap: (props: PlaceMapProps) => null = () => null;

@@ -1,4 +1,0 @@
-import type { DeviceCalendar } from './calendar-types';
-
-/** A browser cannot reach a calendar, so events leave it as a file. */
-export const deviceCalendar: DeviceCalendar | null = null;

@@ -1,0 +1,87 @@
+import type { LocalImage } from '../network/http';
+import type { PhotoStore, PhotoStoreKind } from './photo-store-types';
+
+/** A browser may be shared, so saved scans last only as long as the page. */
+export const keepsScansOffline: boolean = false;
+
+const STORE = 'photos';
+const addresses = new Map<string, string>();
+let opening: Promise<IDBDatabase> | undefined;
+
+function openDatabase() {
+  return new Promise<IDBDatabase>((resolve, reject) => {
+    const request = indexedDB.open('waiting-photos', 1);
+    request.onupgradeneeded = () => request.result.createObjectStore(STORE);
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+}
+
+async function inStore<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result>) {
+  opening ??= openDatabase();
+  const transaction = (await opening).transaction(STORE, 'readwrite');
+  const request = ask(transaction.objectStore(STORE));
+  return new Promise<Result>((resolve, reject) => {
+    transaction.oncomplete = () => resolve(request.result);
+    transaction.onabort = () => reject(transaction.error);
+  });
+}
+
+const blobAt = async ({ uri }: LocalImage) => (await fetch(uri)).blob();
+
+async function takeOver(photo: LocalImage | Uint8Array) {
+  if (photo instanceof Uint8Array) return new Blob([photo as BlobPart], { type: 'image/jpeg' });
+  const blob = await blobAt(photo);
+  discardPhoto(photo);
+  return blob;
+}
+
+function addressFor(key: string, blob: Blob) {
+  const uri = addresses.get(key) ?? URL.createObjectURL(blob);
+  addresses.set(key, uri);
+  return { uri };
+}
+
+export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore {
+  const prefix = `${accountId}/${kind}/`;
+  return {
+    async put(name, photo) {
+      const blob = await takeOver(photo);
+      if (kind === 'waiting') await inStore((store) => store.put(blob, prefix + name));
+      return addressFor(prefix + name, blob);
+    },
+
+    async find(name) {
+      const uri = addresses.get(prefix + name);
+      if (uri) return { uri };
+      const blob = await inStore(
+        (store) => store.get(prefix + name) as IDBRequest<Blob | undefined>,
+      );
+      return blob && addressFor(prefix + name, blob);
+    },
+
+    async removeWhere(unwanted) {
+      const stored = (await inStore((store) => store.getAllKeys())).map(String);
+      for (const key of new Set([...stored, ...addresses.keys()])) {
+        if (!key.startsWith(prefix) || !unwanted(key.slice(prefix.length))) continue;
+        URL.revokeObjectURL(addresses.get(key) ?? '');
+        addresses.delete(key);
+        await inStore((store) => store.delete(key));
+      }
+    },
+  };
+}
+
+export function discardPhoto({ uri }: LocalImage) {
+  URL.revokeObjectURL(uri);
+}
+
+export async function dataAddressOf(photo: LocalImage) {
+  const blob = await blobAt(photo);
+  return new Promise<string>((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
