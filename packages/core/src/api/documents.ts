@@ -3,7 +3,7 @@ import { isoDate } from '../dates';
 import { clearable, id, text } from '../fields';
 import { byId, endpoint, pageOf } from './endpoint';
 
-export const DOCUMENT_TYPES = ['licence', 'medical', 'insurance'] as const;
+export const DOCUMENT_TYPES = ['licence', 'medical', 'insurance', 'other'] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 export const SIDES = ['front', 'back'] as const;

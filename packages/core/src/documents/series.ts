@@ -6,6 +6,7 @@ export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   licence: 'Licence',
   medical: 'Medical',
   insurance: 'Insurance',
+  other: 'Other',
 };
 
 export function documentName({ title, type }: Pick<PilotDocument, 'title' | 'type'>): string {

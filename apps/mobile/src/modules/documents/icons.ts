@@ -1,4 +1,5 @@
 import type { DocumentType } from '@tandem/core/api/documents';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FirstAidIcon } from 'phosphor-react-native/src/icons/FirstAid';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
@@ -8,4 +9,5 @@ export const DOCUMENT_ICONS: Record<DocumentType, Glyph> = {
   licence: IdentificationCardIcon,
   medical: FirstAidIcon,
   insurance: ShieldCheckIcon,
+  other: FileTextIcon,
 };
