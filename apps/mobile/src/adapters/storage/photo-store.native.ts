@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { LocalImage } from '../network/http';
-import type { PhotoStore, PhotoStoreKind } from './photo-store-types';
+import { isPdfName, type PhotoStore, type PhotoStoreKind } from './photo-store-types';
 
 export const keepsScansOffline: boolean = true;
 
@@ -15,7 +15,7 @@ function rootOf(kind: PhotoStoreKind) {
 
 export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore {
   const folder = new Directory(rootOf(kind), 'photos-v1', accountId, kind);
-  const fileOf = (name: string) => new File(folder, `${name}.jpg`);
+  const fileOf = (name: string) => new File(folder, isPdfName(name) ? name : `${name}.jpg`);
 
   function written(name: string, bytes: Uint8Array) {
     const file = new File(folder, `${name}.part`);
@@ -41,7 +41,7 @@ export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore 
     async removeWhere(unwanted) {
       if (!folder.exists) return;
       for (const file of folder.list()) {
-        if (unwanted(file.name.replace(/\.\w+$/, ''))) file.delete();
+        if (unwanted(file.name.replace(/\.(jpg|part)$/, ''))) file.delete();
       }
     },
   };
@@ -52,6 +52,8 @@ export function discardPhoto({ uri }: LocalImage) {
   const file = new File(uri);
   if (file.exists) file.delete();
 }
+
+export const bytesOf = ({ uri }: LocalImage): Promise<Uint8Array> => new File(uri).bytes();
 
 /** For a printed page, which cannot load the phone's files. */
 export async function dataAddressOf({ uri }: LocalImage) {

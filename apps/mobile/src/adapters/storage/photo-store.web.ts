@@ -1,8 +1,8 @@
 import type { LocalImage } from '../network/http';
-import type { PhotoStore, PhotoStoreKind } from './photo-store-types';
+import { isPdfName, type PhotoStore, type PhotoStoreKind } from './photo-store-types';
 
-/** A browser may be shared, so saved scans last only as long as the page. */
-export const keepsScansOffline: boolean = false;
+/** A browser may be shared, so until the app is installed, saved scans last only as long as the page. */
+export const keepsScansOffline = window.matchMedia('(display-mode: standalone)').matches;
 
 const STORE = 'photos';
 const addresses = new Map<string, string>();
@@ -29,8 +29,9 @@ async function inStore<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result
 
 const blobAt = async ({ uri }: LocalImage) => (await fetch(uri)).blob();
 
-async function takeOver(photo: LocalImage | Uint8Array) {
-  if (photo instanceof Uint8Array) return new Blob([photo as BlobPart], { type: 'image/jpeg' });
+async function takeOver(name: string, photo: LocalImage | Uint8Array) {
+  const type = isPdfName(name) ? 'application/pdf' : 'image/jpeg';
+  if (photo instanceof Uint8Array) return new Blob([photo as BlobPart], { type });
   const blob = await blobAt(photo);
   discardPhoto(photo);
   return blob;
@@ -46,8 +47,9 @@ export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore 
   const prefix = `${accountId}/${kind}/`;
   return {
     async put(name, photo) {
-      const blob = await takeOver(photo);
-      if (kind === 'waiting') await inStore((store) => store.put(blob, prefix + name));
+      const blob = await takeOver(name, photo);
+      if (kind === 'waiting' || keepsScansOffline)
+        await inStore((store) => store.put(blob, prefix + name));
       return addressFor(prefix + name, blob);
     },
 
@@ -74,6 +76,10 @@ export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore 
 
 export function discardPhoto({ uri }: LocalImage) {
   URL.revokeObjectURL(uri);
+}
+
+export async function bytesOf(photo: LocalImage): Promise<Uint8Array> {
+  return new Uint8Array(await (await blobAt(photo)).arrayBuffer());
 }
 
 export async function dataAddressOf(photo: LocalImage) {

@@ -1,18 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountStorage, accountStorageNames, clearAccountStorage } from './storage';
 
 test("one account never reads or clears another's entries", async () => {
-  await accountStorage('ana', 'queue/1', 1).write('hers');
-  await accountStorage('ana', 'cache/sites', 1).write([]);
-  await accountStorage('anabel', 'queue/1', 1).write('theirs');
+  await accountStorage('ana', 'queue/1').write('hers');
+  await accountStorage('ana', 'cache/sites').write([]);
+  await accountStorage('anabel', 'queue/1').write('theirs');
 
   expect(await accountStorageNames('ana', 'queue/')).toEqual(['queue/1']);
   await clearAccountStorage('ana');
   expect(await accountStorageNames('ana', '')).toEqual([]);
-  expect(await accountStorage('anabel', 'queue/1', 1).read()).toBe('theirs');
+  expect(await accountStorage('anabel', 'queue/1').read()).toBe('theirs');
 });
 
-test('an entry in another format is not misread, and is left for its own reader', async () => {
-  await accountStorage('ana', 'draft', 1).write({ price: '85' });
-  expect(await accountStorage('ana', 'draft', 2).read()).toBeUndefined();
-  expect(await accountStorage('ana', 'draft', 1).read()).toEqual({ price: '85' });
+test('a value comes through every upgrade since its version, and a later one is left alone', async () => {
+  const upgrades = [(price) => ({ price }), (draft) => ({ ...draft, fee: '' })];
+  await accountStorage('ana', 'first').write('85');
+  await accountStorage('ana', 'second', upgrades.slice(0, 1)).write({ price: '90' });
+
+  expect(await accountStorage('ana', 'first', upgrades).read()).toEqual({ price: '85', fee: '' });
+  expect(await accountStorage('ana', 'second', upgrades).read()).toEqual({ price: '90', fee: '' });
+  expect(await accountStorage('ana', 'second').read()).toBeUndefined();
+});
+
+test('on a full device cached answers give way to the outbox, and never the other way', async () => {
+  const fullOnce = () =>
+    jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  await accountStorage('eva', 'queue/1').write('flight');
+  await accountStorage('eva', 'cache/query-roster').write('roster');
+
+  fullOnce();
+  await expect(accountStorage('eva', 'cache/query-invoice').write('invoice')).rejects.toThrow(
+    'full',
+  );
+  expect(await accountStorageNames('eva', '')).toEqual(['queue/1', 'cache/query-roster']);
+
+  fullOnce();
+  await accountStorage('eva', 'queue/2').write('flight');
+  expect(await accountStorageNames('eva', '')).toEqual(['queue/1', 'queue/2']);
 });

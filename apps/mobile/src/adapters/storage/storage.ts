@@ -1,38 +1,43 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { storedValue, type TextStorage, type Upgrade } from '@tandem/core/sync';
 
-export interface Stored<Value> {
-  /** Undefined when nothing is stored, or when it was stored in another version of its format. */
-  read(): Promise<Value | undefined>;
-  /** Rejects when the phone is full. */
-  write(value: Value): Promise<void>;
-  remove(): Promise<void>;
+export type { Stored } from '@tandem/core/sync';
+
+const CACHED_QUERY = /^account\/[^/]+\/cache\/query/;
+
+/** On a full device, cached answers make room for anything else: the server can give them again. */
+async function setItem(key: string, text: string) {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch (error) {
+    const cached = (await AsyncStorage.getAllKeys()).filter((each) => CACHED_QUERY.test(each));
+    if (CACHED_QUERY.test(key) || cached.length === 0) throw error;
+    await AsyncStorage.multiRemove(cached);
+    await AsyncStorage.setItem(key, text);
+  }
 }
 
-function stored<Value>(key: string, version: number): Stored<Value> {
-  return {
-    async read() {
-      const text = await AsyncStorage.getItem(key);
-      if (text === null) return undefined;
-      const entry = JSON.parse(text) as { version: number; value: Value };
-      return entry.version === version ? entry.value : undefined;
-    },
-    write: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, value })),
-    remove: () => AsyncStorage.removeItem(key),
-  };
-}
+const storage: TextStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem,
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
 
 const accountKey = (accountId: string, name: string) => `account/${accountId}/${name}`;
 
-export function deviceStorage<Value>(name: string, version: number) {
-  return stored<Value>(`device/${name}`, version);
+type Upgrades = readonly Upgrade[] | number;
+const chainOf = (upgrades?: Upgrades) => (typeof upgrades === 'number' ? [] : upgrades);
+
+export function deviceStorage<Value>(name: string, upgrades?: Upgrades) {
+  return storedValue<Value>(storage, `device/${name}`, chainOf(upgrades));
 }
 
 /**
  * A name that starts with `cache/` is removed whenever the sign-in ends. Any other waits for the
  * account to return, and goes only when the account is deleted.
  */
-export function accountStorage<Value>(accountId: string, name: string, version: number) {
-  return stored<Value>(accountKey(accountId, name), version);
+export function accountStorage<Value>(accountId: string, name: string, upgrades?: Upgrades) {
+  return storedValue<Value>(storage, accountKey(accountId, name), chainOf(upgrades));
 }
 
 export async function accountStorageNames(accountId: string, prefix: string) {
