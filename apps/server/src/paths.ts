@@ -5,3 +5,5 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist');
+
+export const WORKER_FILE = beside(import.meta.url.endsWith('.ts') ? 'worker.ts' : 'worker.js');

@@ -1,14 +1,19 @@
-import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { QUEUED_AT_HEADER, type Endpoint, type RequestPart } from '@tandem/core/api/endpoint';
 import { ApiError, errorReply } from '@tandem/core/api/errors';
 import { instant } from '@tandem/core/dates';
 import { mayMakeEntry } from '@tandem/core/plan';
-import type { Db } from '../adapters/database/connection';
-import { identifyCaller, readToken, type Caller, type TokenClaims } from '../modules/sign-in';
+import { accountQueues } from '../adapters/heavy-work/account-queues';
+import { createPool, type Heavy } from '../adapters/heavy-work/pool';
+import type { Call, Caller, Transact } from '../call';
+import { identifyCaller, readToken, type TokenClaims } from '../modules/sign-in';
 import type { Services } from '../services';
-import { uploadedPhoto } from './upload';
+import { sendDownload, type Download } from './download';
+import { readUpload } from './upload';
+
+export type { Call, Transact };
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,15 +21,12 @@ declare module 'fastify' {
   }
 }
 
-interface Download {
-  body: Buffer | Readable;
-  /** Plain ASCII. Makes a browser save the file. */
-  fileName?: string;
-}
+/** A request that waits has not been read yet, so it holds no memory. */
+const HEAVY_REQUESTS = { atOnce: 4, waiting: 28 };
 
 type Input<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> } & {
   now: Date;
-} & (E extends { upload: 'image' } ? { image: Buffer } : unknown);
+} & (E extends { upload: infer Name extends string } ? Record<Name, Buffer> : unknown);
 
 type Answer<E extends Endpoint> = E extends { reply: z.ZodType }
   ? z.input<E['reply']>
@@ -32,16 +34,12 @@ type Answer<E extends Endpoint> = E extends { reply: z.ZodType }
     ? Download
     : unknown;
 
-/** Who is calling, when, and their transaction. */
-export interface Call {
-  db: Db;
-  caller: Caller;
-  now: Date;
-}
-
-export type Transact = <Result>(work: (call: Call) => Promise<Result>) => Promise<Result>;
-
 type Handler<E extends Endpoint, Extra> = (input: Input<E> & Extra) => Promise<Answer<E>>;
+
+interface Steps {
+  caller: Caller;
+  transact: Transact;
+}
 
 export type Api = ReturnType<typeof createApi>;
 
@@ -70,17 +68,30 @@ function schemaOf({ summary, access, params, query, body, upload, reply, downloa
 
 function send({ reply, download }: Endpoint, response: FastifyReply, answer: unknown) {
   if (reply) return response.send(answer);
-  if (!download) return response.code(204).send();
-  const { body, fileName } = answer as Download;
-  if (fileName) response.header('content-disposition', `attachment; filename="${fileName}"`);
-  return response.type(download).send(body);
+  return download
+    ? sendDownload(response, download, answer as Download)
+    : response.code(204).send();
 }
+
+const stepsOf = (transact: Transact) => transact(async ({ caller }) => ({ caller, transact }));
 
 /** Turns core's endpoints into routes. Sign-in and the plan are enforced here for all of them. */
 export function createApi(app: FastifyInstance, services: Services) {
+  const pool = createPool();
+  app.addHook('onClose', pool.close);
+  const inAccountsTurn = accountQueues(HEAVY_REQUESTS);
+
+  /** The turn lasts until the last byte of the reply has left, or the caller has. */
+  const waitForTurn = ({ claims, ip }: FastifyRequest, { raw }: FastifyReply) =>
+    new Promise<void>((begin, refuse) => {
+      const ended = finished(raw).catch(() => undefined);
+      inAccountsTurn(claims?.profileId ?? ip, () => (begin(), ended)).catch(refuse);
+    });
+
   function route<E extends Endpoint>(
     endpoint: E,
     handle: (input: Input<E>, transact: Transact, request: FastifyRequest) => Promise<Answer<E>>,
+    preHandler?: typeof waitForTurn,
   ): void {
     app.route({
       method: endpoint.method,
@@ -90,9 +101,11 @@ export function createApi(app: FastifyInstance, services: Services) {
         if (endpoint.access === 'public') return;
         request.claims = await readToken(services, request.headers.authorization);
       },
+      preHandler,
       async handler(request, response) {
         const { params, query, body } = request;
-        const image = endpoint.upload && (await uploadedPhoto(request, endpoint.upload));
+        const { upload } = endpoint;
+        const uploaded = upload && { [upload]: await readUpload(request, upload) };
         const now = services.now();
         const transact: Transact = (work) =>
           services.database.transaction(async (db) => {
@@ -100,7 +113,7 @@ export function createApi(app: FastifyInstance, services: Services) {
             assertPlanAllows(endpoint, request, call);
             return work(call);
           });
-        const input = { params, query, body, image, now } as unknown as Input<E>;
+        const input = { params, query, body, ...uploaded, now } as unknown as Input<E>;
         return send(endpoint, response, await handle(input, transact, request));
       },
     });
@@ -113,14 +126,22 @@ export function createApi(app: FastifyInstance, services: Services) {
     },
 
     /** For a route that waits on something else, and must not hold a transaction meanwhile. */
-    serveSlow<E extends Endpoint>(
-      endpoint: E,
-      handler: Handler<E, { caller: Caller; transact: Transact }>,
-    ) {
-      route(endpoint, async (input, transact) => {
-        const caller = await transact(async (call) => call.caller);
-        return handler({ ...input, caller, transact });
-      });
+    serveSlow<E extends Endpoint>(endpoint: E, handler: Handler<E, Steps>) {
+      route(endpoint, async (input, transact) =>
+        handler({ ...input, ...(await stepsOf(transact)) }),
+      );
+    },
+
+    /** As `serveSlow`, for uploads, long downloads and jobs. An account's wait for one another. */
+    serveHeavy<E extends Endpoint>(endpoint: E, handler: Handler<E, Steps & { heavy: Heavy }>) {
+      route(
+        endpoint,
+        async (input, transact) => {
+          const steps = await stepsOf(transact);
+          return handler({ ...input, ...steps, heavy: pool.forAccount(steps.caller.id) });
+        },
+        waitForTurn,
+      );
     },
 
     servePublic<E extends Endpoint & { access: 'public' }>(
@@ -135,6 +156,11 @@ export function createApi(app: FastifyInstance, services: Services) {
       return (
         services.settings.PUBLIC_URL ?? `http://localhost:${new URL(app.listeningOrigin).port}`
       );
+    },
+
+    /** Runs before the first request is taken. */
+    onStart(work: () => Promise<void>) {
+      app.addHook('onReady', work);
     },
 
     onClose(cleanUp: () => Promise<void>) {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
-import { MAX_IMAGE_BYTES } from '../adapters/images';
+import { MAX_UPLOAD_BYTES } from './upload';
 import { addFlight, addSite } from '../testing/samples';
 import { standInForSuite } from '../testing/suite';
 
@@ -26,7 +26,7 @@ test("a pilot's data is never cached", async () => {
 
 test.each([
   ['/api/flights/batch', 'application/json', 4 * 1024 * 1024 + 1],
-  ['/api/documents/read', 'multipart/form-data; boundary=x', 2 * MAX_IMAGE_BYTES],
+  ['/api/documents/read', 'multipart/form-data; boundary=x', 2 * MAX_UPLOAD_BYTES],
 ])('%s refuses an oversized body before it is sent', async (path, type, bytes) => {
   const { jwt } = await server.signIn();
   const upload = request(server.url + path, {

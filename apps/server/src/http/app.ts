@@ -8,24 +8,23 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { ApiError } from '@tandem/core/api/errors';
-import { MAX_IMAGE_BYTES } from '../adapters/images';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
 import { createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
 import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
+import { MAX_UPLOAD_BYTES, uploadTooLarge } from './upload';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
-const MAX_UPLOAD_BYTES = MAX_IMAGE_BYTES + 1024 * 1024;
+const MAX_MULTIPART_BYTES = MAX_UPLOAD_BYTES + 1024 * 1024;
 const MAX_CALLS_A_MINUTE = 6000;
 /** Time to send a request: enough for the largest photo on a weak signal. */
 const MAX_REQUEST_MS = 120_000;
 
 async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
-  await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 1, parts: 8 } });
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 8 } });
   await app.register(rateLimit, {
     max: MAX_CALLS_A_MINUTE,
     keyGenerator: (request) => request.claims?.profileId ?? request.ip,
@@ -34,7 +33,7 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
     reply.header('cache-control', 'no-store');
     // The multipart parser would read such an upload to its end before refusing it.
     const length = Number(request.headers['content-length']);
-    if (length > MAX_UPLOAD_BYTES) throw new ApiError('tooLarge');
+    if (length > MAX_MULTIPART_BYTES) throw uploadTooLarge();
   });
   app.addHook('onRequest', ignoreTypeOfEmptyBody).addHook('preValidation', ignoreBlankParameters);
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
@@ -49,6 +48,10 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_REQUEST_MS,
+    // A download that nobody reads would keep one of its account's turns for good.
+    connectionTimeout: MAX_REQUEST_MS,
+    // Bringing stored data up to date may take longer than the 10 s that Fastify gives a start.
+    pluginTimeout: 0,
     frameworkErrors: handleError,
     trustProxy: services.settings.TRUST_PROXY ?? false,
   });

@@ -43,7 +43,7 @@ function asApiError(error: FastifyError): ApiError {
 }
 
 /** Messages and addresses stay out of the log: they quote query parameters, which are personal. */
-function logFault(error: FastifyError, request: FastifyRequest): void {
+export function logFault(error: Error & { code?: string }, request: FastifyRequest): void {
   const frames = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length);
   request.log.error(
     {
@@ -62,5 +62,6 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   const callerHungUp = error.code === 'ECONNRESET' && request.socket.destroyed;
   const isFault = code === 'serverFault' ? !callerHungUp : status >= 500 && Boolean(error.cause);
   if (isFault) logFault(error, request);
+  reply.removeHeader('content-disposition');
   return reply.code(status).type('application/json').send({ code, message, fields });
 }

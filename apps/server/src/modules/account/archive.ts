@@ -4,7 +4,7 @@ import { flight } from '@tandem/core/api/flights';
 import { site } from '@tandem/core/api/sites';
 import type { Keys } from '../../adapters/keys';
 import type { ZipEntry } from '../../adapters/zip';
-import type { Call, Transact } from '../../http/api';
+import type { Call, Transact } from '../../call';
 import { findContacts } from '../contacts';
 import { exportDocuments, readScan } from '../documents';
 import { listEquipment } from '../equipment';

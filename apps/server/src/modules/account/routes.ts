@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { accountApi } from '@tandem/core/api/account';
 import { streamZip } from '../../adapters/zip';
 import type { Api } from '../../http/api';
@@ -7,9 +6,9 @@ import { accountFiles } from './archive';
 import { eraseAccount } from './erasure';
 
 export function accountRoutes(api: Api, { keys }: Services): void {
-  api.serveSlow(accountApi.exportAll, async ({ transact }) => ({
+  api.serveHeavy(accountApi.exportAll, async ({ transact }) => ({
     fileName: 'tandem-logbook.zip',
-    body: Readable.from(streamZip(accountFiles(transact, keys)), { objectMode: false }),
+    body: streamZip(accountFiles(transact, keys)),
   }));
 
   api.serve(accountApi.remove, eraseAccount);

@@ -1,0 +1,90 @@
+import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
+import type { Piscina } from 'piscina';
+import { ApiError } from '@tandem/core/api/errors';
+import { WORKER_FILE } from '../../paths';
+import { accountQueues } from './account-queues';
+import type { JobOutcome, JobRequest } from './jobs';
+
+/** Also leaves half of Node's four I/O threads free, which every token check needs. */
+const AT_ONCE = 2;
+const MAX_WAITING = 100;
+const IDLE_MS = 60_000;
+
+const USUAL = { workerFile: WORKER_FILE, heapMb: 256, timeLimitMs: 30_000 };
+
+type Job = (input: never) => unknown;
+
+/** One account's way into the pool. Its work runs one piece at a time, in turn with others'. */
+export interface Heavy {
+  /**
+   * Runs the functions of `modules/<feature>/jobs.ts` in a worker thread. Input and result are
+   * copied as by `structuredClone`, so a Buffer arrives as a Uint8Array.
+   */
+  jobsOf<Jobs extends Record<keyof Jobs, Job>>(
+    feature: string,
+  ): <Name extends keyof Jobs & string>(
+    name: Name,
+    input: Parameters<Jobs[Name]>[0],
+  ) => Promise<Awaited<ReturnType<Jobs[Name]>>>;
+
+  /** For sharp, which has threads of its own, and memory that only a turn here can bound. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
+}
+
+function explained(error: NodeJS.ErrnoException): never {
+  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw new ApiError('tooLarge');
+  if (error.name !== 'AbortError') throw error;
+  const overdue = new ApiError('unavailable', { message: 'That took too long. Try again' });
+  throw Object.assign(overdue, { cause: error });
+}
+
+/** The one place for work that would hold up other requests. No thread starts before its first job. */
+export function createPool(changes: Partial<typeof USUAL> = {}) {
+  const { workerFile, heapMb, timeLimitMs } = { ...USUAL, ...changes };
+  const filename = workerFile.endsWith('.ts')
+    ? new URL('from-source.js', import.meta.url).href
+    : workerFile;
+  const inAccountsTurn = accountQueues({ atOnce: 1, waiting: MAX_WAITING });
+  const inFreePlace = pLimit(AT_ONCE);
+  let threads: Promise<Piscina<JobRequest, JobOutcome>> | undefined;
+
+  async function startThreads() {
+    const { Piscina } = await import('piscina');
+    const started = new Piscina<JobRequest, JobOutcome>({
+      workerData: pathToFileURL(workerFile).href,
+      execArgv: [],
+      minThreads: 0,
+      maxThreads: AT_ONCE,
+      idleTimeout: IDLE_MS,
+      resourceLimits: { maxOldGenerationSizeMb: heapMb },
+    });
+    // A thread that fails between jobs is replaced. Unheard, it would end the process.
+    return started.on('error', () => undefined);
+  }
+
+  async function runInThread(request: JobRequest): Promise<unknown> {
+    const pool = await (threads ??= startThreads());
+    const signal = AbortSignal.timeout(timeLimitMs);
+    const outcome = await pool.run(request, { filename, signal }).catch(explained);
+    if ('refusal' in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal);
+    return outcome.result;
+  }
+
+  return {
+    forAccount(accountId: string): Heavy {
+      const inTurn: Heavy['inTurn'] = (work) =>
+        inAccountsTurn(accountId, () => {
+          if (inFreePlace.pendingCount >= MAX_WAITING) throw new ApiError('unavailable');
+          return inFreePlace(work);
+        });
+      return {
+        inTurn,
+        jobsOf: (feature) => (name, input) =>
+          inTurn(() => runInThread({ feature, name, input })) as Promise<never>,
+      };
+    },
+
+    close: async () => (await threads)?.destroy(),
+  };
+}
