@@ -5,7 +5,7 @@ import { jwtDecode } from 'jwt-decode';
 import { type Ending, useAccount } from './account';
 import { queryClient } from './cache';
 
-type CleanUp = (accountId: string, ending: Ending) => unknown;
+type CleanUp = (accountId: string, ending: Ending, token: string) => unknown;
 
 const cleanUps = new Set<CleanUp>();
 
@@ -30,6 +30,6 @@ export async function endSignIn(ending: Ending) {
 
   const accountId = accountIdOf(token);
   const steps = [...cleanUps, forgetSharedFiles];
-  await Promise.allSettled(steps.map(async (cleanUp) => cleanUp(accountId, ending)));
+  await Promise.allSettled(steps.map(async (cleanUp) => cleanUp(accountId, ending, token)));
   await clearAccountStorage(accountId, ending === 'deleted' ? '' : 'cache/');
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { QUEUED_AT_HEADER, type Endpoint, type ReplyOf, type RequestPart } from './endpoint';
-import { ApiError, errorReply } from './errors';
+import { ApiError, errorOf } from './errors';
 
 export interface WireRequest<Image> {
   method: Endpoint['method'];
@@ -9,6 +9,12 @@ export interface WireRequest<Image> {
   headers: Record<string, string>;
   body: unknown;
   image: Image | undefined;
+  /** Sent as a multipart form, in place of a body. */
+  upload: { field: string; file: Image } | undefined;
+  /** Sent with the body as one multipart form, in which the part `body` holds its JSON. */
+  attachments: Record<string, Image> | undefined;
+  /** Told the share of the upload that has gone, from 0 to 1. */
+  onProgress: ((sent: number) => void) | undefined;
   /** Whether a successful answer is wanted as bytes. An error is JSON either way. */
   download: boolean;
 }
@@ -23,11 +29,18 @@ export interface WireReply {
 /** Resolves for any status, and rejects with `offline` or `timeout` when nothing arrives. */
 export type Transport<Image> = (request: WireRequest<Image>) => Promise<WireReply>;
 
+type Upload<Field extends string, Image> = Record<Field, Image> & {
+  onProgress?: (sent: number) => void;
+};
+
 export type CallInput<E extends Endpoint, Image = never> = {
   [Part in RequestPart & keyof E]: z.input<E[Part]>;
-} & (E extends { upload: 'image' } ? { image: Image } : unknown) & { queuedAt?: string };
+} & (E extends { upload: string } ? Upload<E['upload'], Image> : unknown) &
+  (E extends { attachments: readonly (infer Name extends string)[] }
+    ? { attachments?: Partial<Record<Name, Image>> }
+    : unknown) & { queuedAt?: string };
 
-export type CallResult<E extends Endpoint> = E extends { download: string }
+export type CallResult<E extends Endpoint> = E extends { download: unknown }
   ? Uint8Array
   : ReplyOf<E>;
 
@@ -46,6 +59,9 @@ interface AnyInput<Image> {
   query?: UrlValues;
   body?: unknown;
   image?: Image;
+  file?: Image;
+  attachments?: Record<string, Image | undefined>;
+  onProgress?: (sent: number) => void;
   queuedAt?: string;
 }
 
@@ -61,17 +77,18 @@ function urlOf(path: string, params: UrlValues = {}, query: UrlValues = {}): str
   return `/api${filled}${search && `?${search}`}`;
 }
 
+const isUnlistedValue = (issue: z.core.$ZodIssue) => issue.code === 'invalid_value';
+
 /** Trusts only answers in our own shape, since a captive portal answers everything with a page. */
 function resultOf({ reply, download }: Endpoint, { status, contentType, data }: WireReply) {
-  if (status >= 400) {
-    const refusal = errorReply.safeParse(data).data;
-    throw refusal ? new ApiError(refusal.code, refusal) : new ApiError('badReply');
-  }
+  if (status >= 400) throw errorOf(status, data);
   if (reply) {
     const parsed = reply.safeParse(data);
     if (parsed.success) return parsed.data;
+    // Phones update late, so a newer server may name a type or a status that this app lacks.
+    if (parsed.error.issues.every(isUnlistedValue)) return data;
   } else if (download) {
-    if (contentType.startsWith(download)) return data;
+    if ([download].flat().some((type) => contentType.startsWith(type))) return data;
   } else if (status === 204) {
     return undefined;
   }
@@ -80,13 +97,22 @@ function resultOf({ reply, download }: Endpoint, { status, contentType, data }: 
 
 export function createClient<Image = never>(transport: Transport<Image>): Client<Image> {
   return async <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E, Image>) => {
-    const { params, query, body, image, queuedAt } = (input ?? {}) as AnyInput<Image>;
+    const { params, query, body, queuedAt, onProgress, ...files } = (input ??
+      {}) as AnyInput<Image>;
+    const field = endpoint.upload;
+    const file = field && files[field];
+    const attached = Object.entries(files.attachments ?? {}).filter(
+      (entry): entry is [string, Image] => entry[1] !== undefined,
+    );
     const answer = await transport({
       method: endpoint.method,
       url: urlOf(endpoint.path, params, query),
       headers: queuedAt ? { [QUEUED_AT_HEADER]: queuedAt } : {},
       body,
-      image,
+      image: files.image,
+      upload: field && file ? { field, file } : undefined,
+      attachments: attached.length > 0 ? Object.fromEntries(attached) : undefined,
+      onProgress,
       download: endpoint.download !== undefined,
     });
     return resultOf(endpoint, answer) as CallResult<E>;

@@ -20,11 +20,15 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   /** Takes a multipart file of this name in place of a body. */
-  upload?: 'image';
+  upload?: 'image' | 'file';
+  /** Files that may go with the body in one multipart request, so that all is saved or none. */
+  attachments?: readonly string[];
+  /** The `image` or an attachment may be a PDF as well as a photo. */
+  takesPdf?: true;
   /** Only the fields named here leave the server. With no reply and no download, the answer is 204. */
   reply?: z.ZodType;
-  /** The media type of a file that is sent in place of a reply. */
-  download?: string;
+  /** The media type, or the possible ones, of a file that is sent in place of a reply. */
+  download?: string | readonly string[];
 }
 
 export function endpoint<const Definition extends Endpoint>(definition: Definition): Definition {

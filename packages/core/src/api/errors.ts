@@ -6,6 +6,7 @@ const SERVER_ERRORS = {
   signInRefused: [400, 'That link or code is wrong, used or too old. Ask for a new one'],
   receiptRefused: [400, 'That purchase could not be confirmed'],
   signedOut: [401, 'Your sign-in has ended. Sign in again'],
+  accountDeleted: [401, 'This account was deleted'],
   planRequired: [402, 'Your account is read-only. Choose a plan to make new entries'],
   operatorReadOnly: [402, 'This operator is read-only until one of its admins has a plan'],
   adminOnly: [403, 'Only an admin of this operator can do that'],
@@ -19,15 +20,21 @@ const SERVER_ERRORS = {
   invoiceState: [409, 'This invoice is not in a state that allows that'],
   shiftFull: [409, 'Shift just filled'],
   shiftClosed: [409, 'This shift is over or cancelled'],
+  shiftClash: [409, 'You hold a place on another shift at that time'],
   lastAdmin: [409, 'An operator needs an admin. Hand it over or close it first'],
   flightDeleted: [410, 'This flight has been deleted'],
+  documentDeleted: [410, 'This document has been deleted'],
   tooLarge: [413, 'That is too large'],
   notAnImage: [415, 'That file is not a JPEG, PNG or WebP picture'],
+  fileUnreadable: [422, 'That file could not be read'],
+  pdfLocked: [422, 'That PDF needs a password. Save a copy without one, or photograph the page'],
+  pdfTooLong: [422, 'That PDF has too many pages. Choose a shorter one, or photograph the page'],
   invoiceIncomplete: [422, 'Some details are needed before this invoice can be issued'],
   noWeather: [422, 'The weather source has nothing for that time'],
   tooManyRequests: [429, 'Too many tries. Wait a few minutes'],
   serverFault: [500, 'Something went wrong on our side. Try again'],
   unavailable: [503, 'The server is not ready. Try again in a moment'],
+  serverBusy: [503, 'The server is busy with other long work. Try again in a moment'],
   mailFailed: [503, 'The e-mail could not be sent. Try again in a moment'],
   readerBusy: [503, 'The reader is busy. Type the details, or try again'],
   readerFailed: [503, 'The photo could not be read. Type the details instead'],
@@ -43,7 +50,12 @@ const TRANSPORT_ERRORS = {
   badReply: [0, 'This needs a connection. The network answered, but our server did not'],
 } as const;
 
-const CATALOGUE = { ...SERVER_ERRORS, ...TRANSPORT_ERRORS };
+const CATALOGUE = {
+  ...SERVER_ERRORS,
+  ...TRANSPORT_ERRORS,
+  /** A newer server's code, which brings its own status and wording. */
+  unknown: [500, 'Something went wrong. Update the app and try again'],
+} as const;
 
 export type ErrorCode = keyof typeof CATALOGUE;
 
@@ -62,14 +74,27 @@ export class ApiError extends Error {
   readonly status: number;
   readonly fields: FieldErrors | undefined;
 
-  constructor(code: ErrorCode, details: { message?: string; fields?: FieldErrors } = {}) {
-    const [status, usualMessage] = CATALOGUE[code];
+  constructor(
+    code: ErrorCode,
+    details: { message?: string; fields?: FieldErrors; status?: number } = {},
+  ) {
+    const [usualStatus, usualMessage] = CATALOGUE[code];
     super(details.message ?? usualMessage);
     this.name = 'ApiError';
     this.code = code;
-    this.status = status;
+    this.status = details.status ?? usualStatus;
     this.fields = details.fields;
   }
+}
+
+const anyErrorReply = errorReply.extend({ code: z.string() });
+
+/** The error that an answer tells of. Anything not in our shape came from someone else. */
+export function errorOf(status: number, data: unknown): ApiError {
+  const refusal = anyErrorReply.safeParse(data).data;
+  if (!refusal) return new ApiError('badReply');
+  const code = errorReply.shape.code.safeParse(refusal.code).data ?? 'unknown';
+  return new ApiError(code, { ...refusal, status });
 }
 
 export function invalidField(path: string, message: string): ApiError {
