@@ -1,2 +1,4 @@
+export * from './changes';
+export * from './pasted';
 export * from './schemas';
 export * from './words';
