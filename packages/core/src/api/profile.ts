@@ -37,6 +37,8 @@ export const MAX_OPENING_HOURS = 100_000;
 
 export const profileFields = z.object({
   name: requiredText(200, 'Enter your name'),
+  /** On invoices in place of `name`, which passengers and the roster see. */
+  businessName: clearable(text(200)),
   timezone,
   defaultPrice: clearable(typedAmount),
   reviewUrl: clearable(webLink),
@@ -53,6 +55,7 @@ export const profile = z.object({
   email: z.string(),
   /** Empty until Onboarding is done. */
   name: z.string(),
+  businessName: z.string().nullable(),
   timezone: z.string(),
   defaultPrice: amount.nullable(),
   reviewUrl: z.string().nullable(),

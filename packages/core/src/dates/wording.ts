@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { yearOf, type IsoDate } from './calendar';
 
 const DATE_STYLES = {
   /** 14 March 2028 */
@@ -21,6 +22,12 @@ const DATE_STYLES = {
 
 export function formatDate(date: string, style: keyof typeof DATE_STYLES = 'long'): string {
   return moment.utc(date).format(DATE_STYLES[style]);
+}
+
+/** `14 Mar` or `Tue 14 March`, with the year when it is not this one. */
+export function formatDay(date: IsoDate, today: IsoDate, style: 'day' | 'weekday' = 'day'): string {
+  const withYear = style === 'day' ? 'short' : 'full';
+  return formatDate(date, yearOf(date) === yearOf(today) ? style : withYear);
 }
 
 /** `22 min`, `1 h 52`. */

@@ -16,7 +16,12 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
   return toAmount(amounts.reduce((sum, each) => sum.plus(each), new Big(0)));
 }
 
-export const typedAmount = typedDecimal({ places: 2, max: 999_999.99 }).transform(toAmount);
+// Whole euros are also written `85,-`.
+const EUROS = /^(€|EUR)\s*|([.,]-+)?\s*(€|EUR)?$/gi;
+
+export const typedAmount = typedDecimal({ places: 2, max: 999_999.99, unit: EUROS }).transform(
+  toAmount,
+);
 
 /** An amount in a reply. */
 export const amount = z.string().meta({ example: '85.50' });

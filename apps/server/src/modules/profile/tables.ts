@@ -10,6 +10,7 @@ export const profiles = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique(),
     name: text().notNull().default(''),
+    businessName: text(),
     timezone: text().notNull().default(HOME_TIMEZONE),
     defaultPrice: money(),
     reviewUrl: text(),
