@@ -1,9 +1,9 @@
 import type { Flight } from '../api/flights';
 import { csvWriter, type CsvColumn, type CsvDialect } from '../csv';
-import { wallClock } from '../dates';
-import { CONDITION_LABELS, PAYMENT_LABELS, SOURCE_LABELS } from './labels';
+import { CONDITION_LABELS, KIND_LABELS, PAYMENT_LABELS, SOURCE_LABELS } from './labels';
+import { earningsOf } from './log';
 import type { Names } from './names';
-import { earningsOf } from './rules';
+import { startTimeOf } from './rules';
 
 type Column = CsvColumn<Flight>;
 
@@ -19,18 +19,18 @@ export function logbookCsv(names: Names, dialect: CsvDialect) {
   return csvWriter(
     [
       text('Date', (flight) => flight.localDate),
-      text('Time', (flight) => wallClock(flight.startAt, flight.timezone).time),
+      text('Time', startTimeOf),
       text('Site', (flight) => nameOf(flight.siteId)),
       text('Operator', (flight) => nameOf(flight.operatorId)),
       number('Minutes', (flight) => flight.durationMin),
       text('Passenger', (flight) => flight.passengerName),
       text('Phone', (flight) => flight.passengerPhone),
-      text('Source', (flight) => SOURCE_LABELS[flight.passengerSource]),
+      text('Source', ({ passengerSource }) => passengerSource && SOURCE_LABELS[passengerSource]),
       number('Price (EUR)', (flight) => flight.price),
       number('Pilot fee (EUR)', (flight) => flight.pilotFee),
       number('Earnings (EUR)', earningsOf),
-      text('Payment', (flight) => PAYMENT_LABELS[flight.paymentMethod]),
-      text('Conditions', (flight) => CONDITION_LABELS[flight.conditions]),
+      text('Payment', ({ paymentMethod }) => paymentMethod && PAYMENT_LABELS[paymentMethod]),
+      text('Conditions', ({ conditions }) => conditions && CONDITION_LABELS[conditions]),
       number('Wind (km/h)', (flight) => flight.windKmh),
       number('Wind from (deg)', (flight) => flight.windDirDeg),
       number('Temperature (C)', (flight) => flight.tempC),
@@ -38,9 +38,10 @@ export function logbookCsv(names: Names, dialect: CsvDialect) {
       text('Wing', (flight) => nameOf(flight.wingId)),
       text('Harness', (flight) => nameOf(flight.harnessId)),
       text('Notes', (flight) => flight.notes),
-      text('Start (UTC)', (flight) => flight.startAt),
+      text('Start (UTC)', (flight) => (flight.timeKnown ? flight.startAt : null)),
       text('Timezone', (flight) => flight.timezone),
       text('Id', (flight) => flight.id),
+      text('Kind', (flight) => KIND_LABELS[flight.kind]),
     ],
     dialect,
   );

@@ -1,21 +1,23 @@
 import { z } from 'zod';
+import { hasRequiredFields } from '../api/flights';
 import { wholeNumber } from '../fields';
-import { flightForm, type TypedFlight } from './form';
+import { BLANK_FLIGHT, formFields, type TypedFlight } from './form';
 
 export const MAX_DAY_ROWS = 30;
 const MINUTES_A_DAY = 24 * 60;
 
 const interval = wholeNumber(1, 600);
 
-export const dayForm = flightForm.pick({ date: true, operatorId: true }).extend({
+export const dayForm = formFields.pick({ date: true, operatorId: true }).extend({
   intervalMin: interval,
   rows: z
-    .array(flightForm.omit({ date: true, operatorId: true }))
+    .array(formFields.omit({ date: true, operatorId: true }).check(hasRequiredFields))
     .min(1, 'Add a flight')
     .max(MAX_DAY_ROWS, `At most ${MAX_DAY_ROWS} flights in a day`),
 });
 
 const COPIED = [
+  'kind',
   'siteId',
   'wingId',
   'harnessId',
@@ -64,8 +66,8 @@ export function copiedDown({ rows, intervalMin }: TypedDay): DayRow[] {
 }
 
 export function rowAfter(above: DayRow, intervalMin: string): DayRow {
-  const nobody = { passengerName: '', passengerPhone: '', passengerSource: 'walkIn', notes: '' };
-  return following(above, { ...above, ...nobody, own: [] }, intervalMin);
+  const { date, operatorId, ...blank } = BLANK_FLIGHT;
+  return following(above, { ...blank, own: [] }, intervalMin);
 }
 
 /** What `row` must own so that it stays as it is when it comes to stand under `above`. */

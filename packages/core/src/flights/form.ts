@@ -1,42 +1,56 @@
-import type { z } from 'zod';
-import { flightFields, type Flight } from '../api/flights';
+import { z } from 'zod';
+import {
+  flight as storedFlight,
+  flightFields,
+  hasRequiredFields,
+  type Flight,
+} from '../api/flights';
 import { clockTime, instantAt, isoDate, wallClock, type Instant, type WallClock } from '../dates';
 import { id, requiredText } from '../fields';
+import { startTimeOf } from './rules';
+import { typedWeatherOf } from './weather';
+
+/** Stands in for an unknown time. It is on the same day in the timezones round about. */
+export const MIDDAY = '12:00';
 
 const chosenSite = requiredText(36, 'Choose a site, or add one with +').pipe(id);
 
-/** A flight as it is typed: its start is a date and a time on the site's clocks. */
-export const flightForm = flightFields
-  .omit({ startAt: true })
+/** A flight's start is typed as a date and a time on the site's clocks. */
+export const formFields = flightFields
+  .omit({ startAt: true, timezone: true })
   .extend({ siteId: chosenSite, date: isoDate, time: clockTime });
 
-export type TypedFlight = Record<
-  Exclude<keyof z.input<typeof flightForm>, 'weatherEstimated'>,
-  string
-> & { weatherEstimated: boolean };
+export const flightForm = formFields.check(hasRequiredFields);
+
+const timeOrNone = z.literal('').or(clockTime);
+
+/** An imported flight may go on lacking what its file did not say. */
+export function editFormOf({ importId, timeKnown }: Flight): z.ZodType<EnteredFlight> {
+  if (!importId) return flightForm;
+  return timeKnown ? formFields : formFields.extend({ time: timeOrNone });
+}
+
+export type EnteredFlight = z.output<typeof formFields>;
+
+/** What the form's controls hold: text for all but switches and lists, and '' for nothing. */
+export type TypedFlight = {
+  [Name in keyof EnteredFlight]-?: NonNullable<EnteredFlight[Name]> extends boolean | unknown[]
+    ? NonNullable<EnteredFlight[Name]>
+    : string;
+};
+
+function asTyped(values: Record<string, unknown>): TypedFlight {
+  const shown = (value: unknown) => (typeof value === 'number' ? String(value) : (value ?? ''));
+  const names = Object.keys(formFields.shape);
+  return Object.fromEntries(names.map((name) => [name, shown(values[name])])) as TypedFlight;
+}
+
+/** A form in which nothing has been chosen or typed. */
+export const BLANK_FLIGHT = asTyped(storedFlight.partial().parse({}));
 
 export function typedFlight(flight: Flight): TypedFlight {
-  const shown = (value: string | number | null) => String(value ?? '');
-  return {
-    ...wallClock(flight.startAt, flight.timezone),
-    siteId: flight.siteId,
-    operatorId: shown(flight.operatorId),
-    durationMin: shown(flight.durationMin),
-    passengerName: flight.passengerName,
-    passengerPhone: shown(flight.passengerPhone),
-    passengerSource: flight.passengerSource,
-    price: flight.price,
-    pilotFee: shown(flight.pilotFee),
-    paymentMethod: flight.paymentMethod,
-    conditions: flight.conditions,
-    windKmh: shown(flight.windKmh),
-    windDirDeg: shown(flight.windDirDeg),
-    tempC: shown(flight.tempC),
-    weatherEstimated: flight.weatherEstimated,
-    wingId: shown(flight.wingId),
-    harnessId: shown(flight.harnessId),
-    notes: flight.notes,
-  };
+  const typedWeather = typedWeatherOf(flight);
+  return asTyped({ ...flight, typedWeather, date: flight.localDate, time: startTimeOf(flight) });
 }
 
 /**
@@ -51,16 +65,16 @@ export function startOf({ date, time }: WallClock, timezone: string, shownAt?: I
 
 /** What to tell the pilot about a time that the clocks skip. */
 export function clockChangeNote(clock: WallClock, timezone: string): string | undefined {
-  if (!flightForm.pick({ date: true, time: true }).safeParse(clock).success) return undefined;
+  if (!formFields.pick({ date: true, time: true }).safeParse(clock).success) return undefined;
   const { time } = wallClock(instantAt(clock, timezone), timezone);
   if (time === clock.time) return undefined;
   return `The clocks skip ${clock.time} on that day, so this is logged at ${time}`;
 }
 
 export function enteredFlight(
-  { date, time, ...fields }: z.output<typeof flightForm>,
+  { date, time, ...fields }: EnteredFlight,
   timezone: string,
   shownAt?: Instant,
 ) {
-  return { ...fields, startAt: startOf({ date, time }, timezone, shownAt) };
+  return { ...fields, startAt: startOf({ date, time: time || MIDDAY }, timezone, shownAt) };
 }

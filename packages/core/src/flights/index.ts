@@ -2,6 +2,7 @@ export * from './csv';
 export * from './day';
 export * from './form';
 export * from './labels';
+export * from './log';
 export * from './names';
 export * from './prefill';
 export * from './rules';

@@ -6,7 +6,7 @@ import type { Shift } from '../api/shifts';
 import type { Site } from '../api/sites';
 import { DAY_MS, localDate, wallClock, type Instant } from '../dates';
 import type { TypedDay } from './day';
-import type { TypedFlight } from './form';
+import { BLANK_FLIGHT, type TypedFlight } from './form';
 
 const USUAL_MINUTES = 20;
 const USUAL_FIRST_TIME = '09:00';
@@ -23,10 +23,11 @@ interface Known {
 type Defaults = Pick<Profile, 'timezone' | 'defaultPrice'>;
 type HeldShift = Pick<Shift, 'siteId' | 'operatorId' | 'date' | 'startTime' | 'startsAt'>;
 
-/** A flight dated far ahead by mistake would otherwise be the last one until that day. */
+/** The last tandem flight. One dated far ahead by mistake would be the last until that day. */
 function lastFlight({ flights }: Known, at: Instant) {
   const misdated = ({ startAt }: Flight) => Date.parse(startAt) > Date.parse(at) + DAY_MS;
-  return flights.find((flight) => !misdated(flight)) ?? flights.at(-1);
+  const tandems = flights.filter(({ kind }) => kind === 'tandem');
+  return tandems.find((flight) => !misdated(flight)) ?? tandems.at(-1);
 }
 
 /** The shift, if it began today and no flight has been logged since. It may be over by now. */
@@ -41,7 +42,7 @@ function unloggedShift(known: Known, at: Instant, shift: HeldShift | null) {
 /** Where a shift's first flight is, for whom and for how much. */
 function jobOfShift(known: Known, { siteId, operatorId }: HeldShift, last: Flight | undefined) {
   const alike = known.flights.find((flight) => flight.operatorId === operatorId) ?? last;
-  return { siteId, operatorId, price: alike?.price, pilotFee: prefilledFee(known, operatorId) };
+  return { siteId, operatorId, price: alike?.price };
 }
 
 /**
@@ -65,24 +66,17 @@ export function prefilledFlight(
     known.equipment.find(({ id, retired }) => id === wanted && !retired)?.id ?? '';
 
   return {
+    ...BLANK_FLIGHT,
     ...wallClock(at, site?.timezone ?? profile.timezone),
     siteId: site?.id ?? '',
     operatorId: operator?.id ?? '',
     durationMin: String(last?.durationMin ?? USUAL_MINUTES),
     price: job?.price ?? profile.defaultPrice ?? '',
-    pilotFee: (operator && job?.pilotFee) ?? '',
+    pilotFee: operator ? prefilledFee(known, operator.id) : '',
     paymentMethod: last?.paymentMethod ?? 'cash',
     conditions: last?.conditions ?? 'smooth',
     wingId: gear(last?.wingId),
     harnessId: gear(last?.harnessId),
-    passengerName: '',
-    passengerPhone: '',
-    passengerSource: 'walkIn',
-    windKmh: '',
-    windDirDeg: '',
-    tempC: '',
-    weatherEstimated: false,
-    notes: '',
   };
 }
 
@@ -99,8 +93,8 @@ export function prefilledDay(
   return { date, operatorId, intervalMin, rows: [{ ...flight, time, own: [] }] };
 }
 
-/** What an operator pays: as on the last flight for it, else its usual fee. */
+/** What an operator pays: its usual fee, else as on the last flight for it. */
 export function prefilledFee(known: Pick<Known, 'flights' | 'contacts'>, operatorId: string) {
   const last = known.flights.find((flight) => flight.operatorId === operatorId);
-  return last?.pilotFee ?? known.contacts.find(({ id }) => id === operatorId)?.usualFee ?? '';
+  return known.contacts.find(({ id }) => id === operatorId)?.usualFee ?? last?.pilotFee ?? '';
 }

@@ -1,34 +1,35 @@
-import type { Flight, FlightChanges, FlightFilter, FlightTotals, NewFlight } from '../api/flights';
-import type { Weather } from '../api/weather';
-import { localDate, type Instant } from '../dates';
-import { foldForSearch } from '../fields';
-import { sumAmounts, type Amount } from '../money';
+import {
+  flight as storedFlight,
+  type Flight,
+  type FlightChanges,
+  type NewFlight,
+} from '../api/flights';
+import { addDays, localDate, wallClock, type ClockTime, type Instant } from '../dates';
+import { weatherAfterEdit } from './weather';
 
-const UNSET = {
+/** A solo flight is flown for nobody. */
+export const SOLO_LACKS = {
   operatorId: null,
   passengerName: '',
   passengerPhone: null,
-  passengerSource: 'walkIn',
+  passengerSource: null,
+  price: null,
   pilotFee: null,
-  windKmh: null,
-  windDirDeg: null,
-  tempC: null,
-  weatherEstimated: false,
-  wingId: null,
-  harnessId: null,
-  notes: '',
-  invoiceLineId: null,
-  operatorInvoiceLineId: null,
-  reviewAskedAt: null,
+  paymentMethod: null,
 } as const;
 
-const LOCKED_BY_BILLING = ['price', 'pilotFee', 'localDate', 'operatorId'] as const;
+const ON_ANY_INVOICE = ['kind', 'price', 'localDate', 'operatorId'] as const;
+
+export const TOO_FAR_AHEAD = 'That is in the future. Check the date';
 
 function given<Fields extends object>(fields: Fields): Fields {
   return Object.fromEntries(
     Object.entries(fields).filter(([, value]) => value !== undefined),
   ) as Fields;
 }
+
+const asItsKind = (flight: Flight): Flight =>
+  flight.kind === 'solo' ? { ...flight, ...SOLO_LACKS } : flight;
 
 interface Logging {
   siteTimezone: string;
@@ -37,18 +38,20 @@ interface Logging {
 
 /** The flight that an entry becomes, on the server and while it waits on the phone. */
 export function loggedFlight(
-  entry: NewFlight,
+  entry: NewFlight & Partial<Pick<Flight, 'timeKnown' | 'importId'>>,
   { pilotId, siteTimezone, at }: Logging & { pilotId: string },
 ): Flight {
-  return {
-    ...UNSET,
-    ...given(entry),
-    pilotId,
-    timezone: siteTimezone,
-    localDate: localDate(entry.startAt, siteTimezone),
-    createdAt: at,
-    updatedAt: at,
-  };
+  const timezone = entry.timezone ?? siteTimezone;
+  return asItsKind(
+    storedFlight.parse({
+      ...entry,
+      pilotId,
+      timezone,
+      localDate: localDate(entry.startAt, timezone),
+      createdAt: at,
+      updatedAt: at,
+    }),
+  );
 }
 
 /** Only a new site or start moves a flight's day; a site's later change of timezone does not. */
@@ -57,66 +60,47 @@ export function changedFlight(
   changes: FlightChanges,
   { siteTimezone, at }: Logging,
 ): Flight {
-  const changed = { ...flight, ...given(changes) };
-  const timezone = changed.siteId === flight.siteId ? flight.timezone : siteTimezone;
-  return { ...changed, timezone, localDate: localDate(changed.startAt, timezone), updatedAt: at };
+  const timeKnown = flight.timeKnown || (changes.timeKnown ?? changes.startAt !== undefined);
+  const changed = { ...flight, ...given(changes), timeKnown };
+  const timezone =
+    changes.timezone ?? (changed.siteId === flight.siteId ? flight.timezone : siteTimezone);
+  return asItsKind({
+    ...changed,
+    ...weatherAfterEdit(flight, changed, changes),
+    timezone,
+    localDate: localDate(changed.startAt, timezone),
+    updatedAt: at,
+  });
 }
 
-/** An estimate fills what is empty and never replaces a value, zero included. */
-export function withEstimatedWeather(flight: Flight, estimate: Partial<Weather>): Flight {
-  const filled = { ...flight };
-  for (const field of ['windKmh', 'windDirDeg', 'tempC'] as const) {
-    filled[field] ??= estimate[field] ?? null;
-    filled.weatherEstimated ||= filled[field] !== flight[field];
-  }
-  return filled;
+/** A day's grace allows for a clock that is wrong, and for a day that is logged in the morning. */
+export function isTooFarAhead(
+  flight: Pick<Flight, 'localDate' | 'timezone'>,
+  now: Instant | Date,
+): boolean {
+  return flight.localDate > addDays(localDate(now, flight.timezone), 1);
+}
+
+/** The time on the site's clocks, unless an import did not say it. */
+export function startTimeOf(
+  flight: Pick<Flight, 'startAt' | 'timezone' | 'timeKnown'>,
+): ClockTime | null {
+  return flight.timeKnown ? wallClock(flight.startAt, flight.timezone).time : null;
 }
 
 export function isBilled(flight: Flight): boolean {
   return flight.invoiceLineId !== null || flight.operatorInvoiceLineId !== null;
 }
 
+export type LockedField = (typeof ON_ANY_INVOICE)[number] | 'pilotFee';
+
+/** What issued invoices show of a flight. The operator's does not show the pilot's fee. */
+export function lockedFields(flight: Flight): readonly LockedField[] {
+  if (flight.invoiceLineId) return [...ON_ANY_INVOICE, 'pilotFee'];
+  return flight.operatorInvoiceLineId ? ON_ANY_INVOICE : [];
+}
+
 /** The fields that this edit changes although an issued invoice depends on them. */
 export function lockedChanges(before: Flight, after: Flight) {
-  return isBilled(before) ? LOCKED_BY_BILLING.filter((name) => before[name] !== after[name]) : [];
-}
-
-export function earningsOf({ price, pilotFee }: Pick<Flight, 'price' | 'pilotFee'>): Amount {
-  return pilotFee ?? price;
-}
-
-export function addTotals(parts: readonly FlightTotals[]): FlightTotals {
-  return {
-    flights: parts.reduce((sum, { flights }) => sum + flights, 0),
-    minutes: parts.reduce((sum, { minutes }) => sum + minutes, 0),
-    earnings: sumAmounts(parts.map(({ earnings }) => earnings)),
-  };
-}
-
-export function totalsOf(flights: readonly Flight[]): FlightTotals {
-  return addTotals(
-    flights.map((flight) => ({
-      flights: 1,
-      minutes: flight.durationMin,
-      earnings: earningsOf(flight),
-    })),
-  );
-}
-
-/** For flights on the phone. The server applies the same filter in SQL. */
-export function matchesFilter(flight: Flight, filter: FlightFilter): boolean {
-  const { from, to, siteId, operatorId, passenger } = filter;
-  return (
-    (!from || flight.localDate >= from) &&
-    (!to || flight.localDate <= to) &&
-    (!siteId || flight.siteId === siteId) &&
-    (!operatorId || flight.operatorId === operatorId) &&
-    (!passenger || foldForSearch(flight.passengerName).includes(foldForSearch(passenger)))
-  );
-}
-
-/** The order of the log. */
-export function newestFirst(a: Flight, b: Flight): number {
-  const position = (flight: Flight) => flight.localDate + flight.startAt + flight.id;
-  return Number(position(a) < position(b)) - Number(position(a) > position(b));
+  return lockedFields(before).filter((name) => before[name] !== after[name]);
 }

@@ -1,6 +1,7 @@
+import { WEATHER_FIELDS, type Flight, type FlightChanges } from '../api/flights';
 import type { Site } from '../api/sites';
 import type { Weather, WeatherRequest } from '../api/weather';
-import type { Instant } from '../dates';
+import { HOUR_MS, type Instant } from '../dates';
 import { joined } from '../fields';
 
 export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
@@ -31,4 +32,49 @@ export function weatherRequestFor(
 ): WeatherRequest | undefined {
   if (!site || site.lat === null || site.lon === null) return undefined;
   return { lat: site.lat, lon: site.lon, altitudeM: site.altitudeM, time };
+}
+
+const openToEstimate = (flight: Flight) =>
+  WEATHER_FIELDS.filter((name) => flight[name] === null && !flight.typedWeather.includes(name));
+
+/** Whether an estimate is still to be asked for. */
+export function awaitsWeather(flight: Flight): boolean {
+  return !flight.weatherEstimated && openToEstimate(flight).length > 0;
+}
+
+/** With no estimate among them, all the values are the pilot's. */
+export function typedWeatherOf(flight: Flight) {
+  return WEATHER_FIELDS.filter(
+    (name) =>
+      flight.typedWeather.includes(name) || (!flight.weatherEstimated && flight[name] !== null),
+  );
+}
+
+/** An estimate never replaces a value, zero included, nor fills what the pilot emptied. */
+export function withEstimatedWeather(flight: Flight, estimate: Partial<Weather>): Flight {
+  const filled = { ...flight, typedWeather: typedWeatherOf(flight) };
+  for (const name of openToEstimate(flight)) {
+    filled[name] = estimate[name] ?? null;
+    filled.weatherEstimated ||= filled[name] !== null;
+  }
+  return filled;
+}
+
+/** An edited value is the pilot's, and an estimate does not follow a flight that is moved. */
+export function weatherAfterEdit(before: Flight, after: Flight, changes: FlightChanges) {
+  const { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather } = after;
+  const weather = { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather };
+  if (changes.typedWeather || changes.weatherEstimated) return weather;
+
+  const isTyped = (name: (typeof WEATHER_FIELDS)[number]) =>
+    typedWeather.includes(name) || after[name] !== before[name];
+  const shift = Math.abs(Date.parse(after.startAt) - Date.parse(before.startAt));
+  const moved = after.siteId !== before.siteId || shift > HOUR_MS;
+  const estimated = WEATHER_FIELDS.filter((name) => weatherEstimated && !isTyped(name));
+  if (moved) for (const name of estimated) weather[name] = null;
+  return {
+    ...weather,
+    typedWeather: WEATHER_FIELDS.filter(isTyped),
+    weatherEstimated: estimated.some((name) => weather[name] !== null),
+  };
 }

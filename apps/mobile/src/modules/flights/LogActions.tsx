@@ -1,6 +1,5 @@
 import type { Shift } from '@tandem/core/api/shifts';
-import { earningsOf, enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
-import { formatEuros } from '@tandem/core/money';
+import { enteredFlight, flightForm, prefilledFlight } from '@tandem/core/flights';
 import { newId } from '@/adapters/system/ids';
 import { currentProfile } from '@/data/account';
 import { now } from '@/data/clock';
@@ -11,6 +10,7 @@ import { Button } from '@/theme/controls/Button';
 import { showToast } from '@/theme/feedback/toast';
 import { openLogDay, openLogFlight } from './open-form';
 import { timezoneOfSite } from './timezone';
+import { earningsShown } from './wording';
 
 async function takeBack(subjectId: string) {
   const flight = currentLogbook().flights.find(({ id }) => id === subjectId);
@@ -24,13 +24,13 @@ async function repeatLastFlight(shift: Shift | null) {
   const parsed = flightForm.safeParse(prefilledFlight(logbook, currentProfile(), at, shift)).data;
   if (!parsed) return openLogFlight();
 
-  const { siteId, price, pilotFee = null } = parsed;
+  const { siteId, price = null, pilotFee = null } = parsed;
   const entry = {
     ...enteredFlight(parsed, timezoneOfSite(logbook.sites, siteId), at),
     id: newId(),
   };
   await queueWrite({ kind: 'logFlights', entries: [entry] });
-  const earned = formatEuros(earningsOf({ price, pilotFee }));
+  const earned = earningsShown({ price, pilotFee });
   showToast(`Logged again: ${logbook.names.get(siteId)}, ${earned}`, {
     undo: () => takeBack(entry.id),
   });

@@ -2,7 +2,7 @@ import {
   COMPASS_POINTS,
   compassName,
   DEGREES_PER_POINT,
-  flightForm,
+  formFields,
   formatWeather,
 } from '@tandem/core/flights';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
@@ -29,7 +29,7 @@ function directionOptions(chosen: string) {
 }
 
 const readable = (name: (typeof WEATHER_FIELDS)[number], typed: string) =>
-  flightForm.shape[name].safeParse(typed).data ?? null;
+  formFields.shape[name].safeParse(typed).data ?? null;
 
 export function WeatherFields({ form, timezone }: { form: FlightForm; timezone: string }) {
   const { control, getValues, setValue } = form;

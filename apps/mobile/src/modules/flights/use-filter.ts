@@ -1,13 +1,20 @@
-import type { FlightFilter } from '@tandem/core/api/flights';
+import { FLIGHT_KINDS, type FlightFilter } from '@tandem/core/api/flights';
 import { isoDate } from '@tandem/core/dates';
 import { useEffect, useMemo, useState } from 'react';
 
 const TYPING_PAUSE_MS = 200;
 
 /** As chosen and typed. Nothing chosen is the empty string. */
-export type Choices = Required<FlightFilter>;
+export type Choices = Record<keyof FlightFilter, string>;
 
-export const NO_CHOICES: Choices = { from: '', to: '', siteId: '', operatorId: '', passenger: '' };
+export const NO_CHOICES: Choices = {
+  from: '',
+  to: '',
+  siteId: '',
+  operatorId: '',
+  kind: '',
+  passenger: '',
+};
 
 export const isFiltering = (filter: FlightFilter) => Object.values(filter).some(Boolean);
 
@@ -24,7 +31,14 @@ function useAfterPause(typed: string) {
   return typed && settled;
 }
 
-export function useFilter({ from, to, siteId, operatorId, passenger }: Choices): FlightFilter {
+export function useFilter({
+  from,
+  to,
+  siteId,
+  operatorId,
+  kind,
+  passenger,
+}: Choices): FlightFilter {
   const search = useAfterPause(passenger.trim());
   return useMemo(
     () => ({
@@ -32,8 +46,9 @@ export function useFilter({ from, to, siteId, operatorId, passenger }: Choices):
       to: isoDate.safeParse(to).data,
       siteId: siteId || undefined,
       operatorId: operatorId || undefined,
+      kind: FLIGHT_KINDS.find((each) => each === kind),
       passenger: search || undefined,
     }),
-    [from, to, siteId, operatorId, search],
+    [from, to, siteId, operatorId, kind, search],
   );
 }

@@ -17,16 +17,18 @@ export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
   position: z.tuple([isoDate, instant, id]),
 });
 
-/** Core's `earningsOf`, for sums in the database. */
-export const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price})`;
+/** Core's `earningsOf`, for sums in the database: zero where it is unknown. */
+export const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price}, 0.00)`;
 
-function matching({ caller }: Call, { from, to, siteId, operatorId, passenger }: FlightFilter) {
+function matching({ caller }: Call, filter: FlightFilter) {
+  const { from, to, siteId, operatorId, kind, passenger } = filter;
   return and(
     eq(flights.pilotId, caller.id),
     from ? gte(flights.localDate, from) : undefined,
     to ? lte(flights.localDate, to) : undefined,
     siteId ? eq(flights.siteId, siteId) : undefined,
     operatorId ? eq(flights.operatorId, operatorId) : undefined,
+    kind ? eq(flights.kind, kind) : undefined,
     passenger
       ? sql`strpos(${flights.passengerSearch}, ${foldForSearch(passenger)}) > 0`
       : undefined,
@@ -71,7 +73,7 @@ export async function flightTotals(call: Call, filter: FlightFilter) {
     .select({
       wingId: flights.wingId,
       flights: count(),
-      minutes: sql`sum(${flights.durationMin})`.mapWith(Number),
+      minutes: sql`coalesce(sum(${flights.durationMin}), 0)`.mapWith(Number),
       earnings: sql<string>`sum(${flightEarnings})`,
     })
     .from(flights)

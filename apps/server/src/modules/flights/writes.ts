@@ -1,8 +1,18 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
-import type { Flight, FlightChanges, NewFlight } from '@tandem/core/api/flights';
+import {
+  missingFields,
+  type Flight,
+  type FlightChanges,
+  type NewFlight,
+} from '@tandem/core/api/flights';
 import { foldForSearch } from '@tandem/core/fields';
-import { changedFlight, isBilled, lockedChanges, loggedFlight } from '@tandem/core/flights';
+import {
+  changedFlight,
+  isBilled,
+  lockedChanges,
+  loggedFlight,
+} from '@tandem/core/flights';
 import { inIds, rowsFromJson, statement } from '../../adapters/database/prepared';
 import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
@@ -104,6 +114,8 @@ export async function reviseFlight(
     const fields = Object.fromEntries(locked.map((name) => [name, 'Locked by an issued invoice']));
     throw new ApiError('flightBilled', { fields });
   }
+  const missing = after.importId ? {} : missingFields(after);
+  if (Object.keys(missing).length > 0) throw new ApiError('invalidInput', { fields: missing });
   return updateById(call.db, flights, id, stored({ ...after, updatedAt: call.now.toISOString() }));
 }
 
