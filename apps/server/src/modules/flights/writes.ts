@@ -7,12 +7,7 @@ import {
   type NewFlight,
 } from '@tandem/core/api/flights';
 import { foldForSearch } from '@tandem/core/fields';
-import {
-  changedFlight,
-  isBilled,
-  lockedChanges,
-  loggedFlight,
-} from '@tandem/core/flights';
+import { changedFlight, isBilled, lockedChanges, loggedFlight } from '@tandem/core/flights';
 import { inIds, rowsFromJson, statement } from '../../adapters/database/prepared';
 import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
