@@ -32,11 +32,17 @@ export function expiryEventOf(document: PilotDocument): ExpiryEvent | null {
 /** SEQUENCE must rise with each export and fit 31 bits, which seconds since then do until 2088. */
 const SEQUENCE_EPOCH = Date.UTC(2020, 0);
 
+// The library leaves a folded line's leading space out of its count, and 75 bytes is the limit.
+ICAL.foldLength = 74;
+
+/** The library escapes line feeds, and the format has no way to write other control characters. */
+const asText = (text: string) => text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n]/gu, ' ');
+
 function reminderComponent(title: string, minutes: number) {
   const before = ICAL.Duration.fromSeconds(-minutes * 60);
   const properties = [
     ['action', {}, 'text', 'DISPLAY'],
-    ['description', {}, 'text', title],
+    ['description', {}, 'text', asText(title)],
     ['trigger', {}, 'duration', before.toString()],
   ];
   return ['valarm', properties, []];
@@ -49,7 +55,7 @@ function eventComponent({ key, date, title, notes }: ExpiryEvent, now: Date) {
     ['sequence', {}, 'integer', Math.floor((now.getTime() - SEQUENCE_EPOCH) / 1000)],
     ['dtstart', {}, 'date', date],
     ['dtend', {}, 'date', addDays(date, 1)],
-    ['summary', {}, 'text', title],
+    ['summary', {}, 'text', asText(title)],
     ['description', {}, 'text', notes],
     ['transp', {}, 'text', 'TRANSPARENT'],
     ['class', {}, 'text', 'PRIVATE'],
@@ -65,5 +71,5 @@ export function calendarFile(events: readonly ExpiryEvent[], now: Date): string 
     ['prodid', {}, 'text', '-//Tandem Logbook//Expiry dates//EN'],
   ];
   const components = events.map((event) => eventComponent(event, now));
-  return ICAL.stringify(['vcalendar', properties, components]);
+  return `${ICAL.stringify(['vcalendar', properties, components]).trimEnd()}\r\n`;
 }

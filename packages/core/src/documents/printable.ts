@@ -4,6 +4,9 @@ import { joined } from '../fields';
 import { html } from '../invoice-pages/markup';
 import { documentName } from './series';
 
+/** iOS prints a CSS pixel as 0.8 points instead of 0.75, and within margins of its own. */
+const CONTENT_HEIGHT_MM = 215;
+
 /** One A4 page with a document's details and its scans, which are given as `data:` addresses. */
 export function documentPage(document: PilotDocument, holder: string, scans: readonly string[]) {
   const name = documentName(document);
@@ -22,15 +25,24 @@ export function documentPage(document: PilotDocument, holder: string, scans: rea
             margin: 15mm;
           }
           body {
+            display: flex;
+            flex-direction: column;
+            height: ${CONTENT_HEIGHT_MM}mm;
             margin: 0;
             font: 11pt sans-serif;
+            overflow-wrap: anywhere;
+          }
+          h1,
+          p {
+            margin: 0 15px 2mm;
           }
           img {
-            display: block;
-            max-width: 100%;
-            max-height: ${scans.length > 1 ? 105 : 220}mm;
-            margin: 6mm auto 0;
-            break-inside: avoid;
+            flex: 1 1 0;
+            width: 100%;
+            min-height: 0;
+            margin-top: 4mm;
+            object-fit: contain;
+            object-position: top;
           }
         </style>
       </head>

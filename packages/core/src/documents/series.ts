@@ -1,6 +1,5 @@
 import { compareDue } from '../alerts/urgency';
-import type { DocumentType, PilotDocument, Side } from '../api/documents';
-import { foldForSearch } from '../fields';
+import type { DocumentType, PilotDocument } from '../api/documents';
 
 export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   licence: 'Licence',
@@ -13,44 +12,33 @@ export function documentName({ title, type }: Pick<PilotDocument, 'title' | 'typ
   return title || DOCUMENT_TYPE_LABELS[type];
 }
 
-export function imageRefOf(document: PilotDocument, side: Side): string | null {
-  return side === 'front' ? document.imageRef : document.backImageRef;
-}
-
 function newestFirst(one: PilotDocument, other: PilotDocument): number {
   return other.createdAt.localeCompare(one.createdAt) || other.id.localeCompare(one.id);
 }
 
+/**
+ * The latest expiry leads, in whatever order they were scanned. One that never expires leads only
+ * as the newest, since a dated successor must still be warned of.
+ */
+function currentFirst(series: PilotDocument[]): PilotDocument[] {
+  const [newest] = series.sort(newestFirst);
+  const rank = (document: PilotDocument) =>
+    document.expiresOn ?? (document === newest ? '9999' : '0000');
+  return series.sort((one, other) => rank(other).localeCompare(rank(one)));
+}
+
 /** A document with its renewals and those that it renewed, the current one first. */
 export function seriesOf(documents: readonly PilotDocument[], seriesId: string): PilotDocument[] {
-  return documents.filter((document) => document.seriesId === seriesId).sort(newestFirst);
+  return currentFirst(documents.filter((document) => document.seriesId === seriesId));
 }
 
 /** Those that have not been renewed, the most urgent first. */
 export function currentDocuments(documents: readonly PilotDocument[]): PilotDocument[] {
-  const newest = new Map<string, PilotDocument>();
+  const bySeries = new Map<string, PilotDocument[]>();
   for (const document of [...documents].sort(newestFirst)) {
-    if (!newest.has(document.seriesId)) newest.set(document.seriesId, document);
+    bySeries.set(document.seriesId, [...(bySeries.get(document.seriesId) ?? []), document]);
   }
-  return [...newest.values()].sort((one, other) => compareDue(one.expiresOn, other.expiresOn));
-}
-
-/** Evens out how a number is punctuated, and the look-alikes that the reader confuses. */
-function comparable(number: string): string {
-  return foldForSearch(number)
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .replace(/o/g, '0')
-    .replace(/[il]/g, '1');
-}
-
-/** The current document that a scan of this type and number would be the renewal of. */
-export function findRenewable(
-  documents: readonly PilotDocument[],
-  scanned: { type: string; number: string },
-): PilotDocument | undefined {
-  const number = comparable(scanned.number);
-  if (number === '') return undefined;
-  return currentDocuments(documents).find(
-    (document) => document.type === scanned.type && comparable(document.number) === number,
-  );
+  return [...bySeries.values()]
+    .flatMap((series) => currentFirst(series).slice(0, 1))
+    .sort((one, other) => compareDue(one.expiresOn, other.expiresOn));
 }

@@ -19,7 +19,7 @@ async function askAndWithdraw() {
     destructive: true,
   });
   if (!agreed) return;
-  await send(documentsApi.withdrawConsent);
+  await send(documentsApi.withdrawConsent, { query: {} });
   for (const { id, values } of allDrafts()) if (values.type === 'medical') await dropDraft(id);
   showToast('Consent withdrawn, and your medicals deleted');
 }

@@ -1,4 +1,4 @@
-import { documentName, findRenewable } from '@tandem/core/documents';
+import { documentName, findReplaced } from '@tandem/core/documents';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { Notice } from '@/theme/feedback/Notice';
 import { changeDraft, type Draft } from './drafts';
@@ -24,7 +24,7 @@ export function RenewalNotice({ draft, form }: { draft: Draft; form: DraftForm }
     );
   }
 
-  const match = findRenewable(others, draft.values);
+  const match = findReplaced(others, draft.values, '2000-01-01');
   if (!match) return null;
   function accept(id: string, title: string) {
     if (draft.values.title === '') form.setValue('title', title);

@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import type { Side } from '@tandem/core/api/documents';
 
-// Format 1 is the version byte, the nonce, the tag, then the JPEG under AES-256-GCM.
+// Format 1 is the version byte, the nonce, the tag, then the file under AES-256-GCM.
 const FORMAT = 1;
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -17,10 +17,10 @@ export interface ScanPlace {
 /** Authenticated with the scan, so that one copied into another row does not decrypt. */
 const bindingOf = ({ documentId, side }: ScanPlace) => Buffer.from(`${documentId}/${side}`);
 
-export function encryptScan(key: Buffer, place: ScanPlace, jpeg: Buffer): Buffer {
+export function encryptScan(key: Buffer, place: ScanPlace, file: Buffer): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(CIPHER, key, nonce).setAAD(bindingOf(place));
-  const body = Buffer.concat([cipher.update(jpeg), cipher.final()]);
+  const body = Buffer.concat([cipher.update(file), cipher.final()]);
   return Buffer.concat([Buffer.of(FORMAT), nonce, cipher.getAuthTag(), body]);
 }
 

@@ -1,14 +1,23 @@
 import { pilotDocument } from '@tandem/core/api/documents';
+import { scannedSides } from '@tandem/core/documents';
 import type { Db } from '../../adapters/database/connection';
 import { consentOf } from './consent';
 import { listDocuments } from './queries';
-import { scans } from './tables';
 
 /** All that is kept of the caller's documents. `readScan` gives each of the scans. */
 export async function exportDocuments(db: Db) {
+  const documents = pilotDocument.array().parse(await listDocuments(db));
+  const { givenAt, withdrawnAt } = await consentOf(db);
   return {
-    documents: (await listDocuments(db)).map((document) => pilotDocument.parse(document)),
-    medicalConsentAt: (await consentOf(db)).givenAt,
-    scans: await db.select({ documentId: scans.documentId, side: scans.side }).from(scans),
+    documents,
+    medicalConsentAt: givenAt,
+    medicalConsentWithdrawnAt: withdrawnAt,
+    scans: documents.flatMap((document) =>
+      scannedSides(document).map((side) => ({
+        documentId: document.id,
+        side,
+        extension: side === 'front' && document.pdfPages ? 'pdf' : 'jpg',
+      })),
+    ),
   };
 }

@@ -1,11 +1,17 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import type { z } from 'zod';
-import type { DocumentFields, documentsApi } from '@tandem/core/api/documents';
-import { ApiError } from '@tandem/core/api/errors';
+import {
+  type DocumentChanges,
+  lacksTitle,
+  type NewDocument,
+  TITLE_NEEDED,
+} from '@tandem/core/api/documents';
+import { ApiError, invalidField } from '@tandem/core/api/errors';
+import { mayRenew } from '@tandem/core/documents';
 import type { Db } from '../../adapters/database/connection';
 import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
-import { assertConsent } from './consent';
+import type { Call } from '../../call';
+import { requireConsent } from './consent';
+import { assertNotDeleted, deleteDocuments } from './deletion';
 import { documents } from './tables';
 
 const MAX_DOCUMENTS = 500;
@@ -17,15 +23,21 @@ export function listDocuments(db: Db) {
     .orderBy(sql`${documents.expiresOn} nulls last`, documents.id);
 }
 
+export async function documentIfAny(db: Db, id: string) {
+  const [document] = await db.select().from(documents).where(eq(documents.id, id));
+  return document;
+}
+
 export async function findDocument(db: Db, id: string) {
   return onlyRow(await db.select().from(documents).where(eq(documents.id, id)));
 }
 
-/** The newest of a series is the current one, so a renewal must be newer whatever the clocks say. */
-async function placeInSeries(db: Db, renewsId: string, now: Date) {
-  const [renewed] = await db.select().from(documents).where(eq(documents.id, renewsId));
-  if (!renewed)
-    throw new ApiError('notFound', { message: 'The document to renew has been deleted' });
+/** Between equal dates the newest is current, so a renewal must be newer whatever the clocks say. */
+async function placeInSeries(db: Db, document: NewDocument, now: Date) {
+  const renewed = document.renewsId && (await documentIfAny(db, document.renewsId));
+  if (!renewed || !mayRenew(document, renewed)) {
+    return { seriesId: document.id, createdAt: now.toISOString() };
+  }
   const { seriesId, createdAt } = onlyRow(
     await db
       .select()
@@ -38,29 +50,33 @@ async function placeInSeries(db: Db, renewsId: string, now: Date) {
   return { seriesId, createdAt: new Date(after).toISOString() };
 }
 
-export async function createDocument(
-  { db, caller, now }: Call,
-  { renewsId, ...fields }: z.output<typeof documentsApi.create.body>,
-) {
+export async function createDocument(call: Call, body: NewDocument) {
+  const { db, caller, now } = call;
+  const { id, type, title, number, expiresOn } = body;
   const ownerId = caller.profile.id;
   const isOwn = eq(documents.ownerId, ownerId);
-  if (fields.type === 'medical') await assertConsent(db);
-  if ((await db.$count(documents, and(isOwn, ne(documents.id, fields.id)))) >= MAX_DOCUMENTS) {
+  await assertNotDeleted(db, id);
+  if (type === 'medical') await requireConsent(call, body.consent);
+  if ((await db.$count(documents, and(isOwn, ne(documents.id, id)))) >= MAX_DOCUMENTS) {
     throw new ApiError('tooLarge', {
       message: `An account keeps at most ${MAX_DOCUMENTS} documents. Delete some old ones`,
     });
   }
-  const place = renewsId
-    ? await placeInSeries(db, renewsId, now)
-    : { seriesId: fields.id, createdAt: now.toISOString() };
-  return insertOnce(db, documents, { ...fields, ...place, ownerId }, isOwn);
+  const place = await placeInSeries(db, body, now);
+  const row = { id, ownerId, type, title, number, expiresOn, ...place };
+  return insertOnce(db, documents, row, isOwn);
 }
 
-export async function updateDocument(db: Db, id: string, changes: Partial<DocumentFields>) {
-  if (changes.type === 'medical') await assertConsent(db);
-  return updateById(db, documents, id, changes);
+export async function updateDocument(call: Call, id: string, changes: DocumentChanges) {
+  const { type, title, number, expiresOn, seriesId } = changes;
+  await assertNotDeleted(call.db, id);
+  if (type === 'medical') await requireConsent(call, changes.consent);
+  const row = { type, title, number, expiresOn, seriesId };
+  const document = await updateById(call.db, documents, id, row);
+  if (lacksTitle(document)) throw invalidField('title', TITLE_NEEDED);
+  return document;
 }
 
 export async function removeDocument(db: Db, id: string): Promise<void> {
-  onlyRow(await db.delete(documents).where(eq(documents.id, id)).returning({ id: documents.id }));
+  onlyRow(await deleteDocuments(db, eq(documents.id, id)));
 }

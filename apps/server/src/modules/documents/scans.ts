@@ -1,32 +1,39 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import type { Side } from '@tandem/core/api/documents';
 import type { Db } from '../../adapters/database/connection';
 import { onlyRow, updateById } from '../../adapters/database/rows';
 import { decryptScan, encryptScan, type ScanPlace } from './encryption';
 import { documents, scans } from './tables';
 
-const REF_COLUMNS = { front: 'imageRef', back: 'backImageRef' } as const;
+/** A JPEG without metadata, or a PDF as it came. */
+export interface Scan {
+  content: Buffer;
+  pdfPages: number | null;
+}
 
 const at = ({ documentId, side }: ScanPlace) =>
   and(eq(scans.documentId, documentId), eq(scans.side, side));
 
-export async function keepScan(db: Db, key: Buffer, place: ScanPlace, jpeg: Buffer) {
-  const document = await updateById(db, documents, place.documentId, {
-    [REF_COLUMNS[place.side]]: randomUUID(),
-  });
+function columnsFor(side: Side, scan: Scan | null) {
+  const ref = scan && randomUUID();
+  return side === 'front'
+    ? { imageRef: ref, pdfPages: scan?.pdfPages ?? null }
+    : { backImageRef: ref };
+}
+
+/** Null leaves the side without a scan. */
+export async function replaceScan(db: Db, key: Buffer, place: ScanPlace, scan: Scan | null) {
+  const document = await updateById(db, documents, place.documentId, columnsFor(place.side, scan));
   await db.delete(scans).where(at(place));
-  await db
-    .insert(scans)
-    .values({ ...place, ownerId: document.ownerId, encrypted: encryptScan(key, place, jpeg) });
+  if (scan) {
+    const encrypted = encryptScan(key, place, scan.content);
+    await db.insert(scans).values({ ...place, ownerId: document.ownerId, encrypted });
+  }
   return document;
 }
 
 export async function readScan(db: Db, key: Buffer, place: ScanPlace): Promise<Buffer> {
   const rows = await db.select({ encrypted: scans.encrypted }).from(scans).where(at(place));
   return decryptScan(key, place, onlyRow(rows).encrypted);
-}
-
-export async function removeScan(db: Db, place: ScanPlace): Promise<void> {
-  await updateById(db, documents, place.documentId, { [REF_COLUMNS[place.side]]: null });
-  await db.delete(scans).where(at(place));
 }

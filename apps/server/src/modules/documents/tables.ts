@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { customType, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  customType,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { DOCUMENT_TYPES, SIDES } from '@tandem/core/api/documents';
 import { instant } from '../../adapters/database/columns';
 import { callerId, rowRights } from '../../adapters/database/rights';
@@ -18,6 +27,13 @@ export const medicalConsents = pgTable(
   (table) => rowRights({ owner: sql`${table.ownerId} = ${callerId}` }),
 );
 
+/** The last one, so that a consent which waited on some phone cannot undo it. */
+export const consentWithdrawals = pgTable(
+  'consent_withdrawals',
+  { ownerId: owner().primaryKey(), withdrawnAt: instant().notNull() },
+  (table) => rowRights({ owner: sql`${table.ownerId} = ${callerId}` }),
+);
+
 export const documents = pgTable(
   'documents',
   {
@@ -30,6 +46,7 @@ export const documents = pgTable(
     expiresOn: date(),
     imageRef: uuid(),
     backImageRef: uuid(),
+    pdfPages: integer(),
     /** Makes the database itself keep a medical only while its consent stands. */
     consentId: uuid()
       .generatedAlwaysAs(sql`case when "type" = 'medical' then "owner_id" end`)
@@ -55,6 +72,16 @@ export const scans = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.side] }),
+    ...rowRights({ owner: sql`${table.ownerId} = ${callerId}` }),
+  ],
+);
+
+/** So that a save which is sent again does not bring a deleted document back. */
+export const deletedDocuments = pgTable(
+  'deleted_documents',
+  { ownerId: owner(), id: uuid().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id] }),
     ...rowRights({ owner: sql`${table.ownerId} = ${callerId}` }),
   ],
 );

@@ -15,7 +15,7 @@ export const documentRules = [
   })),
   rule(
     documentsApi.create,
-    withPlan(owner),
+    withPlan(anyAccount),
     ({ own }) => ({ body: { ...licence, id: randomUUID(), renewsId: own.medical.id } }),
     'renewal',
   ),
@@ -26,10 +26,11 @@ export const documentRules = [
     image: scene.image,
   })),
   rule(documentsApi.image, owner, medical),
+  rule(documentsApi.page, owner, medical),
   rule(documentsApi.removeImage, owner, medical),
   rule(documentsApi.consent, anyAccount),
   rule(documentsApi.giveConsent, anyAccount),
-  rule(documentsApi.withdrawConsent, anyAccount),
+  rule(documentsApi.withdrawConsent, anyAccount, () => ({ query: {} })),
   rule(readingApi.read, anyAccount, ({ image }) => ({ image })),
   rule(readingApi.straighten, anyAccount, ({ image }) => ({ image, query: {} })),
 ];
