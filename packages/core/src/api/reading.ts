@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { isoDate } from '../dates';
+import { wholeNumber } from '../fields';
 import { DOCUMENT_TYPES } from './documents';
 import { endpoint } from './endpoint';
+
+export const MAX_PDF_PAGES = 10;
 
 const fraction = z.number().min(0).max(1);
 
@@ -26,12 +29,15 @@ export type DateChoice = z.output<typeof dateChoice>;
 
 const reading = z.object({
   type: z.enum(DOCUMENT_TYPES).nullable(),
+  title: z.string().nullable().describe('A suggestion, for the type other'),
   number: z.string().nullable(),
   expiresOn: isoDate.nullable(),
   sure: z.boolean().describe('Whether expiresOn may be filled in without asking'),
   noExpiry: z.boolean().describe('Whether the document itself shows that it does not expire'),
   choices: z.array(dateChoice).describe('Every date on offer, best first, expiresOn included'),
   problems: z.array(photoProblem).describe('What a new photo should mend, the likeliest first'),
+  page: z.int().describe('The page of a PDF that was read, from 1. Boxes and size are its own'),
+  pages: z.int(),
   rotation,
   size: z.object({ width: z.int(), height: z.int() }).describe('The upright photo as it was read'),
   corners: corners.nullable().describe("The page's outline, only when it holds all the text"),
@@ -68,9 +74,10 @@ export const readingApi = {
   read: endpoint({
     method: 'POST',
     path: '/documents/read',
-    summary: 'Read the type, number and expiry date from a photo. Nothing is kept',
+    summary: 'Read the type, number and expiry date from a photo or PDF. Nothing is kept',
     access: 'signedIn',
     upload: 'image',
+    takesPdf: true,
     reply: reading,
   }),
   straighten: endpoint({
@@ -83,6 +90,16 @@ export const readingApi = {
       rotation: z.coerce.number<number>().pipe(rotation).default(0),
       corners: cornersFromParameter.optional(),
     }),
+    download: 'image/jpeg',
+  }),
+  pdfPage: endpoint({
+    method: 'POST',
+    path: '/documents/pdf-page',
+    summary: 'Draw one page of a PDF. Nothing is kept',
+    access: 'signedIn',
+    upload: 'image',
+    takesPdf: true,
+    query: z.object({ page: wholeNumber(1, MAX_PDF_PAGES).default(1) }),
     download: 'image/jpeg',
   }),
 };

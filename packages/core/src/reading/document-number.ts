@@ -9,6 +9,7 @@ import type { Meaning } from './vocabulary';
 
 /** The words that name each type's own number, the best first, and those that name another's. */
 const OWNERS: Record<DocumentType, { own: Meaning[]; foreign: Meaning[] }> = {
+  other: { own: ['certificate'], foreign: [] },
   medical: { own: ['certificate', 'medical'], foreign: ['licence', 'member', 'policy'] },
   insurance: {
     own: ['policy', 'certificate', 'insurance'],

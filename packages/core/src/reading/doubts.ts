@@ -33,6 +33,7 @@ const USUAL_VALIDITY_MONTHS = 12;
 const LONGEST_VALIDITY_MONTHS: Record<DocumentType, number> = {
   medical: 63,
   insurance: 40,
+  other: 123,
   licence: 123,
 };
 

@@ -37,13 +37,14 @@ const DOUBTS_OF_IDENTITY: Doubt[] = [
 
 /** A licence also gives the expiry of its holder's medical or insurance, and the reverse. */
 const FOREIGN: Record<DocumentType, Meaning[]> = {
+  other: [],
   licence: ['medical', 'insurance'],
   medical: ['insurance'],
   insurance: ['medical', 'licence'],
 };
 
 export function isForeign({ captions }: PageDate, type: DocumentType): boolean {
-  const own: Meaning[] = type === 'insurance' ? [type, 'policy'] : [type];
+  const own: Meaning[] = type === 'insurance' ? [type, 'policy'] : type === 'other' ? [] : [type];
   const subjectsIn = (caption: Caption) => {
     const [line] = caption.lines;
     const cues = cuesOf(caption);

@@ -320,7 +320,13 @@ it('keeps to the contract, and is sure only of a printed date, on any jumble of 
       '😀',
     ],
   );
-  const fields = readingApi.read.reply.omit({ rotation: true, size: true, corners: true });
+  const fields = readingApi.read.reply.omit({
+    rotation: true,
+    size: true,
+    page: true,
+    pages: true,
+    corners: true,
+  });
   fc.assert(
     fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), (pieces) => {
       const reading = fields.parse(read(pieces.join(' ')));

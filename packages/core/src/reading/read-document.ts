@@ -13,7 +13,10 @@ import { boxInPhoto, toPassages, type Excerpt } from './passages';
 import { photoProblems } from './photo-problems';
 import type { RecognisedPage } from './recognised-page';
 
-export interface PageReading extends Omit<Reading, 'rotation' | 'corners' | 'size'> {
+export interface PageReading extends Omit<
+  Reading,
+  'rotation' | 'corners' | 'size' | 'page' | 'pages'
+> {
   /** Every date on the page whose characters are beyond doubt, whatever it is the date of. */
   legibleDates: IsoDate[];
 }
@@ -42,6 +45,7 @@ function choicesOf(offers: readonly Offer[], page: RecognisedPage): DateChoice[]
 
 const UNREAD: PageReading = {
   type: null,
+  title: null,
   number: null,
   expiresOn: null,
   sure: false,
@@ -74,6 +78,7 @@ export function readDocument(page: RecognisedPage, today: IsoDate): PageReading 
   const cutOff: PhotoProblem[] = doubts.includes('touchesFrame') ? ['cutOff'] : [];
   return {
     type,
+    title: null,
     number,
     expiresOn: expiry?.date ?? null,
     sure,

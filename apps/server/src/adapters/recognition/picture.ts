@@ -1,7 +1,7 @@
 import type { Rotation } from '@tandem/core/api/reading';
 import { clamp, type Point } from '@tandem/core/reading';
 import sharp, { type Sharp } from 'sharp';
-import { openPhoto } from '../images';
+import { damagedPhoto, openPhoto } from '../images';
 
 /** Rows of red, green and blue bytes. */
 export interface Picture {
@@ -20,7 +20,7 @@ export async function toPicture(edit: Sharp): Promise<Picture> {
 }
 
 export function decodePicture(image: Uint8Array): Promise<Picture> {
-  return toPicture(openPhoto(image).toColourspace('srgb'));
+  return toPicture(openPhoto(image).toColourspace('srgb')).catch(damagedPhoto);
 }
 
 /** Darkens blurred strokes far more than it lightens, since a halo reads as a gap in a letter. */

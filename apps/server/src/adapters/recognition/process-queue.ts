@@ -8,6 +8,7 @@ interface Options {
   start: () => ChildProcess;
   /** How many jobs may be in hand at once, the running one included. */
   capacity: number;
+  capacityPerAccount: number;
   timeLimitMs: number;
 }
 
@@ -32,10 +33,11 @@ function answerFrom<Outcome>(child: ChildProcess, job: Serializable, timeLimitMs
 }
 
 /** Runs jobs one by one in a child process, which starts on demand and is replaced if it fails. */
-export function processQueue<Job extends Serializable, Outcome>(options: Options) {
+export function processQueue(options: Options) {
   let child: ChildProcess | undefined;
   const oneAtATime = pLimit(1);
-  let inHand = 0;
+  /** The account of each job in hand. */
+  const inHand: string[] = [];
   let isClosed = false;
 
   function runningChild(): ChildProcess {
@@ -53,7 +55,7 @@ export function processQueue<Job extends Serializable, Outcome>(options: Options
     if (stopping?.kill('SIGKILL')) await once(stopping, 'exit');
   }
 
-  async function runNow(job: Job): Promise<Outcome> {
+  async function runNow<Outcome>(job: Serializable): Promise<Outcome> {
     if (isClosed) throw new ApiError('readerFailed');
     try {
       return await answerFrom<Outcome>(runningChild(), job, options.timeLimitMs);
@@ -64,10 +66,13 @@ export function processQueue<Job extends Serializable, Outcome>(options: Options
   }
 
   return {
-    async run(job: Job): Promise<Outcome> {
-      if (inHand >= options.capacity) throw new ApiError('readerBusy');
-      inHand++;
-      return oneAtATime(() => runNow(job)).finally(() => inHand--);
+    async run<Outcome>(accountId: string, job: Serializable): Promise<Outcome> {
+      const own = inHand.filter((id) => id === accountId);
+      if (inHand.length >= options.capacity || own.length >= options.capacityPerAccount) {
+        throw new ApiError('readerBusy');
+      }
+      inHand.push(accountId);
+      return oneAtATime(() => runNow<Outcome>(job)).finally(() => inHand.shift());
     },
 
     close(): Promise<void> {

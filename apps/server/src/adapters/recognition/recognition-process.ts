@@ -1,43 +1,47 @@
-import sharp from 'sharp';
-import type { Reading } from '@tandem/core/api/reading';
-import type { IsoDate } from '@tandem/core/dates';
-import { betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
+import { ApiError } from '@tandem/core/api/errors';
+import { encodeScan } from '../images';
+import { drawPage } from '../pdf/draw-page';
+import { withPdf, type Pdf } from '../pdf/open-pdf';
 import type { Job, Outcome } from './jobs';
-import { loadModels, type Models } from './models';
-import { decodePicture, sharpened, type Picture } from './picture';
-import { recognisePhoto } from './recognise-photo';
+import { endProcessAbove } from './memory-limit';
+import { decodePicture } from './picture';
+import { readFile } from './read-file';
 import { straightenPhoto } from './straighten-photo';
 
-// A photo is seen once, and must not linger in memory.
-sharp.cache(false);
+const MEMORY_LIMIT_BYTES = 2 ** 30;
 
-let models: Promise<Models> | undefined;
+endProcessAbove(MEMORY_LIMIT_BYTES);
 
-async function readPicture(picture: Picture, today: IsoDate): Promise<Reading> {
-  models ??= loadModels();
-  const { page, ...framing } = await recognisePhoto(picture, await models);
-  let reading = readDocument(page, today);
-  if (deservesSecondLook(reading)) {
-    // Only the text is taken, since sharpening would hide blur and invent glare.
-    const { lines } = (await recognisePhoto(await sharpened(picture), await models)).page;
-    reading = betterReading(reading, readDocument({ ...page, lines }, today));
-  }
-  const { legibleDates, ...fields } = reading;
-  return { ...fields, ...framing, size: { width: page.width, height: page.height } };
+async function renderPages(
+  pdf: Pdf,
+  numbers = Array.from({ length: pdf.pageCount }, (_, index) => index + 1),
+) {
+  const pages: Buffer[] = [];
+  for (const number of numbers) pages.push(await encodeScan(pdf.withPage(number, drawPage)));
+  return { pageCount: pdf.pageCount, pages };
 }
 
-async function work(job: Job): Promise<Outcome> {
-  const picture = await decodePicture(job.image).catch(() => undefined);
-  if (!picture) return { kind: 'damaged' };
-  if (job.kind === 'straighten') {
-    return { kind: 'straighten', jpeg: await straightenPhoto(picture, job) };
+async function work({ name, input }: Job) {
+  switch (name) {
+    case 'read': {
+      const reading = await readFile(input.file, input.today);
+      return { reading, peakMemoryBytes: process.resourceUsage().maxRSS * 1024 };
+    }
+    case 'straighten':
+      return straightenPhoto(await decodePicture(input.file), input);
+    case 'renderPdf':
+      return withPdf(input.file, (pdf) => renderPages(pdf, input.pageNumbers));
   }
-  return {
-    kind: 'read',
-    reading: await readPicture(picture, job.today),
-    peakMemoryBytes: process.resourceUsage().maxRSS * 1024,
-  };
 }
 
-// A failure is left to end this process: the server answers for the job and starts another.
-process.on('message', (job: Job) => void work(job).then((outcome) => process.send?.(outcome)));
+async function outcomeOf(job: Job): Promise<Outcome<unknown>> {
+  try {
+    return { result: await work(job) };
+  } catch (error) {
+    // Any other failure ends this process: the server answers for the job and starts another.
+    if (!(error instanceof ApiError)) throw error;
+    return { refusal: { code: error.code, message: error.message } };
+  }
+}
+
+process.on('message', (job: Job) => void outcomeOf(job).then((outcome) => process.send?.(outcome)));

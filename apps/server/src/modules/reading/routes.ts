@@ -1,17 +1,24 @@
+import { ApiError } from '@tandem/core/api/errors';
 import { readingApi } from '@tandem/core/api/reading';
-import { createPhotoReader } from '../../adapters/recognition/photo-reader';
+import { createDocumentReader } from '../../adapters/recognition/document-reader';
 import type { Api } from '../../http/api';
 
 export function readingRoutes(api: Api): void {
-  const reader = createPhotoReader();
+  const reader = createDocumentReader();
   api.onClose(reader.close);
 
-  api.serveSlow(readingApi.read, async ({ image, now }) => {
-    const { reading } = await reader.read(image, now.toISOString().slice(0, 10));
+  api.serveHeavy(readingApi.read, async ({ caller, image, now }) => {
+    const { reading } = await reader.read(caller.id, image, now.toISOString().slice(0, 10));
     return reading;
   });
 
-  api.serveSlow(readingApi.straighten, async ({ image, query }) => ({
-    body: await reader.straighten(image, { ...query, corners: query.corners ?? null }),
+  api.serveHeavy(readingApi.straighten, async ({ caller, image, query }) => ({
+    body: await reader.straighten(caller.id, image, { ...query, corners: query.corners ?? null }),
   }));
+
+  api.serveHeavy(readingApi.pdfPage, async ({ caller, image, query }) => {
+    const [body] = (await reader.renderPdf(caller.id, image, [query.page])).pages;
+    if (!body) throw new ApiError('notFound');
+    return { body };
+  });
 }
