@@ -12,7 +12,7 @@ interface Account {
   ending: Ending | null;
 }
 
-/** `expired` is the server's doing, by a 401; the others are the user's. */
+/** `expired` is the server's doing, by a 401; the others are the user's, on any device. */
 export type Ending = 'signedOut' | 'expired' | 'deleted';
 
 export const useAccount = create<Account>(() => ({

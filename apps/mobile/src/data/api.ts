@@ -1,9 +1,8 @@
 import type { Client } from '@tandem/core/api/client';
-import type { Endpoint } from '@tandem/core/api/endpoint';
 import { isApiError, needsPlan } from '@tandem/core/api/errors';
 import type { LocalImage } from '@/adapters/network/http';
-import { queryClient } from './cache';
 import { callInBackground } from './client';
+import { refreshAfter } from './freshness';
 import { openPaywall } from './plan';
 
 const REFRESH_WAIT_MS = 1500;
@@ -18,24 +17,19 @@ export const call: Client<LocalImage> = async (endpoint, ...input) => {
   }
 };
 
-/** Fetches again what screens show from these endpoints, or from all when none is named. */
-export function refresh(...endpoints: Endpoint[]) {
-  const paths: unknown[] = endpoints.map(({ path }) => path);
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => paths.length === 0 || paths.includes(queryKey[0]),
-  });
-}
+export { refresh } from './freshness';
 
 /** A write, after which every open screen shows the new state, or the conflict that refused it. */
 export const send: Client<LocalImage> = async (endpoint, ...input) => {
   try {
     const result = await call(endpoint, ...input);
-    const refreshed = refresh();
+    const refreshed = refreshAfter([endpoint]);
     // After a delete the caller leaves at once, before its own screen can find nothing.
     if (endpoint.method !== 'DELETE') await atMost(REFRESH_WAIT_MS, refreshed);
     return result;
   } catch (error) {
-    if (isApiError(error) && [404, 409].includes(error.status)) void refresh();
+    // A refusal may mean that the screen was stale, and a call that failed may still have counted.
+    if (!isApiError(error, 'invalidInput')) void refreshAfter([endpoint]);
     throw error;
   }
 };

@@ -1,19 +1,30 @@
+import { isApiError } from '@tandem/core/api/errors';
 import { DAY_MS } from '@tandem/core/dates';
 import {
   experimental_createQueryPersister as createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
-import { accountStorage, accountStorageNames } from '@/adapters/storage/storage';
+import { type InfiniteData, QueryCache, QueryClient } from '@tanstack/react-query';
+import { useAccount } from './account';
+import { CACHE_PREFIX, cacheStorage } from './cache-storage';
 
-const FORMAT_VERSION = 1;
-const PREFIX = 'cache/query';
+/** Raise it when a reply gains a field that screens rely on. Older answers are then dropped. */
+const REPLY_SHAPES = '2';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Only a call can tell whether our server is reachable. The shell refreshes on waking.
     queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
   },
+  queryCache: new QueryCache({
+    // What is gone, or no longer the user's to see, must not come back with no signal.
+    onError(error, query) {
+      const { profile } = useAccount.getState();
+      if (!profile || !isApiError(error, 'notFound', 'adminOnly')) return;
+      query.setState({ data: undefined });
+      void persisterFor(profile.id).removeQueries({ queryKey: query.queryKey, exact: true });
+    },
+  }),
 });
 
 /** A long list keeps only its first page, since Android allows 2 MB an entry. */
@@ -24,28 +35,18 @@ function withFirstPageOnly(query: PersistedQuery): PersistedQuery {
   return { ...query, state: { ...query.state, data } };
 }
 
+const isShown = (queryHash: string) =>
+  queryClient.getQueryCache().get(queryHash)?.isActive() ?? false;
+
 function createPersister(accountId: string) {
-  const entry = (name: string) => accountStorage<PersistedQuery>(accountId, name, FORMAT_VERSION);
   return createQueryPersister<PersistedQuery>({
-    prefix: PREFIX,
+    prefix: CACHE_PREFIX,
+    buster: REPLY_SHAPES,
     maxAge: 90 * DAY_MS,
     refetchOnRestore: 'always',
     serialize: withFirstPageOnly,
     deserialize: (query) => query,
-    storage: {
-      getItem: (name) => entry(name).read(),
-      // A full phone costs the offline copy, and must not fail the read that fetched it.
-      setItem: (name, query) =>
-        entry(name)
-          .write(query)
-          .catch(() => entry(name).remove()),
-      removeItem: (name) => entry(name).remove(),
-      async entries() {
-        const names = await accountStorageNames(accountId, PREFIX);
-        const queries = await Promise.all(names.map((name) => entry(name).read()));
-        return names.flatMap((name, index) => (queries[index] ? [[name, queries[index]]] : []));
-      },
-    },
+    storage: cacheStorage(accountId, isShown),
   });
 }
 

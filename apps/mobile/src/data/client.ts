@@ -1,5 +1,5 @@
 import { type Client, createClient } from '@tandem/core/api/client';
-import { ApiError } from '@tandem/core/api/errors';
+import { ApiError, isApiError } from '@tandem/core/api/errors';
 import { type LocalImage, sendRequest } from '@/adapters/network/http';
 import { useAccount } from './account';
 import { accountIdOf, endSignIn } from './ending';
@@ -26,8 +26,9 @@ export const callInBackground: Client<LocalImage> = async (endpoint, ...input) =
     if (signedInAs(useAccount.getState().token) === signedInAs(token)) return result;
     throw new ApiError('signedOut');
   } catch (error) {
-    const refused = error instanceof ApiError && error.code === 'signedOut';
-    if (refused && useAccount.getState().token === token) await endSignIn('expired');
+    if (isApiError(error, 'signedOut', 'accountDeleted') && useAccount.getState().token === token) {
+      await endSignIn(error.code === 'accountDeleted' ? 'deleted' : 'expired');
+    }
     throw error;
   }
 };

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { accountStorage } from '@/adapters/storage/storage';
 import { useAccount } from './account';
 import { callInBackground } from './client';
+import { refreshAfter } from './freshness';
 
 interface KeptProfile {
   profile: Profile;
@@ -10,7 +11,10 @@ interface KeptProfile {
 }
 
 export const keptProfile = (accountId: string) =>
-  accountStorage<KeptProfile>(accountId, 'cache/profile', 1);
+  accountStorage<KeptProfile>(accountId, 'cache/profile');
+
+/** The query that stands for the profile, so that it is refreshed as any answer is. */
+export const PROFILE_QUERY = [profileApi.get.path];
 
 /** Takes in a profile that the server has just sent. */
 export async function acceptProfile(profile: Profile) {
@@ -26,4 +30,6 @@ export async function refreshProfile() {
 
 export async function updateProfile(body: z.input<typeof profileApi.update.body>) {
   await acceptProfile(await callInBackground(profileApi.update, { body }));
+  // This also drops a read that was under way, which would bring the old profile back.
+  void refreshAfter([profileApi.update]);
 }

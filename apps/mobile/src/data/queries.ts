@@ -6,6 +6,7 @@ import type { LocalImage } from '@/adapters/network/http';
 import { useProfile } from './account';
 import { persisterFor, queryClient } from './cache';
 import { callInBackground } from './client';
+import { useRefreshOnFocus } from './freshness';
 
 interface QueryOptions {
   /** Keeps the answer on the device, to show at once and with no signal. */
@@ -38,11 +39,14 @@ export function useApi<E extends Endpoint>(
   input: CallInput<E>,
   options: QueryOptions = {},
 ) {
-  return useQuery<CallResult<E>>({
+  const queryKey = keyOf(endpoint, input);
+  const answer = useQuery<CallResult<E>>({
     ...(useSharedOptions(options) as object),
-    queryKey: keyOf(endpoint, input),
+    queryKey,
     queryFn: () => read(endpoint, input),
   });
+  useRefreshOnFocus(queryKey);
+  return answer;
 }
 
 /** Gives a read the answer that a write has just brought. */
@@ -63,14 +67,16 @@ export function usePagedApi<E extends Endpoint>(
   options: QueryOptions = {},
 ) {
   const { query } = input as { query?: object };
+  const queryKey = [...keyOf(endpoint, input), 'pages'];
   const pages = useInfiniteQuery({
     ...(useSharedOptions(options) as object),
-    queryKey: [...keyOf(endpoint, input), 'pages'],
+    queryKey,
     queryFn: ({ pageParam: cursor }) =>
       read(endpoint, { ...input, query: { ...query, cursor } }) as Promise<Page<ItemOf<E>>>,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+  useRefreshOnFocus(queryKey);
   const data = useMemo(() => pages.data?.pages.flatMap((page) => page.items), [pages.data]);
 
   return {

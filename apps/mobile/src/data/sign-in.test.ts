@@ -42,7 +42,7 @@ test('with no signal the app opens from the phone, even on an expired token', as
 
 test("a 401 drops the token and the cache, and keeps the account's queue", async () => {
   await signInAs('ana');
-  await accountStorage('ana', 'queue', 1).write(['a flight']);
+  await accountStorage('ana', 'queue').write(['a flight']);
   sendRequest.mockResolvedValue(json(401, { code: 'signedOut', message: '' }));
 
   await expect(callInBackground(profileApi.get)).rejects.toMatchObject({ status: 401 });
@@ -62,10 +62,10 @@ test('deletion removes everything, even when a module fails to clean up', async 
   const cleanUp = jest.fn().mockRejectedValueOnce(new Error('No access'));
   onSignInEnd(cleanUp);
   await signInAs('ana');
-  await accountStorage('ana', 'queue', 1).write(['a flight']);
+  await accountStorage('ana', 'queue').write(['a flight']);
 
   await endSignIn('deleted');
-  expect(cleanUp).toHaveBeenCalledWith('ana', 'deleted');
+  expect(cleanUp).toHaveBeenCalledWith('ana', 'deleted', expect.any(String));
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 

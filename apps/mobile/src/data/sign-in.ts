@@ -27,7 +27,7 @@ export async function restoreSignIn() {
 
   useAccount.setState({ token });
   await refreshProfile().catch((error: unknown) => {
-    if (!isApiError(error, 'signedOut')) throw error;
+    if (!isApiError(error, 'signedOut', 'accountDeleted')) throw error;
   });
 }
 

@@ -12,6 +12,7 @@ import { restoreSkinChoice, SkinScope } from '@/theme/look/skin';
 import { TapShield } from '@/theme/controls/TapShield';
 import { ToastHost } from '@/theme/feedback/ToastHost';
 import { GestureRoot } from './GestureRoot';
+import { SignInUpkeep } from './SignInUpkeep';
 import { SystemSkin } from './SystemSkin';
 
 void SplashScreen.preventAutoHideAsync();
@@ -36,6 +37,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <SystemSkin />
+          <SignInUpkeep />
           <SkinScope>
             <View className="flex-1 bg-page">{children}</View>
             <NewScreenShield />

@@ -1,14 +1,12 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network/network';
 import { useAccount } from '@/data/account';
-import { refresh } from '@/data/api';
 import { persisterFor } from '@/data/cache';
-import { keepSignInFresh } from '@/data/sign-in';
+import { useErasureOfLostRights } from '@/data/lost-rights';
 import { useAlertSchedule } from '@/modules/alerts';
 import { useDocumentUpkeep } from '@/modules/documents';
 import { useShiftNotices } from '@/modules/shifts';
-import { useLogbookSync } from '@/modules/sync';
+import { useLogbookSync, useSyncState } from '@/modules/sync';
 import { ScreenStack } from './ScreenStack';
 
 /** The guard in front of every screen that needs an account. */
@@ -29,12 +27,13 @@ function BackgroundWork({ accountId }: { accountId: string }) {
   useDocumentUpkeep();
   useAlertSchedule();
   useShiftNotices();
+  useErasureOfLostRights();
 
-  // With no signal these fail, and the next waking tries again.
+  // An upgrade of the device's copy reads old answers, so they are cleared only after it.
+  const loaded = useSyncState((state) => state.loaded);
   useEffect(() => {
-    void Promise.allSettled([keepSignInFresh(), persisterFor(accountId).persisterGc()]);
-    return onReconnectOrForeground(() => void Promise.allSettled([keepSignInFresh(), refresh()]));
-  }, [accountId]);
+    if (loaded) void Promise.allSettled([persisterFor(accountId).persisterGc()]);
+  }, [accountId, loaded]);
 
   return null;
 }

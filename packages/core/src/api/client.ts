@@ -33,9 +33,15 @@ type Upload<Field extends string, Image> = Record<Field, Image> & {
   onProgress?: (sent: number) => void;
 };
 
-export type CallInput<E extends Endpoint, Image = never> = {
-  [Part in RequestPart & keyof E]: z.input<E[Part]>;
-} & (E extends { upload: string } ? Upload<E['upload'], Image> : unknown) &
+/** A part whose schema takes `undefined` may be left out. */
+type Parts<E extends Endpoint> = {
+  [Part in RequestPart & keyof E as undefined extends z.input<E[Part]> ? never : Part]: z.input<
+    E[Part]
+  >;
+} & { [Part in RequestPart & keyof E]?: z.input<E[Part]> };
+
+export type CallInput<E extends Endpoint, Image = never> = Parts<E> &
+  (E extends { upload: string } ? Upload<E['upload'], Image> : unknown) &
   (E extends { attachments: readonly (infer Name extends string)[] }
     ? { attachments?: Partial<Record<Name, Image>> }
     : unknown) & { queuedAt?: string };

@@ -2,13 +2,14 @@ import { profileFields } from '@tandem/core/api/profile';
 import { deviceTimezone } from '@tandem/core/dates';
 import { Redirect } from 'expo-router';
 import { useAccount, useProfile } from '@/data/account';
+import { updateProfile } from '@/data/profile';
 import { signOut } from '@/data/sign-in';
 import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
+import { useEditForm } from '@/theme/forms/use-edit-form';
 import { Screen } from '@/theme/layout/Screen';
 import { Text } from '@/theme/content/Text';
-import { useProfileForm } from './use-profile-form';
 
 const onboarding = profileFields.pick({
   name: true,
@@ -27,13 +28,18 @@ export function OnboardingScreen() {
 
 function OnboardingForm() {
   const { email } = useProfile();
-  const { control, problem, submit } = useProfileForm(onboarding, {
-    name: '',
-    timezone: deviceTimezone(),
-    defaultPrice: '',
-    iban: '',
-    vatId: '',
-    reviewUrl: '',
+  const { control, problem, submit } = useEditForm({
+    schema: onboarding,
+    saved: {
+      name: '',
+      timezone: deviceTimezone(),
+      defaultPrice: '',
+      iban: '',
+      vatId: '',
+      reviewUrl: '',
+    },
+    // The timezone is a guess, which Start confirms.
+    onSubmit: (changes, { timezone }) => updateProfile({ ...changes, timezone }),
   });
 
   return (

@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/theme/controls/Button';
 import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
-import { goBack } from '@/theme/layout/navigation';
 import { Screen } from '@/theme/layout/Screen';
-import { showToast } from '@/theme/feedback/toast';
 
 interface Props {
   title: string;
   form: Parameters<typeof useLeaveGuard>[0] & { problem: string | null; submit: () => unknown };
   children: ReactNode;
-}
-
-export function backToSettings() {
-  showToast('Saved');
-  goBack('/settings');
 }
 
 export function ProfileFormScreen({ title, form, children }: Props) {

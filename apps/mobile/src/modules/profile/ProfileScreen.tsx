@@ -6,7 +6,7 @@ import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
 import { SectionLabel } from '@/theme/content/SectionLabel';
 import { Text } from '@/theme/content/Text';
-import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
+import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './use-profile-form';
 
 // A paper logbook's total is in hours. Two places are enough to give the same minutes back.
@@ -23,14 +23,14 @@ const pilotFields = profileFields
 
 export function ProfileScreen() {
   const profile = useProfile();
-  const typed = {
+  const saved = {
     name: profile.name,
     timezone: profile.timezone,
     defaultPrice: profile.defaultPrice ?? '',
     openingFlights: String(profile.openingFlights),
     openingHours: inHours(profile.openingMinutes),
   };
-  const form = useProfileForm(pilotFields, typed, backToSettings);
+  const form = useProfileForm(pilotFields, saved);
   const { control } = form;
 
   return (

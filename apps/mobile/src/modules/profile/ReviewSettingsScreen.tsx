@@ -2,15 +2,15 @@ import { profileFields } from '@tandem/core/api/profile';
 import { USUAL_REVIEW_TEXT } from '@tandem/core/reviews';
 import { useProfile } from '@/data/account';
 import { TextField } from '@/theme/fields/TextField';
-import { backToSettings, ProfileFormScreen } from './ProfileFormScreen';
+import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileForm } from './use-profile-form';
 
 const reviewFields = profileFields.pick({ reviewUrl: true, reviewText: true });
 
 export function ReviewSettingsScreen() {
   const { reviewUrl, reviewText } = useProfile();
-  const typed = { reviewUrl: reviewUrl ?? '', reviewText: reviewText ?? '' };
-  const form = useProfileForm(reviewFields, typed, backToSettings);
+  const saved = { reviewUrl: reviewUrl ?? '', reviewText: reviewText ?? '' };
+  const form = useProfileForm(reviewFields, saved);
   return (
     <ProfileFormScreen title="Review message" form={form}>
       <TextField

@@ -1,25 +1,25 @@
 import type { profileFields } from '@tandem/core/api/profile';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { refresh } from '@/data/api';
-import { updateProfile } from '@/data/profile';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { useRefreshOnFocus } from '@/data/freshness';
+import { PROFILE_QUERY, updateProfile } from '@/data/profile';
+import { showToast } from '@/theme/feedback/toast';
+import { useEditForm } from '@/theme/forms/use-edit-form';
+import { goBack } from '@/theme/layout/navigation';
 
-type ProfileChange = Partial<z.output<typeof profileFields>>;
-
-/** A form over some of the profile's fields. The others are left as they are. */
+/** A form of Settings over some of the profile's fields. */
 export function useProfileForm<Values extends FieldValues>(
-  schema: z.ZodType<ProfileChange>,
-  defaultValues: Values,
-  onSaved?: () => unknown,
+  schema: z.ZodType<Partial<z.output<typeof profileFields>>>,
+  saved: Values,
 ) {
-  return useSchemaForm({
+  useRefreshOnFocus(PROFILE_QUERY);
+  return useEditForm({
     schema,
-    defaultValues,
-    onSubmit: async (change) => {
-      await updateProfile(change);
-      void refresh();
-      await onSaved?.();
+    saved,
+    async onSubmit(changes) {
+      await updateProfile(changes);
+      showToast('Saved');
+      goBack('/settings');
     },
   });
 }
