@@ -1,15 +1,17 @@
+import { readdirSync } from 'node:fs';
 import { builtinModules } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importRules from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'apps/mobile/phone/**'];
 
 const phoneLibraries = [
   'axios',
   '@react-native-async-storage/*',
-  'expo-{asset,calendar,clipboard,constants,crypto,file-system,image-manipulator,image-picker}',
-  'expo-{linking,network,notifications,print,secure-store,sharing,sms}',
+  'expo-{asset,calendar,clipboard,constants,crypto,document-picker,file-system}',
+  'expo-{image-manipulator,image-picker,linking,network,notifications,print,secure-store,sharing,sms}',
   'react-native-{blob-util,maps,pdf,vision-camera}',
 ];
 
@@ -17,10 +19,6 @@ const layers = {
   nativeLibrary: {
     regex: `^(${phoneLibraries.map(globToRegex).join('|')})(/|$)`,
     message: 'Only an adapter imports a native library.',
-  },
-  moduleInternals: {
-    regex: '^(@/modules/[^/]+/|\\.\\./(?!\\.\\./)[^/]+/)',
-    message: "Reach another module through that module's index.ts.",
   },
   modules: { regex: '(^|/)modules/', message: 'Only modules, routes and the shell use modules.' },
   shell: { regex: '(^|/)shell/', message: 'Only routes use the shell.' },
@@ -38,6 +36,18 @@ function forbid(files, ...patterns) {
   return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+/** A module reaches another only through that module's index.ts. */
+function moduleBorders(workspace) {
+  const modules = `${import.meta.dirname}/${workspace}/src/modules`;
+  const names = readdirSync(modules);
+  return names.map((name) => ({
+    target: `${modules}/${name}`,
+    from: modules,
+    except: names.map((other) => (other === name ? name : `${other}/index.ts`)),
+    message: "Reach another module through that module's index.ts.",
+  }));
+}
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'apps/mobile/{android,ios}/']),
   { files: ['apps/mobile/**'], extends: [expo] },
@@ -53,8 +63,24 @@ export default defineConfig(
   {
     files: ['{apps,packages}/*/{src,app}/**/*.{ts,tsx}'],
     ignores: tests,
+    plugins: importRules.flatConfigs.recommended.plugins,
     languageOptions: { parserOptions: { projectService: true } },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/resolver': {
+        typescript: {
+          project: 'apps/mobile/tsconfig.json',
+          extensions: ['.native.ts', '.native.tsx', '.ts', '.tsx', '.js'],
+        },
+      },
+    },
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: ['apps/mobile', 'apps/server'].flatMap(moduleBorders) },
+      ],
       'no-console': 'error',
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
@@ -71,15 +97,9 @@ export default defineConfig(
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
   forbid(['packages/core/src/**'], layers.platform),
-  forbid(['apps/server/src/modules/**'], layers.moduleInternals),
   forbid(['apps/server/src/adapters/**'], layers.modules),
   forbid(['apps/mobile/{app,src/shell}/**'], layers.nativeLibrary),
-  forbid(
-    ['apps/mobile/src/modules/**'],
-    layers.nativeLibrary,
-    layers.moduleInternals,
-    layers.shell,
-  ),
+  forbid(['apps/mobile/src/modules/**'], layers.nativeLibrary, layers.shell),
   forbid(['apps/mobile/src/theme/**'], layers.nativeLibrary, layers.modules, layers.shell),
   forbid(['apps/mobile/src/adapters/**'], layers.modules, layers.shell),
 );

@@ -5,7 +5,16 @@ export default {
       // Metro chooses between these twins, which no import names.
       entry: ['src/**/*.{native,web}.{ts,tsx}'],
     },
-    'apps/server': { entry: ['src/main.ts', 'src/adapters/recognition/recognition-process.ts'] },
+    'apps/server': {
+      // Workers and child processes start from these, which no import names.
+      entry: [
+        'src/{main,worker}.ts',
+        'src/modules/*/jobs.ts',
+        'src/adapters/heavy-work/from-source.js',
+        'src/adapters/recognition/recognition-process.ts',
+        'src/testing/trial-worker.ts',
+      ],
+    },
     // moment-timezone runs on moment. Naming it here sets its version.
     'packages/core': { ignoreDependencies: ['moment'] },
   },
