@@ -3,7 +3,7 @@ import { cuesIn, cuesOf, hasUnknownWords, type Caption } from './caption';
 import { captionsOf, type Captions } from './captions';
 import { means, type Cue } from './cues';
 import { countDigits, countLetters, overlap } from './letters';
-import { cheapest, mean } from './numbers';
+import { minBy, mean } from './numbers';
 import { glyphsOf, type Excerpt, type Passage } from './passages';
 import type { Meaning } from './vocabulary';
 
@@ -126,7 +126,7 @@ export function findNumber(passages: readonly Passage[], type: DocumentType) {
       return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
     }),
   );
-  const best = cheapest(
+  const best = minBy(
     candidates.filter(({ points }) => points > 0),
     ({ points, excerpt }) => -points - mean(glyphsOf(excerpt).map(({ confidence }) => confidence)),
   );

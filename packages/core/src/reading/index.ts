@@ -1,5 +1,5 @@
 export { boxAround, distance, grown, turned, type Box, type Point } from './geometry';
-export { cheapest, clamp, mean, median, quantile, sum } from './numbers';
+export { minBy, clamp, mean, median, quantile, sum } from './numbers';
 export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './recognised-page';
 export { readDocument } from './read-document';
 export { betterReading, deservesSecondLook } from './second-look';

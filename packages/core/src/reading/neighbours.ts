@@ -1,7 +1,7 @@
 import { means } from './cues';
 import { bottomOf, centreOf, rightOf, sharedWidth, type Box } from './geometry';
 import { countDigits, countLetters } from './letters';
-import { cheapest, sum } from './numbers';
+import { minBy, sum } from './numbers';
 import type { Passage } from './passages';
 
 const SAME_ROW = 0.75;
@@ -61,7 +61,7 @@ export function leftOf(box: Box, passages: readonly Passage[]): Passage[] {
 
 export function nextRight(box: Box, passages: readonly Passage[]): Passage | undefined {
   const inRow = passages.filter((other) => other.box.x > rightOf(box) && isInRow(other.box, box));
-  return cheapest(inRow, (other) => other.box.x + 3 * riseBetween(other.box, box));
+  return minBy(inRow, (other) => other.box.x + 3 * riseBetween(other.box, box));
 }
 
 export function nextAbove(box: Box, passages: readonly Passage[], reach: number) {
@@ -69,7 +69,7 @@ export function nextAbove(box: Box, passages: readonly Passage[], reach: number)
     const gap = gapBetween(other, box);
     return gap > -0.6 && gap < reach && other.y < box.y && isInColumn(other, box);
   });
-  return cheapest(above, (other) => gapBetween(other.box, box));
+  return minBy(above, (other) => gapBetween(other.box, box));
 }
 
 export function nextBelow(box: Box, passages: readonly Passage[], reach: number) {
@@ -77,5 +77,5 @@ export function nextBelow(box: Box, passages: readonly Passage[], reach: number)
     const gap = (other.y - bottomOf(box)) / box.height;
     return gap > -0.6 && gap < reach && other.y > box.y && isInColumn(other, box);
   });
-  return cheapest(below, (other) => other.box.y);
+  return minBy(below, (other) => other.box.y);
 }

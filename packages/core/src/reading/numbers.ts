@@ -20,7 +20,7 @@ export function clamp(value: number, least: number, most: number): number {
 }
 
 /** The first item with the lowest cost. */
-export function cheapest<T>(items: readonly T[], cost: (item: T) => number): T | undefined {
+export function minBy<T>(items: readonly T[], cost: (item: T) => number): T | undefined {
   let best: T | undefined;
   let lowest = Infinity;
   for (const item of items) {

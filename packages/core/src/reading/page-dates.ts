@@ -4,7 +4,7 @@ import { captionsOf } from './captions';
 import { means } from './cues';
 import { isExpiryRole, labelDate, type Labelling } from './date-roles';
 import { classOf } from './medical-class';
-import { cheapest, sum } from './numbers';
+import { minBy, sum } from './numbers';
 import type { Excerpt, Passage } from './passages';
 import { withPeriods } from './periods';
 import type { DayOrder, Interpretation, PrintedDate } from './printed-dates';
@@ -34,7 +34,7 @@ function nationalLanguage(passages: readonly Passage[]): Language | undefined {
     sum(
       telling.filter((cue) => cue.languages.includes(language)).map((cue) => cue.end - cue.start),
     );
-  const best = cheapest(LANGUAGES, (language) => -evidence(language));
+  const best = minBy(LANGUAGES, (language) => -evidence(language));
   return best && evidence(best) >= 14 ? best : undefined;
 }
 

@@ -3,7 +3,7 @@ import { believableAmong, findCues, means, type Cue } from './cues';
 import { boxAround, centreOf, grown, rightOf, type Box, type Point } from './geometry';
 import { overlap, type Span } from './letters';
 import { pageLeveller } from './level-page';
-import { cheapest, mean } from './numbers';
+import { minBy, mean } from './numbers';
 import { findPrintedDates, type PrintedDate } from './printed-dates';
 import type { RecognisedCharacter, RecognisedLine } from './recognised-page';
 
@@ -94,7 +94,7 @@ function chain(pieces: Glyph[][], follows: (before: Glyph[], after: Glyph[]) => 
   for (const piece of pieces) {
     const open = chains.filter((links) => follows(links.at(-1) ?? [], piece));
     const rise = (links: Glyph[][]) => Math.abs(levelBox(links.at(-1) ?? []).y - levelBox(piece).y);
-    const nearest = cheapest(open, rise);
+    const nearest = minBy(open, rise);
     if (nearest) nearest.push(piece);
     else chains.push([piece]);
   }

@@ -11,7 +11,7 @@ import {
   nextBelow,
   riseBetween,
 } from './neighbours';
-import { cheapest } from './numbers';
+import { minBy } from './numbers';
 import type { Passage } from './passages';
 
 function hasValueBeneath(label: Passage, passages: readonly Passage[]): boolean {
@@ -24,7 +24,7 @@ export function rowCaption(box: Box, passages: readonly Passage[]): Caption | un
   const nearest = toTheLeft.find((passage) => !isBareValue(passage) && !isFormatHint(passage));
   if (!nearest || !isLabel(nearest)) return undefined;
   const cell = toTheLeft.filter((line) => isLabel(line) && sharedWidth(line.box, nearest.box) > 0);
-  const anchor = cheapest(cell, (line) => riseBetween(line.box, box)) ?? nearest;
+  const anchor = minBy(cell, (line) => riseBetween(line.box, box)) ?? nearest;
   // A row whose cell in this column is hidden still shows in the columns before it.
   const isEarlierCell = (other: Passage) =>
     other.box.x < box.x && isBareValue(other) && !isInRow(other.box, box);

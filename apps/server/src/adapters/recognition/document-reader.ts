@@ -4,8 +4,8 @@ import { pathToFileURL } from 'node:url';
 import { ApiError } from '@tandem/core/api/errors';
 import type { IsoDate } from '@tandem/core/dates';
 import type { Framing } from '@tandem/core/documents';
-import type { InputOf, Jobs, Outcome, ResultOf } from './jobs';
-import { processQueue } from './process-queue';
+import type { InputOf, Jobs, Outcome, ResultOf } from './process/jobs';
+import { processQueue } from './process/process-queue';
 
 /** The last in line is still answered within the 15 seconds that the app waits. */
 const CAPACITY = 8;

@@ -5,7 +5,7 @@ import { isPdf } from '../images';
 import { drawPage } from '../pdf/draw-page';
 import { withPdf, type Pdf } from '../pdf/open-pdf';
 import { pageText } from '../pdf/page-text';
-import { loadModels, type Models } from './models';
+import { loadModels, type Models } from './models/models';
 import { decodePicture, sharpened, toPicture, type Picture } from './picture';
 import { recognisePhoto } from './recognise-photo';
 

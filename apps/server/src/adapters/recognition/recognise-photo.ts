@@ -7,15 +7,15 @@ import {
   type RecognisedLine,
   type RecognisedPage,
 } from '@tandem/core/reading';
-import { findStrips } from './find-strips';
-import { fitToInk } from './fit-to-ink';
-import type { Models } from './models';
-import { isUpsideDown, uprightRotation } from './orientation';
-import { findOutline } from './page-outline';
+import { findStrips } from './lines/find-strips';
+import { fitToInk } from './lines/fit-to-ink';
+import type { Models } from './models/models';
+import { isUpsideDown, uprightRotation } from './lines/orientation';
+import { findOutline } from './page/page-outline';
 import { editPicture, rotatePoint, toPicture, type Picture } from './picture';
-import { findGlare, isEndCovered, measureLight, paperLevel } from './quality';
-import { readStrip } from './read-strip';
-import { pointOn, reversed, type Strip } from './strip';
+import { findGlare, isEndCovered, measureLight, paperLevel } from './page/quality';
+import { readStrip } from './lines/read-strip';
+import { pointOn, reversed, type Strip } from './lines/strip';
 
 /** Light, glare and the page's outline are judged on a copy of this size. */
 const PREVIEW_SIDE = 640;

@@ -2,11 +2,11 @@ import { ApiError } from '@tandem/core/api/errors';
 import { encodeScan } from '../images';
 import { drawPage } from '../pdf/draw-page';
 import { withPdf, type Pdf } from '../pdf/open-pdf';
-import type { Job, Outcome } from './jobs';
-import { endProcessAbove } from './memory-limit';
+import type { Job, Outcome } from './process/jobs';
+import { endProcessAbove } from './process/memory-limit';
 import { decodePicture } from './picture';
 import { readFile } from './read-file';
-import { straightenPhoto } from './straighten-photo';
+import { straightenPhoto } from './page/straighten-photo';
 
 const MEMORY_LIMIT_BYTES = 2 ** 30;
 

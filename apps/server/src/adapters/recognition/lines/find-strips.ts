@@ -1,7 +1,7 @@
 import { mean, sum, turned, type Point } from '@tandem/core/reading';
-import type { Grid, Model } from './models';
-import type { Picture } from './picture';
-import { connectedRegions } from './regions';
+import type { Grid, Model } from '../models/models';
+import type { Picture } from '../picture';
+import { connectedRegions } from '../regions';
 import { reversed, type Strip } from './strip';
 import { closerView, drawView, placeInPicture, wholeView, type View } from './view';
 

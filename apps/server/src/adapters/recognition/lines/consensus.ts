@@ -1,5 +1,5 @@
-import { cheapest, mean } from '@tandem/core/reading';
-import type { DecodedCharacter } from './decode-steps';
+import { minBy, mean } from '@tandem/core/reading';
+import type { DecodedCharacter } from '../models/decode-steps';
 
 type Attempt = DecodedCharacter[];
 
@@ -28,7 +28,7 @@ export function consensus(readings: readonly Attempt[], reach: number): Attempt 
     readings.flatMap((other) => other.filter((one) => isDigit(one) && !twinIn(reading, one)));
   const cost = (reading: Attempt) => disputesOf(reading).length - 10 * confidenceOf(reading);
 
-  const best = cheapest(readings, cost) ?? [];
+  const best = minBy(readings, cost) ?? [];
   const disputes = disputesOf(best);
   return best.map((character) => {
     if (!isDigit(character)) return character;

@@ -7,9 +7,9 @@ import {
   type Box,
   type Point,
 } from '@tandem/core/reading';
-import { sampleColour, type Picture } from './picture';
-import { connectedRegions } from './regions';
-import { pointOn, type Strip } from './strip';
+import { sampleColour, type Picture } from '../picture';
+import { connectedRegions } from '../regions';
+import { pointOn, type Strip } from '../lines/strip';
 
 const BURNT_OUT = 250;
 /** On paper as white as this, as in a flatbed scan, a reflection cannot be told from the page. */

@@ -1,6 +1,6 @@
 import { clamp, turned, type Point } from '@tandem/core/reading';
-import type { Grid } from './models';
-import { sampleColour, type Picture } from './picture';
+import type { Grid } from '../models/models';
+import { sampleColour, type Picture } from '../picture';
 
 export const STRIP_HEIGHT = 48;
 

@@ -1,6 +1,6 @@
 import { isPageShape, type PageCorners } from '@tandem/core/api/reading';
 import { boxAround, clamp, mean, turned, type Point } from '@tandem/core/reading';
-import { sampleColour, type Picture } from './picture';
+import { sampleColour, type Picture } from '../picture';
 
 const PROBES = 24;
 /** Colours are compared this many pixels to either side of an edge. */

@@ -1,6 +1,6 @@
 import type { Rotation } from '@tandem/core/api/reading';
-import type { Models } from './models';
-import type { Picture } from './picture';
+import type { Models } from '../models/models';
+import type { Picture } from '../picture';
 import { legibility } from './read-strip';
 import { cutStrip, reversed, type Strip } from './strip';
 

@@ -1,9 +1,9 @@
 import type { PageCorners } from '@tandem/core/api/reading';
 import type { Framing } from '@tandem/core/documents';
 import { distance } from '@tandem/core/reading';
-import { encodeScan } from '../images';
+import { encodeScan } from '../../images';
 import { squareToCorners } from './perspective';
-import { editPicture, sampleColour, toPicture, type Picture } from './picture';
+import { editPicture, sampleColour, toPicture, type Picture } from '../picture';
 
 function cutOutPage(picture: Picture, outline: PageCorners): Picture {
   const corners = outline.map(({ x, y }) => ({ x: x * picture.width, y: y * picture.height }));

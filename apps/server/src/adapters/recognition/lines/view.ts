@@ -1,6 +1,6 @@
 import { boxAround, grown, median, turned, type Box, type Point } from '@tandem/core/reading';
-import type { Grid } from './models';
-import { editPicture, sampleColour, toPicture, type Picture } from './picture';
+import type { Grid } from '../models/models';
+import { editPicture, sampleColour, toPicture, type Picture } from '../picture';
 import { pointOn, type Strip } from './strip';
 
 /** The detector's time and memory grow with the pixels that it is shown. */

@@ -1,8 +1,8 @@
 import { clamp, sum } from '@tandem/core/reading';
 import { consensus, isDigit } from './consensus';
-import type { DecodedCharacter } from './decode-steps';
-import type { Models } from './models';
-import type { Picture } from './picture';
+import type { DecodedCharacter } from '../models/decode-steps';
+import type { Models } from '../models/models';
+import type { Picture } from '../picture';
 import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
 /** How a strip is shown to the recogniser. Time grows with the stretch, so it starts narrow. */

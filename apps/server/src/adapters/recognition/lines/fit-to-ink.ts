@@ -1,5 +1,5 @@
-import { cheapest, clamp } from '@tandem/core/reading';
-import { sampleColour, type Picture } from './picture';
+import { minBy, clamp } from '@tandem/core/reading';
+import { sampleColour, type Picture } from '../picture';
 import { pointOn, type Strip } from './strip';
 
 const ROWS = 32;
@@ -42,7 +42,7 @@ export function fitToInk(picture: Picture, strip: Strip): Strip {
   const strokes = strokesByRow(picture, strip);
   const strokesAt = (row: number) => strokes[row] ?? 0;
   const middleRows = [...strokes.keys()].slice(0.3 * ROWS, 0.7 * ROWS);
-  const busiest = cheapest(middleRows, (row) => -strokesAt(row)) ?? 0;
+  const busiest = minBy(middleRows, (row) => -strokesAt(row)) ?? 0;
   const grain = Math.min(...strokes);
   const isInked = (row: number) => strokesAt(row) - grain > INKED * (strokesAt(busiest) - grain);
   let [first, last] = [busiest, busiest];
