@@ -1,29 +1,37 @@
 import { randomUUID } from 'node:crypto';
+import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../adapters/database/connection';
-import { openInMemory } from '../adapters/database/embedded';
+import { migrated } from '../adapters/database/embedded';
 import { openPostgres } from '../adapters/database/postgres';
 
-async function administer(serverUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: serverUrl });
+async function runOn(url: string, script: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  await client.query(script).finally(() => client.end());
 }
 
-/** An empty database on the PostgreSQL server at `serverUrl`. */
-async function createPostgresDatabase(serverUrl: string) {
+async function openOnPostgres(serverUrl: string, dump: string): Promise<Database> {
   const name = `tandem_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(serverUrl, `create database ${name}`);
-  return {
-    url: new URL(`/${name}`, serverUrl).href,
-    drop: () => administer(serverUrl, `drop database ${name}`),
-  };
+  const url = new URL(`/${name}`, serverUrl).href;
+  await runOn(serverUrl, `create database ${name}`);
+  await runOn(url, dump);
+  const database = await openPostgres(url);
+  const drop = () => runOn(serverUrl, `drop database ${name}`);
+  return { ...database, close: () => database.close().then(drop) };
 }
 
-/** In memory, or with `TEST_DATABASE_URL` on real PostgreSQL, where transactions can race. */
-export async function openThrowawayDatabase(): Promise<Database> {
-  if (!process.env.TEST_DATABASE_URL) return openInMemory();
-  const { url, drop } = await createPostgresDatabase(process.env.TEST_DATABASE_URL);
-  const database = await openPostgres(url);
-  return { ...database, close: () => database.close().then(drop) };
+async function openInMemory(dump: string): Promise<Database> {
+  const client = new PGlite();
+  await client.exec(`${dump}; reset all; set search_path to public`);
+  return migrated(client);
+}
+
+/**
+ * In memory, or with `TEST_DATABASE_URL` on real PostgreSQL, where transactions can race.
+ * `dump` is the SQL of what it holds before it is opened.
+ */
+export function openThrowawayDatabase(dump = ''): Promise<Database> {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  return serverUrl ? openOnPostgres(serverUrl, dump) : openInMemory(dump);
 }

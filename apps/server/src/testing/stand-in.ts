@@ -16,6 +16,12 @@ import { createFaultSwitch } from './faults';
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 export type Pilot = Awaited<ReturnType<StandIn['signIn']>>;
 
+/** The SQL of a database to begin with, and the moment to begin at. */
+interface Start {
+  dump?: string;
+  now?: string;
+}
+
 /** Runs on from the moment that it is set to. */
 function settableClock() {
   let offset = 0;
@@ -28,15 +34,16 @@ function settableClock() {
 }
 
 /** The real routes on a throwaway database, with a clock to set and a switch for faults. */
-export async function startStandIn(env: Record<string, string> = {}) {
+export async function startStandIn(env: Record<string, string> = {}, start: Start = {}) {
   const settings = readSettings(env);
   const clock = settableClock();
+  if (start.now) clock.set(start.now);
   const faults = createFaultSwitch();
   const mails: Mail[] = [];
   const services: Services = {
     settings,
-    database: await openThrowawayDatabase(),
-    keys: deriveKeys(randomUUID()),
+    database: await openThrowawayDatabase(start.dump),
+    keys: deriveKeys(settings.SECRET ?? randomUUID()),
     mailer: settings.SMTP_URL
       ? createMailer(settings)
       : { sendsTo: 'mailbox', send: async (mail) => void mails.push(mail) },

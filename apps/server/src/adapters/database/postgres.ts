@@ -2,9 +2,9 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { ApiError } from '@tandem/core/api/errors';
-import { MIGRATIONS_DIR } from '../../paths';
 import { StartError } from '../../settings';
 import type { Database } from './connection';
+import { bringUpToDate } from './migrations';
 import { oncePer } from './prepared';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -20,7 +20,7 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
     await client.connect();
     // Several copies of the server may start at once. The lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('tandem migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await bringUpToDate(drizzle(client), migrate);
   } catch (error) {
     throw new StartError(`Cannot use the database at DATABASE_URL: ${reasonOf(error as Error)}`);
   } finally {
