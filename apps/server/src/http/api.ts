@@ -11,13 +11,14 @@ import type { Call, Caller, Transact } from '../call';
 import { identifyCaller, readToken, type TokenClaims } from '../modules/sign-in';
 import type { Services } from '../services';
 import { sendDownload, type Download } from './download';
-import { readUpload } from './upload';
+import { readUploads, type Uploads } from './upload';
 
 export type { Call, Transact };
 
 declare module 'fastify' {
   interface FastifyRequest {
     claims?: TokenClaims;
+    uploads?: Uploads;
   }
 }
 
@@ -26,11 +27,14 @@ const HEAVY_REQUESTS = { atOnce: 4, waiting: 28 };
 
 type Input<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> } & {
   now: Date;
-} & (E extends { upload: infer Name extends string } ? Record<Name, Buffer> : unknown);
+} & (E extends { upload: infer Name extends string } ? Record<Name, Buffer> : unknown) &
+  (E extends { attachments: readonly (infer Name extends string)[] }
+    ? { attachments: Partial<Record<Name, Buffer>> }
+    : unknown);
 
 type Answer<E extends Endpoint> = E extends { reply: z.ZodType }
   ? z.input<E['reply']>
-  : E extends { download: string }
+  : E extends { download: unknown }
     ? Download
     : unknown;
 
@@ -52,7 +56,8 @@ function assertPlanAllows({ access }: Endpoint, request: FastifyRequest, { calle
   }
 }
 
-function schemaOf({ summary, access, params, query, body, upload, reply, download }: Endpoint) {
+function schemaOf(endpoint: Endpoint) {
+  const { summary, access, params, query, body, upload, attachments, reply, download } = endpoint;
   const success = reply ? { 200: reply } : download ? {} : { 204: z.null() };
   return {
     summary,
@@ -61,16 +66,17 @@ function schemaOf({ summary, access, params, query, body, upload, reply, downloa
     ...(query && { querystring: query }),
     ...(body && { body }),
     ...(upload && { consumes: ['multipart/form-data'] }),
-    ...(download && { produces: [download] }),
+    ...(attachments && { consumes: ['application/json', 'multipart/form-data'] }),
+    ...(download && { produces: [download].flat() }),
     response: { ...success, '4xx': errorReply, '5xx': errorReply },
   };
 }
 
 function send({ reply, download }: Endpoint, response: FastifyReply, answer: unknown) {
   if (reply) return response.send(answer);
-  return download
-    ? sendDownload(response, download, answer as Download)
-    : response.code(204).send();
+  const [mediaType] = [download].flat();
+  if (!mediaType) return response.code(204).send();
+  return sendDownload(response, { mediaType, ...(answer as Download) });
 }
 
 const stepsOf = (transact: Transact) => transact(async ({ caller }) => ({ caller, transact }));
@@ -91,7 +97,7 @@ export function createApi(app: FastifyInstance, services: Services) {
   function route<E extends Endpoint>(
     endpoint: E,
     handle: (input: Input<E>, transact: Transact, request: FastifyRequest) => Promise<Answer<E>>,
-    preHandler?: typeof waitForTurn,
+    { isHeavy = false } = {},
   ): void {
     app.route({
       method: endpoint.method,
@@ -101,11 +107,15 @@ export function createApi(app: FastifyInstance, services: Services) {
         if (endpoint.access === 'public') return;
         request.claims = await readToken(services, request.headers.authorization);
       },
-      preHandler,
+      async preValidation(request, response) {
+        if (isHeavy) await waitForTurn(request, response);
+        if (endpoint.upload || endpoint.attachments) {
+          request.uploads = await readUploads(request, endpoint);
+        }
+      },
       async handler(request, response) {
-        const { params, query, body } = request;
-        const { upload } = endpoint;
-        const uploaded = upload && { [upload]: await readUpload(request, upload) };
+        const { params, query, body, uploads } = request;
+        const files = endpoint.attachments ? { attachments: uploads } : uploads;
         const now = services.now();
         const transact: Transact = (work) =>
           services.database.transaction(async (db) => {
@@ -113,7 +123,7 @@ export function createApi(app: FastifyInstance, services: Services) {
             assertPlanAllows(endpoint, request, call);
             return work(call);
           });
-        const input = { params, query, body, ...uploaded, now } as unknown as Input<E>;
+        const input = { params, query, body, ...files, now } as unknown as Input<E>;
         return send(endpoint, response, await handle(input, transact, request));
       },
     });
@@ -140,7 +150,7 @@ export function createApi(app: FastifyInstance, services: Services) {
           const steps = await stepsOf(transact);
           return handler({ ...input, ...steps, heavy: pool.forAccount(steps.caller.id) });
         },
-        waitForTurn,
+        { isHeavy: true },
       );
     },
 

@@ -24,7 +24,7 @@ const MAX_CALLS_A_MINUTE = 6000;
 const MAX_REQUEST_MS = 120_000;
 
 async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
-  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 8 } });
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, parts: 8 } });
   await app.register(rateLimit, {
     max: MAX_CALLS_A_MINUTE,
     keyGenerator: (request) => request.claims?.profileId ?? request.ip,

@@ -31,8 +31,8 @@ function streamOf(pieces: Pieces, response: FastifyReply): Readable {
   return Readable.from(logged(), { objectMode: false });
 }
 
-export function sendDownload(response: FastifyReply, type: string, download: Download) {
-  const { body, fileName, mediaType = type } = download;
+export function sendDownload(response: FastifyReply, download: Download & { mediaType: string }) {
+  const { body, fileName, mediaType } = download;
   if (fileName) response.header('content-disposition', `attachment; filename="${fileName}"`);
   return response.type(mediaType).send(Buffer.isBuffer(body) ? body : streamOf(body, response));
 }

@@ -1,10 +1,14 @@
 import { createClient, type WireRequest } from '@tandem/core/api/client';
 import { ApiError } from '@tandem/core/api/errors';
 
-function contentOf({ body, image }: Partial<WireRequest<Uint8Array>>) {
-  if (image) {
+function contentOf({ body, upload, attachments }: Partial<WireRequest<Uint8Array>>) {
+  const files = upload ? { [upload.field]: upload.file } : attachments;
+  if (files) {
     const form = new FormData();
-    form.set('image', new Blob([new Uint8Array(image)]), 'photo.jpg');
+    if (body !== undefined) form.set('body', JSON.stringify(body));
+    for (const [name, file] of Object.entries(files)) {
+      form.set(name, new Blob([new Uint8Array(file)]), name);
+    }
     return { body: form };
   }
   return body === undefined

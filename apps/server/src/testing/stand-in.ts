@@ -19,25 +19,29 @@ export type Pilot = Awaited<ReturnType<StandIn['signIn']>>;
 /** The SQL of a database to begin with, and the moment to begin at. */
 interface Start {
   dump?: string;
-  now?: string;
+  now?: string | Date;
 }
 
+/** After the season in which the sample flights are dated, since none may be logged ahead. */
+const USUAL_START = '2027-11-01T09:00:00Z';
+
 /** Runs on from the moment that it is set to. */
-function settableClock() {
+function settableClock(start: string | Date = USUAL_START) {
   let offset = 0;
+  const set = (moment: string | Date) => void (offset = new Date(moment).getTime() - Date.now());
+  set(start);
   return {
     now: () => new Date(Date.now() + offset),
-    set: (moment: string | Date) => void (offset = new Date(moment).getTime() - Date.now()),
+    set,
     advance: (milliseconds: number) => void (offset += milliseconds),
-    reset: () => void (offset = 0),
+    reset: () => set(start),
   };
 }
 
 /** The real routes on a throwaway database, with a clock to set and a switch for faults. */
 export async function startStandIn(env: Record<string, string> = {}, start: Start = {}) {
   const settings = readSettings(env);
-  const clock = settableClock();
-  if (start.now) clock.set(start.now);
+  const clock = settableClock(start.now);
   const faults = createFaultSwitch();
   const mails: Mail[] = [];
   const services: Services = {

@@ -9,6 +9,7 @@ import type { JobOutcome, JobRequest } from './jobs';
 /** Also leaves half of Node's four I/O threads free, which every token check needs. */
 const AT_ONCE = 2;
 const MAX_WAITING = 100;
+const MAX_WAITING_OF_ACCOUNT = 15;
 const IDLE_MS = 60_000;
 
 const USUAL = { workerFile: WORKER_FILE, heapMb: 256, timeLimitMs: 30_000 };
@@ -45,7 +46,7 @@ export function createPool(changes: Partial<typeof USUAL> = {}) {
   const filename = workerFile.endsWith('.ts')
     ? new URL('from-source.js', import.meta.url).href
     : workerFile;
-  const inAccountsTurn = accountQueues({ atOnce: 1, waiting: MAX_WAITING });
+  const inAccountsTurn = accountQueues({ atOnce: 1, waiting: MAX_WAITING_OF_ACCOUNT });
   const inFreePlace = pLimit(AT_ONCE);
   let threads: Promise<Piscina<JobRequest, JobOutcome>> | undefined;
 
@@ -75,7 +76,7 @@ export function createPool(changes: Partial<typeof USUAL> = {}) {
     forAccount(accountId: string): Heavy {
       const inTurn: Heavy['inTurn'] = (work) =>
         inAccountsTurn(accountId, () => {
-          if (inFreePlace.pendingCount >= MAX_WAITING) throw new ApiError('unavailable');
+          if (inFreePlace.pendingCount >= MAX_WAITING) throw new ApiError('serverBusy');
           return inFreePlace(work);
         });
       return {
