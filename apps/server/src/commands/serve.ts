@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../http/app';
-import type { Services } from '../services';
+import { closeServices, type Services } from '../services';
 import { StartError, type Settings } from '../settings';
 import { onStopSignal } from './process';
 
@@ -31,7 +31,7 @@ export async function serve(services: Services): Promise<string> {
     setInterval(() => app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     await app.close();
-    await services.database.close();
+    await closeServices(services);
   }
 
   try {

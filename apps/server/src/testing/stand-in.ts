@@ -4,10 +4,11 @@ import { asSystem } from '../adapters/database/rights';
 import { updateById } from '../adapters/database/rows';
 import { deriveKeys } from '../adapters/keys';
 import { createMailer, type Mail } from '../adapters/mail';
+import { createDocumentReader } from '../adapters/recognition/document-reader';
 import { buildApp } from '../http/app';
 import { profiles, type StoredProfile } from '../modules/profile';
 import { admit, signToken } from '../modules/sign-in';
-import type { Services } from '../services';
+import { closeServices, type Services } from '../services';
 import { readSettings } from '../settings';
 import { connect } from './client';
 import { openThrowawayDatabase } from './database';
@@ -51,6 +52,7 @@ export async function startStandIn(env: Record<string, string> = {}, start: Star
     mailer: settings.SMTP_URL
       ? createMailer(settings)
       : { sendsTo: 'mailbox', send: async (mail) => void mails.push(mail) },
+    reader: createDocumentReader(),
     now: clock.now,
   };
 
@@ -104,7 +106,7 @@ export async function startStandIn(env: Record<string, string> = {}, start: Star
 
     async close() {
       await hangUp();
-      await services.database.close();
+      await closeServices(services);
     },
   };
 }

@@ -56,7 +56,7 @@ export async function* accountFiles(transact: Transact, keys: Keys): AsyncGenera
   yield json('documents', documents);
   for (const scan of scans) {
     yield {
-      name: `documents/${scan.documentId}-${scan.side}.jpg`,
+      name: `documents/${scan.documentId}-${scan.side}.${scan.extension}`,
       content: await transact(({ db }) => readScan(db, keys.scans, scan)),
     };
   }

@@ -25,6 +25,7 @@ async function seenBy(account, operatorId, isAdmin) {
 
   const own = ['profile', 'sites', 'contacts', 'equipment', 'flights', 'operators'];
   for (const path of [...own, 'documents/consent', 'push-messages']) await get(`/${path}`);
+  delete seen.replies['/profile'].serverTime;
   await get(`/operators/${operatorId}/members`);
   await get(`/shifts?operatorId=${operatorId}`);
   if (isAdmin) await get(`/reservations?operatorId=${operatorId}`);
