@@ -1,22 +1,17 @@
 import { isApiError } from '../api/errors';
-import type { Flight } from '../api/flights';
 import { weatherApi, type WeatherRequest } from '../api/weather';
 import { DAY_MS } from '../dates';
-import { weatherRequestFor } from '../flights';
+import { awaitsWeather, weatherRequestFor } from '../flights';
 import { indexById, type Mirror } from './mirror';
-import { persistentJob } from './persistent-job';
+import { retryingJob } from './retrying-job';
 import type { SyncPorts } from './ports';
-import { isRefusal } from './send';
+import { isRefusal } from './refusal';
 import type { Write } from './writes';
 
 /** A source holds only recent days, so asking ends this long after a flight was last saved. */
 const ASK_FOR_MS = 7 * DAY_MS;
 
-function lacksWeather({ windKmh, windDirDeg, tempC, weatherEstimated }: Flight): boolean {
-  return !weatherEstimated && [windKmh, windDirDeg, tempC].includes(null);
-}
-
-/** Finds weather for flights saved without it, apart from the queue, which it never holds up. */
+/** Finds weather for flights saved without it, apart from the outbox, which it never holds up. */
 export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promise<void>) {
   const { client, clock } = ports;
   const wanted = new Map<string, WeatherRequest>();
@@ -29,7 +24,7 @@ export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promi
     wanted.delete(flightId);
   }
 
-  const job = persistentJob(async () => {
+  const job = retryingJob(async () => {
     for (const [flightId, request] of wanted) {
       try {
         const fields = await client(weatherApi.estimate, { body: request });
@@ -51,7 +46,7 @@ export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promi
       const savedSince = new Date(clock.now().getTime() - ASK_FOR_MS).toISOString();
       for (const id of deletedIds) wanted.delete(id);
       for (const flight of flights) {
-        const due = lacksWeather(flight) && flight.updatedAt > savedSince;
+        const due = awaitsWeather(flight) && flight.updatedAt > savedSince;
         const request = due && weatherRequestFor(siteById.get(flight.siteId), flight.startAt);
         if (request && !answered.has(question(flight.id, request))) wanted.set(flight.id, request);
         else wanted.delete(flight.id);

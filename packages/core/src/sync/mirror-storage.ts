@@ -2,7 +2,8 @@ import type { Flight } from '../api/flights';
 import { monthOf } from '../dates';
 import { newestFirst } from '../flights';
 import type { Mirror } from './mirror';
-import { STORAGE_VERSION, type SyncPorts } from './ports';
+import type { SyncPorts } from './ports';
+import { documentsOfVersion1, INDEX_UPGRADES, MONTH_UPGRADES } from './upgrades';
 
 const INDEX = 'cache/logbook/index';
 const MONTHS = 'cache/logbook/month/';
@@ -30,52 +31,48 @@ function byMonth({ flights, partialThrough }: Mirror) {
 
 /** Keeps the mirror for a start with no signal. The server has it all, so losing it loses nothing. */
 export function createMirrorStorage({ storage, newId }: SyncPorts) {
+  const storedIndex = storage.entry<Index>(INDEX, INDEX_UPGRADES);
+  const storedMonth = (name: string) => storage.entry<Flight[]>(name, MONTH_UPGRADES);
   let revision: string | undefined;
   let written = new Map<string, string>();
 
   async function read(): Promise<Mirror | undefined> {
-    const index = await storage.read<Index>(INDEX, STORAGE_VERSION);
+    const index = await storedIndex.read();
     if (!index || index.revision === revision) return undefined;
     const { revision: storedRevision, months, ...rest } = index;
-    const flights = await Promise.all(
-      months.map((name) => storage.read<Flight[]>(name, STORAGE_VERSION)),
-    );
+    const flights = await Promise.all(months.map((name) => storedMonth(name).read()));
+    const upgraded = 'documents' in (index as object) ? {} : await documentsOfVersion1({ storage });
     revision = storedRevision;
     written = new Map();
-    return { ...rest, flights: flights.flatMap((month) => month ?? []) };
+    return { ...rest, ...upgraded, flights: flights.flatMap((month) => month ?? []) };
   }
 
   async function write(mirror: Mirror) {
     const { months, partialThrough } = byMonth(mirror);
     for (const [name, flights] of months) {
       const text = JSON.stringify(flights);
-      if (written.get(name) !== text) await storage.write(name, STORAGE_VERSION, flights);
+      if (written.get(name) !== text) await storedMonth(name).write(flights);
       written.set(name, text);
     }
     const { flights, ...rest } = mirror;
     const index: Index = { ...rest, partialThrough, revision: newId(), months: [...months.keys()] };
-    await storage.write(INDEX, STORAGE_VERSION, index);
+    await storedIndex.write(index);
     revision = index.revision;
-    await removeMonthsExcept(months);
-  }
-
-  async function removeMonthsExcept(kept: ReadonlyMap<string, unknown>) {
     for (const name of await storage.names(MONTHS)) {
-      if (kept.has(name)) continue;
+      if (months.has(name)) continue;
       written.delete(name);
-      await storage.remove(name);
+      await storedMonth(name).remove();
     }
-  }
-
-  async function clear() {
-    await storage.remove(INDEX);
-    await removeMonthsExcept(new Map());
   }
 
   return {
     /** Undefined unless there is a readable mirror that this instance has not seen. */
     readIfChanged: () => read().catch(() => undefined),
-    /** On a full phone it gives its room up to the queue. */
-    write: (mirror: Mirror) => write(mirror).catch(clear),
+    /** False on a full device. */
+    write: (mirror: Mirror) =>
+      write(mirror).then(
+        () => true,
+        () => false,
+      ),
   };
 }

@@ -1,62 +1,47 @@
-import { isCreation, isEdit, referencesOf, subjectsOf, type QueuedWrite } from './writes';
+import { isCreation, isDeletion, isEdit, topicOf } from './kinds';
+import { referencesOf, subjectsOf, type QueuedWrite } from './writes';
 
 /** Few enough to get through a weak signal before the call times out. */
 const FLIGHTS_PER_CALL = 100;
 
-type LatestFields = ReadonlyMap<string, Record<string, unknown>>;
-
-function latestFields(writes: readonly QueuedWrite[]): LatestFields {
-  const latest = new Map<string, Record<string, unknown>>();
-  for (const { subjectId, fields } of writes.filter(isEdit)) {
-    latest.set(subjectId, { ...latest.get(subjectId), ...fields });
-  }
-  return latest;
-}
-
-/**
- * A write goes with the values that later edits gave its fields, which is how editing mends a
- * refused one. The edits still follow, because an earlier try may have been saved unanswered.
- */
-function mended(write: QueuedWrite, latest: LatestFields): QueuedWrite {
-  if (write.kind === 'logFlights') {
-    const entries = write.entries.map((entry) => ({ ...entry, ...latest.get(entry.id) }));
-    return { ...write, entries };
-  }
-  if (write.kind === 'deleteFlight' || !(isCreation(write) || isEdit(write))) return write;
-  const edited = Object.entries(latest.get(write.subjectId) ?? {}).filter(
-    ([name]) => isCreation(write) || name in write.fields,
-  );
-  return { ...write, fields: { ...write.fields, ...Object.fromEntries(edited) } } as QueuedWrite;
-}
-
 /** In order, the writes that are not refused and wait for no other. */
 function readyWrites(writes: readonly QueuedWrite[]): QueuedWrite[] {
-  const latest = latestFields(writes);
   const uncreated = new Set(writes.filter(isCreation).flatMap(subjectsOf));
   const beingEdited = new Set<string>();
 
-  return writes
-    .map((write) => mended(write, latest))
-    .filter((write) => {
-      const followsAnEdit = isEdit(write) && beingEdited.has(write.subjectId);
-      if (isEdit(write)) beingEdited.add(write.subjectId);
-      // A delete waits for nothing, so that a refused flight can be deleted too.
-      const needsSubject = !isCreation(write) && write.kind !== 'deleteFlight';
-      const needs = [...referencesOf(write), ...(needsSubject ? subjectsOf(write) : [])];
-      return !write.refusal && !followsAnEdit && !needs.some((id) => uncreated.has(id));
-    });
+  return writes.filter((write) => {
+    const followsAnEdit = isEdit(write) && beingEdited.has(write.subjectId);
+    if (isEdit(write)) beingEdited.add(write.subjectId);
+    // A delete waits for nothing, so that a refused flight can be deleted too.
+    const needsSubject = !isCreation(write) && !isDeletion(write);
+    const needs = [...referencesOf(write), ...(needsSubject ? subjectsOf(write) : [])];
+    return !write.refusal && !followsAnEdit && !needs.some((id) => uncreated.has(id));
+  });
 }
 
 /** What the next call carries: one write, or a run of new flights that are not to go `alone`. */
 export function nextWrites(writes: readonly QueuedWrite[], alone: ReadonlySet<string>) {
   const ready = readyWrites(writes);
+  // Photos go last, since a signal that is too weak for them still carries flights.
+  const light = ready.filter((write) => topicOf(write) !== 'documents');
   const run: QueuedWrite[] = [];
   let flights = 0;
-  for (const write of ready) {
+  for (const write of light) {
     if (write.kind !== 'logFlights' || alone.has(write.id)) break;
     flights += write.entries.length;
     if (flights > FLIGHTS_PER_CALL) break;
     run.push(write);
   }
-  return run.length > 0 ? run : ready.slice(0, 1);
+  return run.length > 0 ? run : [...light, ...ready].slice(0, 1);
+}
+
+/** Several writes of new flights as one, dated as the last, which the plan must still cover. */
+export function combined(first: QueuedWrite, rest: readonly QueuedWrite[]): QueuedWrite {
+  return rest.reduce(
+    (all, next) =>
+      all.kind === 'logFlights' && next.kind === 'logFlights'
+        ? { ...next, entries: [...all.entries, ...next.entries] }
+        : all,
+    first,
+  );
 }

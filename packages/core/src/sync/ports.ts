@@ -1,14 +1,20 @@
 import type { Client } from '../api/client';
+import type { Stored, Upgrade } from './stored-format';
 
-/** Raise it when the shape of a queued write or of the mirror changes, and migrate the queue. */
-export const STORAGE_VERSION = 1;
-
-/** One account's own corner of the phone's storage. */
-export interface SyncStorage {
+/** One account's own corner of the device's storage. */
+interface SyncStorage {
   names(prefix: string): Promise<string[]>;
-  read<Value>(name: string, version: number): Promise<Value | undefined>;
-  /** Rejects when the phone is full. */
-  write(name: string, version: number, value: unknown): Promise<void>;
+  entry<Value>(name: string, upgrades?: readonly Upgrade[]): Stored<Value>;
+}
+
+/** A photo or a PDF, in whatever form the platform's client uploads. */
+export type LocalFile = object;
+
+/** The files that writes name. */
+interface WaitingFiles {
+  find(name: string): Promise<LocalFile | undefined>;
+  /** Copies a file that the server now has, so that it shows with no signal. */
+  keepAs(name: string, imageRef: string): Promise<void>;
   remove(name: string): Promise<void>;
 }
 
@@ -20,8 +26,9 @@ export interface Clock {
 
 export interface SyncPorts {
   storage: SyncStorage;
+  files: WaitingFiles;
   /** Calls the server as the account that owns `storage`, and as nobody else. */
-  client: Client;
+  client: Client<LocalFile>;
   clock: Clock;
   newId(): string;
   /** Keeps other browser tabs from sending meanwhile, so that writes leave in order. */

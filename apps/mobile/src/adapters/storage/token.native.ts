@@ -1,12 +1,15 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'token.v1';
-
 // It stays on this phone: a backup restored to another one signs in afresh.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const storedToken = {
-  read: () => SecureStore.getItemAsync(KEY, options),
-  write: (token: string) => SecureStore.setItemAsync(KEY, token, options),
-  remove: () => SecureStore.deleteItemAsync(KEY, options),
-};
+const secret = (key: string) => ({
+  read: () => SecureStore.getItemAsync(key, options),
+  write: (token: string) => SecureStore.setItemAsync(key, token, options),
+  remove: () => SecureStore.deleteItemAsync(key, options),
+});
+
+export const storedToken = secret('token.v1');
+
+/** Tokens that were signed out here, until the server has heard of it. */
+export const storedSignOuts = secret('sign-outs.v1');

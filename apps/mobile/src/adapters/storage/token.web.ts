@@ -1,7 +1,8 @@
-const KEY = 'token.v1';
+const secret = (key: string) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (token: string) => localStorage.setItem(key, token),
+  remove: async () => localStorage.removeItem(key),
+});
 
-export const storedToken = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token: string) => localStorage.setItem(KEY, token),
-  remove: async () => localStorage.removeItem(KEY),
-};
+export const storedToken = secret('token.v1');
+export const storedSignOuts = secret('sign-outs.v1');

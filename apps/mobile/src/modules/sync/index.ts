@@ -1,11 +1,16 @@
 export { ArchiveButton, archivedLast, archivePill, optionsInUse } from './archive';
+export { OutboxNotice } from './OutboxNotice';
+export { useSignOutDelivery } from './sign-outs';
 export {
   currentLogbook,
   currentSync,
+  discardEdits,
+  mendRefused,
   pendingFlights,
   queueWrite,
   refreshLogbook,
   syncNow,
+  unsentOf,
   useLogbook,
   usePendingCount,
   useSyncState,

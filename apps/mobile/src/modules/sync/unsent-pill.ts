@@ -1,10 +1,10 @@
 import type { Unsent } from '@tandem/core/sync';
 import type { PillProps } from '@/theme/content/Pill';
 
-/** The badge of a flight, site or operator that has a write waiting. */
+export const PENDING: PillProps = { label: 'Pending', tone: 'warning' };
+
+/** The badge of anything that has a write waiting. */
 export function unsentPill(unsent: Unsent | undefined): PillProps | null {
   if (!unsent) return null;
-  return unsent.refused
-    ? { label: 'Refused', tone: 'danger' }
-    : { label: 'Pending', tone: 'warning' };
+  return unsent.refused ? { label: 'Refused', tone: 'danger' } : PENDING;
 }

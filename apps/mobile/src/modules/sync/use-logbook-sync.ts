@@ -1,20 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
+import { TOPICS } from '@tandem/core/sync';
+import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onReconnectOrForeground } from '@/adapters/network/network';
 import { onStoredByAnotherTab } from '@/adapters/storage/tabs';
 import { useProfile } from '@/data/account';
 import { usePlanState } from '@/data/plan';
-import { currentSync, MIRROR_QUERY, refreshLogbook, syncNow, useSyncState } from './store';
+import { currentSync, mirrorKey, syncNow, useSyncState } from './store';
 
 const inBackground = (work: () => Promise<unknown>) => void Promise.allSettled([work()]);
 
-/** Keeps the queue moving and the phone's copy fresh while someone is signed in. */
+/** Keeps the outbox moving and the device's copy fresh while someone is signed in. */
 export function useLogbookSync() {
   const { id } = useProfile();
   const entitled = usePlanState() !== 'readOnly';
   const loaded = useSyncState((state) => state.loaded);
 
-  useQuery({ queryKey: [...MIRROR_QUERY, id], queryFn: () => refreshLogbook().then(() => null) });
+  useQueries({
+    queries: TOPICS.map((topic) => ({
+      queryKey: [...mirrorKey(topic), id],
+      queryFn: () =>
+        currentSync()
+          .refresh([topic])
+          .then(() => null),
+    })),
+  });
 
   useEffect(() => {
     const stops = [

@@ -4,30 +4,34 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { newId } from '@/adapters/system/ids';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
-import { queueWrite } from './store';
+import { useEditForm } from '@/theme/forms/use-edit-form';
+import { mendRefused, queueWrite } from './store';
 
 interface Options<Values, Schema extends z.ZodType> extends AddingProps {
   schema: Schema;
+  /** From the latest copy. Untouched fields follow it. */
   defaultValues: Values;
   /** Of what is being edited. Left out, the form adds something new. */
   id?: string;
-  writeOf: (subjectId: string, fields: z.output<Schema>) => Write;
+  writeOf: (subjectId: string, all: z.output<Schema>, changes: Partial<z.output<Schema>>) => Write;
 }
 
-/** The form of a sheet that saves through the queue, and so with no signal too. */
-export function useQueuedForm<Values extends FieldValues, Schema extends z.ZodType>({
+/** The form of a sheet that saves through the outbox, and so with no signal too. */
+export function useQueuedForm<Values extends FieldValues, Schema extends z.ZodType<object>>({
+  schema,
+  defaultValues,
   id,
   writeOf,
   onSaved,
   onClose,
-  ...form
 }: Options<Values, Schema>) {
   const [subjectId] = useState(() => id ?? newId());
-  return useSchemaForm({
-    ...form,
-    async onSubmit(fields) {
-      await queueWrite(writeOf(subjectId, fields));
+  return useEditForm({
+    schema,
+    saved: defaultValues,
+    async onSubmit(changes, all) {
+      if (id && Object.keys(changes).length === 0) await mendRefused(id);
+      else await queueWrite(writeOf(subjectId, all, changes));
       onSaved?.(subjectId);
       onClose();
     },

@@ -1,21 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import type { Client } from '@tandem/core/api/client';
 import type { Endpoint } from '@tandem/core/api/endpoint';
 import { ApiError } from '@tandem/core/api/errors';
 import { newFlight } from '@tandem/core/api/flights';
-import { logbookOf, startSync, type SyncPorts } from '@tandem/core/sync';
+import {
+  logbookOf,
+  startSync,
+  storedValue,
+  type SyncPorts,
+  type TextStorage,
+} from '@tandem/core/sync';
 import { flightEntry } from '../samples';
 import type { Pilot, StandIn } from '../stand-in';
 
 export type Phone = ReturnType<typeof createPhone>;
 
-/** Stands between the queue and the server, free to fail before `pass`, or after it. */
+/** Stands between the outbox and the server, free to fail before `pass`, or after it. */
 export type Network = (pass: () => Promise<unknown>, endpoint: Endpoint) => Promise<unknown>;
 
 export const GOOD_SIGNAL: Network = (pass) => pass();
 export const NO_SIGNAL: Network = () => Promise.reject(new ApiError('offline'));
 
-/** The app's real queue on storage in memory. Its timers fire only when told to. */
+/** The app's real outbox on storage in memory. Its timers fire only when told to. */
 export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<string, string>()) {
   const timers = new Set<{ milliseconds: number; work: () => void }>();
   const device = {
@@ -25,6 +30,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
     beforeStoring: (() => undefined) as (writtenName: string) => void,
     calls: [] as Endpoint[],
   };
+  const files = { waiting: new Map<string, Uint8Array>(), saved: new Set<string>() };
   let life = { dead: false };
 
   function launch() {
@@ -37,11 +43,22 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
       device.beforeStoring(name);
       assertAlive();
     };
-    const client: Client = async (endpoint, ...input) => {
+    const client: SyncPorts['client'] = async (endpoint, ...input) => {
       assertAlive();
       device.calls.push(endpoint);
-      const pass = () => (device.pilot.call as Client)(endpoint, ...input);
+      const pass = () => (device.pilot.call as SyncPorts['client'])(endpoint, ...input);
       return (await device.network(pass, endpoint)) as Awaited<ReturnType<typeof pass>>;
+    };
+    const texts: TextStorage = {
+      getItem: async (name) => stored.get(name) ?? null,
+      async setItem(name, text) {
+        changing(name);
+        stored.set(name, text);
+      },
+      async removeItem(name) {
+        changing('');
+        stored.delete(name);
+      },
     };
     const ports: SyncPorts = {
       client,
@@ -57,17 +74,17 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
       },
       storage: {
         names: async (prefix) => [...stored.keys()].filter((name) => name.startsWith(prefix)),
-        async read(name, version) {
-          const entry = JSON.parse(stored.get(name) ?? '{}');
-          return entry.version === version ? entry.value : undefined;
-        },
-        async write(name, version, value) {
-          changing(name);
-          stored.set(name, JSON.stringify({ version, value }));
+        entry: (name, upgrades) => storedValue(texts, name, upgrades),
+      },
+      files: {
+        find: async (name) => files.waiting.get(name),
+        async keepAs(_name, imageRef) {
+          changing(imageRef);
+          files.saved.add(imageRef);
         },
         async remove(name) {
           changing('');
-          stored.delete(name);
+          files.waiting.delete(name);
         },
       },
     };
@@ -76,6 +93,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
 
   const phone = Object.assign(device, {
     stored,
+    files,
     sync: launch(),
     logbook: () => logbookOf(phone.sync.state(), pilot.id),
     waits: () => [...timers].map(({ milliseconds }) => milliseconds),
@@ -99,6 +117,13 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
       const entry = newFlight.parse(flightEntry(siteId, fields));
       await phone.sync.add({ kind: 'logFlights', entries: [entry] });
       return phone.about(entry.id);
+    },
+
+    /** Puts a photo on the phone, and gives its name. */
+    photograph(photo: Uint8Array) {
+      const name = randomUUID();
+      files.waiting.set(name, photo);
+      return name;
     },
 
     /** What an edit or a delete of this flight carries. */

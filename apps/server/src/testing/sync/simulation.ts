@@ -72,7 +72,9 @@ export async function simulateTwoPhones(server: StandIn, seed: number, tally: Ta
 
   /** Some flight that the phone shows, found by the order of logging so that a seed repeats. */
   function someFlight(phone: Phone) {
-    const shown = phone.logbook().flights.sort((a, b) => a.durationMin - b.durationMin);
+    const shown = phone
+      .logbook()
+      .flights.sort((a, b) => Number(a.durationMin) - Number(b.durationMin));
     const flight = pick(shown);
     return flight && phone.about(flight.id);
   }

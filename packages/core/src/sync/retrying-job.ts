@@ -4,7 +4,7 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
 
 /** Work that runs one pass at a time, and after a failure runs again, waiting twice as long. */
-export function persistentJob(work: () => Promise<void>, clock: Clock) {
+export function retryingJob(work: () => Promise<void>, clock: Clock) {
   let lastPass = Promise.resolve();
   let nextPass: Promise<void> | undefined;
   let cancelWait: (() => void) | undefined;

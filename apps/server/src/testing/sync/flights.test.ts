@@ -181,7 +181,7 @@ describe('a refused write', () => {
     await reconnect();
     phone.network = NO_SIGNAL;
     const kept = await phone.log(site.id);
-    await phone.sync.discard(phone.logbook().unsent.get(about.subjectId).refused.id);
+    await phone.sync.discard(({ refusal }) => refusal);
     await phone.restart();
     expect(phone.logbook().flights).toMatchObject([{ id: kept.subjectId }]);
     expect(phone.sync.state().writes).toHaveLength(1);

@@ -1,1 +1,0 @@
-export { RefusedScreen as default } from '@/modules/flights/RefusedScreen';
