@@ -106,7 +106,9 @@ test('only its owner gets a scan, and no cache may keep it', async () => {
   const url = `/api/documents/${params.id}/image`;
 
   expect((await other.send('GET', url)).status).toBe(404);
-  expect((await other.send('POST', url, { image: photo })).status).toBe(404);
+  expect((await other.send('POST', url, { upload: { field: 'image', file: photo } })).status).toBe(
+    404,
+  );
   expect((await other.send('DELETE', url)).status).toBe(404);
   expect((await server.send('GET', url)).status).toBe(401);
   const { status, headers } = await pilot.send('GET', url);

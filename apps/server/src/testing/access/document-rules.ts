@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { documentsApi } from '@tandem/core/api/documents';
 import { readingApi } from '@tandem/core/api/reading';
+import { SAMPLE_PHOTOS } from '../../demo/documents';
 import { anyAccount, owner, rule, withPlan } from './rights';
 import type { Scene } from './scene';
+
+const pdf = readFileSync(join(SAMPLE_PHOTOS, 'insurance.pdf'));
 
 const medical = ({ own }: Scene) => ({ params: own.medical, query: {} });
 const licence = { type: 'licence', number: '1', expiresOn: null } as const;
@@ -33,4 +38,5 @@ export const documentRules = [
   rule(documentsApi.withdrawConsent, anyAccount, () => ({ query: {} })),
   rule(readingApi.read, anyAccount, ({ image }) => ({ image })),
   rule(readingApi.straighten, anyAccount, ({ image }) => ({ image, query: {} })),
+  rule(readingApi.pdfPage, anyAccount, () => ({ image: pdf, query: {} })),
 ];
