@@ -1,0 +1,1 @@
+export { lastSkipped } from './queries';
