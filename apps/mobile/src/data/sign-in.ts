@@ -49,8 +49,5 @@ export async function keepSignInFresh() {
   await keepToken((await callInBackground(signInApi.renew)).jwt);
 }
 
-/** Works with no signal too; the server's side then runs out by itself. */
-export async function signOut() {
-  await Promise.allSettled([callInBackground(signInApi.signOut)]);
-  await endSignIn('signedOut');
-}
+/** Works with no signal too: the outbox ends the token on the server once it can. */
+export const signOut = () => endSignIn('signedOut');

@@ -5,6 +5,7 @@ import { useAccount } from '@/data/account';
 import { refresh } from '@/data/freshness';
 import { PROFILE_QUERY } from '@/data/profile';
 import { keepSignInFresh } from '@/data/sign-in';
+import { useSignOutDelivery } from '@/modules/sync';
 
 /** Keeps the profile and the token fresh on every screen, Onboarding included. */
 export function SignInUpkeep() {
@@ -14,6 +15,8 @@ export function SignInUpkeep() {
     queryFn: () => keepSignInFresh().then(() => null),
     enabled: Boolean(accountId),
   });
+
+  useSignOutDelivery();
 
   // With no signal the refresh fails, and the next waking tries again.
   useEffect(() => onReconnectOrForeground(() => void refresh()), []);
