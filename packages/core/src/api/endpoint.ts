@@ -46,6 +46,8 @@ export const QUEUED_AT_HEADER = 'queued-at';
 
 export const byId = z.object({ id });
 
+export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
+
 export const MAX_PAGE_SIZE = 500;
 
 export const pageQuery = z.object({
