@@ -1,12 +1,9 @@
 import { ApiError } from '@tandem/core/api/errors';
 import { readingApi } from '@tandem/core/api/reading';
-import { createDocumentReader } from '../../adapters/recognition/document-reader';
 import type { Api } from '../../http/api';
+import type { Services } from '../../services';
 
-export function readingRoutes(api: Api): void {
-  const reader = createDocumentReader();
-  api.onClose(reader.close);
-
+export function readingRoutes(api: Api, { reader }: Services): void {
   api.serveHeavy(readingApi.read, async ({ caller, image, now }) => {
     const { reading } = await reader.read(caller.id, image, now.toISOString().slice(0, 10));
     return reading;

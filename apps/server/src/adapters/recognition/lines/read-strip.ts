@@ -2,6 +2,7 @@ import { clamp, sum } from '@tandem/core/reading';
 import { consensus, isDigit } from './consensus';
 import type { DecodedCharacter } from '../models/decode-steps';
 import type { Models } from '../models/models';
+import { QUICK_HEIGHT } from '../models/quick-recogniser';
 import type { Picture } from '../picture';
 import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
@@ -9,9 +10,10 @@ import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 interface Cut {
   stretch: number;
   heightShare: number;
+  rows?: number;
 }
 
-const QUICK: Cut = { stretch: 0.9, heightShare: 1 };
+const QUICK: Cut = { stretch: 0.85, heightShare: 1, rows: QUICK_HEIGHT };
 const FURTHER_CUTS: Cut[] = [
   { stretch: 1.25, heightShare: 1 },
   { stretch: 1.3, heightShare: 1.25 },
@@ -46,7 +48,8 @@ const digitsReach = (characters: DecodedCharacter[], least: number) =>
 function readCut(picture: Picture, whole: Strip, cut: Cut, { recogniser }: Models) {
   const strip = { ...whole, height: whole.height * cut.heightShare };
   const steps = Math.round((STRIP_HEIGHT * cut.stretch * strip.length) / strip.height / WIDTH_STEP);
-  return recogniser(cutStrip(picture, strip, clamp(steps * WIDTH_STEP, STRIP_HEIGHT, WIDEST)));
+  const width = clamp(steps * WIDTH_STEP, STRIP_HEIGHT, WIDEST);
+  return recogniser(cutStrip(picture, strip, width, cut.rows));
 }
 
 /** Grows with the number of characters that are read with confidence. */

@@ -55,14 +55,19 @@ function levelRange(levels: Float32Array): [darkest: number, lightest: number] {
 }
 
 /** Lays a strip out straight, as the models want it: blue, green and red planes from -1 to 1. */
-export function cutStrip(picture: Picture, strip: Strip, width: number): Grid {
-  const plane = STRIP_HEIGHT * width;
+export function cutStrip(
+  picture: Picture,
+  strip: Strip,
+  width: number,
+  height = STRIP_HEIGHT,
+): Grid {
+  const plane = height * width;
   const values = new Float32Array(3 * plane);
-  const down = turned({ x: 0, y: strip.height / STRIP_HEIGHT }, strip.angle);
+  const down = turned({ x: 0, y: strip.height / height }, strip.angle);
   for (let column = 0; column < width; column++) {
     const middle = pointOn(strip, ((column + 0.5) / width - 0.5) * strip.length);
-    for (let row = 0; row < STRIP_HEIGHT; row++) {
-      const steps = row + 0.5 - STRIP_HEIGHT / 2;
+    for (let row = 0; row < height; row++) {
+      const steps = row + 0.5 - height / 2;
       const red = 2 * plane + row * width + column;
       sampleColour(
         picture,
@@ -79,5 +84,5 @@ export function cutStrip(picture: Picture, strip: Strip, width: number): Grid {
   for (let index = 0; index < values.length; index++) {
     values[index] = clamp(((values[index] ?? 0) - darkest) * scale - 1, -1, 1);
   }
-  return { values, shape: [1, 3, STRIP_HEIGHT, width] };
+  return { values, shape: [1, 3, height, width] };
 }

@@ -12,6 +12,12 @@ export interface DecodedCharacter {
   position: number;
 }
 
+export const isLatin = (text = '') => (text.codePointAt(0) ?? 0) < END_OF_LATIN;
+
+/** The model often takes a long dash, a colon or a bracket for its wide Chinese form. */
+export const toLatin = (text: string) =>
+  text.replace(/[–—]/, '-').replace(/[：，（）；]/, (wide) => wide.normalize('NFKC'));
+
 /** Doubt between 0 and O, 1 and l, or small and capital is no doubt about what the text says. */
 const shapeOf = (text = '') => text.toLowerCase().replace('o', '0').replace(/[il]/, '1');
 
@@ -19,7 +25,7 @@ const shapeOf = (text = '') => text.toLowerCase().replace('o', '0').replace(/[il
 export function stepDecoder(alphabet: readonly string[]) {
   const space = alphabet.indexOf(' ');
   const latin = alphabet.flatMap((text, index) =>
-    index !== space && (text.codePointAt(0) ?? 0) < END_OF_LATIN ? [index] : [],
+    index !== space && isLatin(text) ? [index] : [],
   );
 
   const alike = new Map(
@@ -36,7 +42,10 @@ export function stepDecoder(alphabet: readonly string[]) {
     for (let step = 0; step < steps; step++) {
       const chanceOf = (index: number) => values[step * alphabet.length + index] ?? 0;
       let best = 0;
-      for (const index of latin) if (chanceOf(index) > chanceOf(best)) best = index;
+      // More than half leaves no other a chance, and most steps are blank.
+      if (chanceOf(0) < 0.5) {
+        for (const index of latin) if (chanceOf(index) > chanceOf(best)) best = index;
+      }
       const position = (step + 0.5) / steps;
       const last = characters.at(-1);
       const confidence = sum(alike.get(best)?.map(chanceOf) ?? []);

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { stepDecoder, type DecodedCharacter } from './decode-steps';
+import { isLatin, stepDecoder, toLatin, type DecodedCharacter } from './decode-steps';
 import { fuseLayers } from './fuse-layers';
+import { QUICK_HEIGHT, quickRecogniser } from './quick-recogniser';
 
 const THREADS = 2;
 
@@ -17,7 +18,7 @@ export interface Models {
   detector: Model;
   /** Strips of text → the chances that each is upright and upside down. */
   orienter: Model;
-  /** A strip of text → its characters. */
+  /** A strip of text → its characters. A low strip is read quickly, and a high one with care. */
   recogniser: (strip: Grid) => Promise<DecodedCharacter[]>;
 }
 
@@ -44,11 +45,19 @@ const loadModel = async (name: string) => startModel(fuseLayers(await readAsset(
 export async function loadModels(): Promise<Models> {
   const characters = String(await readAsset('ppocr_keys_v1.txt'));
   // The first entry stands for "nothing here".
-  const decode = stepDecoder(['', ...characters.replace(/\n$/, '').split('\n'), ' ']);
-  const chancesOf = await loadModel('ch_PP-OCRv4_rec_infer.onnx');
+  const alphabet = ['', ...characters.replace(/\n$/, '').split('\n'), ' '].map(toLatin);
+  const latin = [...alphabet.keys()].filter((index) => isLatin(alphabet[index]));
+  const file = fuseLayers(await readAsset('ch_PP-OCRv4_rec_infer.onnx'));
+  const careful = await startModel(file);
+  const quick = await startModel(quickRecogniser(file, latin, alphabet.length));
+  const decodeAll = stepDecoder(alphabet);
+  const decodeLatin = stepDecoder(alphabet.filter(isLatin));
   return {
     detector: await loadModel('ch_PP-OCRv4_det_infer.onnx'),
     orienter: await loadModel('ch_ppocr_mobile_v2.0_cls_infer.onnx'),
-    recogniser: async (strip) => decode(await chancesOf(strip)),
+    recogniser: async (strip) =>
+      strip.shape[2] === QUICK_HEIGHT
+        ? decodeLatin(await quick(strip))
+        : decodeAll(await careful(strip)),
   };
 }
