@@ -9,6 +9,7 @@ export async function buildServer() {
     absWorkingDir: ROOT,
     entryPoints: {
       main: 'apps/server/src/main.ts',
+      'database-thread': 'apps/server/src/database-thread.ts',
       worker: 'apps/server/src/worker.ts',
       'recognition-process': 'apps/server/src/adapters/recognition/recognition-process.ts',
     },

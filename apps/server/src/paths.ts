@@ -6,4 +6,7 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist');
 
-export const WORKER_FILE = beside(import.meta.url.endsWith('.ts') ? 'worker.ts' : 'worker.js');
+const entry = (name: string) => beside(`${name}.${import.meta.url.endsWith('.ts') ? 'ts' : 'js'}`);
+
+export const WORKER_FILE = entry('worker');
+export const DATABASE_THREAD_FILE = entry('database-thread');

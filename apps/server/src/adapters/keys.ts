@@ -18,7 +18,7 @@ export async function storedSecret(dataDir: string): Promise<string> {
   if (!existsSync(file)) {
     await makeDataFolder(dataDir);
     // Linked once it is whole, so that no crash leaves it empty and no other copy replaces it.
-    const draft = `${file}.${process.pid}`;
+    const draft = `${file}.${randomBytes(4).toString('hex')}`;
     await writeFile(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
     await link(draft, file).catch((error: NodeJS.ErrnoException) => {
       if (error.code !== 'EEXIST') throw error;

@@ -10,10 +10,10 @@ export async function runCommand(command: () => Promise<unknown>): Promise<void>
   }
 }
 
-/** Calls `stop` once. Under npm, one Ctrl+C arrives twice: from the terminal and from npm. */
+/** Calls `stop` once, then ends whatever still hangs on. Under npm, one Ctrl+C arrives twice: from the terminal and from npm. */
 export function onStopSignal(stop: () => Promise<void>): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void (stopping ??= stop()));
+    process.on(signal, () => void (stopping ??= stop().then(() => process.exit())));
   }
 }

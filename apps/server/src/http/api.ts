@@ -24,6 +24,8 @@ declare module 'fastify' {
 
 /** A request that waits has not been read yet, so it holds no memory. */
 const HEAVY_REQUESTS = { atOnce: 4, waiting: 28 };
+/** Half of PostgreSQL's connections, so that no account's slow queries can take them all. */
+const TRANSACTIONS = { atOnce: 5, waiting: 1000 };
 
 type Input<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> } & {
   now: Date;
@@ -79,6 +81,9 @@ function send({ reply, download }: Endpoint, response: FastifyReply, answer: unk
   return sendDownload(response, { mediaType, ...(answer as Download) });
 }
 
+/** Whose limits a request counts against. */
+export const accountOf = ({ claims, ip }: FastifyRequest) => claims?.profileId ?? ip;
+
 const stepsOf = (transact: Transact) => transact(async ({ caller }) => ({ caller, transact }));
 
 /** Turns core's endpoints into routes. Sign-in and the plan are enforced here for all of them. */
@@ -86,12 +91,13 @@ export function createApi(app: FastifyInstance, services: Services) {
   const pool = createPool();
   app.addHook('onClose', pool.close);
   const inAccountsTurn = accountQueues(HEAVY_REQUESTS);
+  const withAccountsConnection = accountQueues(TRANSACTIONS);
 
   /** The turn lasts until the last byte of the reply has left, or the caller has. */
-  const waitForTurn = ({ claims, ip }: FastifyRequest, { raw }: FastifyReply) =>
+  const waitForTurn = (request: FastifyRequest, { raw }: FastifyReply) =>
     new Promise<void>((begin, refuse) => {
       const ended = finished(raw).catch(() => undefined);
-      inAccountsTurn(claims?.profileId ?? ip, () => (begin(), ended)).catch(refuse);
+      inAccountsTurn(accountOf(request), () => (begin(), ended)).catch(refuse);
     });
 
   function route<E extends Endpoint>(
@@ -118,11 +124,13 @@ export function createApi(app: FastifyInstance, services: Services) {
         const files = endpoint.attachments ? { attachments: uploads } : uploads;
         const now = services.now();
         const transact: Transact = (work) =>
-          services.database.transaction(async (db) => {
-            const call = { db, caller: await identifyCaller(db, request.claims), now };
-            assertPlanAllows(endpoint, request, call);
-            return work(call);
-          });
+          withAccountsConnection(accountOf(request), () =>
+            services.database.transaction(async (db) => {
+              const call = { db, caller: await identifyCaller(db, request.claims), now };
+              assertPlanAllows(endpoint, request, call);
+              return work(call);
+            }),
+          );
         const input = { params, query, body, ...files, now } as unknown as Input<E>;
         return send(endpoint, response, await handle(input, transact, request));
       },

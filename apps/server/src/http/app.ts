@@ -10,7 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
-import { createApi } from './api';
+import { accountOf, createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
 import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
@@ -27,7 +27,7 @@ async function serveApi(app: FastifyInstance, services: Services): Promise<void>
   await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, parts: 8 } });
   await app.register(rateLimit, {
     max: MAX_CALLS_A_MINUTE,
-    keyGenerator: (request) => request.claims?.profileId ?? request.ip,
+    keyGenerator: accountOf,
   });
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');

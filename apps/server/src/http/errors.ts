@@ -11,8 +11,13 @@ const BY_HTTP_STATUS: Record<number, ErrorCode> = {
 const BY_SQL_STATE: Record<string, ErrorCode> = {
   '23503': 'conflict', // A referenced row went away.
   '40P01': 'unavailable', // Deadlock: a retry succeeds.
+  '57014': 'unavailable', // The statement ran past its time limit.
   '42501': 'notFound', // Row-level security refused a write.
 };
+
+/** The disk is full, or the database has been made read-only before it is. */
+const CANNOT_WRITE = ['53100', '25006'];
+const NOT_SAVED = 'The server has no room to save this. Try again later, or tell whoever runs it';
 
 const WHY_UNREADABLE: Record<string, string> = {
   FST_ERR_BAD_URL: 'The address is not a valid URL',
@@ -35,7 +40,9 @@ function asApiError(error: FastifyError): ApiError {
     return new ApiError('invalidInput', { fields });
   }
   const { statusCode = 500 } = error;
-  const known = BY_HTTP_STATUS[statusCode] ?? BY_SQL_STATE[causeCode(error) ?? ''];
+  const sqlState = causeCode(error) ?? '';
+  if (CANNOT_WRITE.includes(sqlState)) return new ApiError('unavailable', { message: NOT_SAVED });
+  const known = BY_HTTP_STATUS[statusCode] ?? BY_SQL_STATE[sqlState];
   if (known) return new ApiError(known);
   if (statusCode >= 500) return new ApiError('serverFault');
   const message = WHY_UNREADABLE[error.code] ?? 'The request could not be read';

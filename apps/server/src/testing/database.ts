@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../adapters/database/connection';
-import { migrated } from '../adapters/database/embedded';
+import { sessionOn } from '../adapters/database/embedded/session';
 import { openPostgres } from '../adapters/database/postgres';
 
 async function runOn(url: string, script: string): Promise<void> {
@@ -24,7 +24,9 @@ async function openOnPostgres(serverUrl: string, dump: string): Promise<Database
 async function openInMemory(dump: string): Promise<Database> {
   const client = new PGlite();
   await client.exec(`${dump}; reset all; set search_path to public`);
-  return migrated(client);
+  const { inTurn, transaction, migrate } = sessionOn((...query) => client.query(...query));
+  await migrate();
+  return { transaction, eraseTraces: () => undefined, close: () => inTurn(() => client.close()) };
 }
 
 /**

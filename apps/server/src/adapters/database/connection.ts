@@ -6,6 +6,8 @@ export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
 
 export interface Database {
   transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  /** Starts to clear deleted rows out of the database's files, where they are ours to rewrite. */
+  eraseTraces: () => void;
   close: () => Promise<void>;
 }
 

@@ -1,13 +1,24 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { ApiError } from '@tandem/core/api/errors';
+import { isApiError } from '@tandem/core/api/errors';
 import { StartError } from '../../settings';
 import type { Database } from './connection';
 import { bringUpToDate } from './migrations';
 import { oncePer } from './prepared';
+import { inTransaction, unavailable } from './transaction';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 20_000;
+/** For a statement that has no work to do, so that a connection gone silent is soon found out. */
+const ECHO_TIMEOUT_MS = 5000;
+
+// The database's own limits free the locks of a transaction whose server it no longer hears.
+const BEGIN = `begin; set local statement_timeout = ${QUERY_TIMEOUT_MS};
+  set local idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`;
+
+const promptly = (text: string) => ({ text, query_timeout: ECHO_TIMEOUT_MS });
 
 /** Drizzle wraps the database's own error. Neither names the password. */
 function reasonOf(error: NodeJS.ErrnoException): string {
@@ -31,7 +42,7 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
 export async function openPostgres(connectionString: string): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   await migrateAlone(config);
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, query_timeout: QUERY_TIMEOUT_MS + 1000 });
 
   // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
   const ignore = () => undefined;
@@ -41,12 +52,27 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const dbOf = oncePer((client: pg.PoolClient) => drizzle(client, { casing: 'snake_case' }));
   return {
     async transaction(work) {
-      const client = await pool.connect().catch((cause: unknown) => {
-        throw Object.assign(new ApiError('unavailable'), { cause });
-      });
-      const db = dbOf(client);
-      return db.transaction(() => work(db)).finally(() => client.release());
+      const client = await pool.connect().catch((cause) => Promise.reject(unavailable(cause)));
+      const steps = {
+        begin: () => client.query(promptly(BEGIN)),
+        commit: () => client.query('commit'),
+        rollBack: () => client.query(promptly('rollback')),
+      };
+      let isLost = false;
+      try {
+        return await inTransaction(steps, () => work(dbOf(client)));
+      } catch (error) {
+        isLost = isApiError(error, 'unavailable');
+        throw error;
+      } finally {
+        client.release(isLost);
+      }
     },
-    close: () => pool.end(),
+
+    // PostgreSQL reuses the space of deleted rows, and its files are its administrator's to keep.
+    eraseTraces: ignore,
+
+    // A silent connection never confirms that it has closed.
+    close: () => Promise.race([pool.end(), sleep(ECHO_TIMEOUT_MS, undefined, { ref: false })]),
   };
 }

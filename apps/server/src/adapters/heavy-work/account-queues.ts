@@ -14,7 +14,7 @@ export function accountQueues({ atOnce, waiting }: Limits) {
   return async <Result>(accountId: string, work: () => Promise<Result>): Promise<Result> => {
     const queue = queues.get(accountId) ?? { run: pLimit(atOnce), inHand: 0 };
     if (queue.inHand >= atOnce + waiting) {
-      throw new ApiError('tooManyRequests', { message: 'Too many files at once. Try again' });
+      throw new ApiError('tooManyRequests', { message: 'Too many requests at once. Try again' });
     }
     queues.set(accountId, queue);
     queue.inHand++;

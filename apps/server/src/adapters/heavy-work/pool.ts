@@ -1,8 +1,7 @@
-import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
-import type { Piscina } from 'piscina';
 import { ApiError } from '@tandem/core/api/errors';
 import { WORKER_FILE } from '../../paths';
+import { startThreads, type Threads } from '../threads/threads';
 import { accountQueues } from './account-queues';
 import type { JobOutcome, JobRequest } from './jobs';
 
@@ -43,31 +42,18 @@ function explained(error: NodeJS.ErrnoException): never {
 /** The one place for work that would hold up other requests. No thread starts before its first job. */
 export function createPool(changes: Partial<typeof USUAL> = {}) {
   const { workerFile, heapMb, timeLimitMs } = { ...USUAL, ...changes };
-  const filename = workerFile.endsWith('.ts')
-    ? new URL('from-source.js', import.meta.url).href
-    : workerFile;
   const inAccountsTurn = accountQueues({ atOnce: 1, waiting: MAX_WAITING_OF_ACCOUNT });
   const inFreePlace = pLimit(AT_ONCE);
-  let threads: Promise<Piscina<JobRequest, JobOutcome>> | undefined;
+  let threads: Promise<Threads<JobRequest, JobOutcome>> | undefined;
 
-  async function startThreads() {
-    const { Piscina } = await import('piscina');
-    const started = new Piscina<JobRequest, JobOutcome>({
-      workerData: pathToFileURL(workerFile).href,
-      execArgv: [],
+  async function runInThread(request: JobRequest): Promise<unknown> {
+    threads ??= startThreads(workerFile, {
       minThreads: 0,
       maxThreads: AT_ONCE,
       idleTimeout: IDLE_MS,
       resourceLimits: { maxOldGenerationSizeMb: heapMb },
     });
-    // A thread that fails between jobs is replaced. Unheard, it would end the process.
-    return started.on('error', () => undefined);
-  }
-
-  async function runInThread(request: JobRequest): Promise<unknown> {
-    const pool = await (threads ??= startThreads());
-    const signal = AbortSignal.timeout(timeLimitMs);
-    const outcome = await pool.run(request, { filename, signal }).catch(explained);
+    const outcome = await (await threads).run(request, timeLimitMs).catch(explained);
     if ('refusal' in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal);
     return outcome.result;
   }
@@ -86,6 +72,6 @@ export function createPool(changes: Partial<typeof USUAL> = {}) {
       };
     },
 
-    close: async () => (await threads)?.destroy(),
+    close: async () => (await threads)?.stop(),
   };
 }

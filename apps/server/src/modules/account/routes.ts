@@ -5,11 +5,14 @@ import type { Services } from '../../services';
 import { accountFiles } from './archive';
 import { eraseAccount } from './erasure';
 
-export function accountRoutes(api: Api, { keys }: Services): void {
+export function accountRoutes(api: Api, { database, keys }: Services): void {
   api.serveHeavy(accountApi.exportAll, async ({ transact }) => ({
     fileName: 'tandem-logbook.zip',
     body: streamZip(accountFiles(transact, keys)),
   }));
 
-  api.serve(accountApi.remove, eraseAccount);
+  api.serveSlow(accountApi.remove, async ({ transact }) => {
+    await transact(eraseAccount);
+    database.eraseTraces();
+  });
 }

@@ -1,0 +1,1 @@
+export { carryOut as default } from './adapters/database/embedded/engine';
