@@ -29,6 +29,8 @@ export const equipmentItem = z.object({
   id: z.string(),
   /** Null when the operator owns it. */
   ownerId: z.string().nullable(),
+  /** The pilot or the operator. Only an item in a fleet has it. */
+  ownerName: z.string().optional(),
   operatorId: z.string().nullable(),
   type: z.enum(EQUIPMENT_TYPES),
   make: z.string(),
@@ -51,7 +53,7 @@ export const equipmentApi = {
   create: endpoint({
     method: 'POST',
     path: '/equipment',
-    summary: 'Add an item. Sent again, it is an edit',
+    summary: 'Add an item. Sent again, it changes nothing',
     access: 'queuedEntry',
     body: newEquipment,
     reply: equipmentItem,
@@ -60,10 +62,18 @@ export const equipmentApi = {
     method: 'PATCH',
     path: '/equipment/:id',
     summary: 'Edit an item, or bring it back from retirement',
-    access: 'entry',
+    access: 'queuedEntry',
     params: byId,
     body: equipmentChanges,
     reply: equipmentItem,
+  }),
+  usage: endpoint({
+    method: 'GET',
+    path: '/equipment/:id/usage',
+    summary: "Every pilot's flights with a wing or harness after the day of its last inspection",
+    access: 'signedIn',
+    params: byId,
+    reply: z.object({ flights: z.number(), minutes: z.number() }),
   }),
   retire: endpoint({
     method: 'DELETE',

@@ -3,6 +3,7 @@ import { byId, endpoint, pageOf } from './endpoint';
 
 const pushMessage = z.object({
   id: z.string(),
+  /** Empty when the message is about no one shift. */
   shiftId: z.string(),
   title: z.string(),
   body: z.string(),
@@ -14,7 +15,8 @@ export const pushApi = {
   waiting: endpoint({
     method: 'GET',
     path: '/push-messages',
-    summary: 'The shift cancellations that the caller has not dismissed, oldest first',
+    summary:
+      'The changes to shifts and memberships that the caller has not dismissed, oldest first',
     access: 'signedIn',
     reply: pageOf(pushMessage),
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clockTime, isoDate } from '../dates';
-import { id, phone, requiredText, wholeNumber } from '../fields';
+import { id, phone, requiredText, text, wholeNumber } from '../fields';
 import { byId, endpoint, pageOf, pageQuery } from './endpoint';
 import { PASSENGER_SOURCES } from './flights';
 
@@ -13,6 +13,7 @@ export const reservationFields = z.object({
   slot: clockTime,
   groupSize: wholeNumber(1, 200),
   source: z.enum(PASSENGER_SOURCES, 'Choose where the booking came from'),
+  note: text(500).optional(),
 });
 
 const newReservation = reservationFields.extend({ id, operatorId: id });
@@ -27,11 +28,20 @@ const reservation = z.object({
   slot: z.string(),
   groupSize: z.number(),
   source: z.enum(PASSENGER_SOURCES),
+  note: z.string(),
   status: z.enum(RESERVATION_STATUSES),
   /** Set while it is assigned. */
   shiftId: z.string().nullable(),
 });
 export type Reservation = z.output<typeof reservation>;
+
+const reservationState = reservation.pick({ status: true, shiftId: true });
+export type ReservationState = z.output<typeof reservationState>;
+
+const step = z.object({
+  /** What the admin was looking at. The step is refused with 409 if that has changed since. */
+  seen: reservationState.optional(),
+});
 
 const aboutOne = { access: 'signedIn', params: byId, reply: reservation } as const;
 
@@ -42,7 +52,13 @@ export const reservationsApi = {
     path: '/reservations',
     summary: "An operator's reservations, soonest first",
     access: 'signedIn',
-    query: pageQuery.extend({ operatorId: id, from: isoDate.optional(), to: isoDate.optional() }),
+    query: pageQuery.extend({
+      operatorId: id,
+      from: isoDate.optional(),
+      to: isoDate.optional(),
+      /** Only those still to confirm or assign. */
+      unsettled: z.stringbool().optional(),
+    }),
     reply: pageOf(reservation),
   }),
   create: endpoint({
@@ -62,7 +78,7 @@ export const reservationsApi = {
   update: endpoint({
     method: 'PATCH',
     path: '/reservations/:id',
-    summary: 'Change the given fields. Moved to another day, it leaves its shift',
+    summary: "Change the given fields. Moved out of its shift's hours, it leaves the shift",
     body: reservationFields.partial(),
     ...aboutOne,
   }),
@@ -70,19 +86,28 @@ export const reservationsApi = {
     method: 'POST',
     path: '/reservations/:id/confirm',
     summary: 'Confirm a new reservation, or bring back a cancelled one',
+    body: step.nullish(),
     ...aboutOne,
   }),
   assign: endpoint({
     method: 'POST',
     path: '/reservations/:id/assign',
-    summary: "Assign a reservation to one of that day's shifts",
-    body: z.object({ shiftId: id }),
+    summary: 'Assign a reservation to a shift whose hours hold its slot',
+    body: step.extend({ shiftId: id }),
+    ...aboutOne,
+  }),
+  unassign: endpoint({
+    method: 'POST',
+    path: '/reservations/:id/unassign',
+    summary: 'Take a reservation off its shift, back to confirmed',
+    body: step.nullish(),
     ...aboutOne,
   }),
   cancel: endpoint({
     method: 'POST',
     path: '/reservations/:id/cancel',
     summary: 'Cancel a reservation. It stays in the list',
+    body: step.nullish(),
     ...aboutOne,
   }),
 };

@@ -1,31 +1,41 @@
 import { z } from 'zod';
 import { clockTime, daysBetween, isoDate } from '../dates';
 import { id, text, wholeNumber } from '../fields';
+import { ENDS_BEFORE_START, endsAfterStart } from '../shifts/rules';
 import { byId, endpoint, pageOf, pageQuery } from './endpoint';
 
 const MAX_PLACES = 200;
 const MAX_ROSTER_DAYS = 62;
 
 /** The date and times are those of the site's clocks. The operator's members get to see the site. */
-export const newShift = z
-  .object({
-    id,
-    operatorId: id,
-    siteId: id,
-    date: isoDate,
-    startTime: clockTime,
-    endTime: clockTime,
-    places: wholeNumber(1, MAX_PLACES),
-    note: text(500).optional(),
-  })
-  .refine(({ startTime, endTime }) => endTime > startTime, {
-    path: ['endTime'],
-    error: 'End after the start',
-  });
+const shiftFields = z.object({
+  siteId: id,
+  date: isoDate,
+  startTime: clockTime,
+  endTime: clockTime,
+  places: wholeNumber(1, MAX_PLACES),
+  note: text(500).optional(),
+});
+
+const shiftChanges = shiftFields.partial();
+export type ShiftChanges = z.output<typeof shiftChanges>;
+
+export const newShift = shiftFields
+  .extend({ id, operatorId: id })
+  .refine(endsAfterStart, { path: ['endTime'], error: ENDS_BEFORE_START });
 export type NewShift = z.output<typeof newShift>;
 
 const claim = z.object({ pilotId: z.string(), name: z.string(), claimedAt: z.string() });
 export type Claim = z.output<typeof claim>;
+
+const booking = z.object({
+  id: z.string(),
+  slot: z.string(),
+  groupSize: z.number(),
+  /** For admins only. */
+  name: z.string().nullable(),
+});
+export type Booking = z.output<typeof booking>;
 
 const shift = z.object({
   id: z.string(),
@@ -43,6 +53,8 @@ const shift = z.object({
   status: z.enum(['open', 'full', 'cancelled']),
   /** Everyone who holds a place, in the order of claiming. */
   claims: z.array(claim),
+  /** By slot. Empty for a pilot who holds no place. */
+  reservations: z.array(booking),
 });
 export type Shift = z.output<typeof shift>;
 
@@ -88,9 +100,18 @@ export const shiftsApi = {
     access: 'signedIn',
     reply: z.object({
       shift: shift.nullable(),
+      /** The few after it, so that a phone with no signal knows what comes next. */
+      later: z.array(shift),
       /** The last one that ended in the past day, whose flights may still be unlogged. */
       previous: shift.nullable(),
     }),
+  }),
+  version: endpoint({
+    method: 'GET',
+    path: '/shifts/version',
+    summary: "A text that changes whenever a coming shift of the caller's operators does",
+    access: 'signedIn',
+    reply: z.object({ version: z.string() }),
   }),
   get: endpoint({
     method: 'GET',
@@ -108,6 +129,15 @@ export const shiftsApi = {
     body: newShift,
     reply: shift,
   }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/shifts/:id',
+    summary: 'Change the given fields, and tell everyone who holds a place. For admins',
+    access: 'signedIn',
+    params: byId,
+    body: shiftChanges,
+    reply: shift,
+  }),
   cancel: endpoint({
     method: 'POST',
     path: '/shifts/:id/cancel',
@@ -122,6 +152,12 @@ export const shiftsApi = {
     summary: 'Claim a place, or 409 when there is none. Claiming twice is one claim',
     access: 'entry',
     params: byId,
+    body: z
+      .object({
+        /** Answers `shiftClash` when the caller holds another shift at the same time. */
+        unlessClash: z.boolean().optional(),
+      })
+      .nullish(),
     reply: shift,
   }),
   release: endpoint({

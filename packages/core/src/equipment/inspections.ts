@@ -1,4 +1,5 @@
 import type { EquipmentItem } from '../api/equipment';
+import type { IsoDate } from '../dates';
 
 type Inspections = Partial<Pick<EquipmentItem, 'lastInspection' | 'nextInspection'>>;
 
@@ -6,6 +7,17 @@ export const INSPECTIONS_OUT_OF_ORDER = 'Choose a date after the last inspection
 
 export function inspectionsInOrder({ lastInspection, nextInspection }: Inspections): boolean {
   return !lastInspection || !nextInspection || lastInspection < nextInspection;
+}
+
+export const INSPECTED_IN_FUTURE = 'Choose today or an earlier date';
+
+export function isInspectedInFuture({ lastInspection }: Inspections, today: IsoDate): boolean {
+  return (lastInspection ?? today) > today;
+}
+
+/** A flight records its wing and harness, and no other gear. */
+export function isLoggedOnFlights({ type }: Pick<EquipmentItem, 'type'>): boolean {
+  return type === 'wing' || type === 'harness';
 }
 
 /** A pilot answers for their own items, and an admin for the whole fleet. */

@@ -12,3 +12,20 @@ export const FORMER_PILOT = 'Former pilot';
 export function shownName(name: string): string {
   return name || 'Unnamed pilot';
 }
+
+/** Stands for the name of a closed operator once nobody's logbook needs it. */
+export const CLOSED_OPERATOR = 'Closed operator';
+
+export function removalMessage(operatorName: string) {
+  return {
+    title: 'Membership ended',
+    body: `${operatorName} has removed you. Your places on its coming shifts are gone, and your flights stay in your logbook.`,
+  };
+}
+
+export function closingMessage(operatorName: string) {
+  return {
+    title: 'Operator closed',
+    body: `${operatorName} has closed, and its coming shifts are cancelled. Your flights stay in your logbook.`,
+  };
+}

@@ -1,6 +1,28 @@
+import type { Reservation } from '../api/reservations';
 import type { Shift } from '../api/shifts';
 
 type Places = Pick<Shift, 'places' | 'claims'>;
+
+type Hours = Pick<Shift, 'startTime' | 'endTime'>;
+
+export const ENDS_BEFORE_START = 'End after the start';
+export const ALREADY_OVER = 'That shift would already be over';
+
+export function endsAfterStart({ startTime, endTime }: Hours): boolean {
+  return endTime > startTime;
+}
+
+/** A slot at the very end leaves no time to fly. */
+export function holdsSlot(
+  shift: Hours & Pick<Shift, 'date'>,
+  { date, slot }: Pick<Reservation, 'date' | 'slot'>,
+): boolean {
+  return date === shift.date && shift.startTime <= slot && slot < shift.endTime;
+}
+
+export function passengerCount({ reservations }: Pick<Shift, 'reservations'>): number {
+  return reservations.reduce((sum, { groupSize }) => sum + groupSize, 0);
+}
 
 export function freePlaces({ places, claims }: Places): number {
   return places - claims.length;

@@ -1,5 +1,6 @@
 import type { Shift } from '../api/shifts';
 import { formatDate } from '../dates';
+import { countOf } from '../fields';
 
 /** `09:00–13:00`. */
 export function shiftHours({ startTime, endTime }: Pick<Shift, 'startTime' | 'endTime'>): string {
@@ -15,10 +16,26 @@ export function claimantNames({ claims }: Pick<Shift, 'claims'>): string {
   return claims.map(({ name }) => name).join(', ');
 }
 
+const whereAndWhen = (shift: Shift) =>
+  `at ${shift.siteName} on ${formatDate(shift.date, 'full')}, ${shiftHours(shift)}`;
+
 export function cancellationMessage(shift: Shift) {
-  const when = `${formatDate(shift.date, 'weekday')}, ${shiftHours(shift)}`;
   return {
     title: 'Shift cancelled',
-    body: `${shift.operatorName} cancelled your shift at ${shift.siteName} on ${when}.`,
+    body: `${shift.operatorName} cancelled your shift ${whereAndWhen(shift)}.`,
   };
+}
+
+export function changeMessage(before: Shift, after: Shift) {
+  const news = [
+    whereAndWhen(after) !== whereAndWhen(before) && `It is now ${whereAndWhen(after)}.`,
+    after.places !== before.places && `It now has ${countOf(after.places, 'place')}.`,
+    after.note !== before.note && (after.note ? `Note: ${after.note}` : 'Its note was removed.'),
+  ];
+  const lead = `${after.operatorName} changed your shift ${whereAndWhen(before)}.`;
+  return { title: 'Shift changed', body: [lead, ...news.filter(Boolean)].join(' ') };
+}
+
+export function clashMessage(held: Shift): string {
+  return `You already hold a place with ${held.operatorName} ${whereAndWhen(held)}.`;
 }

@@ -1,3 +1,3 @@
-export { listEquipment } from './queries';
+export { eraseEquipment, eraseFleet, withdrawFromFleet } from './endings';
+export { findCurrentItem, listEquipment } from './queries';
 export { equipment } from './tables';
-export { eraseEquipment } from './writes';

@@ -1,32 +1,44 @@
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { eq, inArray, or, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type { EquipmentItem } from '@tandem/core/api/equipment';
+import { shownName } from '@tandem/core/operators';
+import { withSystemRights } from '../../adapters/database/rights';
 import { anyOf, onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
-import { memberships } from '../operators';
+import { memberships, operators } from '../operators';
+import { profiles } from '../profile';
 import { equipment, fleetHistory } from './tables';
+
+type StoredItem = typeof equipment.$inferSelect;
 
 export const NAME_ONLY = { serial: '', lastInspection: null, nextInspection: null, retired: true };
 
-/** An item is lent to a fleet only while its owner is a member, and seen only by members. */
-async function findEquipment({ db, caller }: Call, where: SQL | undefined) {
-  const rows = await db
-    .select({ item: equipment, ownerStatus: memberships.status })
+/** By the id of the pilot or operator. Others' profiles need system rights. */
+async function ownerNames({ db }: Call, fleetItems: StoredItem[]): Promise<Map<string, string>> {
+  if (fleetItems.length === 0) return new Map();
+  const ids = fleetItems.flatMap(({ ownerId, operatorId }) => ownerId ?? operatorId ?? []);
+  const named = (table: typeof profiles | typeof operators) =>
+    db.select({ id: table.id, name: table.name }).from(table).where(inArray(table.id, ids));
+  const rows = await withSystemRights(db, () => unionAll(named(profiles), named(operators)));
+  return new Map(rows.map(({ id, name }) => [id, shownName(name)]));
+}
+
+/** Only members see a fleet's item whole. To those who once flew it, it is a retired name. */
+export async function findEquipment(call: Call, where: SQL | undefined) {
+  const { db, caller } = call;
+  const items = await db
+    .select()
     .from(equipment)
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.operatorId, equipment.operatorId),
-        eq(memberships.userId, equipment.ownerId),
-      ),
-    )
     .where(where)
     .orderBy(equipment.make, equipment.model, equipment.id);
+  const isInFleet = ({ operatorId }: StoredItem) => caller.memberOf.includes(operatorId ?? '');
+  const names = await ownerNames(call, items.filter(isInFleet));
 
-  return rows.map(({ item, ownerStatus }) => {
-    const inFleet =
-      caller.memberOf.includes(item.operatorId ?? '') &&
-      (item.ownerId === null || ownerStatus === 'active');
-    if (inFleet) return { item, isPast: false };
+  return items.map((item): { item: EquipmentItem; isPast: boolean } => {
+    if (isInFleet(item)) {
+      const ownerName = names.get(item.ownerId ?? item.operatorId ?? '');
+      return { item: { ...item, ownerName }, isPast: false };
+    }
     const isPast = item.ownerId !== caller.id;
     return { item: { ...item, ...(isPast && NAME_ONLY), operatorId: null }, isPast };
   });

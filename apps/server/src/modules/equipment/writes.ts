@@ -1,12 +1,18 @@
-import { and, eq, inArray, isNull, notExists, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { EquipmentChanges, EquipmentItem, NewEquipment } from '@tandem/core/api/equipment';
 import { ApiError, invalidField } from '@tandem/core/api/errors';
-import { INSPECTIONS_OUT_OF_ORDER, inspectionsInOrder, isInCareOf } from '@tandem/core/equipment';
-import type { Db } from '../../adapters/database/connection';
-import { insertOnce, updateById } from '../../adapters/database/rows';
+import { localDate } from '@tandem/core/dates';
+import {
+  INSPECTED_IN_FUTURE,
+  INSPECTIONS_OUT_OF_ORDER,
+  inspectionsInOrder,
+  isInCareOf,
+  isInspectedInFuture,
+} from '@tandem/core/equipment';
+import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
-import { assertAdmin, assertMember } from '../operators';
-import { findCurrentItem, NAME_ONLY } from './queries';
+import { assertAdmin, assertMember, holdMembership } from '../operators';
+import { findCurrentItem, findEquipment } from './queries';
 import { equipment, fleetHistory } from './tables';
 
 /** An admin cares for a member's item too, but only the member may move it or give it away. */
@@ -25,6 +31,11 @@ function ownerAfter(call: Call, item: EquipmentItem, changes: EquipmentChanges):
 
 export async function editItem(call: Call, id: string, changes: EquipmentChanges) {
   const { db, caller, now } = call;
+  if (isInspectedInFuture(changes, localDate(now, caller.profile.timezone))) {
+    throw invalidField('lastInspection', INSPECTED_IN_FUTURE);
+  }
+  // So that a removal either comes first or takes the item out of the fleet again.
+  if (changes.operatorId) await holdMembership(call, changes.operatorId);
   // So that an admin's edit cannot hand back an item that its owner is just moving.
   await db.select().from(equipment).where(eq(equipment.id, id)).for('no key update');
   const item = await findCurrentItem(call, id);
@@ -44,19 +55,17 @@ export async function editItem(call: Call, id: string, changes: EquipmentChanges
   return edited;
 }
 
-/** A blank item and then an edit, so a form that is changed and sent again loses nothing. */
+/** Sent again after a lost reply, it leaves alone whatever has been edited since. */
 export async function addItem(call: Call, { id, ...fields }: NewEquipment) {
   const { db, caller } = call;
-  const blank = { id, ownerId: caller.id, type: fields.type, make: fields.make };
-  const isOperators = and(isNull(equipment.ownerId), inArray(equipment.operatorId, caller.adminOf));
-  await insertOnce(db, equipment, blank, or(eq(equipment.ownerId, caller.id), isOperators));
-  return editItem(call, id, fields);
-}
+  const [added] = await db
+    .insert(equipment)
+    .values({ id, ownerId: caller.id, type: fields.type, make: fields.make })
+    .onConflictDoNothing()
+    .returning();
+  if (added) return editItem(call, id, fields);
 
-/** Needs system rights. An item that was ever in a fleet stays as a name, for others who flew it. */
-export async function eraseEquipment(db: Db, pilotId: string): Promise<void> {
-  const own = eq(equipment.ownerId, pilotId);
-  const fleets = db.select().from(fleetHistory).where(eq(fleetHistory.equipmentId, equipment.id));
-  await db.delete(equipment).where(and(own, notExists(fleets)));
-  await db.update(equipment).set(NAME_ONLY).where(own);
+  const [earlier] = await findEquipment(call, eq(equipment.id, id));
+  if (!earlier || !isInCareOf(earlier.item, caller)) throw new ApiError('idTaken');
+  return earlier.item;
 }

@@ -1,4 +1,9 @@
-export { assertAdmin, assertMayRunOperator, assertMember, holdMembership } from './access';
-export { leaveEveryOperator } from './erasure';
-export { listMemberships, memberNames } from './queries';
-export { memberships, operators, sharedWithCaller } from './tables';
+export {
+  assertAdmin,
+  assertMayRunOperator,
+  assertMember,
+  holdMembership,
+  isActive,
+} from './access';
+export { findOperator, listMemberships, memberNames } from './queries';
+export { memberships, operators, sharedWithCaller, type Membership } from './tables';

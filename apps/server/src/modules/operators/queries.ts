@@ -1,5 +1,5 @@
-import { and, eq, ne } from 'drizzle-orm';
-import type { Invitation, Member, Operator } from '@tandem/core/api/operators';
+import { and, eq } from 'drizzle-orm';
+import type { Operator } from '@tandem/core/api/operators';
 import { shownName } from '@tandem/core/operators';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
@@ -49,10 +49,6 @@ export function listMemberships({ db, caller }: Call) {
     .orderBy(operators.name);
 }
 
-export async function listInvitations(call: Call): Promise<Invitation[]> {
-  return (await listMemberships(call)).filter(({ status }) => status === 'invited');
-}
-
 /** The names of an operator's present and former members, by pilot id. */
 export async function memberNames(call: Call, operatorId: string): Promise<Map<string, string>> {
   assertMember(call, operatorId);
@@ -64,37 +60,4 @@ export async function memberNames(call: Call, operatorId: string): Promise<Map<s
       .where(eq(memberships.operatorId, operatorId)),
   );
   return new Map(rows.map(({ id, name }) => [id, shownName(name)]));
-}
-
-/** Members by name, then, for an admin, open invitations by address. */
-export async function listMembers(call: Call, operatorId: string): Promise<Member[]> {
-  const names = await memberNames(call, operatorId);
-  const forAdmin = call.caller.adminOf.includes(operatorId);
-  const rows = await call.db
-    .select()
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.operatorId, operatorId),
-        forAdmin ? ne(memberships.status, 'removed') : isActive(),
-      ),
-    )
-    .orderBy(memberships.email);
-
-  const members = rows
-    .filter(({ status }) => status === 'active')
-    .map(({ id, userId, email, role }) => ({
-      id,
-      pilotId: userId,
-      name: names.get(userId ?? '') ?? '',
-      email: forAdmin ? email : null,
-      role,
-      status: 'active' as const,
-    }))
-    .sort((first, second) => first.name.localeCompare(second.name));
-  return [...members, ...rows.filter(({ status }) => status === 'invited').map(invitedMember)];
-}
-
-export function invitedMember({ id, email, role }: Pick<Member, 'id' | 'email' | 'role'>): Member {
-  return { id, email, role, pilotId: null, name: null, status: 'invited' };
 }

@@ -63,22 +63,6 @@ export const memberships = pgTable(
 
 export type Membership = typeof memberships.$inferSelect;
 
-/** One row for each invitation mailed in the last day, to count towards the limits. */
-export const invitationMails = pgTable(
-  'invitation_mails',
-  {
-    senderId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
-    operatorId: uuid()
-      .notNull()
-      .references(() => operators.id, { onDelete: 'cascade' }),
-    email: text().notNull(),
-    sentAt: instant().notNull(),
-  },
-  (table) => [index().on(table.senderId), index().on(table.email), ...rowRights({})],
-);
-
 /** Members see what their operator shares. Former members keep what their flights may refer to. */
 export function sharedWithCaller(row: { operatorId: SQLWrapper; createdAt: SQLWrapper }) {
   return sql`${callerIsMemberOf(row.operatorId)} or exists (select from memberships m where m.operator_id = ${row.operatorId} and m.user_id = ${callerId} and m.ended_at >= ${row.createdAt})`;

@@ -1,14 +1,21 @@
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { reservationsApi, type Reservation } from '@tandem/core/api/reservations';
 import { clockTime, isoDate } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
+import { UNSETTLED_STATUSES } from '@tandem/core/reservations';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
-import { onlyRow, updateById } from '../../adapters/database/rows';
+import { onlyRow } from '../../adapters/database/rows';
 import type { Api } from '../../http/api';
 import { assertAdmin } from '../operators';
-import { reservations } from './tables';
-import { assignReservation, confirmReservation, editReservation, takeReservation } from './writes';
+import { reservations } from '../shifts';
+import {
+  assignReservation,
+  cancelReservation,
+  confirmReservation,
+  unassignReservation,
+} from './steps';
+import { editReservation, takeReservation } from './writes';
 
 const soonestFirst = keyset<Reservation>({
   columns: [reservations.date, reservations.slot, reservations.id],
@@ -19,7 +26,7 @@ const soonestFirst = keyset<Reservation>({
 
 export function reservationRoutes(api: Api): void {
   api.serve(reservationsApi.list, async (call) => {
-    const { operatorId, from, to, limit, cursor } = call.query;
+    const { operatorId, from, to, unsettled, limit, cursor } = call.query;
     assertAdmin(call, operatorId);
     await readInIndexOrder(call.db);
     const rows = await call.db
@@ -30,6 +37,7 @@ export function reservationRoutes(api: Api): void {
           eq(reservations.operatorId, operatorId),
           from ? gte(reservations.date, from) : undefined,
           to ? lte(reservations.date, to) : undefined,
+          unsettled ? inArray(reservations.status, UNSETTLED_STATUSES) : undefined,
           soonestFirst.after(cursor),
         ),
       )
@@ -46,14 +54,11 @@ export function reservationRoutes(api: Api): void {
 
   api.serve(reservationsApi.update, (call) => editReservation(call, call.params.id, call.body));
 
-  api.serve(reservationsApi.confirm, (call) => confirmReservation(call, call.params.id));
+  api.serve(reservationsApi.confirm, confirmReservation);
 
-  api.serve(reservationsApi.assign, (call) =>
-    assignReservation(call, call.params.id, call.body.shiftId),
-  );
+  api.serve(reservationsApi.assign, (call) => assignReservation(call, call.body.shiftId));
 
-  // Like a delete, this works for a read-only operator.
-  api.serve(reservationsApi.cancel, ({ db, params }) =>
-    updateById(db, reservations, params.id, { status: 'cancelled', shiftId: null }),
-  );
+  api.serve(reservationsApi.unassign, unassignReservation);
+
+  api.serve(reservationsApi.cancel, cancelReservation);
 }

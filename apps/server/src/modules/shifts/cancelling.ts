@@ -1,40 +1,32 @@
-import { randomUUID } from 'node:crypto';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
-import type { Shift } from '@tandem/core/api/shifts';
+import { UNASSIGNED } from '@tandem/core/reservations';
 import { cancellationMessage, isOver } from '@tandem/core/shifts';
-import { rowsFromJson } from '../../adapters/database/prepared';
-import { withSystemRights } from '../../adapters/database/rights';
+import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { assertAdmin } from '../operators';
-import { unassignFromShift } from '../reservations';
-import { isComing, lockShift, lockShifts } from './queries';
-import { pushMessages, shifts } from './tables';
-
-/** The shifts are locked, so whoever got a place is among their claims, and is told once. */
-async function cancelAndTell({ db, now }: Call, locked: Shift[]): Promise<void> {
-  const ids = locked.map(({ id }) => id);
-  await db.update(shifts).set({ cancelled: true }).where(inArray(shifts.id, ids));
-  const messages = locked.flatMap((shift) => {
-    const message = { ...cancellationMessage(shift), shiftId: shift.id, sentAt: now.toISOString() };
-    return shift.claims.map(({ pilotId }) => ({ ...message, id: randomUUID(), pilotId }));
-  });
-  const rows = JSON.stringify(messages);
-  await withSystemRights(db, () =>
-    db.insert(pushMessages).select(rowsFromJson(pushMessages)).execute({ rows }),
-  );
-}
+import { tellClaimants } from './messages';
+import { isComing, lockShift } from './queries';
+import { reservations, shifts } from './tables';
 
 export async function cancelShift(call: Call, shiftId: string): Promise<void> {
-  const shift = await lockShift(call.db, shiftId);
+  const { db, now } = call;
+  const shift = await lockShift(call, shiftId);
   assertAdmin(call, shift.operatorId);
-  if (isOver(shift, call.now)) throw new ApiError('shiftClosed');
+  if (isOver(shift, now)) throw new ApiError('shiftClosed');
   if (shift.status === 'cancelled') return;
-  await cancelAndTell(call, [shift]);
-  await unassignFromShift(call.db, shiftId);
+  await updateById(db, shifts, shiftId, { cancelled: true });
+  await db.update(reservations).set(UNASSIGNED).where(eq(reservations.shiftId, shiftId));
+  await tellClaimants(call, shift, cancellationMessage(shift));
 }
 
-export async function cancelComingShifts(call: Call, operatorId: string): Promise<void> {
-  const coming = and(eq(shifts.operatorId, operatorId), isComing(call.now));
-  await cancelAndTell(call, await lockShifts(call.db, coming));
+/** For an operator that closes. Passengers' details and shifts' notes do not outlive it. */
+export async function closeShiftsOf({ db, now }: Call, operatorId: string): Promise<void> {
+  const own = eq(shifts.operatorId, operatorId);
+  await db.update(shifts).set({ note: '' }).where(own);
+  await db
+    .update(shifts)
+    .set({ cancelled: true })
+    .where(and(own, isComing(now)));
+  await db.delete(reservations).where(eq(reservations.operatorId, operatorId));
 }

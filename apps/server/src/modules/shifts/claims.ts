@@ -1,29 +1,38 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
-import { holdsPlace, isClosed, isOver } from '@tandem/core/shifts';
+import type { Shift } from '@tandem/core/api/shifts';
+import { clashMessage, holdsPlace, isClosed, isOver } from '@tandem/core/shifts';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
 import { holdMembership } from '../operators';
-import { isComing, lockShift } from './queries';
+import { findShifts, isComing, isHeldByCaller, lockShift } from './queries';
 import { shiftClaims, shifts } from './tables';
 
-export async function claimPlace(call: Call, shiftId: string): Promise<void> {
+async function assertNoClash(call: Call, { startsAt, endsAt }: Shift): Promise<void> {
+  const overlaps = and(lt(shifts.startsAt, endsAt), gt(shifts.endsAt, startsAt));
+  const [held] = await findShifts(call, and(isHeldByCaller(call), isComing(call.now), overlaps), 1);
+  if (held) throw new ApiError('shiftClash', { message: clashMessage(held) });
+}
+
+export async function claimPlace(call: Call, shiftId: string, unlessClash = false): Promise<void> {
   const { db, caller, now } = call;
   const { operatorId } = onlyRow(await db.select().from(shifts).where(eq(shifts.id, shiftId)));
   await holdMembership(call, operatorId);
 
-  const shift = await lockShift(db, shiftId);
+  const shift = await lockShift(call, shiftId);
   if (isClosed(shift, now)) throw new ApiError('shiftClosed');
   if (holdsPlace(shift, caller.id)) return;
   if (shift.status === 'full') throw new ApiError('shiftFull');
+  if (unlessClash) await assertNoClash(call, shift);
   await withSystemRights(db, () =>
     db.insert(shiftClaims).values({ shiftId, pilotId: caller.id, claimedAt: now.toISOString() }),
   );
 }
 
-export async function releasePlace({ db, caller, now }: Call, shiftId: string): Promise<void> {
-  if (isOver(await lockShift(db, shiftId), now)) {
+export async function releasePlace(call: Call, shiftId: string): Promise<void> {
+  const { db, caller, now } = call;
+  if (isOver(await lockShift(call, shiftId), now)) {
     throw new ApiError('shiftClosed', { message: 'This shift is over, and stays on the roster' });
   }
   await withSystemRights(db, () =>

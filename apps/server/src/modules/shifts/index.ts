@@ -1,4 +1,5 @@
-export { cancelComingShifts } from './cancelling';
 export { reopenPlacesOf } from './claims';
+export { closeShiftsOf } from './cancelling';
+export { tellPilots, type Message } from './messages';
 export { listClaims, lockShift } from './queries';
-export { shifts } from './tables';
+export { reservations, shifts } from './tables';

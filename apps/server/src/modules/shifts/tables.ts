@@ -9,6 +9,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { PASSENGER_SOURCES } from '@tandem/core/api/flights';
+import { RESERVATION_STATUSES } from '@tandem/core/api/reservations';
 import { instant } from '../../adapters/database/columns';
 import {
   callerId,
@@ -70,6 +72,31 @@ export const shiftClaims = pgTable(
   ],
 );
 
+/** Here, since a shift shows its reservations and lets them go. Their own module takes them in. */
+export const reservations = pgTable(
+  'reservations',
+  {
+    id: uuid().primaryKey(),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    name: text().notNull(),
+    phone: text().notNull(),
+    date: date().notNull(),
+    slot: text().notNull(),
+    groupSize: integer().notNull(),
+    source: text({ enum: PASSENGER_SOURCES }).notNull(),
+    note: text().notNull().default(''),
+    status: text({ enum: RESERVATION_STATUSES }).notNull().default('new'),
+    shiftId: uuid().references(() => shifts.id),
+  },
+  (table) => [
+    index().on(table.operatorId, table.date, table.slot, table.id),
+    index().on(table.shiftId),
+    ...rowRights({ owner: callerIsAdminOf(table.operatorId) }),
+  ],
+);
+
 /** Kept until its pilot dismisses it, so that a phone that was off misses nothing. */
 export const pushMessages = pgTable(
   'push_messages',
@@ -78,9 +105,7 @@ export const pushMessages = pgTable(
     pilotId: uuid()
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
-    shiftId: uuid()
-      .notNull()
-      .references(() => shifts.id),
+    shiftId: uuid().references(() => shifts.id),
     title: text().notNull(),
     body: text().notNull(),
     sentAt: instant().notNull(),

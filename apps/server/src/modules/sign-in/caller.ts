@@ -2,9 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Db } from '../../adapters/database/connection';
 import { statement } from '../../adapters/database/prepared';
-import { actAsCaller, describeCaller } from '../../adapters/database/rights';
+import { actAsCaller, describeCaller, withSystemRights } from '../../adapters/database/rights';
 import { memberships } from '../operators';
 import { profiles, type StoredProfile } from '../profile';
+import { refusalOf } from './deleted';
 import { signIns } from './tables';
 import type { TokenClaims } from './tokens';
 
@@ -43,6 +44,6 @@ export async function identifyCaller(db: Db, claims: TokenClaims | undefined): P
   const { profileId, signInId } = claims;
   await actAsCaller(db, profileId);
   const [found] = await findSignedIn(db).execute({ signInId });
-  if (!found) throw new ApiError('signedOut');
+  if (!found) throw await withSystemRights(db, () => refusalOf(db, profileId));
   return { ...found, id: profileId, signInId };
 }

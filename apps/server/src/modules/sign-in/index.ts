@@ -1,5 +1,6 @@
 export { admit } from './admit';
 export { identifyCaller, type Caller } from './caller';
+export { rememberDeletion } from './deleted';
 export { oneTimeLinks } from './links';
 export { signInLinks } from './tables';
 export { readToken, signToken, type TokenClaims } from './tokens';

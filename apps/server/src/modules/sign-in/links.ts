@@ -42,6 +42,14 @@ export function oneTimeLinks(key: Buffer) {
     return { token, code };
   }
 
+  /** A mail that was never sent counts against its IP alone, unless its code has been guessed at. */
+  async function withdraw(db: Db, token: string): Promise<void> {
+    await db
+      .update(links)
+      .set({ used: true, email: '' })
+      .where(and(eq(links.tokenHash, hash(token)), eq(links.wrongCodes, 0)));
+  }
+
   /** Gives the address that the proof was sent to, once. A wrong code is counted, so commit. */
   async function redeem(db: Db, proof: Proof, now: Date): Promise<string | undefined> {
     const live = and(eq(links.used, false), gt(links.expiresAt, now.toISOString()));
@@ -66,5 +74,5 @@ export function oneTimeLinks(key: Buffer) {
     return email;
   }
 
-  return { issue, redeem };
+  return { issue, withdraw, redeem };
 }

@@ -28,9 +28,10 @@ export function signInRoutes(api: Api, services: Services): void {
   api.servePublic(signInApi.sendLink, async ({ body: { email }, ip, now }) => {
     const { token, code } = await asSystem(database, (db) => links.issue(db, email, ip, now));
     // After the #, the token reaches no server log and no mail scanner's request.
-    await mailer.send({
-      to: email,
-      ...signInMail(`${api.publicUrl()}/sign-in#token=${token}`, code),
+    const mail = signInMail(`${api.publicUrl()}/sign-in#token=${token}`, code);
+    await mailer.send({ to: email, ...mail }).catch(async (error: unknown) => {
+      await asSystem(database, (db) => links.withdraw(db, token));
+      throw error;
     });
     return { sentTo: mailer.sendsTo };
   });

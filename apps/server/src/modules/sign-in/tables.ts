@@ -34,3 +34,8 @@ export const signIns = pgTable(
     ...rowRights({ owner: sql`${table.profileId} = ${callerId}` }),
   ],
 );
+
+/** Lets a device that still holds a token learn that its account is gone, however late it asks. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() }, () =>
+  rowRights({}),
+);

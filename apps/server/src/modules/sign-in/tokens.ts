@@ -1,7 +1,9 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '@tandem/core/api/errors';
 import { DAY_MS } from '@tandem/core/dates';
+import { asSystem } from '../../adapters/database/rights';
 import type { Services } from '../../services';
+import { refusalOf } from './deleted';
 
 const TOKEN_DAYS = 30;
 
@@ -23,13 +25,19 @@ export function signToken({ keys }: Services, claims: TokenClaims, now: Date): P
     .sign(keys.tokens);
 }
 
-export async function readToken({ keys, now }: Services, authorization = ''): Promise<TokenClaims> {
+export async function readToken(
+  { keys, now, database }: Services,
+  authorization = '',
+): Promise<TokenClaims> {
   const { payload } = await jwtVerify<{ sub: string; sid: string }>(
     authorization.replace(/^Bearer /i, ''),
     keys.tokens,
     { algorithms: ['HS256'], currentDate: now() },
-  ).catch(() => {
-    throw new ApiError('signedOut');
+  ).catch(async (error: unknown) => {
+    // Its signature is checked before its age, so an expired token still names its account.
+    const profileId = error instanceof errors.JWTExpired && error.payload.sub;
+    if (!profileId) throw new ApiError('signedOut');
+    throw await asSystem(database, (db) => refusalOf(db, profileId));
   });
   return { profileId: payload.sub, signInId: payload.sid };
 }

@@ -1,8 +1,10 @@
+import { equipmentApi } from '@tandem/core/api/equipment';
 import { statisticsApi } from '@tandem/core/api/statistics';
 import { localDate } from '@tandem/core/dates';
 import { previousPeriod, summarise } from '@tandem/core/statistics';
 import type { Api } from '../../http/api';
 import { closePeriod, scopeOf, sumByDay, sumBySourceAndPilot } from './queries';
+import { usageSinceInspection } from './usage';
 
 export function statisticsRoutes(api: Api): void {
   api.serve(statisticsApi.get, async (call) => {
@@ -17,4 +19,6 @@ export function statisticsRoutes(api: Api): void {
       previousDays: await sumByDay(call, scope, previous),
     });
   });
+
+  api.serve(equipmentApi.usage, (call) => usageSinceInspection(call, call.params.id));
 }

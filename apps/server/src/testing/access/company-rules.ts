@@ -57,8 +57,10 @@ const shiftRules = [
   rule(shiftsApi.list, anyAccount, () => ({ query: {} })),
   rule(shiftsApi.list, members, ofOperator, "an operator's"),
   rule(shiftsApi.next, anyAccount),
+  rule(shiftsApi.version, anyAccount),
   rule(shiftsApi.get, members, shift),
   rule(shiftsApi.create, withPlan(admins), ({ company }) => ({ body: company.shiftEntry() })),
+  rule(shiftsApi.update, withPlan(admins), (scene) => ({ ...shift(scene), body: { note: 'New' } })),
   rule(shiftsApi.cancel, admins, shift),
   rule(shiftsApi.claim, withPlan(members), shift),
   rule(shiftsApi.release, { ...members, admin: 'ignored' }, shift),
@@ -85,6 +87,7 @@ const reservationRules = [
     ...reservation(scene),
     body: { shiftId: scene.company.shift.id },
   })),
+  rule(reservationsApi.unassign, withPlan(adminsUnseen), reservation),
   rule(reservationsApi.cancel, adminsUnseen, reservation),
 ];
 
@@ -108,6 +111,7 @@ const sharedRules = [
   rule(equipmentApi.create, withPlan(admins), newWing, OPERATORS),
   rule(equipmentApi.update, withPlan(admins), wing, OPERATORS),
   rule(equipmentApi.retire, admins, ({ company }) => ({ params: company.wing }), OPERATORS),
+  rule(equipmentApi.usage, members, ({ company }) => ({ params: company.wing }), OPERATORS),
   rule(statisticsApi.get, admins, ofOperator, OPERATORS),
   // A flight flown before the removal may still be in a former member's queue.
   rule(flightsApi.create, withPlan({ ...members, removed: 'allowed' }), newFlight, OPERATORS),

@@ -1,11 +1,12 @@
 import { and, inArray, isNull } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { Role } from '@tandem/core/api/operators';
+import { removalMessage } from '@tandem/core/operators';
 import { onlyRow, updateById } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
-import { reopenPlacesOf } from '../shifts';
-import { assertMember, isActive } from './access';
-import { memberships, type Membership } from './tables';
+import { withdrawFromFleet } from '../equipment';
+import { assertMember, isActive, memberships, type Membership } from '../operators';
+import { reopenPlacesOf, tellPilots, type Message } from '../shifts';
 import { changeTeam, changeTeamAsAdmin, isSoleAdmin, ownMembership, type Team } from './team';
 
 interface MemberAddress {
@@ -21,16 +22,27 @@ function assertAnotherAdminRemains(team: Team, member: Membership): void {
   if (isSoleAdmin(team, member)) throw new ApiError('lastAdmin');
 }
 
-/** Needs system rights. Whoever was once a member keeps a row, which their past flights rely on. */
-export async function endMemberships(call: Call, operatorId: string, members: Membership[]) {
-  const { db, now } = call;
+/**
+ * Needs system rights. Whoever was once a member keeps a row, which their past flights rely on.
+ * `news` goes to each member other than the caller.
+ */
+export async function endMemberships(
+  call: Call,
+  operatorId: string,
+  members: Membership[],
+  news?: Message,
+) {
+  const { db, caller, now } = call;
   const ids = members.map(({ id }) => id);
   const ending = inArray(memberships.id, ids);
   await db.delete(memberships).where(and(ending, isNull(memberships.userId)));
   await db.update(memberships).set({ endedAt: now.toISOString() }).where(and(ending, isActive()));
   await db.update(memberships).set({ status: 'removed' }).where(ending);
-  const pilotIds = members.flatMap(({ userId }) => userId ?? []);
+  const pilotIds = members.flatMap(({ userId, status }) => (status === 'active' && userId) || []);
   await reopenPlacesOf(call, pilotIds, operatorId);
+  await withdrawFromFleet(db, pilotIds, operatorId);
+  const others = pilotIds.filter((pilotId) => pilotId !== caller.id);
+  if (news) await tellPilots(call, others, news);
 }
 
 export function changeRole(call: Call, { id, memberId }: MemberAddress, role: Role) {
@@ -45,7 +57,7 @@ export function removeMember(call: Call, { id, memberId }: MemberAddress) {
   return changeTeamAsAdmin(call, id, (team) => {
     const member = memberOf(team, memberId);
     assertAnotherAdminRemains(team, member);
-    return endMemberships(call, id, [member]);
+    return endMemberships(call, id, [member], removalMessage(team.operatorName));
   });
 }
 

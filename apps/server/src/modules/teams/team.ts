@@ -3,8 +3,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../http/api';
-import { assertAdmin } from './access';
-import { memberships, operators, type Membership } from './tables';
+import { assertAdmin, memberships, operators, type Membership } from '../operators';
 
 /** An operator's memberships, which no other transaction can change while they are held. */
 export interface Team {

@@ -1,16 +1,17 @@
 import { and, eq, lte } from 'drizzle-orm';
-import { ApiError } from '@tandem/core/api/errors';
+import { ApiError, isApiError } from '@tandem/core/api/errors';
 import type { NewMember } from '@tandem/core/api/operators';
 import { DAY_MS } from '@tandem/core/dates';
 import { ROLE_PHRASES, shownName } from '@tandem/core/operators';
+import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow, updateById } from '../../adapters/database/rows';
 import type { Mail } from '../../adapters/mail';
 import type { Call } from '../../http/api';
+import { assertMayRunOperator, memberships } from '../operators';
 import { profiles } from '../profile';
-import { assertMayRunOperator } from './access';
 import { endMemberships } from './members';
 import { invitedMember } from './queries';
-import { invitationMails as mails, memberships } from './tables';
+import { invitationMails as mails } from './tables';
 import { changeTeam, changeTeamAsAdmin, ownMembership } from './team';
 
 const DAILY_MAILS_PER_SENDER = 200;
@@ -32,6 +33,16 @@ async function countMail({ db, caller, now }: Call, operatorId: string, email: s
   await db
     .insert(mails)
     .values({ senderId: caller.id, operatorId, email, sentAt: now.toISOString() });
+}
+
+/** A mail that was refused does not count. `call` is of the same request, so it has the same time. */
+export async function uncountMail({ db, now }: Call, operatorId: string, email: string) {
+  const refused = and(
+    eq(mails.operatorId, operatorId),
+    eq(mails.email, email),
+    eq(mails.sentAt, now.toISOString()),
+  );
+  await withSystemRights(db, () => db.delete(mails).where(refused));
 }
 
 /** A name cannot start a header, or a line that passes for ours. */
@@ -81,15 +92,20 @@ export async function invite(call: Call, operatorId: string, invitee: NewMember,
   });
 }
 
+function explainMissing(error: unknown): never {
+  if (!isApiError(error, 'notFound')) throw error;
+  throw new ApiError('notFound', { message: 'This invitation has been withdrawn' });
+}
+
 export function acceptInvitation(call: Call, operatorId: string) {
   return changeTeam(call, operatorId, async (team) => {
     const { id } = ownMembership(call, team, 'invited', 'active');
     await updateById(call.db, memberships, id, { status: 'active', userId: call.caller.id });
-  });
+  }).catch(explainMissing);
 }
 
 export function declineInvitation(call: Call, operatorId: string) {
   return changeTeam(call, operatorId, (team) =>
     endMemberships(call, operatorId, [ownMembership(call, team, 'invited')]),
-  );
+  ).catch(explainMissing);
 }

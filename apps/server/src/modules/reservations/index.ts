@@ -1,1 +1,0 @@
-export { eraseReservations, unassignFromShift } from './writes';

@@ -1,0 +1,1 @@
+export { forgetClosedOperators, leaveEveryOperator } from './erasure';
