@@ -14,6 +14,7 @@ import { shiftRoutes } from '../modules/shifts/routes';
 import { signInRoutes } from '../modules/sign-in/routes';
 import { siteRoutes } from '../modules/sites/routes';
 import { statisticsRoutes } from '../modules/statistics/routes';
+import { teamRoutes } from '../modules/teams/routes';
 import { weatherRoutes } from '../modules/weather/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -35,5 +36,6 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   signInRoutes,
   siteRoutes,
   statisticsRoutes,
+  teamRoutes,
   weatherRoutes,
 ];

@@ -21,6 +21,7 @@ const dateRange = z.object({ from: z.string(), to: z.string() });
 
 const statistics = z.object({
   ...dateRange.shape,
+  /** Solo flights count here and in `pilots`. Every other figure is of tandem flights. */
   ...tally.shape,
   ...comparison.shape,
   previousPeriod: dateRange,

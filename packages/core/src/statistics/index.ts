@@ -1,3 +1,3 @@
-export { calendarPeriod, previousPeriod, type PeriodLength } from './periods';
-export { summarise } from './summary';
+export { calendarPeriod, previousPeriod, splitAtMonths, type PeriodLength } from './periods';
+export { summarise, type Sums } from './summary';
 export * from './wording';

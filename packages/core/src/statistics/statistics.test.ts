@@ -2,12 +2,27 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, daysBetween } from '../dates';
 import { sumAmounts, toAmount } from '../money';
-import { calendarPeriod, formatChange, previousPeriod, summarise, weekdayName } from '.';
+import {
+  calendarPeriod,
+  formatChange,
+  previousPeriod,
+  splitAtMonths,
+  summarise,
+  weekdayName,
+} from '.';
 
 const YEAR = { from: '2027-01-01', to: '2027-12-31' };
 const day = (date, revenue = '100.00', flights = 1) => ({ date, revenue, flights });
+const inCents = (days) =>
+  days.map(({ revenue, ...each }) => ({ ...each, cents: Math.round(revenue * 100) }));
 const summary = (days, previousDays = [], period = YEAR) =>
-  summarise(period, { days, previousDays, sources: [], pilots: [] });
+  summarise(period, {
+    days: inCents(days),
+    previousDays: inCents(previousDays),
+    soloFlights: 0,
+    sources: [],
+    pilots: [],
+  });
 
 test.each([
   ['2027-03-01', '2027-03-31', '2027-02-01', '2027-02-28'],
@@ -39,6 +54,19 @@ test('stepping back from the 31st skips no month', () => {
     to: '2028-02-29',
   });
   expect(calendarPeriod('year', '2028-02-29', -1)).toEqual(YEAR);
+});
+
+test('in early January the last twelve months hold the season before', () => {
+  const period = calendarPeriod('twelveMonths', '2028-01-03');
+  expect(period).toEqual({ from: '2027-02-01', to: '2028-01-31' });
+  expect(previousPeriod(period, '2028-01-03')).toEqual({ from: '2026-02-01', to: '2027-01-03' });
+  expect(calendarPeriod('twelveMonths', '2028-01-03', -1)).toEqual(previousPeriod(period));
+});
+
+test('a day of any other period is compared with the month that it stands for', () => {
+  const period = { from: '2027-07-27', to: '2027-08-05' };
+  const { months } = summary([], [day('2027-07-21', '1.00'), day('2027-07-22', '2.00')], period);
+  expect(months.map(({ previousRevenue }) => previousRevenue)).toEqual(['1.00', '2.00']);
 });
 
 test('a month is compared with its counterpart, and with nothing when that earned nothing', () => {
@@ -103,6 +131,19 @@ describe('for any period and any flown days', () => {
       { seed: 6 },
     );
   const total = (entries, field) => sumAmounts(entries.map((entry) => entry[field]));
+
+  test('the days before, in and after its whole months are the period, each once', () => {
+    holds((_summary, _days, _previousDays, period) => {
+      const { head, months, tail } = splitAtMonths(period);
+      expect([head.from, months.from, tail.from, tail.to]).toEqual([
+        period.from,
+        addDays(head.to, 1),
+        addDays(months.to, 1),
+        period.to,
+      ]);
+      if (months.from <= months.to) expect(months.from + tail.from).toMatch(/-01\d{4}-\d\d-01$/);
+    });
+  });
 
   test('the months add up to both periods', () => {
     holds(({ months, revenue, previousRevenue }, days, previousDays) => {

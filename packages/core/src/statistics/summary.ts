@@ -1,13 +1,34 @@
 import Big from 'big.js';
 import type { FlownDay, Statistics, Tally } from '../api/statistics';
 import { daysBetween, monthOf, weekdayOf, type DateRange } from '../dates';
-import { sumAmounts, toAmount, type Amount } from '../money';
+import { toAmount } from '../money';
 import { counterpartMonths, monthsOf } from './periods';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-function groupDays<Key>(days: readonly FlownDay[], keyOf: (date: string) => Key) {
-  const groups = new Map<Key, FlownDay[]>();
+/** Whole cents add up exactly, and far faster than decimals. */
+type InCents<Entry extends Tally> = Omit<Entry, 'revenue'> & { cents: number };
+type Day = InCents<FlownDay>;
+
+export interface Sums {
+  /** One entry for each date with a tandem flight, in any order. */
+  days: readonly Day[];
+  previousDays: readonly Day[];
+  previousPeriod: DateRange;
+  /** They count as flights, and in nothing else. */
+  soloFlights: number;
+  sources: readonly InCents<Statistics['sources'][number]>[];
+  pilots: readonly InCents<Statistics['pilots'][number]>[];
+}
+
+const euros = (cents: number, shares = 1) => toAmount(new Big(cents).div(100 * shares));
+
+function withRevenue<Entry extends { cents: number }>({ cents, ...entry }: Entry) {
+  return { ...entry, revenue: euros(cents) };
+}
+
+function groupDays<Key>(days: readonly Day[], keyOf: (date: string) => Key) {
+  const groups = new Map<Key, Day[]>();
   for (const day of days) {
     const key = keyOf(day.date);
     const group = groups.get(key);
@@ -17,74 +38,66 @@ function groupDays<Key>(days: readonly FlownDay[], keyOf: (date: string) => Key)
   return (key: Key) => groups.get(key) ?? [];
 }
 
-const revenueOf = (parts: readonly Tally[]) => sumAmounts(parts.map(({ revenue }) => revenue));
+const total = (days: readonly Day[], measure: 'flights' | 'cents') =>
+  days.reduce((sum, day) => sum + day[measure], 0);
 
-function compare(parts: readonly Tally[], previousRevenue: Amount) {
-  const revenue = revenueOf(parts);
-  const before = new Big(previousRevenue);
+function compare(days: readonly Day[], previousDays: readonly Day[]) {
+  const [cents, before] = [total(days, 'cents'), total(previousDays, 'cents')];
   return {
-    flights: parts.reduce((sum, { flights }) => sum + flights, 0),
-    revenue,
-    previousRevenue,
-    change: before.eq(0) ? null : new Big(revenue).minus(before).div(before).toNumber(),
+    flights: total(days, 'flights'),
+    revenue: euros(cents),
+    previousRevenue: euros(before),
+    change: before === 0 ? null : (cents - before) / before,
   };
 }
 
-function weekdayAverages(days: readonly FlownDay[]): Statistics['weekdays'] {
+function weekdayAverages(days: readonly Day[]): Statistics['weekdays'] {
   const daysOn = groupDays(days, weekdayOf);
   return WEEKDAYS.map((weekday) => {
     const flown = daysOn(weekday);
-    const average = flown.length > 0 ? toAmount(new Big(revenueOf(flown)).div(flown.length)) : null;
+    const average = flown.length > 0 ? euros(total(flown, 'cents'), flown.length) : null;
     return { weekday, flownDays: flown.length, average };
   });
 }
 
-function topDay(days: readonly FlownDay[], measure: keyof Tally): FlownDay | null {
-  return days.reduce<FlownDay | null>(
-    (top, day) => (top && Number(top[measure]) > Number(day[measure]) ? top : day),
-    null,
-  );
+function topDay(days: readonly Day[], measure: 'flights' | 'cents'): FlownDay | null {
+  if (days.length === 0) return null;
+  return withRevenue(days.reduce((top, day) => (top[measure] > day[measure] ? top : day)));
 }
 
-function longestRun(days: readonly FlownDay[]): Statistics['longestRun'] {
+function longestRun(days: readonly Day[]): Statistics['longestRun'] {
   let run: Statistics['longestRun'] = { days: 0, from: null, to: null };
   let longest = run;
   for (const { date } of days) {
     const goesOn = run.to !== null && daysBetween(run.to, date) === 1;
-    run = goesOn ? { ...run, days: run.days + 1, to: date } : { days: 1, from: date, to: date };
+    run = { days: goesOn ? run.days + 1 : 1, from: goesOn ? run.from : date, to: date };
     if (run.days >= longest.days) longest = run;
   }
   return longest;
 }
 
-const mostFlightsFirst = <Entry extends Tally>(entries: readonly Entry[]) =>
-  [...entries].sort((a, b) => b.flights - a.flights || Number(b.revenue) - Number(a.revenue));
-
-interface Sums extends Pick<Statistics, 'sources' | 'pilots' | 'previousPeriod'> {
-  /** One entry for each date with a flight, in any order. */
-  days: readonly FlownDay[];
-  previousDays: readonly FlownDay[];
-}
+const mostFlightsFirst = <Entry extends InCents<Tally>>(entries: readonly Entry[]) =>
+  [...entries].sort((a, b) => b.flights - a.flights || b.cents - a.cents).map(withRevenue);
 
 /** Every figure of a period, from sums of its flights. Ties go to the latest date. */
 export function summarise(period: DateRange, sums: Sums): Statistics {
   const days = [...sums.days].sort((a, b) => (a.date < b.date ? -1 : 1));
   const daysIn = groupDays(days, monthOf);
   const daysAgainst = groupDays(sums.previousDays, counterpartMonths(period));
-  const months = monthsOf(period).map((month) => ({
-    month,
-    ...compare(daysIn(month), revenueOf(daysAgainst(month))),
-  }));
   return {
     ...period,
-    ...compare(months, sumAmounts(months.map((month) => month.previousRevenue))),
+    ...compare(days, sums.previousDays),
+    flights: total(days, 'flights') + sums.soloFlights,
     previousPeriod: sums.previousPeriod,
     flownDays: days.length,
-    months,
+    months: monthsOf(period).map((month) => ({
+      month,
+      ...compare(daysIn(month), daysAgainst(month)),
+    })),
     weekdays: weekdayAverages(days),
     sources: mostFlightsFirst(sums.sources),
     pilots: mostFlightsFirst(sums.pilots),
-    bestDay: topDay(days, 'revenue'),
+    bestDay: topDay(days, 'cents'),
     busiestDay: topDay(days, 'flights'),
     longestRun: longestRun(days),
   };

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { formatDate, type DateRange } from '../dates';
+import { formatDate, yearOf, type DateRange } from '../dates';
 import type { PeriodLength } from './periods';
 
 /** `+12.5%`, `−4%`, or a dash when there is nothing to compare with. */
@@ -10,10 +10,11 @@ export function formatChange(change: number | null): string {
   return `${sign}${percent}%`;
 }
 
-/** `Jul 2027`, `2027`. */
-export function periodName(length: PeriodLength, { from }: DateRange): string {
-  const year = from.slice(0, 4);
-  return length === 'month' ? `${formatDate(from, 'monthName')} ${year}` : year;
+/** `Jul 2027`, `2027`, `Aug 2026 – Jul 2027`. */
+export function periodName(length: PeriodLength, { from, to }: DateRange): string {
+  const monthName = (date: string) => `${formatDate(date, 'monthName')} ${yearOf(date)}`;
+  if (length === 'twelveMonths') return `${monthName(from)} – ${monthName(to)}`;
+  return length === 'month' ? monthName(from) : String(yearOf(from));
 }
 
 /** Monday is 1. */

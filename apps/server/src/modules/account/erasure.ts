@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, notExists, or } from 'drizzle-orm';
 import type { Db } from '../../adapters/database/connection';
 import { withSystemRights } from '../../adapters/database/rights';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { eraseEquipment } from '../equipment';
 import { flights } from '../flights';
 import { eraseInvoicesOf } from '../invoices';

@@ -4,7 +4,7 @@ import type { EquipmentItem } from '@tandem/core/api/equipment';
 import { shownName } from '@tandem/core/operators';
 import { withSystemRights } from '../../adapters/database/rights';
 import { anyOf, onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { memberships, operators } from '../operators';
 import { profiles } from '../profile';
 import { equipment, fleetHistory } from './tables';

@@ -10,7 +10,7 @@ import {
   isInspectedInFuture,
 } from '@tandem/core/equipment';
 import { updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertAdmin, assertMember, holdMembership } from '../operators';
 import { findCurrentItem, findEquipment } from './queries';
 import { equipment, fleetHistory } from './tables';

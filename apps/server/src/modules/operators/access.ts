@@ -3,7 +3,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { mayMakeEntry } from '@tandem/core/plan';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { profiles } from '../profile';
 import { memberships } from './tables';
 

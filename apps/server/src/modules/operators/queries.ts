@@ -3,7 +3,7 @@ import type { Operator } from '@tandem/core/api/operators';
 import { shownName } from '@tandem/core/operators';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { profiles } from '../profile';
 import { assertMember, isActive, subscribedAmong } from './access';
 import { memberships, operators } from './tables';

@@ -5,7 +5,7 @@ import { paidUntilAfter, type Purchase } from '@tandem/core/plan';
 import type { Database } from '../../adapters/database/connection';
 import { asSystem, withSystemRights } from '../../adapters/database/rights';
 import { onlyRow, updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { profiles, type StoredProfile } from '../profile';
 import { purchases } from './tables';
 

@@ -3,7 +3,7 @@ import type { Reservation, ReservationState } from '@tandem/core/api/reservation
 import { CANCELLED, isSameState, STATE_NEWS, UNASSIGNED } from '@tandem/core/reservations';
 import { holdsSlot, isClosed, shiftHours } from '@tandem/core/shifts';
 import { updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertMayRunOperator } from '../operators';
 import { lockShift, reservations } from '../shifts';
 import { lockReservation } from './writes';

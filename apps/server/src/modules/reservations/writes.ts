@@ -5,7 +5,7 @@ import { localDate } from '@tandem/core/dates';
 import { UNASSIGNED } from '@tandem/core/reservations';
 import { holdsSlot } from '@tandem/core/shifts';
 import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertMayRunOperator, operators } from '../operators';
 import { reservations, shifts } from '../shifts';
 

@@ -3,7 +3,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { UNASSIGNED } from '@tandem/core/reservations';
 import { cancellationMessage, isOver } from '@tandem/core/shifts';
 import { updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertAdmin } from '../operators';
 import { tellClaimants } from './messages';
 import { isComing, lockShift } from './queries';

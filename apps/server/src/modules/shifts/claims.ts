@@ -4,7 +4,7 @@ import type { Shift } from '@tandem/core/api/shifts';
 import { clashMessage, holdsPlace, isClosed, isOver } from '@tandem/core/shifts';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { holdMembership } from '../operators';
 import { findShifts, isComing, isHeldByCaller, lockShift } from './queries';
 import { shiftClaims, shifts } from './tables';

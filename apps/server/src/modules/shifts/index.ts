@@ -1,5 +1,5 @@
 export { reopenPlacesOf } from './claims';
 export { closeShiftsOf } from './cancelling';
 export { tellPilots, type Message } from './messages';
-export { listClaims, lockShift } from './queries';
+export { listClaims, listShifts, lockShift } from './queries';
 export { reservations, shifts } from './tables';

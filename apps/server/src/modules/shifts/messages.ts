@@ -1,7 +1,7 @@
 import type { PushMessage } from '@tandem/core/api/push';
 import type { Shift } from '@tandem/core/api/shifts';
 import { withSystemRights } from '../../adapters/database/rights';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { pushMessages } from './tables';
 
 export type Message = Pick<PushMessage, 'title' | 'body'> & { shiftId?: string };

@@ -5,7 +5,7 @@ import { holdsPlace } from '@tandem/core/shifts';
 import type { Db } from '../../adapters/database/connection';
 import { inIds, statement } from '../../adapters/database/prepared';
 import { withSystemRights } from '../../adapters/database/rights';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { profiles } from '../profile';
 import { reservations, shiftClaims } from './tables';
 

@@ -15,7 +15,7 @@ import {
   isOver,
 } from '@tandem/core/shifts';
 import { insertOnce, updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertMayRunOperator } from '../operators';
 import { lendSite, sites } from '../sites';
 import { tellClaimants } from './messages';

@@ -7,7 +7,7 @@ import { shiftStatus } from '@tandem/core/shifts';
 import { keyset } from '../../adapters/database/paging';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertMember, operators } from '../operators';
 import { sites } from '../sites';
 import { bookingsShown, peopleOn } from './people';

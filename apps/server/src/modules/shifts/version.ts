@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import { withSystemRights } from '../../adapters/database/rights';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { reservations, shiftClaims, shifts } from './tables';
 
 const digestOf = (table: SQLWrapper) => sql`coalesce(sum(hash_record_extended(${table}, 0)), 0)`;

@@ -3,20 +3,12 @@ import { ApiError } from '@tandem/core/api/errors';
 import type { Db } from '../../adapters/database/connection';
 import { statement } from '../../adapters/database/prepared';
 import { actAsCaller, describeCaller, withSystemRights } from '../../adapters/database/rights';
+import type { Caller } from '../../call';
 import { memberships } from '../operators';
-import { profiles, type StoredProfile } from '../profile';
+import { profiles } from '../profile';
 import { refusalOf } from './deleted';
 import { signIns } from './tables';
 import type { TokenClaims } from './tokens';
-
-export interface Caller {
-  id: string;
-  signInId: string;
-  profile: StoredProfile;
-  /** Operators of which the caller is an active member, in any role. */
-  memberOf: string[];
-  adminOf: string[];
-}
 
 const operatorIds = (condition = sql`true`) =>
   sql`array(select ${memberships.operatorId} from ${memberships}

@@ -1,7 +1,7 @@
 import { and, count, eq, gt, or, sql } from 'drizzle-orm';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { findCurrentItem } from '../equipment';
 import { flights } from '../flights';
 

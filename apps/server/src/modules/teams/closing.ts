@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { closingMessage } from '@tandem/core/operators';
 import { withSystemRights } from '../../adapters/database/rights';
 import { updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { eraseFleet } from '../equipment';
 import { memberships, operators } from '../operators';
 import { closeShiftsOf } from '../shifts';

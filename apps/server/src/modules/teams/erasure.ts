@@ -3,7 +3,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { CLOSED_OPERATOR } from '@tandem/core/operators';
 import type { Db } from '../../adapters/database/connection';
 import { withSystemRights } from '../../adapters/database/rights';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { memberships, operators } from '../operators';
 import { shifts } from '../shifts';
 import { invitationMails } from './tables';

@@ -1,1 +1,2 @@
 export { forgetClosedOperators, leaveEveryOperator } from './erasure';
+export { listMembers } from './queries';

@@ -6,7 +6,7 @@ import { ROLE_PHRASES, shownName } from '@tandem/core/operators';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow, updateById } from '../../adapters/database/rows';
 import type { Mail } from '../../adapters/mail';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertMayRunOperator, memberships } from '../operators';
 import { profiles } from '../profile';
 import { endMemberships } from './members';

@@ -3,7 +3,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import type { Role } from '@tandem/core/api/operators';
 import { removalMessage } from '@tandem/core/operators';
 import { onlyRow, updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { withdrawFromFleet } from '../equipment';
 import { assertMember, isActive, memberships, type Membership } from '../operators';
 import { reopenPlacesOf, tellPilots, type Message } from '../shifts';

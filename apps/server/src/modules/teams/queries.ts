@@ -1,6 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Invitation, Member } from '@tandem/core/api/operators';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { isActive, listMemberships, memberNames, memberships } from '../operators';
 
 export async function listInvitations(call: Call): Promise<Invitation[]> {

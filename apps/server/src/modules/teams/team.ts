@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import { withSystemRights } from '../../adapters/database/rights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertAdmin, memberships, operators, type Membership } from '../operators';
 
 /** An operator's memberships, which no other transaction can change while they are held. */
