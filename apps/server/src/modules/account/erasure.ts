@@ -35,6 +35,7 @@ async function eraseFlights(db: Db, pilotId: string): Promise<void> {
       passengerPhone: null,
       notes: '',
       reviewAskedAt: null,
+      importKey: null,
     })
     .where(own);
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { reservationsApi } from '@tandem/core/api/reservations';
 import { shiftsApi } from '@tandem/core/api/shifts';
+import { DAY_MS } from '@tandem/core/dates';
 import { daysAhead, seedCompany } from '../../testing/operators';
 import { seedOperator } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
@@ -43,18 +44,79 @@ test('a reservation goes only on a running shift of its operator and day', async
   });
 });
 
-test('an edit keeps the shift, unless it moves the reservation to another day', async () => {
+test('an edit changes only what is sent, and keeps the shift while the slot lies in it', async () => {
   const { addReservation, act, assign, shift } = await seedDesk();
-  const booking = await assign(await addReservation(), shift);
+  const booking = await assign(await addReservation({ note: 'Two children' }), shift);
 
   expect(await act('update', booking, { date: booking.date, groupSize: 4 })).toEqual({
     ...booking,
     groupSize: 4,
   });
-  expect(await act('update', booking, { date: daysAhead(server, 2) })).toMatchObject({
-    status: 'confirmed',
-    shiftId: null,
+  expect(await act('update', booking, { name: 'Novak', slot: '12:59' })).toEqual({
+    ...booking,
+    groupSize: 4,
+    name: 'Novak',
+    slot: '12:59',
   });
+  for (const move of [{ slot: '13:00' }, { date: daysAhead(server, 2) }]) {
+    const moved = await act('update', await assign(await addReservation(), shift), move);
+    expect(moved).toMatchObject({ status: 'confirmed', shiftId: null });
+  }
+});
+
+test("a slot outside the shift's hours is refused, with the cause", async () => {
+  const { addReservation, addShift, assign } = await seedDesk();
+  const afternoon = await addShift({ startTime: '14:00', endTime: '17:00' });
+  await expect(assign(await addReservation(), afternoon)).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringContaining('The 10:00 slot is outside this shift, 14:00–17:00'),
+  });
+  expect((await assign(await addReservation({ slot: '14:00' }), afternoon)).status).toBe(
+    'assigned',
+  );
+});
+
+test('a step from a stale screen is refused, and the same step sent again is not', async () => {
+  const { addReservation, addShift, act, assign, shift } = await seedDesk();
+  const seen = await addReservation();
+  await act('cancel', seen, { seen });
+  await act('cancel', seen, { seen });
+  await expect(act('confirm', seen, { seen })).rejects.toMatchObject({
+    status: 409,
+    message: 'This reservation is cancelled',
+  });
+
+  const confirmed = await act('confirm', seen, { seen: await act('get', seen) });
+  const assigned = await act('assign', seen, { seen: confirmed, shiftId: shift.id });
+  await act('assign', seen, { seen: confirmed, shiftId: shift.id });
+  await expect(act('cancel', seen, { seen: confirmed })).rejects.toMatchObject({ status: 409 });
+
+  const moved = await assign(seen, await addShift());
+  await expect(act('unassign', seen, { seen: assigned })).rejects.toMatchObject({ status: 409 });
+  expect(await act('unassign', seen, { seen: moved })).toEqual(confirmed);
+});
+
+test('a day that is over is refused, though an old reservation can still be corrected', async () => {
+  const { addReservation, act } = await seedDesk();
+  const refused = { fields: { date: 'That day is over. Check the date and the year' } };
+  const booking = await addReservation({ date: daysAhead(server, 0) });
+  await expect(addReservation({ date: daysAhead(server, -365) })).rejects.toMatchObject(refused);
+  await expect(act('update', booking, { date: daysAhead(server, -1) })).rejects.toMatchObject(
+    refused,
+  );
+
+  server.clock.advance(2 * DAY_MS);
+  expect((await act('update', booking, { date: booking.date, groupSize: 2 })).groupSize).toBe(2);
+});
+
+test('the list can keep to those still to confirm or assign', async () => {
+  const { id, admin, addReservation, act, assign, shift } = await seedDesk();
+  const fresh = await addReservation({ slot: '09:00' });
+  const confirmed = await act('confirm', await addReservation());
+  await assign(await addReservation(), shift);
+  await act('cancel', await addReservation());
+  const query = { operatorId: id, unsettled: 'true' };
+  expect((await admin.call(reservationsApi.list, { query })).items).toEqual([fresh, confirmed]);
 });
 
 test('cancelling a shift returns its reservations to confirmed, in a race too', async () => {
@@ -77,12 +139,12 @@ test('cancelling a shift returns its reservations to confirmed, in a race too', 
 
 test('the list pages by day and slot from a date, and of a create sent twice the last wins', async () => {
   const { id, admin, addReservation } = await seedDesk();
-  await addReservation({ date: daysAhead(server, -1) });
+  await addReservation({ date: daysAhead(server, 0) });
   const last = await addReservation({ date: daysAhead(server, 2), slot: '08:00' });
   const second = await addReservation({ slot: '15:30' });
   const firstTry = await addReservation({ slot: '19:00' });
   const first = await addReservation({ id: firstTry.id, slot: '09:00' });
-  const query = { operatorId: id, from: daysAhead(server, 0), limit: 2 };
+  const query = { operatorId: id, from: daysAhead(server, 1), limit: 2 };
 
   const page = await admin.call(reservationsApi.list, { query });
   expect(page.items).toEqual([first, second]);

@@ -103,18 +103,18 @@ test("a shift cannot be posted at a member's private site", async () => {
 test('the next shift is the soonest one that the pilot holds and that still runs', async () => {
   const { admin, pilots, addShift } = await seedCompany(server, ['Ana']);
   const [pilot] = pilots;
-  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: null, previous: null });
+  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: null, later: [], previous: null });
   await claim(admin, await addShift());
   const cancelled = await claim(pilot, await addShift());
   await admin.call(shiftsApi.cancel, { params: { id: cancelled.id } });
   const later = await claim(pilot, await addShift({ date: daysAhead(server, 4) }));
   const next = await claim(pilot, await addShift({ date: daysAhead(server, 2) }));
 
-  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: next, previous: null });
+  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: next, later: [later], previous: null });
   server.clock.set(next.endsAt);
-  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: later, previous: next });
+  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: later, later: [], previous: next });
   server.clock.advance(DAY_MS);
-  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: later, previous: null });
+  expect(await pilot.call(shiftsApi.next)).toEqual({ shift: later, later: [], previous: null });
 });
 
 test('the roster names each pilot once a day, and leaves out cancelled shifts', async () => {

@@ -1,5 +1,5 @@
 export { admit } from './admit';
-export { identifyCaller, type Caller } from './caller';
+export { identifyCaller } from './caller';
 export { rememberDeletion } from './deleted';
 export { oneTimeLinks } from './links';
 export { signInLinks } from './tables';

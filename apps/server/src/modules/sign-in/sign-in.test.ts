@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { decodeJwt } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { ApiError } from '@tandem/core/api/errors';
 import { flightsApi } from '@tandem/core/api/flights';
 import { profileApi } from '@tandem/core/api/profile';
 import { signInApi } from '@tandem/core/api/sign-in';
@@ -92,6 +93,18 @@ describe('the link and the code', () => {
     await expect(askForMail(email)).rejects.toMatchObject({ status: 429 });
     server.clock.advance(15 * MINUTE_MS);
     expect((await askForMail(email)).email).toBe(email);
+  });
+
+  test('a mail that could not be sent does not count', async () => {
+    const email = newAddress();
+    const send = vi
+      .spyOn(server.services.mailer, 'send')
+      .mockRejectedValue(new ApiError('mailFailed'));
+    for (let tries = 0; tries < 6; tries++) {
+      await expect(askForMail(email)).rejects.toMatchObject({ code: 'mailFailed' });
+    }
+    send.mockRestore();
+    expect(await verify({ email, code: (await askForMail(email)).code })).toHaveProperty('jwt');
   });
 
   test('a caller behind the proxy gets 100 mails in 15 minutes', async () => {

@@ -1,8 +1,13 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { equipmentApi } from '@tandem/core/api/equipment';
+import { flightsApi, PASSENGER_SOURCES } from '@tandem/core/api/flights';
 import { statisticsApi } from '@tandem/core/api/statistics';
-import { DAY_MS } from '@tandem/core/dates';
-import { addFlight, addSite, seedOperator } from '../../testing/samples';
+import { addDays, DAY_MS } from '@tandem/core/dates';
+import { sumAmounts, toAmount } from '@tandem/core/money';
+import { addEquipment } from '../../testing/equipment';
+import { addFlight, addSite, flightEntry, seedOperator } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
 import { flights } from '../flights';
 
@@ -89,6 +94,103 @@ test('a running month is compared with the same days of the last, only when aske
     previousPeriod: { from: '2027-06-01', to: '2027-06-15' },
     change: 0,
     months: [{ change: 0 }],
+  });
+});
+
+test('a solo flight counts as a flight alone, and an unknown price or origin as nothing', async () => {
+  const pilot = await pilotWith([{ on: '2027-07-05' }, { on: '2027-07-06' }, { on: '2027-07-07' }]);
+  const change = (localDate, fields) =>
+    server.seed((db) =>
+      db
+        .update(flights)
+        .set(fields)
+        .where(and(eq(flights.pilotId, pilot.id), eq(flights.localDate, localDate))),
+    );
+  await change('2027-07-06', { kind: 'solo', price: null, passengerSource: null });
+  await change('2027-07-07', { price: null, passengerSource: null });
+  expect(await statisticsOf(pilot)).toMatchObject({
+    flights: 3,
+    revenue: '100.00',
+    flownDays: 2,
+    longestRun: { days: 1 },
+    sources: [{ source: 'walkIn', flights: 1, revenue: '100.00' }],
+  });
+});
+
+test('the figures of any period equal those of the flights, after any writes at once', async () => {
+  const [admin, pilot] = [await server.signIn(), await server.signIn()];
+  const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot] });
+  const { id: siteId } = await addSite(admin, { operatorId });
+  const day = fc.nat(100).map((offset) => addDays('2027-05-20', offset));
+  const money = fc.nat(30_000).map((cents) => toAmount(cents / 100));
+  const fields = fc.record({
+    startAt: day.map((date) => `${date}T10:00:00Z`),
+    price: money,
+    passengerSource: fc.constantFrom(...PASSENGER_SOURCES),
+    operatorId: fc.constantFrom(operatorId, null),
+    pilotFee: fc.option(money),
+  });
+  const drawn = fc.sample(fields, { seed: 17, numRuns: 140 });
+
+  await Promise.all(
+    [admin, pilot].map(async (who) => {
+      const entries = drawn.splice(0, 50).map((each) => flightEntry(siteId, each));
+      const edits = drawn.splice(0, 20);
+      await who.call(flightsApi.createBatch, { body: { flights: entries } });
+      await Promise.all([
+        ...edits.map((body, at) => who.call(flightsApi.update, { params: entries[at], body })),
+        ...entries.slice(40).map((params) => who.call(flightsApi.remove, { params })),
+      ]);
+    }),
+  );
+
+  const stored = await server.seed((db) =>
+    db.select().from(flights).where(eq(flights.siteId, siteId)),
+  );
+  const scopes = [
+    {
+      rows: stored.filter((row) => row.pilotId === admin.id),
+      worth: (row) => row.pilotFee ?? row.price,
+    },
+    { operatorId, rows: stored.filter((row) => row.operatorId), worth: (row) => row.price },
+  ];
+  for (const ends of fc.sample(fc.tuple(day, day), { seed: 3, numRuns: 12 })) {
+    const [from, to] = ends.sort();
+    for (const { rows, worth, ...scope } of scopes) {
+      const tally = (keep = (_row) => true) => {
+        const kept = rows.filter(
+          (row) => row.localDate >= from && row.localDate <= to && keep(row),
+        );
+        return { flights: kept.length, revenue: sumAmounts(kept.map(worth)) };
+      };
+      const figures = await statisticsOf(admin, { from, to, ...scope });
+      expect(figures).toMatchObject(tally());
+      const flown = (entries) => entries.filter((entry) => entry.flights > 0);
+      const sources = PASSENGER_SOURCES.map((source) => ({
+        source,
+        ...tally((row) => row.passengerSource === source),
+      }));
+      expect(new Set(figures.sources)).toEqual(new Set(flown(sources)));
+      const pilots = (scope.operatorId ? [admin, pilot] : []).map(({ id }) => ({
+        pilotId: id,
+        name: 'Ana Kovač',
+        ...tally((row) => row.pilotId === id),
+      }));
+      expect(new Set(figures.pilots)).toEqual(new Set(flown(pilots)));
+    }
+  }
+});
+
+test("an item's wear counts every pilot's flights after the day of its inspection", async () => {
+  server.clock.set('2027-07-20T10:00:00Z');
+  const [admin, pilot] = [await server.signIn(), await server.signIn()];
+  const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot] });
+  const wing = await addEquipment(admin, { operatorId, lastInspection: '2027-07-10' });
+  await fly(admin, [{ on: '2027-07-10', wingId: wing.id }, { wingId: wing.id }, {}]);
+  await fly(pilot, [{ wingId: wing.id, durationMin: 45 }]);
+  expect(await pilot.call(equipmentApi.usage, { params: wing })).toEqual({
+    flights: 2,
+    minutes: 65,
   });
 });
 
