@@ -5,7 +5,7 @@ import { byId, endpoint, pageOf } from './endpoint';
 
 export const latitude = z.number().min(-90, 'From -90 to 90').max(90, 'From -90 to 90');
 export const longitude = z.number().min(-180, 'From -180 to 180').max(180, 'From -180 to 180');
-export const altitude = wholeNumber(-500, 9000);
+export const altitude = wholeNumber(-500, 9000, /\s*m$/i);
 
 export const siteFields = z.object({
   name: requiredText(120, 'Enter the name of the site'),

@@ -30,6 +30,8 @@ test.each([
   'https://www.openstreetmap.org/#map=15/46.1806/13.7794',
   'https://www.openstreetmap.org/?mlat=46.1806&mlon=13.7794#map=9/46.5/13.1',
   'geo:46.1806,13.7794?z=12',
+  'geo:0,0?q=46.1806,13.7794(Kobala)',
+  '\u202d46.1806,\u00a013.7794\u202c',
 ])('reads %s', (pasted) => {
   expect(readCoordinates(pasted)).toEqual(near(46.1806, 13.7794));
 });
@@ -47,12 +49,18 @@ test.each([
   '-46.1N 13.7E',
   '1, 2, 3',
   'https://maps.app.goo.gl/AbC123',
+  'geo:0,0?q=Kobala',
+  'https://www.google.com/maps/dir/Tolmin/Kobala/@46.19,13.75,14z',
+  'https://www.google.com/maps/search/paragliding/@46.19,13.75,11z',
+  'https://www.openstreetmap.org/directions?from=Tolmin&to=Kobala#map=14/46.19/13.75',
 ])('refuses %j', (pasted) => {
   expect(readCoordinates(pasted)).toBeUndefined();
 });
 
 const degrees = (limit) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((n) => n / 1e6);
-const places = fc.record({ lat: degrees(90), lon: degrees(180) });
+const places = fc
+  .record({ lat: degrees(90), lon: degrees(180) })
+  .filter(({ lat, lon }) => lat || lon);
 const holds = (property) => fc.assert(fc.property(places, property), { seed: 4, numRuns: 300 });
 
 function sexagesimal(value, letters) {

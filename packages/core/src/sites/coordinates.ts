@@ -1,3 +1,5 @@
+import { visibleText } from '../fields';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -5,16 +7,22 @@ export interface Coordinates {
 
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 
-/** Latitude then longitude as map links hold them. A dropped pin comes before the map's centre. */
-const IN_LINKS = [
+/** Latitude then longitude as map links hold them. */
+const PINS = [
   `!3d${DECIMAL}!4d${DECIMAL}`,
   `[?&]mlat=${DECIMAL}&mlon=${DECIMAL}`,
   `[?&](?:q|query|ll|coordinate|destination|daddr)=(?:loc:)?${DECIMAL},[+ ]*${DECIMAL}`,
   `/(?:place|search)/${DECIMAL},[+ ]*${DECIMAL}`,
   `[?&]lat=${DECIMAL}&(?:lon|lng)=${DECIMAL}`,
-  `(?:@|^geo:)${DECIMAL},${DECIMAL}`,
-  String.raw`#map=[\d.]+/${DECIMAL}/${DECIMAL}`,
+  `^geo:${DECIMAL},${DECIMAL}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
+
+const MAP_CENTRES = [`@${DECIMAL},${DECIMAL}`, String.raw`#map=[\d.]+/${DECIMAL}/${DECIMAL}`].map(
+  (pattern) => new RegExp(pattern),
+);
+
+/** The middle of a route or of a list of results is no place that anyone chose. */
+const ROUTE_OR_SEARCH = /\/(dir|directions|search)[/?]/i;
 
 /** One angle: degrees, then perhaps minutes and seconds, with a sign or a compass letter. */
 const ANGLE = new RegExp(
@@ -79,8 +87,11 @@ function readPair(text: string): Coordinates | undefined {
 
 function readLink(link: string): Coordinates | undefined {
   const plain = link.replace(/%2C/gi, ',').replace(/%20/g, ' ');
-  const [, lat, lon] = IN_LINKS.map((pattern) => pattern.exec(plain)).find(Boolean) ?? [];
-  return lat && lon ? onEarth({ lat: Number(lat), lon: Number(lon) }) : undefined;
+  const patterns = ROUTE_OR_SEARCH.test(plain) ? PINS : [...PINS, ...MAP_CENTRES];
+  const [, lat = 0, lon = 0] = patterns.map((pattern) => pattern.exec(plain)).find(Boolean) ?? [];
+  const place = { lat: Number(lat), lon: Number(lon) };
+  // A link says 0,0 when it has only a name to search for.
+  return place.lat === 0 && place.lon === 0 ? undefined : onEarth(place);
 }
 
 export function isLink(text: string): boolean {
@@ -89,7 +100,7 @@ export function isLink(text: string): boolean {
 
 /** Coordinates as people paste them: decimal, with decimal commas, in degrees and minutes, or a link. */
 export function readCoordinates(pasted: string): Coordinates | undefined {
-  const text = pasted.trim();
+  const text = visibleText(pasted);
   if (isLink(text)) return readLink(text);
   return readPair(
     text

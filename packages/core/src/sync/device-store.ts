@@ -109,7 +109,8 @@ export function createDeviceStore(ports: SyncPorts, onChange: (onDevice: OnDevic
         const queued = { ...write, id: newId(), position, queuedAt: madeAt ?? now.toISOString() };
         const writes = afterAdding(current.writes, queued, current.mirror);
         await storedWrite(queued.id).write(writes.at(-1) ?? queued);
-        await storeChanges(current.writes, writes);
+        // It is saved now, whatever becomes of the writes that it mends or replaces.
+        await Promise.allSettled([storeChanges(current.writes, writes)]);
         return { writes };
       }),
 

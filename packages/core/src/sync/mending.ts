@@ -1,7 +1,24 @@
 import { dequal } from 'dequal';
-import { SIDES } from '../api/documents';
+import { SIDES, type DocumentChanges, type Side } from '../api/documents';
 import { isCreation, isEdit, type Edit } from './kinds';
 import { subjectsOf, type QueuedWrite } from './writes';
+
+interface Scans {
+  files: Partial<Record<Side, string>>;
+  fields: Pick<DocumentChanges, 'removeScans' | 'unread'>;
+}
+
+/** Each side of a document goes as the last save that touched it says. */
+function scansOfBoth(earlier: Scans, later: Scans) {
+  const last = (side: Side) =>
+    later.files[side] || later.fields.removeScans?.includes(side) ? later : earlier;
+  const photographed = SIDES.filter((side) => last(side).files[side]);
+  return {
+    files: Object.fromEntries(photographed.map((side) => [side, last(side).files[side]])),
+    removeScans: SIDES.filter((side) => last(side).fields.removeScans?.includes(side)),
+    unread: SIDES.filter((side) => last(side).fields.unread?.includes(side)),
+  };
+}
 
 /** The write as it would have been, had the pilot made this edit first. */
 function withEdit(write: QueuedWrite, edit: Edit): QueuedWrite {
@@ -13,11 +30,10 @@ function withEdit(write: QueuedWrite, edit: Edit): QueuedWrite {
     return { ...write, entries };
   }
   if (!('fields' in write) || !(isCreation(write) || isEdit(write))) return write;
-  const edited = { ...write, fields: { ...write.fields, ...edit.fields } } as QueuedWrite;
-  if (!('files' in edited) || edit.kind !== 'editDocument') return edited;
-  const files = { ...edited.files, ...edit.files };
-  const kept = SIDES.filter((side) => files[side] && !edit.fields.removeScans?.includes(side));
-  return { ...edited, files: Object.fromEntries(kept.map((side) => [side, files[side]])) };
+  const both = 'files' in write && 'files' in edit;
+  const { files, ...sides } = both ? scansOfBoth(write, edit) : { files: undefined };
+  const fields = { ...write.fields, ...edit.fields, ...sides };
+  return { ...write, fields, ...(files && { files }) } as QueuedWrite;
 }
 
 /**

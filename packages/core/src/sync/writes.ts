@@ -60,7 +60,11 @@ export function subjectsOf(write: Write): string[] {
   return write.kind === 'logFlights' ? write.entries.map(({ id }) => id) : [write.subjectId];
 }
 
-export const isDocumentSave = (write: Write) => 'files' in write;
+export function isDocumentSave<Given extends Write>(
+  write: Given,
+): write is Given & WithFiles & About<object> {
+  return 'files' in write;
+}
 
 export function fileNamesOf(write: Write): string[] {
   return isDocumentSave(write) ? Object.values(write.files).filter(Boolean) : [];

@@ -1,5 +1,4 @@
 import { type Contact, contactFields } from '@tandem/core/api/contacts';
-import { changedFields } from '@tandem/core/sync';
 import { ArchiveButton, useQueuedForm } from '@/modules/sync';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { AddressFields, BLANK_ADDRESS } from '@/theme/fields/AddressFields';
@@ -20,9 +19,9 @@ export function ContactSheet({ contact, ...sheet }: AddingProps & { contact?: Co
       address: contact?.address ?? BLANK_ADDRESS,
       vatId: contact?.vatId ?? '',
     },
-    writeOf: (subjectId, fields) =>
+    writeOf: (subjectId, fields, changes) =>
       contact
-        ? { kind: 'editContact', subjectId, fields: changedFields(contact, fields) }
+        ? { kind: 'editContact', subjectId, fields: changes }
         : { kind: 'addContact', subjectId, fields },
   });
   const { control } = form;

@@ -4,7 +4,13 @@ import { formatEuros } from '@tandem/core/money';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useState } from 'react';
 import { withPlan } from '@/data/plan';
-import { archivedLast, archivePill, refreshLogbook, useLogbookQuery } from '@/modules/sync';
+import {
+  archivedLast,
+  archivePill,
+  OutboxNotice,
+  refreshLogbook,
+  useLogbookQuery,
+} from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { Empty } from '@/theme/feedback/Empty';
 import { ItemCard } from '@/theme/content/ItemCard';
@@ -17,20 +23,23 @@ function detailOf({ usualFee, address }: Contact) {
 }
 
 export function ContactsScreen() {
-  const [editing, setEditing] = useState<{ contact?: Contact } | null>(null);
+  const [editing, setEditing] = useState<{ id?: string } | null>(null);
+  const query = useLogbookQuery('contacts');
+  const edited = query.data?.contacts.find(({ id }) => id === editing?.id);
   return (
     <Screen
-      title="Private operators"
+      title="Operators I bill"
       onRefresh={refreshLogbook}
       actions={<Button label="Add an operator" onPress={withPlan(() => setEditing({}))} />}
     >
+      <OutboxNotice about="contacts" />
       <Loaded
-        query={useLogbookQuery()}
+        query={query}
         isEmpty={({ contacts }) => !contacts.some(({ isPrivate }) => isPrivate)}
         empty={
           <Empty
             icon={BuildingsIcon}
-            title="No private operators"
+            title="No operators yet"
             message="Add an operator that does not use this app, to tag, filter and bill your flights for it."
           />
         }
@@ -43,12 +52,12 @@ export function ContactsScreen() {
               title={contact.name}
               detail={detailOf(contact)}
               pill={archivePill(contact, logbook)}
-              onPress={() => setEditing({ contact })}
+              onPress={() => setEditing({ id: contact.id })}
             />
           ))
         }
       </Loaded>
-      {editing && <ContactSheet {...editing} onClose={() => setEditing(null)} />}
+      {editing && <ContactSheet contact={edited} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

@@ -7,7 +7,13 @@ import { useState } from 'react';
 import { useProfile } from '@/data/account';
 import { withPlan } from '@/data/plan';
 import { isAdminOf, useOperators } from '@/modules/operators';
-import { archivedLast, archivePill, refreshLogbook, useLogbookQuery } from '@/modules/sync';
+import {
+  archivedLast,
+  archivePill,
+  OutboxNotice,
+  refreshLogbook,
+  useLogbookQuery,
+} from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { Empty } from '@/theme/feedback/Empty';
 import { ItemCard } from '@/theme/content/ItemCard';
@@ -21,7 +27,8 @@ import { SiteSheet } from './SiteSheet';
 function detailOf({ altitudeM, lat, timezone, operatorId }: Site, { names }: Logbook) {
   const place = joined(
     altitudeM !== null && `${altitudeM} m`,
-    lat === null ? 'No coordinates' : timezone,
+    timezone,
+    lat === null && 'no coordinates',
   );
   return operatorId ? `${place}\nShared with ${names.get(operatorId) ?? 'an operator'}` : place;
 }
@@ -41,7 +48,9 @@ function SharedSiteSheet({ site, onClose }: { site: Site; onClose: () => void })
 }
 
 export function SitesScreen() {
-  const [open, setOpen] = useState<{ site?: Site } | null>(null);
+  const [open, setOpen] = useState<{ id?: string } | null>(null);
+  const query = useLogbookQuery('sites');
+  const opened = query.data?.sites.find(({ id }) => id === open?.id);
   const close = () => setOpen(null);
   const adminOf = useOperators().filter(isAdminOf);
   const pilotId = useProfile().id;
@@ -53,8 +62,9 @@ export function SitesScreen() {
       onRefresh={refreshLogbook}
       actions={<Button label="Add a site" onPress={withPlan(() => setOpen({}))} />}
     >
+      <OutboxNotice about="sites" />
       <Loaded
-        query={useLogbookQuery()}
+        query={query}
         isEmpty={({ sites }) => sites.length === 0}
         empty={
           <Empty
@@ -72,15 +82,15 @@ export function SitesScreen() {
               title={site.name}
               detail={detailOf(site, logbook)}
               pill={archivePill(site, logbook)}
-              onPress={() => setOpen({ site })}
+              onPress={() => setOpen({ id: site.id })}
             />
           ))
         }
       </Loaded>
-      {open?.site && !mayEdit(open.site) ? (
-        <SharedSiteSheet site={open.site} onClose={close} />
+      {opened && !mayEdit(opened) ? (
+        <SharedSiteSheet site={opened} onClose={close} />
       ) : (
-        open && <SiteSheet {...open} onClose={close} />
+        open && <SiteSheet site={opened} onClose={close} />
       )}
     </Screen>
   );

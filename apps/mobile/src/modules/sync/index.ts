@@ -10,7 +10,6 @@ export {
   queueWrite,
   refreshLogbook,
   syncNow,
-  unsentOf,
   useLogbook,
   usePendingCount,
   useSyncState,

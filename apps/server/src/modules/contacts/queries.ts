@@ -1,7 +1,7 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import { statement } from '../../adapters/database/prepared';
 import { anyOf } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { memberships, operators } from '../operators';
 
 const findOperators = statement((db) => {

@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import { contactsApi, type ContactChanges } from '@tandem/core/api/contacts';
 import { insertOnce, onlyRow, wholeList } from '../../adapters/database/rows';
-import type { Api, Call } from '../../http/api';
+import type { Call } from '../../call';
+import type { Api } from '../../http/api';
 import { operators } from '../operators';
 import { findContacts } from './queries';
 

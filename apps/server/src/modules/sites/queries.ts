@@ -1,6 +1,6 @@
 import { eq, inArray, or } from 'drizzle-orm';
 import { anyOf } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { memberships } from '../operators';
 import { siteLoans, sites } from './tables';
 
