@@ -1,5 +1,5 @@
 import { formatDate } from '../dates';
-import { documentName } from '../documents';
+import { documentName } from '../documents/series';
 import { isDeletion, topicOf } from './kinds';
 import type { Confirmed, Mirror, Topic } from './mirror';
 import { subjectsOf, type QueuedWrite } from './writes';

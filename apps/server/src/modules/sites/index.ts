@@ -1,2 +1,2 @@
 export { lendSite, listSites } from './queries';
-export { sites } from './tables';
+export { siteLoans, sites } from './tables';

@@ -1,6 +1,7 @@
 import { documentsApi, SIDES, type PilotDocument, type Side } from '../../api/documents';
 import { ApiError } from '../../api/errors';
-import { imageRefOf, withSave } from '../../documents';
+import { withSave } from '../../documents/saves';
+import { imageRefOf } from '../../documents/scans';
 import type { Confirmed } from '../mirror';
 import type { LocalFile } from '../ports';
 import type { QueuedWrite } from '../writes';
