@@ -2,7 +2,7 @@ import type { PilotDocument } from '../api/documents';
 import type { EquipmentItem } from '../api/equipment';
 import { addDays, instantAt, type Instant, type IsoDate } from '../dates';
 import { currentDocuments, documentName } from '../documents/series';
-import { equipmentName } from '../equipment/names';
+import { equipmentName, fleetMarks } from '../equipment/names';
 import { ALERT_DAYS, compareDue, type SubjectType } from './urgency';
 
 export const ALERT_HOUR = 9;
@@ -13,6 +13,8 @@ export interface AlertSubject {
   type: SubjectType;
   id: string;
   name: string;
+  /** Which one it is, where the name does not say. */
+  marks?: string;
   dueOn: IsoDate;
 }
 
@@ -47,6 +49,7 @@ export function alertSubjects({ documents = [], equipment = [] }: Belongings): A
       type: 'equipment' as const,
       id: item.id,
       name: equipmentName(item),
+      marks: fleetMarks(item),
       dueOn: item.nextInspection,
     }));
   return [...expiring, ...inspected]

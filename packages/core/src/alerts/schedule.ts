@@ -1,4 +1,5 @@
 import { formatDate, type Instant } from '../dates';
+import { joined } from '../fields';
 import { deriveAlerts, type Alert, type AlertSubject, type LocalTime } from './alerts';
 import { describeDue } from './urgency';
 
@@ -30,11 +31,13 @@ function announce(alerts: [Alert, ...Alert[]]): PlannedNotification {
   const timing = { id: `alerts-${firesAt}`, firesAt };
   if (alerts.length === 1) {
     const lead = subject.type === 'document' ? 'Valid until' : 'Due on';
-    const body = `${lead} ${formatDate(subject.dueOn, 'full')}`;
+    const body = joined(`${lead} ${formatDate(subject.dueOn, 'full')}`, subject.marks);
     return { ...timing, title: headline(first), body, path: subjectPath(subject) };
   }
 
-  const lines = alerts.slice(0, MAX_LINES).map(headline);
+  const lines = alerts
+    .slice(0, MAX_LINES)
+    .map((alert) => joined(headline(alert), alert.subject.marks));
   if (alerts.length > MAX_LINES) lines.push(`and ${alerts.length - MAX_LINES} more`);
   const ofOneType = alerts.every((alert) => alert.subject.type === subject.type);
   return {

@@ -1,5 +1,5 @@
 import type { EquipmentItem } from '../api/equipment';
-import type { IsoDate } from '../dates';
+import { addMonths, daysBetween, type IsoDate } from '../dates';
 
 type Inspections = Partial<Pick<EquipmentItem, 'lastInspection' | 'nextInspection'>>;
 
@@ -13,6 +13,19 @@ export const INSPECTED_IN_FUTURE = 'Choose today or an earlier date';
 
 export function isInspectedInFuture({ lastInspection }: Inspections, today: IsoDate): boolean {
   return (lastInspection ?? today) > today;
+}
+
+const USUAL_INTERVAL_MONTHS = 12;
+const AVERAGE_MONTH_DAYS = 365.25 / 12;
+
+/** After as many months as last time, or else a year. */
+export function suggestedInspection(
+  { lastInspection, nextInspection }: Inspections,
+  today: IsoDate,
+) {
+  const lastInterval =
+    lastInspection && nextInspection ? daysBetween(lastInspection, nextInspection) : 0;
+  return addMonths(today, Math.round(lastInterval / AVERAGE_MONTH_DAYS) || USUAL_INTERVAL_MONTHS);
 }
 
 /** A flight records its wing and harness, and no other gear. */

@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from '../dates';
+import { DAY_MS, type Instant, type IsoDate, localDate } from '../dates';
 
 export const PLAN_STATES = ['trial', 'active', 'readOnly'] as const;
 export type PlanState = (typeof PLAN_STATES)[number];
@@ -18,6 +18,11 @@ export function trialEnd(firstSignIn: Date): Instant {
 export function planState({ trialEndsAt, paidUntil }: PlanDates, now: Date): PlanState {
   if (paidUntil !== null && now < new Date(paidUntil)) return 'active';
   return now < new Date(trialEndsAt) ? 'trial' : 'readOnly';
+}
+
+/** A plan that ends at midnight lasts through the day before. */
+export function lastDayOfPlan(paidUntil: Instant, timezone: string): IsoDate {
+  return localDate(new Date(Date.parse(paidUntil) - 1), timezone);
 }
 
 /** A started day counts as a day. */

@@ -1,15 +1,18 @@
 import { expect, test } from 'vitest';
 import { notificationSchedule } from '../alerts';
 import { loggedFlight } from '../flights';
-import { diallable, flightsToAsk, reviewMessage, reviewReminder } from '.';
+import { isUnasked, recentPassengers, reviewMessage, reviewReminder } from '.';
 
 const reviewUrl = 'https://g.page/r/ana';
 
 const flight = (startAt, fields = {}, siteTimezone = 'Europe/Ljubljana') =>
   loggedFlight({ startAt, passengerPhone: '+386 41 123 456', ...fields }, { siteTimezone });
-const threeFlights = ['08', '10', '12'].map((hour) => flight(`2027-07-15T${hour}:00:00Z`));
+const threeFlights = ['08', '10', '12'].map((hour) =>
+  flight(`2027-07-15T${hour}:00:00Z`, { passengerPhone: `+386 41 123 4${hour}` }),
+);
 const asked = (each) => ({ ...each, reviewAskedAt: '2027-07-15T15:00:00Z' });
-const reminderAt = (now, flights) => reviewReminder(flights, { reviewUrl, now: new Date(now) });
+const reminderAt = (now, flights) =>
+  reviewReminder(recentPassengers(flights, new Date(now)), { reviewUrl, now: new Date(now) });
 
 test('acceptance check 9: three unasked passengers bring the 19:00 reminder, asked ones none', () => {
   const scheduled = (at, flights) =>
@@ -40,7 +43,7 @@ test('a first flight logged at 19:30 brings no reminder, then or the next day', 
 
 test('there is no reminder without a link or without a number', () => {
   const now = new Date('2027-07-15T14:00Z');
-  expect(reviewReminder(threeFlights, { reviewUrl: null, now })).toBeNull();
+  expect(reviewReminder(recentPassengers(threeFlights, now), { reviewUrl: null, now })).toBeNull();
   expect(reminderAt(now, [flight('2027-07-15T10:00Z', { passengerPhone: null })])).toBeNull();
 });
 
@@ -52,8 +55,32 @@ test.each([
   expect(reminderAt(now, [flight(now, {}, timezone)]).firesAt).toBe(firesAt);
 });
 
-test('passengers are asked in the order flown', () => {
-  expect(flightsToAsk([...threeFlights].reverse())).toEqual(threeFlights);
+const passengersAt = (now, flights) => recentPassengers(flights, new Date(now));
+
+test('passengers can be asked, in the order flown, until the end of the second day after', () => {
+  const shuffled = [...threeFlights].reverse();
+  const firstFlights = (now) => passengersAt(now, shuffled).map(({ flights }) => flights[0]);
+  expect(firstFlights('2027-07-17T21:59Z')).toEqual(threeFlights);
+  expect(firstFlights('2027-07-17T22:00Z')).toEqual([]);
+  expect(firstFlights('2027-07-14T10:00Z')).toEqual([]);
+});
+
+test('flights with one number are one passenger, however it was typed, who is asked once', () => {
+  const numbers = ['+386 (0)41 123-456', '041 123 456', '0038641123456', '+386 31 123 456'];
+  const [first, ...others] = numbers.map((passengerPhone) =>
+    flight('2027-07-15T08:00Z', { passengerPhone }),
+  );
+  const passengers = passengersAt('2027-07-15T14:00Z', [asked(first), ...others]);
+  expect(passengers.map((each) => [each.flights.length, isUnasked(each)])).toEqual([
+    [3, false],
+    [1, true],
+  ]);
+});
+
+test('an imported flight brings nobody to ask', () => {
+  expect(
+    passengersAt('2027-07-15T14:00Z', [{ ...threeFlights[0], importId: 'an import' }]),
+  ).toEqual([]);
 });
 
 test('a message carries the link and the sender once each', () => {
@@ -63,10 +90,10 @@ test('a message carries the link and the sender once each', () => {
   expect(message(`Ana Kovač here: ${reviewUrl}`)).toBe(`Ana Kovač here: ${reviewUrl}`);
 });
 
-test.each([
-  ['+386 (0)41 123-456', '+38641123456'],
-  ['(+49) 171/234.5678', '+491712345678'],
-  ['(0)41 123 456', '041123456'],
-])('%s is dialled as %s', (typed, dialled) => {
-  expect(diallable(typed)).toBe(dialled);
+test('a name counts as a signature only as a word of its own, outside the link', () => {
+  const sent = (reviewText) =>
+    reviewMessage({ name: 'Jan', reviewUrl: 'https://g.page/Jan', reviewText });
+  expect(sent('Thanks for flying in January!')).toMatch(/\nJan$/);
+  expect(sent('Review us at https://g.page/Jan')).toBe('Review us at https://g.page/Jan\nJan');
+  expect(sent('Thanks! (Jan)')).toBe('Thanks! (Jan)\nhttps://g.page/Jan');
 });

@@ -1,6 +1,7 @@
 import type { Shift } from '../api/shifts';
 import { formatDate } from '../dates';
 import { countOf } from '../fields';
+import { passengerCount } from './rules';
 
 /** `09:00–13:00`. */
 export function shiftHours({ startTime, endTime }: Pick<Shift, 'startTime' | 'endTime'>): string {
@@ -10,6 +11,14 @@ export function shiftHours({ startTime, endTime }: Pick<Shift, 'startTime' | 'en
 /** `09:00–13:00 · Kobala`. */
 export function shiftTitle(shift: Pick<Shift, 'startTime' | 'endTime' | 'siteName'>): string {
   return `${shiftHours(shift)} · ${shift.siteName}`;
+}
+
+/** `5 passengers · 10:00 (3), 12:00 (2)`, or nothing. */
+export function bookingsLine(shift: Pick<Shift, 'reservations'>): string {
+  const groups = shift.reservations.map(({ slot, groupSize }) => `${slot} (${groupSize})`);
+  return groups.length > 0
+    ? `${countOf(passengerCount(shift), 'passenger')} · ${groups.join(', ')}`
+    : '';
 }
 
 export function claimantNames({ claims }: Pick<Shift, 'claims'>): string {

@@ -1,1 +1,7 @@
-export { ShiftsScreen as default } from '@/modules/shifts/ShiftsScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { ShiftsScreen } from '@/modules/shifts/ShiftsScreen';
+
+export default function ShiftsRoute() {
+  const { operatorId } = useLocalSearchParams<{ operatorId?: string }>();
+  return <ShiftsScreen operatorId={operatorId} />;
+}

@@ -1,8 +1,8 @@
 import { accountApi } from '@tandem/core/api/account';
 import { isApiError } from '@tandem/core/api/errors';
 import { FORMER_PILOT } from '@tandem/core/operators';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { call } from '@/data/api';
 import { endSignIn } from '@/data/ending';
 import { Button } from '@/theme/controls/Button';
@@ -16,6 +16,8 @@ import { ExportAllCard } from './AccountActions';
 
 export function DeleteAccountScreen() {
   const [soleAdminProblem, setSoleAdminProblem] = useState<string | null>(null);
+  // The operator may have been handed over or closed in between.
+  useFocusEffect(useCallback(() => setSoleAdminProblem(null), []));
 
   async function askAndDelete() {
     const agreed = await confirm({
@@ -50,7 +52,7 @@ export function DeleteAccountScreen() {
       <Notice
         tone="warning"
         title="Export first"
-        message="The law requires you to keep the invoices that you issued for 10 years. The export holds them."
+        message="The law requires you to keep the invoices that you issued for 10 years. The export holds your own, and those of each operator that you run now. A closed operator’s are not in it."
       />
       <ExportAllCard />
 
@@ -66,7 +68,12 @@ export function DeleteAccountScreen() {
       <Card>
         <Text>
           An operator keeps the flights flown for it and your invoices to it, under “{FORMER_PILOT}
-          ”, without your details or your passengers’.
+          ”, without your details or your passengers’. Sites and gear that others have flown stay as
+          names.
+        </Text>
+        <Text>
+          Invoices that an operator issued stay whole, also once it has closed. Its name stays while
+          another pilot’s logbook can show it.
         </Text>
       </Card>
     </Screen>

@@ -21,7 +21,7 @@ const LINES_AT_FIRST = 3;
 const ACTIONS = { document: 'Renew', equipment: 'Inspect' };
 
 function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
-  const { id, type, name, dueOn } = subject;
+  const { id, type, name, marks, dueOn } = subject;
   const { cramped } = useRoom();
   const document = useDocuments().data?.find((each) => each.id === id);
   const { working, ...press } = usePress(() => router.push(subjectPath(subject)));
@@ -36,6 +36,7 @@ function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
         <Text variant="strong" numberOfLines={cramped ? 3 : 1}>
           {name}
         </Text>
+        {marks ? <Text variant="detail">{marks}</Text> : null}
         <Text variant="detail">{describeDue(type, daysBetween(today, dueOn))}</Text>
       </View>
       <Pill label={ACTIONS[type]} tone={urgencyOf(type, dueOn, today).tone} />

@@ -3,7 +3,7 @@ import type { NotificationPermission } from '@/adapters/notifications/types';
 import { notifier } from '@/adapters/notifications/notifications';
 import { deviceStorage } from '@/adapters/storage/storage';
 
-const asked = deviceStorage<boolean>('asked-for-notifications', 1);
+const asked = deviceStorage<boolean>('asked-for-notifications');
 
 /** Null in a browser, and until the pilot has had something to be alerted to. */
 export const useNotificationPermission = create<NotificationPermission | null>(() => null);

@@ -1,45 +1,48 @@
-import { equipmentApi, type EquipmentItem } from '@tandem/core/api/equipment';
+import type { EquipmentItem } from '@tandem/core/api/equipment';
 import { equipmentName } from '@tandem/core/equipment';
+import { useRef, useState } from 'react';
 import { useProfile } from '@/data/account';
-import { send } from '@/data/api';
+import { useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { syncNow } from '@/modules/sync';
+import { OutboxNotice, queueWrite, useQueuedForm } from '@/modules/sync';
+import { Card } from '@/theme/content/Card';
 import { Button } from '@/theme/controls/Button';
-import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
-import { goBack } from '@/theme/layout/navigation';
+import { confirmDiscard } from '@/theme/feedback/confirm';
 import { Notice } from '@/theme/feedback/Notice';
-import { Screen } from '@/theme/layout/Screen';
 import { showToast } from '@/theme/feedback/toast';
+import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
+import { goBack } from '@/theme/layout/navigation';
+import { Screen } from '@/theme/layout/Screen';
 import { itemSchema, itemValues } from './form';
+import { InspectedSheet } from './InspectedSheet';
 import { InspectionLead } from './InspectionLead';
+import { ItemFacts } from './ItemFacts';
 import { ItemFields } from './ItemFields';
 
 export function EditItemScreen({ item }: { item: EquipmentItem }) {
   const { id: pilotId } = useProfile();
-  const params = { id: item.id };
+  const [inspecting, setInspecting] = useState(false);
+  const discarded = useRef(false);
 
-  const form = useSchemaForm({
-    schema: itemSchema,
+  const form = useQueuedForm({
+    schema: itemSchema(useToday()),
+    id: item.id,
     defaultValues: itemValues(item),
-    async onSubmit(fields) {
-      // An item added while logging a flight may still be in the queue.
-      await syncNow();
-      // Only what was changed, so that an admin's edit and the owner's both survive.
-      const changed = Object.entries(fields).filter(([name]) => name in dirtyFields);
-      await send(equipmentApi.update, { params, body: Object.fromEntries(changed) });
-      showToast('Saved');
-      goBack('/equipment');
-    },
+    writeOf: (subjectId, _all, fields) => ({ kind: 'editEquipment', subjectId, fields }),
+    onSaved: () => showToast('Saved'),
+    onClose: () => goBack('/equipment'),
   });
-  const dirtyFields: object = form.formState.dirtyFields;
-  useLeaveGuard(form);
+  const { formState } = form;
+  useLeaveGuard({ formState, hasUnsavedWork: () => !discarded.current && form.hasUnsavedWork() });
 
-  const bringBack = withPlan(() => send(equipmentApi.update, { params, body: { retired: false } }));
+  const setRetired = (retired: boolean) =>
+    queueWrite({ kind: 'editEquipment', subjectId: item.id, fields: { retired } });
+  const bringBack = withPlan(() => setRetired(false));
 
   async function retire() {
-    await syncNow();
-    await send(equipmentApi.retire, { params });
+    if (formState.isDirty && !(await confirmDiscard())) return;
+    await setRetired(true);
+    discarded.current = true;
     showToast(`${equipmentName(item)} retired`, { undo: bringBack });
     goBack('/equipment');
   }
@@ -57,17 +60,28 @@ export function EditItemScreen({ item }: { item: EquipmentItem }) {
       }
     >
       <InspectionLead item={item} label="Next inspection" />
-      {item.retired && (
+      {item.retired ? (
         <Notice
           title="Retired"
           message="It has no alerts and is not offered for new flights. Past flights keep it."
           action={{ label: 'Bring back', onPress: bringBack }}
         />
+      ) : (
+        <Card>
+          <ItemFacts item={item} />
+          <Button
+            compact
+            variant="secondary"
+            label="Inspected today"
+            onPress={withPlan(() => setInspecting(true))}
+          />
+        </Card>
       )}
       <ItemFields
         control={form.control}
         mayMove={item.ownerId === null || item.ownerId === pilotId}
       />
+      {inspecting && <InspectedSheet item={item} onClose={() => setInspecting(false)} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { ParachuteIcon } from 'phosphor-react-native/src/icons/Parachute';
 import { SeatIcon } from 'phosphor-react-native/src/icons/Seat';
+import { unsentPill, useLogbook } from '@/modules/sync';
 import { ItemCard } from '@/theme/content/ItemCard';
 
 const ICONS = {
@@ -17,9 +18,16 @@ const ICONS = {
   passengerHarness: SeatIcon,
 };
 
-export function EquipmentCard({ item, today }: { item: EquipmentItem; today: string }) {
+interface Props {
+  item: EquipmentItem;
+  today: string;
+  /** Among others' items, where it needs its owner's name. */
+  inFleet: boolean;
+}
+
+export function EquipmentCard({ item, today, inFleet }: Props) {
+  const unsent = unsentPill(useLogbook().unsent.get(item.id));
   const { type, serial, nextInspection, retired } = item;
-  // A fleet holds many of one model, which only their serial numbers tell apart.
   const kind = joined(EQUIPMENT_LABELS[type], serial);
   const due = !retired && nextInspection && `Due ${formatDate(nextInspection, 'short')}`;
   return (
@@ -27,8 +35,10 @@ export function EquipmentCard({ item, today }: { item: EquipmentItem; today: str
       icon={ICONS[type]}
       iconTone={retired ? 'neutral' : undefined}
       title={equipmentName(item)}
-      detail={due ? `${kind}\n${due}` : kind}
-      pill={retired ? { label: 'Retired' } : urgencyOf('equipment', nextInspection, today)}
+      detail={[kind, inFleet && item.ownerName, due].filter(Boolean).join('\n')}
+      pill={
+        unsent ?? (retired ? { label: 'Retired' } : urgencyOf('equipment', nextInspection, today))
+      }
       onPress={() => router.push(`/equipment/${item.id}`)}
     />
   );

@@ -8,6 +8,7 @@ import { useProfile } from '@/data/account';
 import { useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
 import { useOperators } from '@/modules/operators';
+import { OutboxNotice } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { Empty } from '@/theme/feedback/Empty';
 import { List } from '@/theme/lists/List';
@@ -63,10 +64,15 @@ export function EquipmentScreen({ operatorId }: { operatorId?: string }) {
           <List
             items={items}
             keyOf={({ id }) => id}
-            renderItem={(item) => <EquipmentCard item={item} today={today} />}
-            extraData={today}
+            renderItem={(item) => (
+              <EquipmentCard item={item} today={today} inFleet={Boolean(fleetId)} />
+            )}
+            extraData={`${today} ${fleetId}`}
             header={
-              first && <InspectionLead item={first} label={`Next · ${equipmentName(first)}`} />
+              <>
+                {first && <InspectionLead item={first} label={`Next · ${equipmentName(first)}`} />}
+                <OutboxNotice about="equipment" />
+              </>
             }
             onRefresh={equipment.refetch}
           />

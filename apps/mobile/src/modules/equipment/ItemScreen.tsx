@@ -10,6 +10,7 @@ import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { EditItemScreen } from './EditItemScreen';
 import { InspectionLead } from './InspectionLead';
+import { ItemFacts } from './ItemFacts';
 import { useEquipment, useIsInCare } from './use-equipment';
 
 function FleetItem({ item }: { item: EquipmentItem }) {
@@ -21,6 +22,7 @@ function FleetItem({ item }: { item: EquipmentItem }) {
         <DetailLine label="Type" value={EQUIPMENT_LABELS[type]} />
         <DetailLine label="Serial number" value={serial} />
         <DetailLine label="Last inspection" value={lastInspection && formatDate(lastInspection)} />
+        <ItemFacts item={item} />
         <DetailLine label="Status" value={retired ? 'Retired' : 'In use'} />
       </Card>
       <Notice message="Only its owner and the operator's admins can change it." />

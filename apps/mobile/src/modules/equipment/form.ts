@@ -1,11 +1,22 @@
 import { type EquipmentItem, equipmentFields } from '@tandem/core/api/equipment';
-import { INSPECTIONS_OUT_OF_ORDER, inspectionsInOrder } from '@tandem/core/equipment';
+import type { IsoDate } from '@tandem/core/dates';
+import {
+  INSPECTED_IN_FUTURE,
+  INSPECTIONS_OUT_OF_ORDER,
+  inspectionsInOrder,
+  isInspectedInFuture,
+} from '@tandem/core/equipment';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 
-export const itemSchema = equipmentFields
-  .omit({ retired: true })
-  .refine(inspectionsInOrder, { path: ['nextInspection'], error: INSPECTIONS_OUT_OF_ORDER });
+export const itemSchema = (today: IsoDate) =>
+  equipmentFields
+    .omit({ retired: true })
+    .refine((item) => !isInspectedInFuture(item, today), {
+      path: ['lastInspection'],
+      error: INSPECTED_IN_FUTURE,
+    })
+    .refine(inspectionsInOrder, { path: ['nextInspection'], error: INSPECTIONS_OUT_OF_ORDER });
 
 export function itemValues(item: Partial<EquipmentItem>) {
   return {
@@ -23,5 +34,5 @@ export function itemValues(item: Partial<EquipmentItem>) {
 export type ItemControl = Control<
   ReturnType<typeof itemValues>,
   unknown,
-  z.output<typeof itemSchema>
+  z.output<ReturnType<typeof itemSchema>>
 >;

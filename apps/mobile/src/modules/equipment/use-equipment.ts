@@ -7,7 +7,7 @@ import { useLogbookQuery } from '@/modules/sync';
 
 /** From the phone's copy of the log, so that it shows with no signal. */
 export function useEquipment() {
-  const query = useLogbookQuery();
+  const query = useLogbookQuery('equipment');
   return { ...query, data: query.data?.equipment };
 }
 

@@ -17,7 +17,7 @@ function linksOf(operator: Operator) {
   const { id } = operator;
   const open = (href: string) => () => router.push(href);
   const forMembers = [
-    { label: 'Shifts', icon: CalendarCheckIcon, onPress: open('/shifts') },
+    { label: 'Shifts', icon: CalendarCheckIcon, onPress: open(`/shifts?operatorId=${id}`) },
     { label: 'Roster', icon: UsersThreeIcon, onPress: open(`/roster?operatorId=${id}`) },
   ];
   const edit = withSubscription(operator, open(`/operators/${id}/edit`));

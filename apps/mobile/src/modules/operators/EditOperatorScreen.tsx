@@ -5,7 +5,7 @@ import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { TimezoneField } from '@/theme/fields/TimezoneField';
 import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { useEditForm } from '@/theme/forms/use-edit-form';
 import { Loaded } from '@/theme/feedback/Loaded';
 import { goBack } from '@/theme/layout/navigation';
 import { Notice } from '@/theme/feedback/Notice';
@@ -22,9 +22,9 @@ interface Props {
 }
 
 function DetailsForm({ operator: { id, name, timezone }, details }: Props) {
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: operatorFields,
-    defaultValues: { name, timezone, ...issuerValues(details) },
+    saved: { name, timezone, ...issuerValues(details) },
     onSubmit: async (body) => {
       await send(operatorsApi.update, { params: { id }, body });
       showToast('Saved');

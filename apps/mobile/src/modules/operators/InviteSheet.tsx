@@ -1,12 +1,11 @@
-import { newMember, operatorsApi } from '@tandem/core/api/operators';
+import { newMember } from '@tandem/core/api/operators';
 import { ROLE_LABELS } from '@tandem/core/operators';
-import { send } from '@/data/api';
 import { ChipsField } from '@/theme/fields/ChipsField';
 import { optionsOf } from '@/theme/fields/choice';
 import { TextField } from '@/theme/fields/TextField';
 import { useSchemaForm } from '@/theme/forms/use-schema-form';
 import { FormSheet } from '@/theme/layout/FormSheet';
-import { showToast } from '@/theme/feedback/toast';
+import { invite } from './invite';
 
 export const ROLE_HINT =
   'Pilots claim shifts and see the roster. Admins also run members, shifts, reservations and invoices, and see all the figures.';
@@ -16,9 +15,8 @@ export function InviteSheet({ operatorId, onClose }: { operatorId: string; onClo
     schema: newMember,
     defaultValues: { email: '', role: 'pilot' },
     onSubmit: async (body) => {
-      await send(operatorsApi.invite, { params: { id: operatorId }, body });
+      await invite(operatorId, body);
       onClose();
-      showToast(`Invited ${body.email}`);
     },
   });
 

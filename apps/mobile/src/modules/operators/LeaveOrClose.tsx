@@ -1,5 +1,6 @@
 import { type Operator, operatorsApi } from '@tandem/core/api/operators';
-import { call, refresh } from '@/data/api';
+import { call } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { Button } from '@/theme/controls/Button';
 import { ButtonBar } from '@/theme/controls/ButtonBar';
 import { confirm } from '@/theme/feedback/confirm';

@@ -8,6 +8,7 @@ import { confirm } from '@/theme/feedback/confirm';
 import { describeFailure } from '@/theme/feedback/failure';
 import { Sheet } from '@/theme/layout/Sheet';
 import { Text } from '@/theme/content/Text';
+import { invite } from './invite';
 import { ROLE_HINT } from './InviteSheet';
 
 export const nameOf = ({ name, email }: Member) => name ?? email ?? '';
@@ -21,9 +22,10 @@ interface Props {
 export function MemberSheet({ operatorId, member, onClose }: Props) {
   const [problem, setProblem] = useState<string | null>(null);
   const isSelf = member.pilotId === useProfile().id;
+  const { email, role } = member;
   const invited = member.status === 'invited';
   const params = { id: operatorId, memberId: member.id };
-  const otherRole = member.role === 'admin' ? 'pilot' : 'admin';
+  const otherRole = role === 'admin' ? 'pilot' : 'admin';
 
   const closeAfter = (change: Promise<unknown>) =>
     change.then(onClose, (error: unknown) => setProblem(describeFailure(error)));
@@ -46,7 +48,7 @@ export function MemberSheet({ operatorId, member, onClose }: Props) {
       (await confirm({
         title: `Remove ${nameOf(member)}?`,
         message:
-          'Their places on coming shifts reopen. Past flights stay in their logbook and in your totals.',
+          'Their places on coming shifts reopen, and they are told. Past flights stay in their logbook and in your totals.',
         action: 'Remove member',
         destructive: true,
       }));
@@ -67,8 +69,15 @@ export function MemberSheet({ operatorId, member, onClose }: Props) {
         </>
       }
     >
-      <Text>{`${invited ? 'Invited as' : 'This member is'} ${ROLE_PHRASES[member.role]}.`}</Text>
+      <Text>{`${invited ? 'Invited as' : 'This member is'} ${ROLE_PHRASES[role]}.`}</Text>
       <Text variant="detail">{ROLE_HINT}</Text>
+      {invited && email !== null && (
+        <Button
+          variant="quiet"
+          label="Send the e-mail again"
+          onPress={() => closeAfter(invite(operatorId, { email, role }))}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '@tandem/core/operators';
 import { useState } from 'react';
-import { refresh } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { Button } from '@/theme/controls/Button';
 import { Loaded } from '@/theme/feedback/Loaded';
 import { Screen } from '@/theme/layout/Screen';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { useProfile } from '@/data/account';
-import { refresh } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { withPlan } from '@/data/plan';
 import { Button } from '@/theme/controls/Button';
 import { Empty } from '@/theme/feedback/Empty';
@@ -53,7 +53,7 @@ export function OperatorsScreen() {
       </Loaded>
       <ItemCard
         icon={AddressBookIcon}
-        title="Private operators"
+        title="Operators I bill"
         detail="Those that do not use the app"
         onPress={() => router.push('/contacts')}
       />

@@ -1,4 +1,5 @@
-import { formatDate, type Instant, wallClock } from '@tandem/core/dates';
+import { formatDate, wallClock } from '@tandem/core/dates';
+import { lastDayOfPlan } from '@tandem/core/plan';
 import { useProfile } from '@/data/account';
 import { usePlanState } from '@/data/plan';
 import { LeadBlock } from '@/theme/content/LeadBlock';
@@ -9,20 +10,23 @@ export function PlanLead() {
   const state = usePlanState();
   const trialLeft = useTrialLeft();
 
-  const fact = (label: string, end: Instant) => {
-    const { date, time } = wallClock(end, timezone);
-    return [{ label, value: `${formatDate(date)}, ${time}` }];
-  };
+  const { date, time } = wallClock(trialEndsAt, timezone);
+  const trialEnd = `${formatDate(date)}, ${time}`;
+  const planEnd = paidUntil && formatDate(lastDayOfPlan(paidUntil, timezone));
 
   if (state === 'trial') {
-    return <LeadBlock label="Trial" figure={trialLeft} facts={fact('Ends', trialEndsAt)} />;
+    return (
+      <LeadBlock label="Trial" figure={trialLeft} facts={[{ label: 'Ends', value: trialEnd }]} />
+    );
   }
-  if (state === 'active' && paidUntil) {
-    return <LeadBlock label="Pilot plan" figure="Active" facts={fact('Paid until', paidUntil)} />;
+  if (state === 'active') {
+    return (
+      <LeadBlock label="Pilot plan" figure="Active" facts={[{ label: 'Until', value: planEnd }]} />
+    );
   }
   const ended =
     paidUntil && paidUntil > trialEndsAt
-      ? fact('Plan ended', paidUntil)
-      : fact('Trial ended', trialEndsAt);
-  return <LeadBlock label="Your account" figure="Read-only" facts={ended} />;
+      ? { label: 'Plan ended', value: planEnd }
+      : { label: 'Trial ended', value: trialEnd };
+  return <LeadBlock label="Your account" figure="Read-only" facts={[ended]} />;
 }

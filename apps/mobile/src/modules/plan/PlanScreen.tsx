@@ -2,7 +2,7 @@ import { planApi } from '@tandem/core/api/plan';
 import type { BillingPeriod } from '@tandem/core/plan';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { refresh } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { usePlanState } from '@/data/plan';
 import { useApi } from '@/data/queries';
 import { Button } from '@/theme/controls/Button';

@@ -1,35 +1,43 @@
 import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
-import { shiftsApi } from '@tandem/core/api/shifts';
-import { formatDate } from '@tandem/core/dates';
-import { claimantNames, isClosed, shiftTitle } from '@tandem/core/shifts';
+import { type Shift, shiftsApi } from '@tandem/core/api/shifts';
+import { formatDay } from '@tandem/core/dates';
+import { bookingsLine, claimantNames, holdsSlot, isClosed, shiftTitle } from '@tandem/core/shifts';
 import { router } from 'expo-router';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { useState } from 'react';
 import { send } from '@/data/api';
-import { now } from '@/data/clock';
+import { now, useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { Empty } from '@/theme/feedback/Empty';
 import { describeFailure } from '@/theme/feedback/failure';
 import { ItemCard } from '@/theme/content/ItemCard';
 import { Loaded } from '@/theme/feedback/Loaded';
+import type { PillProps } from '@/theme/content/Pill';
 import { Sheet } from '@/theme/layout/Sheet';
+
+function pillOf(shift: Shift, reservation: Reservation): PillProps | null {
+  if (shift.id === reservation.shiftId) return { label: 'Assigned', tone: 'good' };
+  return holdsSlot(shift, reservation) ? null : { label: 'Other hours' };
+}
 
 interface Props {
   reservation: Reservation;
   onClose: () => void;
 }
 
-export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, onClose }: Props) {
+export function AssignSheet({ reservation, onClose }: Props) {
+  const { id, operatorId, date, status, shiftId } = reservation;
+  const today = useToday();
   const [problem, setProblem] = useState<string | null>(null);
   const sameDay = { query: { operatorId, from: date, to: date } };
   const { data, error, refetch } = useApi(shiftsApi.list, sameDay);
   const shifts = data?.items.filter((shift) => !isClosed(shift, now()));
 
   const assignTo = (chosenId: string) =>
-    send(reservationsApi.assign, { params: { id }, body: { shiftId: chosenId } }).then(
-      onClose,
-      (failure: unknown) => setProblem(describeFailure(failure)),
-    );
+    send(reservationsApi.assign, {
+      params: { id },
+      body: { shiftId: chosenId, seen: { status, shiftId } },
+    }).then(onClose, (failure: unknown) => setProblem(describeFailure(failure)));
 
   function postShift() {
     onClose();
@@ -37,7 +45,11 @@ export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, on
   }
 
   return (
-    <Sheet title={`Shifts on ${formatDate(date, 'weekday')}`} problem={problem} onClose={onClose}>
+    <Sheet
+      title={`Shifts on ${formatDay(date, today, 'weekday')}`}
+      problem={problem}
+      onClose={onClose}
+    >
       <Loaded
         query={{ data: shifts, error, refetch }}
         empty={
@@ -55,8 +67,8 @@ export function AssignSheet({ reservation: { id, operatorId, date, shiftId }, on
               key={shift.id}
               icon={CalendarCheckIcon}
               title={shiftTitle(shift)}
-              detail={claimantNames(shift) || 'No pilots yet'}
-              pill={shift.id === shiftId ? { label: 'Assigned', tone: 'good' } : null}
+              detail={`${claimantNames(shift) || 'No pilots yet'}\n${bookingsLine(shift)}`.trim()}
+              pill={pillOf(shift, reservation)}
               onPress={() => assignTo(shift.id)}
             />
           ))

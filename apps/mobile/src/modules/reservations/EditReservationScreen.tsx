@@ -18,12 +18,14 @@ export function EditReservationScreen({ id }: { id: string }) {
     );
   }
 
-  const { name, phone, date, slot, groupSize, source, shiftId } = query.data;
+  const { name, phone, date, slot, groupSize, source, note, shiftId } = query.data;
   return (
     <ReservationForm
       title={TITLE}
-      values={{ name, phone, date, slot, groupSize: String(groupSize), source }}
-      dateHint={shiftId ? 'Another day takes it off its shift.' : undefined}
+      values={{ name, phone, date, slot, groupSize: String(groupSize), source, note }}
+      dateHint={
+        shiftId ? 'Another day, or a slot outside its hours, takes it off its shift.' : undefined
+      }
       save={(body) => send(reservationsApi.update, { params, body })}
     />
   );

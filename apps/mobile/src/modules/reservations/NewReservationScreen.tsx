@@ -15,13 +15,13 @@ export function NewReservationScreen({ operatorId }: { operatorId?: string }) {
 
 function NewReservationForm({ operator }: { operator: Operator }) {
   const [id] = useState(newId);
-  const date = useToday(operator.timezone);
+  const [date] = useState(useToday(operator.timezone));
   return (
     <ReservationForm
       title="New reservation"
       aside={operator.name}
-      values={{ name: '', phone: '', date, slot: '', groupSize: '1', source: '' }}
-      save={(fields) =>
+      values={{ name: '', phone: '', date, slot: '', groupSize: '1', source: '', note: '' }}
+      save={(_changes, fields) =>
         send(reservationsApi.create, { body: { ...fields, id, operatorId: operator.id } })
       }
     />

@@ -9,7 +9,7 @@ import { PickerField } from '@/theme/fields/PickerField';
 import { TextField } from '@/theme/fields/TextField';
 import { TimeField } from '@/theme/fields/TimeField';
 import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { useEditForm } from '@/theme/forms/use-edit-form';
 import { goBack } from '@/theme/layout/navigation';
 import { Screen } from '@/theme/layout/Screen';
 import { showToast } from '@/theme/feedback/toast';
@@ -21,15 +21,15 @@ interface Props {
   aside?: string;
   values: Record<keyof Fields, string>;
   dateHint?: string;
-  save: (fields: Fields) => Promise<unknown>;
+  save: (changes: Partial<Fields>, all: Fields) => Promise<unknown>;
 }
 
 export function ReservationForm({ title, aside, values, dateHint, save }: Props) {
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: reservationFields,
-    defaultValues: values,
-    onSubmit: async (fields) => {
-      await save(fields);
+    saved: values,
+    onSubmit: async (changes, all) => {
+      await save(changes, all);
       showToast('Reservation saved');
       goBack('/reservations');
     },
@@ -63,6 +63,14 @@ export function ReservationForm({ title, aside, values, dateHint, save }: Props)
         name="source"
         label="Source"
         options={optionsOf(SOURCE_LABELS)}
+      />
+      <TextField
+        control={control}
+        name="note"
+        kind="notes"
+        label="Note"
+        placeholder="Optional"
+        hint="Only admins see it."
       />
     </Screen>
   );

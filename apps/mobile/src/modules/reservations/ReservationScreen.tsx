@@ -17,8 +17,9 @@ import { IconButton } from '@/theme/controls/IconButton';
 import { LeadBlock } from '@/theme/content/LeadBlock';
 import { Loaded } from '@/theme/feedback/Loaded';
 import { Screen } from '@/theme/layout/Screen';
+import { Text } from '@/theme/content/Text';
 import { AssignSheet } from './AssignSheet';
-import { STATUS_PILLS } from './wording';
+import { statusPill } from './wording';
 
 function AssignedShift({ id }: { id: string }) {
   const shift = useApi(shiftsApi.get, { params: { id } }).data;
@@ -30,7 +31,7 @@ function AssignedShift({ id }: { id: string }) {
   );
 }
 
-function Details({ phone, date, slot, groupSize, source, status, shiftId }: Reservation) {
+function Details({ phone, date, slot, groupSize, source, note, status, shiftId }: Reservation) {
   return (
     <>
       <LeadBlock
@@ -38,7 +39,7 @@ function Details({ phone, date, slot, groupSize, source, status, shiftId }: Rese
         figure={slot}
         facts={[
           { label: 'Passengers', value: String(groupSize) },
-          { label: 'Status', value: STATUS_PILLS[status].label },
+          { label: 'Status', value: statusPill(status).label },
         ]}
       />
       <Card>
@@ -46,11 +47,16 @@ function Details({ phone, date, slot, groupSize, source, status, shiftId }: Rese
         <DetailLine label="Source" value={SOURCE_LABELS[source]} />
         {shiftId && <AssignedShift id={shiftId} />}
       </Card>
+      {note !== '' && (
+        <Card>
+          <Text>{note}</Text>
+        </Card>
+      )}
     </>
   );
 }
 
-async function cancel({ id, name, shiftId }: Reservation) {
+async function cancel({ id, name, status, shiftId }: Reservation) {
   const leaves = shiftId ? 'leaves its shift, and ' : '';
   const agreed = await confirm({
     title: 'Cancel this reservation?',
@@ -59,7 +65,8 @@ async function cancel({ id, name, shiftId }: Reservation) {
     cancel: 'Keep it',
     destructive: true,
   });
-  if (agreed) await send(reservationsApi.cancel, { params: { id } });
+  if (agreed)
+    await send(reservationsApi.cancel, { params: { id }, body: { seen: { status, shiftId } } });
 }
 
 export function ReservationScreen({ id }: { id: string }) {
@@ -77,16 +84,16 @@ export function ReservationScreen({ id }: { id: string }) {
     );
   }
 
-  const { status } = reservation;
+  const { status, shiftId } = reservation;
   const edit = withSubscription(operator, () => router.push(`/reservations/${id}/edit`));
   const assign = withSubscription(operator, () => setAssigning(true));
-  const confirmIt = withSubscription(operator, () => send(reservationsApi.confirm, { params }));
-  const nextStep = {
-    new: { label: 'Confirm', onPress: confirmIt },
-    confirmed: { label: 'Assign to a shift', onPress: assign },
-    assigned: { label: 'Change shift', onPress: assign },
-    cancelled: { label: 'Bring back', onPress: confirmIt },
-  }[status];
+  const confirmIt = withSubscription(operator, () =>
+    send(reservationsApi.confirm, { params, body: { seen: { status, shiftId } } }),
+  );
+  const nextStep =
+    status === 'new' || status === 'cancelled'
+      ? { label: status === 'new' ? 'Confirm' : 'Bring back', onPress: confirmIt }
+      : { label: shiftId ? 'Change shift' : 'Assign to a shift', onPress: assign };
 
   return (
     <Screen

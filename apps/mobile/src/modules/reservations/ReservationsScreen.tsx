@@ -1,11 +1,9 @@
 import type { Operator } from '@tandem/core/api/operators';
-import { type Reservation, reservationsApi } from '@tandem/core/api/reservations';
-import { countOf } from '@tandem/core/fields';
-import { SOURCE_LABELS } from '@tandem/core/flights';
+import { reservationsApi } from '@tandem/core/api/reservations';
 import { router } from 'expo-router';
 import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { useState } from 'react';
-import { refresh } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { useToday } from '@/data/clock';
 import { usePagedApi } from '@/data/queries';
 import {
@@ -20,24 +18,10 @@ import { Button } from '@/theme/controls/Button';
 import { DayList } from '@/theme/lists/DayList';
 import { Empty } from '@/theme/feedback/Empty';
 import { FromDate } from '@/theme/fields/FromDate';
-import { ItemCard } from '@/theme/content/ItemCard';
 import { Loaded } from '@/theme/feedback/Loaded';
 import { Screen } from '@/theme/layout/Screen';
 import { NoOperatorToRun } from './NoOperatorToRun';
-import { STATUS_PILLS } from './wording';
-
-function ReservationCard({ id, name, slot, groupSize, source, status }: Reservation) {
-  return (
-    <ItemCard
-      icon={AddressBookIcon}
-      iconTone={status === 'cancelled' ? 'neutral' : undefined}
-      title={`${slot} · ${name}`}
-      detail={`${countOf(groupSize, 'passenger')} · ${SOURCE_LABELS[source]}`}
-      pill={STATUS_PILLS[status]}
-      onPress={() => router.push(`/reservations/${id}`)}
-    />
-  );
-}
+import { ReservationCard } from './ReservationCard';
 
 function Reservations({ operator }: { operator: Operator }) {
   const today = useToday(operator.timezone);
@@ -53,7 +37,7 @@ function Reservations({ operator }: { operator: Operator }) {
         {(reservations) => (
           <DayList
             items={reservations}
-            renderItem={(reservation) => <ReservationCard {...reservation} />}
+            renderItem={(reservation) => <ReservationCard reservation={reservation} />}
             header={!operator.subscribed && <ReadOnlyNotice operator={operator} />}
             empty={
               <Empty

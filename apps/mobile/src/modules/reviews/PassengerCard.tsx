@@ -1,35 +1,48 @@
-import { wallClock } from '@tandem/core/dates';
-import type { ReachableFlight } from '@tandem/core/reviews';
+import { formatDay, wallClock } from '@tandem/core/dates';
+import { joined } from '@tandem/core/fields';
+import { isUnasked, type Passenger } from '@tandem/core/reviews';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { useToday } from '@/data/clock';
 import { markReviewAsked } from '@/modules/flights';
-import { Button } from '@/theme/controls/Button';
 import { ItemCard } from '@/theme/content/ItemCard';
+import { Button } from '@/theme/controls/Button';
 
-interface Props {
-  flight: ReachableFlight;
-  /** Absent while there is no review link to send. */
-  onSend?: (flight: ReachableFlight) => Promise<void>;
+export async function markAsked({ flights }: Passenger, asked: boolean) {
+  for (const { id } of flights) await markReviewAsked(id, asked);
 }
 
-export function PassengerCard({ flight, onSend }: Props) {
-  const name = flight.passengerName || flight.passengerPhone;
-  const { time } = wallClock(flight.startAt, flight.timezone);
+interface Props {
+  passenger: Passenger;
+  /** Absent while there is no review link to send. */
+  onSend?: (passenger: Passenger) => Promise<void>;
+}
 
-  if (flight.reviewAskedAt) {
+export function PassengerCard({ passenger, onSend }: Props) {
+  const { phone, flights } = passenger;
+  const [first] = flights;
+  const today = useToday(first.timezone);
+  const names = [...new Set(flights.flatMap(({ passengerName }) => passengerName || []))].join(
+    ', ',
+  );
+  const name = names || phone;
+  const { date, time } = wallClock(first.startAt, first.timezone);
+  const when = date === today ? time : `${formatDay(date, today)}, ${time}`;
+
+  if (!isUnasked(passenger)) {
     return (
       <ItemCard
         icon={CheckIcon}
         iconTone="good"
         title={name}
-        detail={`${time} · Asked`}
+        detail={joined(when, 'Asked')}
         trailing={
           <Button
             compact
             variant="quiet"
             label="Undo"
             accessibilityLabel={`Undo asking ${name}`}
-            onPress={() => markReviewAsked(flight.id, false)}
+            onPress={() => markAsked(passenger, false)}
           />
         }
       />
@@ -39,7 +52,7 @@ export function PassengerCard({ flight, onSend }: Props) {
     <ItemCard
       icon={UserIcon}
       title={name}
-      detail={flight.passengerName ? `${time} · ${flight.passengerPhone}` : time}
+      detail={joined(when, names && phone)}
       trailing={
         onSend && (
           <Button
@@ -47,7 +60,7 @@ export function PassengerCard({ flight, onSend }: Props) {
             variant="secondary"
             label="Send"
             accessibilityLabel={`Send to ${name}`}
-            onPress={() => onSend(flight)}
+            onPress={() => onSend(passenger)}
           />
         )
       }

@@ -1,17 +1,9 @@
-import { formatDate } from '@tandem/core/dates';
-import {
-  diallable,
-  flightsToAsk,
-  type ReachableFlight,
-  reachableFlights,
-  reviewMessage,
-} from '@tandem/core/reviews';
+import { diallable } from '@tandem/core/phones';
+import { DAYS_TO_ASK, isUnasked, type Passenger, reviewMessage } from '@tandem/core/reviews';
 import { router } from 'expo-router';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { composeText } from '@/adapters/system/sms';
 import { useProfile } from '@/data/account';
-import { useToday } from '@/data/clock';
-import { markReviewAsked, useTodaysFlights } from '@/modules/flights';
 import { useLogbookQuery } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { Card } from '@/theme/content/Card';
@@ -21,27 +13,26 @@ import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { SectionLabel } from '@/theme/content/SectionLabel';
 import { Text } from '@/theme/content/Text';
-import { PassengerCard } from './PassengerCard';
+import { markAsked, PassengerCard } from './PassengerCard';
+import { useRecentPassengers } from './use-passengers';
 
 const editRequest = () => router.push('/settings/reviews');
 
-const askWith = (message: string) => async (flight: ReachableFlight) => {
-  if (await composeText(diallable(flight.passengerPhone), message)) {
-    await markReviewAsked(flight.id);
-  }
+const askWith = (message: string) => async (passenger: Passenger) => {
+  if (await composeText(diallable(passenger.phone), message)) await markAsked(passenger, true);
 };
 
 export function ReviewsScreen() {
   const { name, reviewUrl, reviewText } = useProfile();
-  const flights = reachableFlights(useTodaysFlights());
-  const [next] = flightsToAsk(flights);
+  const passengers = useRecentPassengers();
+  const next = passengers.find(isUnasked);
   const message = reviewUrl && reviewMessage({ name, reviewUrl, reviewText });
   const ask = message ? askWith(message) : undefined;
 
   return (
     <Screen
       title="Reviews"
-      aside={formatDate(useToday(), 'weekday')}
+      aside={`The last ${DAYS_TO_ASK} days`}
       actions={
         ask ? (
           next && <Button icon={ChatTextIcon} label="Send next" onPress={() => ask(next)} />
@@ -53,21 +44,21 @@ export function ReviewsScreen() {
       {!ask && <Notice message="Add your review link once. Then each passenger takes one tap." />}
       <Loaded
         query={useLogbookQuery()}
-        isEmpty={() => flights.length === 0}
+        isEmpty={() => passengers.length === 0}
         empty={
           <Empty
             icon={ChatTextIcon}
-            title="Nobody to ask today"
+            title="Nobody to ask"
             message="Log a flight with the passenger's phone number, and they appear here."
           />
         }
       >
         {() => (
           <>
-            {!next && <Notice tone="good" message="Everyone has been asked today." />}
-            {flights.map((flight) => (
-              <PassengerCard key={flight.id} flight={flight} onSend={ask} />
+            {passengers.map((passenger) => (
+              <PassengerCard key={passenger.flights[0].id} passenger={passenger} onSend={ask} />
             ))}
+            {!next && <Notice tone="good" message="Everyone has been asked." />}
           </>
         )}
       </Loaded>

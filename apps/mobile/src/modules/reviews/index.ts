@@ -1,2 +1,2 @@
 export { ReviewPrompt } from './ReviewPrompt';
-export { useReviewReminder } from './use-review-reminder';
+export { useReviewReminder } from './use-passengers';

@@ -2,20 +2,16 @@ import { invalidField } from '@tandem/core/api/errors';
 import type { Operator } from '@tandem/core/api/operators';
 import { newShift, shiftsApi } from '@tandem/core/api/shifts';
 import { addDays, instantAt, isoDate } from '@tandem/core/dates';
-import { isOver } from '@tandem/core/shifts';
+import { ALREADY_OVER, isOver } from '@tandem/core/shifts';
 import { useState } from 'react';
 import { newId } from '@/adapters/system/ids';
 import { send } from '@/data/api';
 import { now, useToday } from '@/data/clock';
 import { isAdminOf, useOperatorsQuery } from '@/modules/operators';
-import { SiteField, useSites } from '@/modules/sites';
+import { useSites } from '@/modules/sites';
 import { syncNow } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
-import { DateField } from '@/theme/fields/DateField';
-import { FieldPair } from '@/theme/fields/FieldShell';
 import { PickerField } from '@/theme/fields/PickerField';
-import { TextField } from '@/theme/fields/TextField';
-import { TimeField } from '@/theme/fields/TimeField';
 import { useLeaveGuard } from '@/theme/forms/use-leave-guard';
 import { useSchemaForm } from '@/theme/forms/use-schema-form';
 import { Loaded } from '@/theme/feedback/Loaded';
@@ -23,6 +19,7 @@ import { goBack } from '@/theme/layout/navigation';
 import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { showToast } from '@/theme/feedback/toast';
+import { ShiftFields } from './ShiftFields';
 
 const TITLE = 'New shift';
 
@@ -52,7 +49,7 @@ function useShiftForm(operator: Operator, linkedDate: string | undefined) {
       // The list shows only coming shifts, so one that is over would vanish as it was posted.
       const { timezone } = sites.find((site) => site.id === body.siteId) ?? operator;
       const endsAt = instantAt({ date: body.date, time: body.endTime }, timezone);
-      if (isOver({ endsAt }, now())) throw invalidField('date', 'That shift would already be over');
+      if (isOver({ endsAt }, now())) throw invalidField('date', ALREADY_OVER);
       // A site added in this form is still in the queue.
       await syncNow();
       await send(shiftsApi.create, { body });
@@ -86,25 +83,7 @@ function ShiftForm({ operators, usual, date }: FormProps) {
         label="Operator"
         options={operators.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <SiteField
-        control={control}
-        name="siteId"
-        label="Site"
-        hint="Members will see this site, and can log flights there."
-      />
-      <DateField control={control} name="date" label="Date" />
-      <FieldPair>
-        <TimeField control={control} name="startTime" label="Start" className="flex-1" />
-        <TimeField control={control} name="endTime" label="End" className="flex-1" />
-      </FieldPair>
-      <TextField
-        control={control}
-        name="places"
-        kind="whole"
-        label="Places"
-        hint="One per pilot."
-      />
-      <TextField control={control} name="note" kind="notes" label="Note" placeholder="Optional" />
+      <ShiftFields control={control} />
     </Screen>
   );
 }

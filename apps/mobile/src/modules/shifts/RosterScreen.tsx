@@ -1,12 +1,13 @@
 import type { Operator } from '@tandem/core/api/operators';
 import { type RosterDay, shiftsApi } from '@tandem/core/api/shifts';
-import { addDays, formatDate } from '@tandem/core/dates';
+import { addDays, formatDate, formatDay } from '@tandem/core/dates';
 import { countOf } from '@tandem/core/fields';
 import { shiftTitle } from '@tandem/core/shifts';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState } from 'react';
-import { refresh } from '@/data/api';
+import { View } from 'react-native';
+import { refresh } from '@/data/freshness';
 import { useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { OperatorChips, useOperatorChoice, useOperatorsQuery } from '@/modules/operators';
@@ -18,26 +19,32 @@ import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { SectionLabel } from '@/theme/content/SectionLabel';
 import { Text } from '@/theme/content/Text';
-import { useLive } from './live';
+import { List } from '@/theme/lists/List';
+import { useLiveShifts } from './live';
 
 const DAYS_SHOWN = 14;
 
-function Day({ date, freePlaces, pilots }: RosterDay) {
+/** A day's heading, or one of its pilots. Flat, so that only the lines in view are drawn. */
+interface Line {
+  day: RosterDay;
+  pilot?: RosterDay['pilots'][number];
+}
+
+const linesOf = (days: RosterDay[]) =>
+  days.flatMap((day): Line[] => [{ day }, ...day.pilots.map((pilot) => ({ day, pilot }))]);
+
+function RosterLine({ day, pilot, today }: Line & { today: string }) {
+  if (pilot) {
+    const hours = pilot.shifts.map(shiftTitle).join('\n');
+    return <ItemCard icon={UserIcon} title={pilot.name} detail={hours} />;
+  }
   return (
-    <>
-      <SectionLabel aside={freePlaces > 0 ? countOf(freePlaces, 'free place') : 'Full'}>
-        {formatDate(date, 'weekday')}
+    <View className="gap-2.5">
+      <SectionLabel aside={day.freePlaces > 0 ? countOf(day.freePlaces, 'free place') : 'Full'}>
+        {formatDay(day.date, today, 'weekday')}
       </SectionLabel>
-      {pilots.length === 0 && <Text colour="muted">Nobody has claimed a place.</Text>}
-      {pilots.map(({ pilotId, name, shifts }) => (
-        <ItemCard
-          key={pilotId}
-          icon={UserIcon}
-          title={name}
-          detail={shifts.map(shiftTitle).join('\n')}
-        />
-      ))}
-    </>
+      {day.pilots.length === 0 && <Text colour="muted">Nobody has claimed a place.</Text>}
+    </View>
   );
 }
 
@@ -47,7 +54,8 @@ function Days({ operator }: { operator: Operator }) {
   const from = chosen ?? today;
   const to = addDays(from, DAYS_SHOWN - 1);
   const input = { params: { id: operator.id }, query: { from, to } };
-  const query = useApi(shiftsApi.roster, input, useLive());
+  const query = useApi(shiftsApi.roster, input, { persist: true });
+  useLiveShifts();
 
   return (
     <>
@@ -63,7 +71,15 @@ function Days({ operator }: { operator: Operator }) {
           />
         }
       >
-        {({ items }) => items.map((day) => <Day key={day.date} {...day} />)}
+        {({ items }) => (
+          <List
+            items={linesOf(items)}
+            keyOf={({ day, pilot }) => `${day.date} ${pilot?.pilotId}`}
+            getItemType={({ pilot }) => (pilot ? 'pilot' : 'day')}
+            renderItem={(line) => <RosterLine {...line} today={today} />}
+            onRefresh={() => refresh()}
+          />
+        )}
       </Loaded>
     </>
   );
@@ -74,7 +90,7 @@ export function RosterScreen({ operatorId }: { operatorId?: string }) {
   const choice = useOperatorChoice(query.data ?? [], operatorId);
   const { operator } = choice;
   return (
-    <Screen title="Roster" aside={choice.soleName} onRefresh={() => refresh()}>
+    <Screen title="Roster" aside={choice.soleName} scroll={false}>
       <OperatorChips {...choice} />
       {operator ? (
         <Days operator={operator} />

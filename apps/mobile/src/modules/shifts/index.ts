@@ -1,2 +1,2 @@
 export { useLastBegunShift, useNextShiftFact } from './next-shift';
-export { ShiftCancellations, useShiftNotices } from './notices';
+export { ShiftNotices, useShiftNotices } from './notices';

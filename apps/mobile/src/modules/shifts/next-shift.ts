@@ -1,32 +1,36 @@
 import { type Shift, shiftsApi } from '@tandem/core/api/shifts';
-import { formatDate } from '@tandem/core/dates';
+import { formatDay } from '@tandem/core/dates';
 import { hasBegun, isOver } from '@tandem/core/shifts';
 import { useClock, useToday } from '@/data/clock';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
 import type { Fact } from '@/theme/content/LeadBlock';
 
-function useHeldShifts() {
-  const enabled = useOperators().length > 0;
-  const { data } = useApi(shiftsApi.next, {}, { persist: true, enabled });
-  return (enabled && data) || { shift: null, previous: null };
+/** Soonest first, from the last one that ended. A saved answer stays right as the day goes on. */
+function useHeldShifts(): Shift[] {
+  const operatorIds = useOperators().map(({ id }) => id);
+  const { data } = useApi(shiftsApi.next, {}, { persist: true, enabled: operatorIds.length > 0 });
+  return [data?.previous, data?.shift, ...(data?.later ?? [])].flatMap((shift) =>
+    shift && operatorIds.includes(shift.operatorId) ? shift : [],
+  );
 }
 
-/** The pilot's running or next shift. A saved answer is dropped once that shift is over. */
+/** The pilot's running or next shift. */
 export function useNextShift(): Shift | null {
-  const { shift } = useHeldShifts();
-  const over = useClock((time) => shift !== null && isOver(shift, time));
-  return over ? null : shift;
+  const held = useHeldShifts();
+  return held[useClock((time) => held.findIndex((shift) => !isOver(shift, time)))] ?? null;
 }
 
 export function useHasBegun(shift: Shift | null): boolean {
   return useClock((time) => shift !== null && hasBegun(shift, time));
 }
 
-/** Running or over. With no signal, that may be the one that was saved as the next. */
+/** The one that is running, or else the last that is over. */
 export function useLastBegunShift(): Shift | null {
-  const { shift, previous } = useHeldShifts();
-  return useHasBegun(shift) ? shift : previous;
+  const held = useHeldShifts();
+  const next = useNextShift();
+  const lastOver = useClock((time) => held.map((shift) => isOver(shift, time)).lastIndexOf(true));
+  return useHasBegun(next) ? next : (held[lastOver] ?? null);
 }
 
 export function useNextShiftFact(): Fact | null {
@@ -36,6 +40,6 @@ export function useNextShiftFact(): Fact | null {
   if (!shift) return null;
   const { date, startTime, endTime } = shift;
   if (running) return { label: 'On shift', value: `until ${endTime}` };
-  const value = date === today ? startTime : `${formatDate(date, 'day')}, ${startTime}`;
+  const value = date === today ? startTime : `${formatDay(date, today)}, ${startTime}`;
   return { label: 'Next shift', value };
 }

@@ -1,8 +1,8 @@
 import { pushApi } from '@tandem/core/api/push';
-import { shiftsApi } from '@tandem/core/api/shifts';
 import { useEffect, useState } from 'react';
 import { createLocalPush, type PushService } from '@/adapters/notifications/push';
-import { refresh, send } from '@/data/api';
+import { send } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { useApi } from '@/data/queries';
 import { useOperators } from '@/modules/operators';
 import { Notice } from '@/theme/feedback/Notice';
@@ -19,20 +19,20 @@ function usePushService(): PushService {
   return push;
 }
 
-/** Announces a cancellation on whichever screen is open. */
+/** Announces a changed shift or an ended membership on whichever screen is open. */
 export function useShiftNotices() {
   const push = usePushService();
   useEffect(() => {
     void push.register();
     return push.onMessage(({ body }) => {
       showToast(body, { failed: true });
-      void refresh(shiftsApi.list, shiftsApi.next, shiftsApi.roster);
+      void refresh();
     });
   }, [push]);
 }
 
-/** A toast is easily missed, so each cancellation also stays here until it is dismissed. */
-export function ShiftCancellations() {
+/** A toast is easily missed, so each message also stays here until it is dismissed. */
+export function ShiftNotices() {
   const { data } = useApi(pushApi.waiting, {});
   return data?.items.map(({ id, title, body }) => (
     <Notice

@@ -1,12 +1,5 @@
-import type { ReplyOf } from '@tandem/core/api/endpoint';
 import { invalidField, isApiError } from '@tandem/core/api/errors';
-import {
-  codeProof,
-  SIGN_IN_CODE_DIGITS,
-  SIGN_IN_MINUTES,
-  signInApi,
-} from '@tandem/core/api/sign-in';
-import { call } from '@/data/api';
+import { codeProof, SIGN_IN_CODE_DIGITS, SIGN_IN_MINUTES } from '@tandem/core/api/sign-in';
 import { signIn } from '@/data/sign-in';
 import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
@@ -15,21 +8,20 @@ import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { Text } from '@/theme/content/Text';
 import { showToast } from '@/theme/feedback/toast';
-
-export type SentMail = { email: string } & ReplyOf<typeof signInApi.sendLink>;
+import { forgetMail, sendMail, type SentMail } from './sent-mail';
 
 export function CodeStep({ email, sentTo, onBack }: SentMail & { onBack: () => void }) {
   const form = useSchemaForm({
     schema: codeProof,
     defaultValues: { email, code: '' },
     onSubmit: (proof) =>
-      signIn(proof).catch((error: unknown) => {
+      signIn(proof).then(forgetMail, (error: unknown) => {
         throw isApiError(error, 'signInRefused') ? invalidField('code', error.message) : error;
       }),
   });
 
   async function sendAgain() {
-    await call(signInApi.sendLink, { body: { email } });
+    await sendMail(email);
     form.reset();
     showToast('A new link and code are on their way');
   }

@@ -1,13 +1,12 @@
-import { linkRequest, signInApi } from '@tandem/core/api/sign-in';
+import { linkRequest } from '@tandem/core/api/sign-in';
 import { TRIAL_DAYS } from '@tandem/core/plan';
 import { useAccount } from '@/data/account';
-import { call } from '@/data/api';
 import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
 import { useSchemaForm } from '@/theme/forms/use-schema-form';
 import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
-import type { SentMail } from './CodeStep';
+import { sendMail, type SentMail } from './sent-mail';
 import { Welcome } from './Welcome';
 
 export function EmailStep({ email, onSent }: { email: string; onSent: (mail: SentMail) => void }) {
@@ -15,7 +14,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (mail: Sen
   const form = useSchemaForm({
     schema: linkRequest,
     defaultValues: { email },
-    onSubmit: async (body) => onSent({ ...body, ...(await call(signInApi.sendLink, { body })) }),
+    onSubmit: async (body) => onSent(await sendMail(body.email)),
   });
 
   return (
@@ -31,10 +30,12 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (mail: Sen
         <Notice
           tone="warning"
           title="Your sign-in has ended"
-          message="Sign in again. Flights waiting to sync are still on this device."
+          message="Sign in again. Changes waiting to be sent are still on this device."
         />
       )}
-      {ending === 'deleted' && <Notice tone="good" message="Your account has been deleted." />}
+      {ending === 'deleted' && (
+        <Notice title="This account was deleted" message="Nothing of it is left on this device." />
+      )}
       <Welcome />
       <TextField
         control={form.control}

@@ -10,9 +10,16 @@ import { describeFailure } from '@/theme/feedback/failure';
 import { Notice } from '@/theme/feedback/Notice';
 import { Screen } from '@/theme/layout/Screen';
 import { Text } from '@/theme/content/Text';
+import { forgetMail } from './sent-mail';
 import { Welcome } from './Welcome';
 
 const inBrowser = Platform.OS === 'web';
+
+const leaveFor = (path: '/' | '/sign-in') => async () => {
+  await forgetMail();
+  if (path === '/') router.dismissTo(path);
+  else router.replace(path);
+};
 
 /** Where the e-mailed link leads. Mail scanners open links, so nothing is spent before a tap. */
 export function LinkScreen({ token }: { token: string }) {
@@ -20,11 +27,15 @@ export function LinkScreen({ token }: { token: string }) {
   const signedInAs = useAccount(({ status, profile }) => status === 'signedIn' && profile?.email);
 
   async function continueHere() {
-    await signIn({ token }).then(() => router.dismissTo('/'), setFailure);
+    await signIn({ token }).then(leaveFor('/'), setFailure);
   }
 
-  const actions = isApiError(failure, 'signInRefused') ? (
-    <Button label="Ask for a new link" onPress={() => router.replace('/sign-in')} />
+  const refused = isApiError(failure, 'signInRefused');
+  const actions = refused ? (
+    <Button
+      label={signedInAs ? 'Go to Today' : 'Ask for a new link'}
+      onPress={leaveFor(signedInAs ? '/' : '/sign-in')}
+    />
   ) : (
     <>
       {inBrowser && (
@@ -43,7 +54,13 @@ export function LinkScreen({ token }: { token: string }) {
       title="Finish signing in"
       back={false}
       actions={actions}
-      problem={failure ? describeFailure(failure) : null}
+      problem={
+        refused && signedInAs
+          ? 'That link is used or too old'
+          : failure
+            ? describeFailure(failure)
+            : null
+      }
     >
       <Welcome />
       <Text>
@@ -51,7 +68,15 @@ export function LinkScreen({ token }: { token: string }) {
           ? 'This link works once. Use it in the app if you have it on this phone, or continue in the browser.'
           : 'This link works once, and signs you in on this phone.'}
       </Text>
-      {signedInAs && <Notice message={`Continuing signs ${signedInAs} out on this device.`} />}
+      {signedInAs && (
+        <Notice
+          message={
+            refused
+              ? `You are still signed in as ${signedInAs}.`
+              : `Continuing signs ${signedInAs} out on this device.`
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,22 +1,26 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAccount } from '@/data/account';
-import { CodeStep, type SentMail } from './CodeStep';
+import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { awaitedMail, forgetMail, type SentMail } from './sent-mail';
 
 export function SignInScreen() {
   const { status, ending, profile } = useAccount();
   const [email, setEmail] = useState(ending === 'expired' ? (profile?.email ?? '') : '');
-  const [sentTo, setSentTo] = useState<SentMail['sentTo'] | null>(null);
+  const [mail, setMail] = useState<SentMail | null>();
+  useEffect(() => void awaitedMail().then(setMail), []);
 
   if (status === 'signedIn') return <Redirect href="/" />;
-  if (sentTo) return <CodeStep email={email} sentTo={sentTo} onBack={() => setSentTo(null)} />;
+  if (mail === undefined) return null;
+  if (mail === null) return <EmailStep email={email} onSent={setMail} />;
   return (
-    <EmailStep
-      email={email}
-      onSent={(mail) => {
+    <CodeStep
+      {...mail}
+      onBack={() => {
         setEmail(mail.email);
-        setSentTo(mail.sentTo);
+        setMail(null);
+        void forgetMail();
       }}
     />
   );

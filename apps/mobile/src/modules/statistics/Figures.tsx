@@ -1,5 +1,5 @@
 import type { Statistics, Tally } from '@tandem/core/api/statistics';
-import { daysBetween, formatDate } from '@tandem/core/dates';
+import { daysBetween, formatDate, monthRange } from '@tandem/core/dates';
 import { SOURCE_LABELS } from '@tandem/core/flights';
 import { formatEuros } from '@tandem/core/money';
 import { formatChange, type PeriodLength, periodName, weekdayName } from '@tandem/core/statistics';
@@ -31,10 +31,15 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
   const name = periodName(length, statistics);
   const { previousPeriod } = statistics;
   const isPartial = daysBetween(previousPeriod.to, statistics.from) > 1;
-  const previousName =
-    length === 'month'
-      ? formatDate(previousPeriod.from, 'monthName')
-      : periodName(length, previousPeriod);
+  const previousName = {
+    month: formatDate(previousPeriod.from, 'monthName'),
+    year: periodName('year', previousPeriod),
+    twelveMonths: 'the year before',
+  }[length];
+  const monthName = (month: string) =>
+    length === 'twelveMonths'
+      ? periodName('month', monthRange(month))
+      : formatDate(month, 'monthName');
   const sameDays = isPartial && `Same days of ${previousName}`;
 
   return (
@@ -60,12 +65,11 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
             .filter(({ flights, change }) => flights > 0 || change !== null)
             .map(({ month, revenue, change }) => ({
               key: month,
-              cells: [formatDate(month, 'monthName'), formatEuros(revenue), formatChange(change)],
+              cells: [monthName(month), formatEuros(revenue), formatChange(change)],
             }))}
         />
       </Card>
 
-      <SectionLabel>Top days</SectionLabel>
       <TopDays statistics={statistics} />
 
       <TableSection

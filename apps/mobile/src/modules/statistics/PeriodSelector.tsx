@@ -7,7 +7,12 @@ import { optionsOf } from '@/theme/fields/choice';
 import { IconButton } from '@/theme/controls/IconButton';
 import { Text } from '@/theme/content/Text';
 
-const LENGTHS = optionsOf<PeriodLength>({ month: 'Month', year: 'Year' });
+const LABELS: Record<PeriodLength, string> = {
+  twelveMonths: '12 months',
+  year: 'Year',
+  month: 'Month',
+};
+const LENGTHS = optionsOf(LABELS);
 
 export interface PeriodChoice {
   length: PeriodLength;
@@ -23,27 +28,27 @@ interface Props {
 
 export function PeriodSelector({ name, choice: { length, offset }, onChange }: Props) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+    <View className="gap-1">
       <Chips
         label="Period"
         options={LENGTHS}
         value={length}
         onChange={(next) => onChange({ length: next, offset: 0 })}
       />
-      <View className="flex-row items-center">
+      <View className="-mx-2 flex-row items-center">
         <IconButton
           repeatable
           icon={CaretLeftIcon}
-          label={`Previous ${length}`}
+          label={`Previous ${LABELS[length].toLowerCase()}`}
           onPress={() => onChange({ length, offset: offset - 1 })}
         />
-        <Text variant="strong" aria-live="polite" className="min-w-[68px] text-center">
+        <Text variant="strong" aria-live="polite" className="flex-1 text-center">
           {name}
         </Text>
         <IconButton
           repeatable
           icon={CaretRightIcon}
-          label={`Next ${length}`}
+          label={`Next ${LABELS[length].toLowerCase()}`}
           disabled={offset === 0}
           onPress={() => onChange({ length, offset: offset + 1 })}
         />

@@ -19,8 +19,9 @@ export function StatisticsScreen({ operatorId }: { operatorId?: string }) {
   const [chosen, choose] = useState(operatorId);
   const company = companies.find(({ id }) => id === chosen);
 
-  const [choice, setChoice] = useState<PeriodChoice>({ length: 'year', offset: 0 });
-  const period = calendarPeriod(choice.length, useToday(company?.timezone), choice.offset);
+  const [choice, setChoice] = useState<PeriodChoice>({ length: 'twelveMonths', offset: 0 });
+  const today = useToday(company?.timezone);
+  const period = calendarPeriod(choice.length, today, choice.offset);
   const name = periodName(choice.length, period);
 
   const statistics = useApi(

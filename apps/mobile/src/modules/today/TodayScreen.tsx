@@ -1,16 +1,18 @@
 import { formatDate } from '@tandem/core/dates';
 import { router } from 'expo-router';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-import { refresh } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { useToday } from '@/data/clock';
 import { ExpiryWarnings, NotificationsBanner } from '@/modules/alerts';
 import { LogActions, TodayFigures, TodayFlights } from '@/modules/flights';
 import { InvitationPrompt } from '@/modules/operators';
 import { PlanNotice } from '@/modules/plan';
 import { ReviewPrompt } from '@/modules/reviews';
-import { ShiftCancellations, useNextShiftFact } from '@/modules/shifts';
+import { ShiftNotices, useNextShiftFact } from '@/modules/shifts';
+import { OutboxNotice } from '@/modules/sync';
 import { IconButton } from '@/theme/controls/IconButton';
 import { Screen } from '@/theme/layout/Screen';
+import { CompanyDays } from './CompanyDays';
 import { Destinations } from './Destinations';
 
 export function TodayScreen() {
@@ -27,11 +29,13 @@ export function TodayScreen() {
       onRefresh={() => refresh()}
     >
       <TodayFigures extraFacts={nextShift ? [nextShift] : []} />
+      <OutboxNotice />
       <PlanNotice />
-      <ShiftCancellations />
+      <ShiftNotices />
       <InvitationPrompt />
       <ExpiryWarnings />
       <ReviewPrompt />
+      <CompanyDays />
       <TodayFlights />
       <Destinations />
       <NotificationsBanner />

@@ -1,0 +1,1 @@
+export { ReservationCard } from './ReservationCard';
