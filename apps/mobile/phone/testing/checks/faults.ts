@@ -1,0 +1,18 @@
+import { format } from 'node:util';
+
+const faults = new Set();
+
+export const reportFault = (fault) => void faults.add(fault);
+
+/** Hands over what has been found, and forgets it. A test fails on any that it leaves. */
+export function takeFaults() {
+  const found = [...faults];
+  faults.clear();
+  return found;
+}
+
+export function watchConsole() {
+  for (const level of ['error', 'warn']) {
+    console[level] = (...parts) => reportFault(`console.${level}: ${format(...parts)}`);
+  }
+}

@@ -1,0 +1,52 @@
+import { createElement, useCallback, useEffect, useState } from 'react';
+import { offered } from './files';
+import { askPermission, phoneState, unasked } from './state';
+
+/** `sees` is the photo in front of the lens. `device` is undefined on a phone with no camera. */
+export const camera = phoneState(() => ({
+  permission: unasked(),
+  device: { hasTorch: true, supportsFocusMetering: true, minZoom: 1, maxZoom: 10 },
+  sees: null,
+  running: false,
+}));
+
+function useCameraPermission() {
+  const [status, setStatus] = useState(camera.permission.status);
+  const requestPermission = useCallback(async () => {
+    const reply = askPermission(camera.permission);
+    setStatus(reply.status);
+    return reply.granted;
+  }, []);
+  return {
+    hasPermission: status === 'granted',
+    canRequestPermission: status === 'undetermined',
+    requestPermission,
+  };
+}
+
+const photoOutput = {
+  async capturePhotoToFile() {
+    if (!camera.running) throw new Error('The photo output is not connected to a running session');
+    return { filePath: offered(camera.sees).uri.replace('file://', '') };
+  },
+};
+
+function Camera(props) {
+  const { isActive, torchMode, device, onPreviewStarted, onPreviewStopped } = props;
+  if (torchMode === 'on' && !device.hasTorch) throw new Error('This camera has no torch');
+  useEffect(() => {
+    if (isActive === camera.running) return;
+    camera.running = isActive;
+    (isActive ? onPreviewStarted : onPreviewStopped)?.();
+  });
+  useEffect(() => () => void (camera.running = false), []);
+  return createElement('CameraPreview', props);
+}
+
+/** Its JavaScript is a thin layer over Nitro objects, so the library is replaced whole. */
+export const visionCamera = {
+  Camera,
+  useCameraDevice: () => camera.device,
+  useCameraPermission,
+  usePhotoOutput: () => photoOutput,
+};

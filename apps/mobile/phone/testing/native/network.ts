@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { server } from '../outside';
+import { files } from './files';
+import { phoneState } from './state';
+import { realWork } from './work';
+
+const android = Platform.OS === 'android';
+const open = new Set();
+let lastId = 0;
+
+/** `calls` lists what left the phone, as `POST /api/flights`. */
+export const network = phoneState(() => ({
+  online: true,
+  calls: [],
+  /** How long a file takes to go up. */
+  uploadSeconds: 0,
+  holds: [],
+
+  /**
+   * Keeps back the endpoint's next `'reply'`, which the server has then acted on, or its
+   * `'request'`, until the returned function is called. Never calling it makes a timeout.
+   */
+  holdNext({ method, path }, part = 'reply') {
+    const route = new RegExp(`^${method} /api${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`);
+    let release;
+    this.holds.push({ route, part, released: new Promise((resolve) => (release = resolve)) });
+    return release;
+  },
+}));
+
+export const ExpoNetwork = Object.assign(new globalThis.expo.NativeModule(), {
+  getNetworkStateAsync: async () => ({ isConnected: network.online }),
+});
+
+export function setOnline(online) {
+  network.online = online;
+  ExpoNetwork.emit('onNetworkStateChanged', { isConnected: online });
+}
+
+/** The app has ended, and hears no more of what it asked for. */
+export function dropConnections() {
+  open.clear();
+  ExpoNetwork.removeAllListeners('onNetworkStateChanged');
+}
+
+const headersOf = (headers) => (Array.isArray(headers) ? Object.fromEntries(headers) : headers);
+
+function multipart(parts, type = 'multipart/form-data') {
+  if (android && !type.startsWith('multipart/')) throw new Error(`multipart != ${type}`);
+  const boundary = randomUUID();
+  const chunks = parts.flatMap(({ string, uri, ...part }) => {
+    const headers = headersOf(part.headers);
+    if (android && uri && !headers['content-type']) {
+      throw new Error('Binary FormData part needs a content-type header.');
+    }
+    const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    return [`--${boundary}\r\n${head.join('')}\r\n`, uri ? files.read(uri) : string, '\r\n'];
+  });
+  const body = Buffer.concat([...chunks, `--${boundary}--\r\n`].map((one) => Buffer.from(one)));
+  return { body, headers: { 'content-type': `multipart/form-data; boundary=${boundary}` } };
+}
+
+function contentOf({ string, formData }, type) {
+  if (formData) return multipart(formData, type);
+  if (android && string !== undefined && !type) {
+    throw new Error('Payload is set but no content-type header specified');
+  }
+  return { body: Buffer.from(string ?? '') };
+}
+
+function exchange(url, options, body) {
+  return new Promise((resolve, reject) => {
+    const read = (reply) => buffer(reply).then((bytes) => resolve({ reply, bytes }), reject);
+    request(url, { ...options, agent: false }, read)
+      .on('error', reject)
+      .end(body);
+  });
+}
+
+async function carry(id, { method, url, headers, data, responseType }) {
+  const emit = (event, ...values) =>
+    open.has(id) && DeviceEventEmitter.emit(event, [id, ...values]);
+  const requireSignal = () => {
+    if (!network.online || !open.has(id)) throw new Error('The network is unreachable');
+  };
+  open.add(id);
+  await undefined;
+  try {
+    if (!url.startsWith(`${server.url}/`)) throw new Error(`${url} is not our server`);
+    requireSignal();
+    const call = `${method} ${url.slice(server.url.length)}`;
+    network.calls.push(call);
+    const hold = network.holds.find(({ route }) => route.test(call));
+    network.holds = network.holds.filter((one) => one !== hold);
+    const content = contentOf(data, headers['content-type']);
+    const size = content.body.length;
+
+    const seconds = data.formData ? network.uploadSeconds : 0;
+    for (let second = 0; second < seconds; second++) {
+      emit('didSendNetworkData', Math.floor((size * second) / seconds), size);
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      requireSignal();
+    }
+    if (size > 0) emit('didSendNetworkData', size, size);
+
+    if (hold?.part === 'request') await hold.released;
+    const options = { method, headers: { ...headers, ...content.headers, 'content-length': size } };
+    const { reply, bytes } = await realWork(exchange(url, options, content.body));
+    if (hold?.part === 'reply') await hold.released;
+    requireSignal();
+
+    emit('didReceiveNetworkResponse', reply.statusCode, reply.headers, url);
+    emit('didReceiveNetworkData', bytes.toString(responseType === 'base64' ? 'base64' : 'utf8'));
+    emit('didCompleteNetworkResponse', null, false);
+  } catch (error) {
+    emit('didCompleteNetworkResponse', error.message, false);
+  }
+  open.delete(id);
+}
+
+/** What lies under React Native's XMLHttpRequest. */
+export const Networking = {
+  sendRequest: android
+    ? (method, url, id, headers, data, responseType) =>
+        void carry(id, { method, url, headers: headersOf(headers), data, responseType })
+    : (query, onCreated) => {
+        onCreated(++lastId);
+        void carry(lastId, query);
+      },
+  abortRequest: (id) => void open.delete(id),
+  addListener() {},
+  removeListeners() {},
+};

@@ -1,0 +1,25 @@
+const resets = [];
+
+/** A part of the phone that tests read and set. Each test finds it as on a new phone. */
+export function phoneState(fresh) {
+  const state = fresh();
+  resets.push(() => Object.assign(state, fresh()));
+  return state;
+}
+
+export function resetPhone() {
+  for (const reset of resets) reset();
+}
+
+/** `answer` is what the pilot says when the system asks. */
+export const unasked = () => ({ status: 'undetermined', answer: 'granted' });
+
+export function permissionReply({ status }) {
+  const granted = status === 'granted';
+  return { status, granted, canAskAgain: status !== 'denied', expires: 'never' };
+}
+
+export function askPermission(permission) {
+  if (permission.status === 'undetermined') permission.status = permission.answer;
+  return permissionReply(permission);
+}

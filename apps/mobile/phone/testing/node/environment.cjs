@@ -1,0 +1,54 @@
+const { pathToFileURL } = require('node:url');
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { compiledStyles } = require('./styles.cjs');
+
+const typeScript = import('tsx/esm/api').then(({ register }) =>
+  register({ namespace: 'server', tsconfig: false }),
+);
+const serverSource = new URL('../../../../server/src/', pathToFileURL(module.filename));
+const fromServer = async (name) => (await typeScript).import(`./${name}.ts`, serverSource.href);
+
+/** Opening a database takes seconds, so a worker keeps its own from file to file. */
+let server;
+let weather;
+
+async function startServer() {
+  const { startStandIn } = await fromServer('testing/stand-in');
+  const { startWeatherSource } = await fromServer('testing/weather-source');
+  weather = await startWeatherSource();
+  if (server) {
+    server.services.settings.WEATHER_URL = weather.url;
+    return server.restart();
+  }
+  server = await startStandIn({ TEST_BILLING: 'true', WEATHER_URL: weather.url });
+  server.services.database.close = async () => {};
+}
+
+/** Runs the server beside the test, in plain Node, and hands it in as `outside`. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.platform = config.projectConfig.haste.defaultPlatform;
+  }
+
+  async setup() {
+    await super.setup();
+    const [styles] = await Promise.all([compiledStyles(this.platform), startServer()]);
+    this.global.outside = {
+      server,
+      weather,
+      fromServer,
+      styles: JSON.stringify(styles),
+      sharp: (...input) => require('sharp')(...input),
+      setTimezone: (zone) => void (process.env.TZ = zone),
+      setInterval,
+      clearInterval,
+    };
+  }
+
+  async teardown() {
+    weather?.close();
+    await server?.close();
+    await super.teardown();
+  }
+};
