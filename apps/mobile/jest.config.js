@@ -33,8 +33,8 @@ function phone(name, preset) {
   return project(name, preset, {
     testMatch: ['<rootDir>/phone/**/*.test.ts?(x)'],
     testEnvironment: `${testing}/node/environment.cjs`,
-    setupFiles: [...preset.setupFiles, `${testing}/native/install.ts`],
-    setupFilesAfterEnv: [`${testing}/each-test.ts`],
+    setupFiles: preset.setupFiles,
+    setupFilesAfterEnv: [`${testing}/native/install.ts`, `${testing}/each-test.ts`],
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
   });
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { basename, extname } from 'node:path';
-import * as FileSystem from 'expo-file-system/mocks/FileSystem';
+import { basename, dirname, extname, join } from 'node:path';
 import { Platform } from 'react-native';
 import { phoneState } from './state';
 
+const library = dirname(require.resolve('expo-file-system/package.json'));
+export const FileSystem = jest.requireActual(join(library, 'mocks/FileSystem'));
 const { FileSystemDirectory, FileSystemFile, cacheDirectory, documentDirectory } = FileSystem;
 
 function filesUnder(folder) {
@@ -89,5 +90,3 @@ export const ExpoPrint = {
 export const ExpoAsset = {
   downloadAsync: async (_address, _hash, type) => cacheFile(`.${type}`, 'a bundled file'),
 };
-
-export { FileSystem };

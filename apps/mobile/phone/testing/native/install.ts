@@ -25,12 +25,14 @@ const expoModules = {
   ExpoSecureStore,
   ExpoSharing,
   FileSystem,
+  // Ours is a build of its own.
+  ExpoGo: null,
 };
 
 const expo = jest.requireMock('expo-modules-core');
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const inert = expo[lookUp];
-  expo[lookUp] = (name) => expoModules[name] ?? inert(name);
+  expo[lookUp] = (name) => (name in expoModules ? expoModules[name] : inert(name));
 }
 
 for (const [name, value] of Object.entries({

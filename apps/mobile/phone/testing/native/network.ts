@@ -8,6 +8,8 @@ import { phoneState } from './state';
 import { realWork } from './work';
 
 const android = Platform.OS === 'android';
+/** Progress counts the bytes that the system has taken, which runs ahead of those that have left. */
+const SOCKET_BUFFER_BYTES = 512 * 1024;
 const open = new Set();
 let lastId = 0;
 
@@ -99,12 +101,15 @@ async function carry(id, { method, url, headers, data, responseType }) {
     const size = content.body.length;
 
     const seconds = data.formData ? network.uploadSeconds : 0;
+    let reported = 0;
     for (let second = 0; second < seconds; second++) {
-      emit('didSendNetworkData', Math.floor((size * second) / seconds), size);
+      const handedOver = Math.floor((size * second) / seconds) + SOCKET_BUFFER_BYTES;
+      if (reported < size)
+        emit('didSendNetworkData', (reported = Math.min(handedOver, size)), size);
       await new Promise((resolve) => setTimeout(resolve, 1000));
       requireSignal();
     }
-    if (size > 0) emit('didSendNetworkData', size, size);
+    if (reported < size) emit('didSendNetworkData', size, size);
 
     if (hold?.part === 'request') await hold.released;
     const options = { method, headers: { ...headers, ...content.headers, 'content-length': size } };

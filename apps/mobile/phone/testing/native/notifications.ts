@@ -54,10 +54,13 @@ const ExpoNotificationPermissionsModule = {
 export const notificationModules = {
   ExpoNotificationScheduler,
   ExpoNotificationPermissionsModule,
+  ExpoNotificationChannelGroupManager: {},
+  ExpoTopicSubscriptionModule: {},
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (id) => void notifications.channels.push(id),
   },
   ExpoNotificationsEmitter: Object.assign(emitter, {
+    removeListeners() {},
     getLastNotificationResponse: () => notifications.lastTap,
     clearLastNotificationResponse: () => void (notifications.lastTap = null),
   }),

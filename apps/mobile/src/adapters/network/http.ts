@@ -1,24 +1,32 @@
 import type { WireReply, WireRequest } from '@tandem/core/api/client';
 import { ApiError } from '@tandem/core/api/errors';
-import { type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
+import { type AxiosProgressEvent, type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 import { serverUrl } from '../system/app-settings';
 import { ExplainedError } from '../explained-error';
-import { imageForm, type LocalImage } from './image-form';
+import { appendFile, type LocalImage } from './form-file';
 
 export type { LocalImage };
 
 const TIMEOUT_MS = 15_000;
+/** 40 kbit/s, a poor EDGE signal. */
+const SLOWEST_BYTES_PER_MS = 5;
+const LONGEST_DRAIN_MS = 120_000;
 
 const http = create({ baseURL: serverUrl, validateStatus: null });
 
 /** Counts from the last bytes that moved, since a photo on a weak signal takes longer in all. */
 function startTimeout() {
   const controller = new AbortController();
+  const startedAt = Date.now();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stop = () => clearTimeout(timer);
-  function restart() {
+
+  // A phone reports bytes as sent once its socket has taken them, a whole photo at once.
+  function restart(bytesSent = 0) {
+    const stillLeaving = startedAt + bytesSent / SLOWEST_BYTES_PER_MS - Date.now();
+    const allowance = Math.min(Math.max(stillLeaving, 0), LONGEST_DRAIN_MS);
     stop();
-    timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+    timer = setTimeout(() => controller.abort(), TIMEOUT_MS + allowance);
   }
   restart();
   return { signal: controller.signal, restart, stop };
@@ -37,21 +45,37 @@ function replyOf({ status, headers, data }: AxiosResponse<unknown>): WireReply {
   };
 }
 
+async function formOf({ body, upload, attachments }: WireRequest<LocalImage>) {
+  const files = upload ? { [upload.field]: upload.file } : attachments;
+  if (!files) return undefined;
+  const form = new FormData();
+  if (body !== undefined) form.append('body', JSON.stringify(body));
+  for (const [field, file] of Object.entries(files)) await appendFile(form, field, file);
+  return form;
+}
+
 export async function sendRequest(request: WireRequest<LocalImage>): Promise<WireReply> {
-  const { method, url, headers, body, image, download } = request;
+  const { method, url, headers, body, download, onProgress } = request;
   if (serverUrl === undefined) throw new ExplainedError('This build has no server address');
-  const data = image ? await imageForm(image) : body;
+  const form = await formOf(request);
+  // With no body axios would still name a form, and with a form React Native needs it said.
+  const contentType = form ? 'multipart/form-data' : body !== undefined && 'application/json';
   const timeout = startTimeout();
+
+  function onUploadProgress({ loaded, progress }: AxiosProgressEvent) {
+    timeout.restart(loaded);
+    if (progress !== undefined) onProgress?.(progress);
+  }
+
   try {
     const response = await http.request<unknown>({
       method,
       url,
-      // With no body axios would still name a form, and with an image React Native needs it said.
-      headers: { ...headers, 'Content-Type': contentTypeOf(request) },
-      data,
+      headers: { ...headers, 'Content-Type': contentType },
+      data: form ?? body,
       signal: timeout.signal,
-      ...(image && { onUploadProgress: timeout.restart }),
-      ...(download && { responseType: 'arraybuffer', onDownloadProgress: timeout.restart }),
+      ...(form && { onUploadProgress }),
+      ...(download && { responseType: 'arraybuffer', onDownloadProgress: () => timeout.restart() }),
     });
     return replyOf(response);
   } catch (error) {
@@ -60,9 +84,4 @@ export async function sendRequest(request: WireRequest<LocalImage>): Promise<Wir
   } finally {
     timeout.stop();
   }
-}
-
-function contentTypeOf({ body, image }: WireRequest<LocalImage>) {
-  if (image) return 'multipart/form-data';
-  return body === undefined ? false : 'application/json';
 }
