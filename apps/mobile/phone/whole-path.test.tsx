@@ -50,7 +50,7 @@ test('a new pilot scans a medical into the calendar, logs a flight offline and i
   await tap('Read my photos');
   log('read');
   expect(await valueOf('Expires on')).toBe('14 May 2028');
-  await tap(/checked|correct|matches/i);
+  await tap(/^I consent/);
   await tap('Save');
   log('saved');
   await tap('Add to calendar');

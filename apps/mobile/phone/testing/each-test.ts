@@ -14,7 +14,8 @@ let stopTicking;
 beforeEach(() => {
   outside.setTimezone('Europe/Ljubljana');
   jest.useFakeTimers();
-  setClock(jest.getRealSystemTime());
+  server.clock.reset();
+  setClock(server.clock.now());
   stopTicking = keepTicking();
 });
 

@@ -1,6 +1,6 @@
 // Puts the fakes under the libraries, whose own JavaScript then runs as it does on a phone.
 import 'react-native-gesture-handler/jestSetup';
-import { Alert, Dimensions, NativeModules } from 'react-native';
+import { Alert, Dimensions, NativeModules, View } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { outside } from '../outside';
 import { ExpoCalendar } from './calendar';
@@ -62,7 +62,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// Nothing is laid out here, so a list is told that it has room for some thirty rows.
+// A list is told that it has room for some thirty rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
@@ -77,6 +77,16 @@ Alert.alert = showDialog;
 
 const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: display, screen: display });
+
+// Nothing is laid out, so a view that asks for its size is told that it fills the display.
+View.prototype.componentDidMount = function reportLayout() {
+  const layout = { x: 0, y: 0, width: display.width, height: display.height };
+  if (this.props.onLayout)
+    this.layoutTimer = setTimeout(() => this.props.onLayout?.({ nativeEvent: { layout } }));
+};
+View.prototype.componentWillUnmount = function forgetLayout() {
+  clearTimeout(this.layoutTimer);
+};
 
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 const fromNetwork = (name) => jest.requireActual(`react-native/Libraries/Network/${name}`).default;

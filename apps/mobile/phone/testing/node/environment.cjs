@@ -2,11 +2,9 @@ const { pathToFileURL } = require('node:url');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { compiledStyles } = require('./styles.cjs');
 
-const typeScript = import('tsx/esm/api').then(({ register }) =>
-  register({ namespace: 'server', tsconfig: false }),
-);
+const typeScript = import('tsx/esm/api').then(({ register }) => register({ tsconfig: false }));
 const serverSource = new URL('../../../../server/src/', pathToFileURL(module.filename));
-const fromServer = async (name) => (await typeScript).import(`./${name}.ts`, serverSource.href);
+const fromServer = (name) => typeScript.then(() => import(new URL(`${name}.ts`, serverSource)));
 
 /** Opening a database takes seconds, so a worker keeps its own from file to file. */
 let server;
@@ -17,6 +15,8 @@ async function startServer() {
   const { startWeatherSource } = await fromServer('testing/weather-source');
   weather = await startWeatherSource();
   if (server) {
+    const { createDocumentReader } = await fromServer('adapters/recognition/document-reader');
+    server.services.reader = createDocumentReader();
     server.services.settings.WEATHER_URL = weather.url;
     return server.restart();
   }
