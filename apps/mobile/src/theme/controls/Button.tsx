@@ -43,7 +43,7 @@ export function Button({ label, variant = 'primary', icon, compact, disabled, ..
       aria-busy={busy}
       disabled={disabled || props.busy}
       className={clsx(
-        'max-w-full items-center justify-center rounded-full px-4 py-2 active:[transform:scale(0.97)] active:opacity-90',
+        'max-w-full items-center justify-center rounded-full px-4 py-2 active:scale-[0.97] active:opacity-90',
         compact || variant === 'quiet' ? 'min-h-12' : 'min-h-14',
         inBar && (variant === 'primary' ? 'grow-[3]' : 'grow'),
         disabled && 'opacity-50',

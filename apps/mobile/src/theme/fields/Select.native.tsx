@@ -37,7 +37,8 @@ function SystemDialog(props: ControlProps) {
           prompt={props.label}
           enabled={!props.disabled}
           selectedValue={props.value}
-          onValueChange={(value) => props.onChange(value)}
+          // It also reports a tap on the row that is chosen already.
+          onValueChange={(value) => value !== props.value && props.onChange(value)}
         >
           {pickerItems(props)}
         </Picker>
