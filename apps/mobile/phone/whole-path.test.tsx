@@ -20,7 +20,6 @@ import {
 async function fillAll(typed) {
   for (const [label, text] of Object.entries(typed)) await fill(label, text);
 }
-process.stdout.write(`${process.uptime() | 0} ${m} ${currentPath()} ${shownLines().join(' | ')}\n`);
 
 test('a new pilot scans a medical into the calendar, logs a flight offline and invoices it', async () => {
   const email = `${crypto.randomUUID()}@example.com`;
