@@ -18,6 +18,17 @@ export const HOTEL = {
   recipientAddress: { street: 'Trg svobode 12', postcode: '5222', city: 'Kobarid', country: '' },
 };
 
+export const AUSTRIAN_OPERATOR = {
+  recipientName: 'Alpen Tandem GmbH',
+  recipientAddress: {
+    street: 'Seestraße 8',
+    postcode: '9520',
+    city: 'Annenheim',
+    country: 'Österreich',
+  },
+  recipientVatId: 'ATU13585627',
+};
+
 export const freeLine = (unitPrice: string, qty = '1') => ({
   description: 'Photos and video',
   qty,
@@ -40,4 +51,12 @@ export async function addInvoice(issuer: Pilot, fields: DraftEntry = { lines: [f
 
 export function voidInvoice(issuer: Pilot, { id }: { id: string }, reason = 'Wrong recipient') {
   return issuer.call(invoicesApi.void, { params: { id }, body: { reason } });
+}
+
+/** What a printed page says, on one line. */
+export function textOf({ html }: { html: string }) {
+  return html
+    .slice(html.indexOf('<body'))
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
 }

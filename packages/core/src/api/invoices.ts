@@ -1,204 +1,65 @@
 import { z } from 'zod';
+import { CSV_DIALECTS } from '../csv';
 import { isoDate } from '../dates';
-import { address, clearable, id, requiredText, text, wholeNumber } from '../fields';
-import { amount, typedAmount, typedDecimal } from '../money';
-import { vatId } from '../tax';
+import { id, text } from '../fields';
 import { byId, endpoint, pageOf, pageQuery } from './endpoint';
-import { PAYMENT_METHODS } from './flights';
-import { issuerDetails } from './profile';
+import { PASSENGER_SOURCES } from './flights';
+import {
+  draftChanges,
+  draftFee,
+  draftFields,
+  flightFees,
+  issueOptions,
+  payment,
+  voiding,
+} from './invoice-inputs';
+import {
+  invoice,
+  INVOICE_STATUSES,
+  listedInvoice,
+  overview,
+  periodSummary,
+  unbilledFlight,
+} from './invoice-replies';
 
-export const INVOICE_STATUSES = ['draft', 'issued', 'paid', 'void'] as const;
-export const INVOICE_EVENTS = ['issued', 'paid', 'paymentUndone', 'voided'] as const;
-export const MAX_INVOICE_FLIGHTS = 2000;
-export const MAX_FREE_LINES = 200;
-export const USUAL_VAT_RATE = '22';
-
-export const typedVatRate = typedDecimal({ places: 2, max: 100 }).transform(String);
-
-export const freeLine = z.object({
-  description: requiredText(300, 'Say what this line is for'),
-  qty: typedDecimal({ places: 2, min: 0.01, max: 99_999 }).transform(String),
-  unitPrice: typedAmount,
-});
-
-export const draftFields = z
-  .object({
-    recipientName: requiredText(200, 'Enter who the invoice is for'),
-    /** A private person's invoice may leave it out. */
-    recipientAddress: clearable(address),
-    recipientVatId: clearable(vatId),
-    /** Set when a pilot bills an operator, whose flights then count at the pilot's fee. */
-    recipientOperatorId: clearable(id),
-    /** Counts only while the issuer charges VAT. */
-    vatRate: typedVatRate.default(USUAL_VAT_RATE),
-    pricesIncludeVat: z.boolean().default(false),
-    flightIds: z
-      .array(id)
-      .max(MAX_INVOICE_FLIGHTS, `At most ${MAX_INVOICE_FLIGHTS} flights on one invoice`)
-      .default([]),
-    lines: z.array(freeLine).max(MAX_FREE_LINES, `At most ${MAX_FREE_LINES} lines`).default([]),
-    /** Left out, these come from the flights and the day of issue. */
-    serviceFrom: clearable(isoDate),
-    serviceTo: clearable(isoDate),
-    dueDate: clearable(isoDate),
-    note: text(1000).default(''),
-    /** The void invoice that this one corrects. */
-    replacesId: clearable(id),
-  })
-  .refine(({ serviceFrom, serviceTo }) => !serviceFrom || !serviceTo || serviceFrom <= serviceTo, {
-    path: ['serviceTo'],
-    error: 'The last day is before the first',
-  });
-export type DraftFields = z.output<typeof draftFields>;
+export * from './invoice-inputs';
+export * from './invoice-replies';
 
 /** An operator that the caller is an admin of. Left out, the issuer is the caller. */
 const ofIssuer = z.object({ issuerId: id.optional() });
 
-const issuer = issuerDetails.extend({ name: z.string() });
-export type Issuer = z.output<typeof issuer>;
+const days = z.object({ from: isoDate.optional(), to: isoDate.optional() });
 
-/** A flight as the annex lists it: no passenger and no pilot. */
-const annexFlight = z.object({
-  id: z.string(),
-  localDate: z.string(),
-  startTime: z.string(),
-  /** Set when an operator is billed the flight's whole price, and not a pilot fee. */
-  whyFullPrice: z.enum(['noFee', 'notForRecipient']).nullable(),
-});
-export type AnnexFlight = z.output<typeof annexFlight>;
-
-const invoiceLine = z.object({
-  id: z.string(),
-  invoiceId: z.string(),
-  description: z.string(),
-  qty: z.string(),
-  unitPrice: amount,
-  vatRate: z.string(),
-  net: amount,
-  vat: amount,
-  gross: amount,
-  /** Null on a free line. */
-  siteName: z.string().nullable(),
-  flights: z.array(annexFlight),
-});
-export type InvoiceLine = z.output<typeof invoiceLine>;
-
-const recipient = z.object({
-  recipientName: z.string(),
-  recipientAddress: address.nullable(),
-  recipientVatId: z.string().nullable(),
-  recipientOperatorId: z.string().nullable(),
-});
-export type Recipient = z.output<typeof recipient>;
-
-const pricing = z.object({ vatRate: z.string(), pricesIncludeVat: z.boolean() });
-export type Pricing = z.output<typeof pricing>;
-
-const listedInvoice = z.object({
-  id: z.string(),
-  issuerType: z.enum(['pilot', 'operator']),
-  issuerId: z.string().nullable(),
-  status: z.enum(INVOICE_STATUSES),
-  number: z.string().nullable(),
-  recipientName: z.string(),
-  issueDate: z.string().nullable(),
-  dueDate: z.string().nullable(),
-  paidOn: z.string().nullable(),
-  currency: z.literal('EUR'),
-  netTotal: amount,
-  vatTotal: amount,
-  grossTotal: amount,
-});
-export type ListedInvoice = z.output<typeof listedInvoice>;
-
-const invoiceEvent = z.object({
-  kind: z.enum(INVOICE_EVENTS),
-  at: z.string(),
-  /** Null once that person's account is deleted. */
-  actorName: z.string().nullable(),
-  paidOn: z.string().nullable(),
-});
-export type InvoiceEvent = z.output<typeof invoiceEvent>;
-
-const invoice = listedInvoice.extend({
-  ...recipient.shape,
-  ...pricing.shape,
-  /** Frozen at issue. A draft shows the issuer's present details. */
-  issuer,
-  reference: z.string().nullable(),
-  serviceFrom: z.string().nullable(),
-  serviceTo: z.string().nullable(),
-  note: z.string(),
-  replacesId: z.string().nullable(),
-  replacesNumber: z.string().nullable(),
-  voidedOn: z.string().nullable(),
-  voidReason: z.string().nullable(),
-  lines: z.array(invoiceLine),
-  history: z.array(invoiceEvent),
-  /** Both are there only while something is left to pay. */
-  upnPayload: z.string().optional(),
-  sepaPayload: z.string().optional(),
-});
-export type Invoice = z.output<typeof invoice>;
-
-const unbilledFlight = annexFlight.extend({
-  siteName: z.string(),
-  /** What this recipient would pay for it. */
-  unitPrice: amount,
-  passengerName: z.string(),
-  paymentMethod: z.enum(PAYMENT_METHODS),
-});
-export type UnbilledFlight = z.output<typeof unbilledFlight>;
-
-const countAndTotal = z.object({ count: z.number(), total: amount });
-
-const overview = z.object({
-  issuer,
-  /** The issuer's local day, by the server's clock. */
-  today: z.string(),
-  nextNumber: z.string(),
-  /** Until then the next number may be chosen. */
-  hasIssuedThisYear: z.boolean(),
-  unpaid: countAndTotal,
-  overdue: countAndTotal,
-  /** The last twelve months' suggested flights. Those for customers have no operator. */
-  unbilled: z.array(countAndTotal.extend({ month: z.string(), operatorId: z.string().nullable() })),
-  /** Latest first, each as on its latest invoice. */
-  recipients: z.array(recipient.extend(pricing.shape)),
-});
-export type InvoiceOverview = z.output<typeof overview>;
-
-const listQuery = ofIssuer.extend({
-  ...pageQuery.shape,
+const listFilter = pageQuery.extend({
+  /** `issued` is unpaid: it leaves out an invoice with nothing to pay. */
   status: z.enum([...INVOICE_STATUSES, 'overdue']).optional(),
   /** Only the invoice with this line, which is how a billed flight names its invoice. */
   lineId: id.optional(),
 });
-export type InvoiceListQuery = z.output<typeof listQuery>;
+export type InvoiceFilter = z.output<typeof listFilter>;
 
 const unbilledQuery = ofIssuer.extend({
+  ...days.shape,
   recipientOperatorId: id.optional(),
-  from: isoDate.optional(),
-  to: isoDate.optional(),
-  /** `suggested`: those flown for the recipient operator, or else those that nobody has paid for. */
   only: z.literal('suggested').optional(),
   /** Only flights that this draft or void invoice lists. */
   invoiceId: id.optional(),
+  pilotId: id.optional(),
+  passengerSource: z.enum(PASSENGER_SOURCES).optional(),
+  /** Any part of the name. */
+  passenger: text(200).optional(),
   cursor: pageQuery.shape.cursor,
 });
 export type UnbilledQuery = z.output<typeof unbilledQuery>;
 
-export const issueOptions = z.object({
-  /** The total that was reviewed. Any other refuses the issue. */
-  reviewedTotal: typedAmount.optional(),
-  /** Where to start counting, for the first invoice of a year. */
-  firstNumber: wholeNumber(1, 9999).optional(),
-});
-export type IssueOptions = z.output<typeof issueOptions>;
-
-export const missingFee = z.object({ pilotFee: typedAmount });
-export const payment = z.object({ paidOn: isoDate });
-export const voiding = z.object({ reason: requiredText(300, 'Say why this invoice is void') });
+/** Invoices count on the day of issue, and cancellations on the day of voiding. */
+export const periodQuery = ofIssuer
+  .extend(days.shape)
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The last day is before the first',
+  });
+export type Period = z.output<typeof days>;
 
 const oneInvoice = { access: 'signedIn', params: byId, reply: invoice } as const;
 
@@ -209,7 +70,15 @@ export const invoicesApi = {
     path: '/invoices',
     summary: "An issuer's invoices, latest first",
     access: 'signedIn',
-    query: listQuery,
+    query: listFilter.extend(ofIssuer.shape),
+    reply: pageOf(listedInvoice),
+  }),
+  received: endpoint({
+    method: 'GET',
+    path: '/invoices/received',
+    summary: 'The invoices that pilots issued to an operator, latest first. For its admins',
+    access: 'signedIn',
+    query: listFilter.extend({ operatorId: id }),
     reply: pageOf(listedInvoice),
   }),
   overview: endpoint({
@@ -228,12 +97,20 @@ export const invoicesApi = {
     query: unbilledQuery,
     reply: pageOf(unbilledFlight),
   }),
+  setFlightFees: endpoint({
+    method: 'PUT',
+    path: '/invoices/unbilled-flights/pilot-fee',
+    summary: "Give one fee to the caller's unbilled flights for an operator, and price them again",
+    access: 'entry',
+    body: flightFees,
+    reply: pageOf(unbilledFlight),
+  }),
   create: endpoint({
     method: 'POST',
     path: '/invoices',
     summary: 'Make a draft. It takes no number and reserves no flight',
     access: 'signedIn',
-    body: draftFields.safeExtend({ id, ...ofIssuer.shape }),
+    body: draftFields.extend({ id, ...ofIssuer.shape }),
     reply: invoice,
   }),
   get: endpoint({
@@ -249,11 +126,18 @@ export const invoicesApi = {
     body: draftFields,
     ...oneInvoice,
   }),
-  setMissingFee: endpoint({
+  update: endpoint({
+    method: 'PATCH',
+    path: '/invoices/:id',
+    summary: 'Change the given fields of a draft',
+    body: draftChanges,
+    ...oneInvoice,
+  }),
+  setFee: endpoint({
     method: 'PUT',
     path: '/invoices/:id/pilot-fee',
-    summary: "Give a pilot fee to those of a draft's flights that lack one, in the logbook too",
-    body: missingFee,
+    summary: "Give a pilot fee to a draft's line, or to its flights with none, in the logbook too",
+    body: draftFee,
     ...oneInvoice,
   }),
   remove: endpoint({
@@ -286,8 +170,41 @@ export const invoicesApi = {
   void: endpoint({
     method: 'POST',
     path: '/invoices/:id/void',
-    summary: 'Void an invoice for good. It keeps its number and frees its flights',
+    summary: 'Void an invoice for good. It frees its flights and gets a numbered cancellation',
     body: voiding,
     ...oneInvoice,
+  }),
+  eslog: endpoint({
+    method: 'GET',
+    path: '/invoices/:id/eslog.xml',
+    summary: 'An issued invoice, or its cancellation, as e-SLOG 2.0',
+    access: 'signedIn',
+    params: byId,
+    query: z.object({ cancellation: z.stringbool().optional() }),
+    download: 'application/xml',
+  }),
+  periodSummary: endpoint({
+    method: 'GET',
+    path: '/invoices/period/summary',
+    summary: "The counts and sums of a period's invoices and cancellations",
+    access: 'signedIn',
+    query: periodQuery,
+    reply: periodSummary,
+  }),
+  ofPeriod: endpoint({
+    method: 'GET',
+    path: '/invoices/period',
+    summary: 'The invoices that were issued or voided in a period, whole',
+    access: 'signedIn',
+    query: periodQuery.safeExtend(pageQuery.shape),
+    reply: pageOf(invoice),
+  }),
+  exportPeriod: endpoint({
+    method: 'GET',
+    path: '/invoices/export.zip',
+    summary: 'For the accountant: the register as CSV, and each document as e-SLOG',
+    access: 'signedIn',
+    query: periodQuery.safeExtend({ dialect: z.enum(CSV_DIALECTS).default('comma') }),
+    download: 'application/zip',
   }),
 };

@@ -1,2 +1,3 @@
-export { cancellationPage, invoicePage, type PrintablePage } from './pages';
+export { cancellationPage, invoicePage, PAGES, periodPages, type PrintablePage } from './pages';
 export type { EmbeddedFonts } from './styles';
+export { html, type Markup } from './markup';

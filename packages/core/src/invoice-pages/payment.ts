@@ -1,4 +1,4 @@
-import { paymentPurpose, PURPOSE_CODE, type IssuedInvoice } from '../invoices';
+import { PURPOSE_CODE, type IssuedInvoice } from '../invoices';
 import { QUIET_ZONE, sepaSymbol, symbolPath, upnSymbol, type QrSymbol } from '../payment-codes';
 import { formatIban } from '../tax';
 import { html } from './markup';
@@ -25,7 +25,8 @@ function code(symbol: QrSymbol, caption: string) {
 }
 
 /** The codes stand far apart, so that a camera sees one at a time. */
-export function payment({ issuer, number, reference, upnPayload, sepaPayload }: IssuedInvoice) {
+export function payment(invoice: IssuedInvoice) {
+  const { issuer, reference, paymentPurpose, upnPayload, sepaPayload } = invoice;
   if (!upnPayload || !sepaPayload || !issuer.iban) return null;
   return html`<section class="payment">
     ${code(upnSymbol(upnPayload), 'UPN QR')}
@@ -41,7 +42,7 @@ export function payment({ issuer, number, reference, upnPayload, sepaPayload }: 
         <dt>${term('purposeCode')}</dt>
         <dd>${PURPOSE_CODE}</dd>
         <dt>${term('purpose')}</dt>
-        <dd>${paymentPurpose(number)}</dd>
+        <dd>${paymentPurpose}</dd>
       </dl>
     </div>
     ${code(sepaSymbol(sepaPayload), 'SEPA QR')}

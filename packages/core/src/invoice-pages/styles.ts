@@ -75,7 +75,10 @@ footer { margin-top: 5mm; color: ${MUTED}; font-size: 7.5pt; }
 
 .annex { padding-top: 8mm; font-size: 8.5pt; break-inside: avoid; }
 .annex td { padding-top: 1.1mm; padding-bottom: 1.1mm; }
-.site { min-width: 38mm; white-space: normal; }
+.site, .times { width: 50%; white-space: normal; }
+.annex > p { margin-top: 3mm; }
+.annex > p i { display: block; }
+article + article { break-before: page; }
 `;
 
 function fontFace(family: string, weight: number, base64: string): string {
@@ -83,8 +86,8 @@ function fontFace(family: string, weight: number, base64: string): string {
   return `@font-face { font-family: '${family}'; font-weight: ${weight}; src: ${source}; }`;
 }
 
-/** `number` is digits and a hyphen, so it is safe inside a style sheet. */
-export function styles(number: string, fonts?: EmbeddedFonts): Markup {
+/** `label` is a number or dates, never typed text, so it is safe inside a style sheet. */
+export function styles(label: string, fonts?: EmbeddedFonts): Markup {
   const faces = fonts && [
     fontFace('Invoice Text', 400, fonts.regular),
     fontFace('Invoice Text', 600, fonts.strong),
@@ -92,7 +95,7 @@ export function styles(number: string, fonts?: EmbeddedFonts): Markup {
   ];
   // The side margins are the body's, since iOS may ignore those of `@page`.
   const pageBox = `@page { size: A4; margin: 16mm 0;
-    @bottom-right { padding-right: 16mm; content: '${number} · ' counter(page) ' / ' counter(pages); color: ${MUTED}; font: 7.5pt ${TEXT_FACE}; }
+    @bottom-right { padding-right: 16mm; content: '${label} · ' counter(page) ' / ' counter(pages); color: ${MUTED}; font: 7.5pt ${TEXT_FACE}; }
   }`;
   return { source: `<style>${[...(faces ?? []), pageBox, SHEET].join('\n')}</style>` };
 }

@@ -1,7 +1,8 @@
+import type { Bilingual } from '../api/invoices';
 import { formatDate, type DateRange } from '../dates';
 import { html, type Markup } from './markup';
 
-/** Slovene, which the law asks for, and English beside it for guests. */
+/** The form's headings, in Slovene, which the law asks for, and in English for guests. */
 const TERMS = {
   invoice: ['Račun', 'Invoice'],
   cancellation: ['Storno računa', 'Cancellation of invoice'],
@@ -14,12 +15,14 @@ const TERMS = {
   serviceDate: ['Datum storitve', 'Date of service'],
   dueDate: ['Rok plačila', 'Due'],
   voidDate: ['Datum storna', 'Cancelled'],
+  original: ['Stornirani račun', 'Cancels invoice'],
   originalDate: ['Datum računa', 'Invoice date'],
   description: ['Opis', 'Description'],
   qty: ['Količina', 'Quantity'],
   price: ['Cena', 'Price'],
   netPrice: ['Cena brez DDV', 'Net price'],
   grossPrice: ['Cena z DDV', 'Gross price'],
+  discount: ['Popust', 'Discount'],
   vat: ['DDV', 'VAT'],
   amount: ['Znesek', 'Amount'],
   net: ['Osnova', 'Net amount'],
@@ -35,23 +38,27 @@ const TERMS = {
   reason: ['Razlog storna', 'Why it is void'],
   replaces: ['Nadomešča stornirani račun', 'Replaces void invoice'],
   annex: ['Priloga k računu', 'Annex: list of flights'],
-  flight: ['Tandemski polet', 'Tandem flight'],
   flights: ['Poleti', 'Flights'],
   date: ['Datum', 'Date'],
   site: ['Vzletišče', 'Site'],
   times: ['Ure vzleta', 'Take-off times'],
-  notVatPayer: [
-    'DDV ni obračunan na podlagi 1. odstavka 94. člena ZDDV-1.',
-    'The issuer is not a VAT payer, so no VAT is charged.',
+  cash: ['Gotovina', 'Cash collected'],
+  cashNote: [
+    'Gotovina, ki jo je pilot prejel od potnikov, ne spreminja zneska za plačilo',
+    'Cash that the pilot collected from passengers does not change the amount due',
   ],
 } as const;
 
 export type Term = keyof typeof TERMS;
 
 /** `detail` follows the Slovene, as in "Tandemski polet, Kobala". */
+export function inBoth({ sl, en }: Bilingual, detail = ''): Markup {
+  return html`<span class="term">${sl + detail} <i lang="en">${en}</i></span>`;
+}
+
 export function term(name: Term, detail = ''): Markup {
-  const [slovene, english] = TERMS[name];
-  return html`<span class="term">${slovene + detail} <i lang="en">${english}</i></span>`;
+  const [sl, en] = TERMS[name];
+  return inBoth({ sl, en }, detail);
 }
 
 /** `1.234,50`. */

@@ -1,9 +1,11 @@
 import type { AnnexFlight, InvoiceLine, UnbilledFlight } from '../api/invoices';
 import { formatDate, monthOf, type DateRange } from '../dates';
+import { foldForSearch } from '../fields';
+import { sumAmounts, type Amount } from '../money';
 
 export type LineContent = Pick<
   InvoiceLine,
-  'description' | 'qty' | 'unitPrice' | 'siteName' | 'flights'
+  'description' | 'qty' | 'unitPrice' | 'discount' | 'siteName' | 'flights'
 >;
 
 export type BilledFlight = AnnexFlight & Pick<UnbilledFlight, 'siteName' | 'unitPrice'>;
@@ -13,18 +15,44 @@ function earliestFirst(a: AnnexFlight, b: AnnexFlight): number {
   return Number(position(a) > position(b)) - Number(position(a) < position(b));
 }
 
+/** Pilots name one site in their own ways, as "Vršič" and "vrsic". */
+const siteAndPrice = ({ siteName, unitPrice }: BilledFlight) =>
+  `${unitPrice} ${foldForSearch(siteName)}`;
+
+/** Groups in the order of their first flights. */
+export function groupedBy<Flight extends AnnexFlight>(
+  flights: readonly Flight[],
+  keyOf: (flight: Flight) => string,
+): [Flight, ...Flight[]][] {
+  const groups = new Map<string, [Flight, ...Flight[]]>();
+  for (const flight of [...flights].sort(earliestFirst)) {
+    const key = keyOf(flight);
+    const group = groups.get(key);
+    if (group) group.push(flight);
+    else groups.set(key, [flight]);
+  }
+  return [...groups.values()];
+}
+
+function inAnnex(flight: AnnexFlight): AnnexFlight {
+  const { id, localDate, startTime, whyFullPrice, flownForOther, cashCollected } = flight;
+  return { id, localDate, startTime, whyFullPrice, flownForOther, cashCollected };
+}
+
 /** One line for each site and price, in the order in which they were first flown. */
 export function groupFlights(flights: readonly BilledFlight[]): LineContent[] {
-  const lines = new Map<string, Omit<LineContent, 'qty'>>();
-  for (const flight of [...flights].sort(earliestFirst)) {
-    const { id, localDate, startTime, whyFullPrice, siteName, unitPrice } = flight;
-    const key = `${unitPrice} ${siteName}`;
-    const description = `Tandem flight, ${siteName}`;
-    const line = lines.get(key) ?? { description, unitPrice, siteName, flights: [] };
-    line.flights.push({ id, localDate, startTime, whyFullPrice });
-    lines.set(key, line);
-  }
-  return [...lines.values()].map((line) => ({ ...line, qty: String(line.flights.length) }));
+  return groupedBy(flights, siteAndPrice).map((alike) => {
+    const wellSpelt = alike.find(({ siteName }) => siteName !== foldForSearch(siteName));
+    const { siteName, unitPrice } = wellSpelt ?? alike[0];
+    return {
+      description: `Tandem flight, ${siteName}`,
+      qty: String(alike.length),
+      unitPrice,
+      discount: false,
+      siteName,
+      flights: alike.map(inAnnex),
+    };
+  });
 }
 
 /** The flights behind these lines, earliest first. */
@@ -36,11 +64,17 @@ export function flightsOn(lines: readonly LineContent[]): BilledFlight[] {
     .sort(earliestFirst);
 }
 
-export function flightsAtFullPrice(
-  lines: readonly LineContent[],
-  why: AnnexFlight['whyFullPrice'],
-) {
-  return flightsOn(lines).filter(({ whyFullPrice }) => whyFullPrice === why);
+export const lacksFee = ({ whyFullPrice }: AnnexFlight) => whyFullPrice === 'noFee';
+
+/** Not the recipient's to pay for as a rule, so only the issuer's own tick puts it on an invoice. */
+export function isStray({ whyFullPrice, flownForOther }: AnnexFlight): boolean {
+  return flownForOther || whyFullPrice === 'notForRecipient';
+}
+
+/** Null when none of the flights was paid in cash. */
+export function cashCollectedFor(flights: readonly AnnexFlight[]): Amount | null {
+  const amounts = flights.flatMap(({ cashCollected }) => cashCollected ?? []);
+  return amounts.length > 0 ? sumAmounts(amounts) : null;
 }
 
 export function freeLinesOf<Line extends LineContent>(lines: readonly Line[]): Line[] {
@@ -58,13 +92,17 @@ export function spansMonths(lines: readonly LineContent[]): boolean {
   return days !== null && monthOf(days.from) !== monthOf(days.to);
 }
 
-/** Whether an invoice would say the same about both. */
+/** Whether a review would show the same about both. */
 export function isBilledAlike(a: BilledFlight, b: BilledFlight): boolean {
-  const printed = ['localDate', 'startTime', 'siteName', 'unitPrice'] as const;
-  return printed.every((field) => a[field] === b[field]);
+  const shown = ['localDate', 'startTime', 'flownForOther', 'cashCollected'] as const;
+  return (
+    siteAndPrice(a) === siteAndPrice(b) &&
+    isStray(a) === isStray(b) &&
+    shown.every((field) => a[field] === b[field])
+  );
 }
 
 /** `15 Jul 2027 at 12:00, Kobala`. */
 export function nameFlight({ localDate, startTime, siteName }: BilledFlight): string {
-  return `${formatDate(localDate, 'short')} at ${startTime}, ${siteName}`;
+  return `${formatDate(localDate, 'short')}${startTime && ` at ${startTime}`}, ${siteName}`;
 }

@@ -3,6 +3,11 @@ export function invoiceNumber(year: number, sequence: number): string {
   return `${year}-${String(sequence).padStart(4, '0')}`;
 }
 
+/** `ST-2027-0002`. Cancellations have a series of their own. */
+export function cancellationNumber(year: number, sequence: number): string {
+  return `ST-${invoiceNumber(year, sequence)}`;
+}
+
 /** `SI00 20270014`. */
 export function paymentReference(number: string): string {
   return `SI00 ${number.replace(/\D/g, '')}`;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { daysOverdue, draftWarnings, groupFlights, servicePeriodOf } from '.';
+import { daysOverdue, draftWarnings, groupFlights, servicePeriodOf, vatQuestions } from '.';
 
 const flownOn = (...days) =>
   groupFlights(
@@ -21,13 +21,26 @@ const draft = {
   lines: flownOn('2027-07-01', '2027-07-31'),
 };
 
-test('flights from two months, and 0% VAT with no ground, are warned about', () => {
+test('flights from two months, an unknown country and reverse charge at home are warned about', () => {
   const topics = (fields) => draftWarnings({ ...draft, ...fields }).map(({ topic }) => topic);
 
   expect(topics({})).toEqual([]);
   expect(topics({ lines: flownOn('2027-06-30', '2027-07-01') })).toEqual(['months']);
-  expect(topics({ vatRate: '0' })).toEqual(['exemption']);
-  expect(topics({ vatRate: '0', note: 'Reverse charge' })).toEqual([]);
+  expect(topics({ recipientAddress: { country: 'Atlantis' } })).toEqual(['country']);
+  expect(topics({ vatTreatment: 'reverseCharge', recipientVatId: 'SI15012557' })).toEqual([
+    'reverseCharge',
+  ]);
+});
+
+test.each([
+  [{ recipientVatId: 'ATU13585627' }, ['vatTreatment']],
+  [{ recipientOperatorId: 'alpen', recipientAddress: { country: 'Avstrija' } }, ['vatTreatment']],
+  [{ recipientVatId: 'ATU13585627', vatTreatment: 'standard' }, []],
+  [{ recipientAddress: { country: 'Austria' } }, []],
+  [{ recipientVatId: 'SI15012557', recipientAddress: { country: 'Slovenija' } }, []],
+  [{ vatRate: '0' }, ['vatRate']],
+])('of %j the app asks %j', (fields, asked) => {
+  expect(Object.keys(vatQuestions(draft.issuer, { ...draft, ...fields }))).toEqual(asked);
 });
 
 test.each([

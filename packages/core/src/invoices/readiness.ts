@@ -1,15 +1,16 @@
 import type { FieldErrors } from '../api/errors';
-import type { AnnexFlight, Invoice, Issuer, Recipient } from '../api/invoices';
-import { addDays, type DateRange, type IsoDate } from '../dates';
-import { countOf } from '../fields';
-import { iban } from '../tax';
-import { daysFlown, flightsAtFullPrice, nameFlight, spansMonths } from './flight-lines';
-import { isVatPayer } from './totals';
+import type { DraftChanges, Invoice, Issuer } from '../api/invoices';
+import type { IsoDate } from '../dates';
+import { iban, taxNumberClash } from '../tax';
+import { dueDateOf } from './days';
+import { totalsProblem } from './totals';
+import { isBusiness, isBusinessAbroad, usualTreatment } from './vat';
 
-export const USUAL_DAYS_TO_PAY = 8;
 export const NOTHING_TO_BILL = 'Add a flight or a line';
 
-function found(problems: Record<string, string | false>): FieldErrors {
+type Content = Omit<DraftChanges, 'lines' | 'flightIds'>;
+
+function found(problems: Record<string, string | false | null | undefined>): FieldErrors {
   return Object.fromEntries(
     Object.entries(problems).flatMap(([field, problem]) => (problem ? [[field, problem]] : [])),
   );
@@ -26,77 +27,53 @@ export function issuerProblems(issuer: Partial<Issuer>): FieldErrors {
   });
 }
 
-export function recipientProblems(recipient: Partial<Recipient>): FieldErrors {
-  const isBusiness = Boolean(recipient.recipientVatId ?? recipient.recipientOperatorId);
+/** What keeps even a draft from being saved, by field. */
+export function contradictions(content: Content): FieldErrors {
+  const { serviceFrom, serviceTo, recipientVatId, recipientTaxNumber } = content;
+  return found({
+    recipientTaxNumber: taxNumberClash({ vatId: recipientVatId, taxNumber: recipientTaxNumber }),
+    serviceTo:
+      serviceFrom && serviceTo && serviceTo < serviceFrom && 'The last day is before the first',
+  });
+}
+
+const NO_GROUND = '0% needs a ground. Choose reverse charge, or exempt';
+
+/** What the law asks of the recipient's details and of the VAT treatment, by field. */
+export function contentProblems(issuer: Issuer, content: Content): FieldErrors {
+  const { vatTreatment, recipientAddress, recipientVatId, exemptionGround, vatRate } = content;
+  const isReversed = vatTreatment === 'reverseCharge';
   return found({
     recipientAddress:
-      isBusiness && !recipient.recipientAddress && 'An invoice to a business needs its address',
+      isBusiness(content) && !recipientAddress && 'An invoice to a business needs its address',
+    recipientVatId: isReversed && !recipientVatId && "Reverse charge needs the recipient's VAT ID",
+    vatTreatment: isReversed && !issuer.vatId && 'Reverse charge needs your own VAT ID',
+    exemptionGround:
+      vatTreatment === 'exempt' && !exemptionGround && 'Give the ground of the exemption',
+    vatRate: vatTreatment === 'standard' && vatRate === '0' && NO_GROUND,
   });
+}
+
+/** What the app asks when no treatment is chosen. A program gets the issuer's usual one. */
+export function vatQuestions(issuer: Issuer, content: Content): FieldErrors {
+  if (content.vatTreatment) return {};
+  return found({
+    vatTreatment:
+      isBusinessAbroad(issuer, content) && 'Choose how VAT applies to a business abroad',
+    vatRate: usualTreatment(issuer) === 'standard' && content.vatRate === '0' && NO_GROUND,
+  });
+}
+
+/** A draft with only the treatment that its issuer chose. */
+export function asChosen(draft: Invoice) {
+  return { ...draft, vatTreatment: draft.vatTreatmentChosen ? draft.vatTreatment : null };
 }
 
 /** What keeps this draft from being issued today, by field. */
 export function draftProblems(draft: Invoice, today: IsoDate): FieldErrors {
   return found({
-    ...recipientProblems(draft),
-    lines: draft.lines.length === 0 && NOTHING_TO_BILL,
+    ...contentProblems(draft.issuer, asChosen(draft)),
+    lines: draft.lines.length === 0 ? NOTHING_TO_BILL : totalsProblem(draft),
     dueDate: dueDateOf(draft, today) < today && 'The due date has passed',
   });
-}
-
-interface DraftWarning {
-  topic: NonNullable<AnnexFlight['whyFullPrice']> | 'months' | 'exemption';
-  title: string;
-  message: string;
-}
-
-const FULL_PRICE_WORDING = {
-  noFee: ['with no pilot fee', 'If you are paid less, set your fee.'],
-  notForRecipient: ['not logged for this operator', 'If that is a mistake, tap Edit.'],
-} as const;
-
-function fullPriceWarning({ lines }: Invoice, topic: keyof typeof FULL_PRICE_WORDING) {
-  const flights = flightsAtFullPrice(lines, topic);
-  const [first] = flights;
-  if (!first) return false;
-  const [cause, remedy] = FULL_PRICE_WORDING[topic];
-  const others = flights.length > 1 ? `, and ${flights.length - 1} more` : '';
-  return {
-    topic,
-    title: `${countOf(flights.length, 'flight')} ${cause}`,
-    message: `Billed at the full price: ${nameFlight(first)}${others}. ${remedy}`,
-  };
-}
-
-/** What the recipient or an accountant would query, though it does not block the issue. */
-export function draftWarnings(draft: Invoice): DraftWarning[] {
-  const lacksGround = isVatPayer(draft.issuer) && draft.vatRate === '0' && !draft.note;
-  const warnings: (DraftWarning | false)[] = [
-    fullPriceWarning(draft, 'noFee'),
-    fullPriceWarning(draft, 'notForRecipient'),
-    spansMonths(draft.lines) && {
-      topic: 'months',
-      title: 'Flights from more than one month',
-      message: 'An invoice may cover one tax period only.',
-    },
-    lacksGround && {
-      topic: 'exemption',
-      title: 'VAT at 0%',
-      message: 'Give the ground of the exemption in the note.',
-    },
-  ];
-  return warnings.filter((warning) => warning !== false);
-}
-
-export function dueDateOf({ dueDate }: Pick<Invoice, 'dueDate'>, issueDate: IsoDate): IsoDate {
-  return dueDate ?? addDays(issueDate, USUAL_DAYS_TO_PAY);
-}
-
-/** Each end is the day that was typed, else that of the flights, else the day of issue. */
-export function servicePeriodOf(invoice: Invoice, issueDate: IsoDate): DateRange {
-  const usual = daysFlown(invoice.lines) ?? { from: issueDate, to: issueDate };
-  const from = invoice.serviceFrom ?? usual.from;
-  const to = invoice.serviceTo ?? usual.to;
-  if (from <= to) return { from, to };
-  const typed = invoice.serviceFrom ?? to;
-  return { from: typed, to: typed };
 }

@@ -3,18 +3,19 @@ import { daysBetween, type IsoDate } from '../dates';
 import { NO_MONEY } from '../money';
 
 export type IssuedInvoice = Invoice &
-  Record<'number' | 'reference' | 'issueDate' | 'dueDate', string>;
+  Record<'number' | 'reference' | 'paymentPurpose' | 'issueDate' | 'dueDate', string>;
 
 /** True of paid and void invoices too. The database allows no issue without these fields. */
 export function wasIssued(invoice: Invoice): invoice is IssuedInvoice {
   return invoice.status !== 'draft';
 }
 
-export function isPayable(invoice: Invoice): invoice is IssuedInvoice {
-  return invoice.status === 'issued' && invoice.grossTotal !== NO_MONEY;
+export function isPayable({ status, grossTotal }: Pick<Invoice, 'status' | 'grossTotal'>): boolean {
+  return status === 'issued' && grossTotal !== NO_MONEY;
 }
 
 /** Zero through the due date, and for an invoice that awaits no payment. */
-export function daysOverdue({ status, dueDate }: ListedInvoice, today: IsoDate): number {
-  return status === 'issued' && dueDate ? Math.max(0, daysBetween(dueDate, today)) : 0;
+export function daysOverdue(invoice: ListedInvoice, today: IsoDate): number {
+  const { dueDate } = invoice;
+  return isPayable(invoice) && dueDate ? Math.max(0, daysBetween(dueDate, today)) : 0;
 }

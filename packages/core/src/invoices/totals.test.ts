@@ -54,6 +54,8 @@ test('grouping keeps every flight once, in whatever order they come', () => {
     localDate: fc.constantFrom('2027-07-01', '2027-07-02'),
     startTime: fc.constantFrom('09:00', '14:30'),
     whyFullPrice: fc.constantFrom(null, 'noFee'),
+    flownForOther: fc.boolean(),
+    cashCollected: fc.constantFrom(null, '170.00'),
     siteName: fc.constantFrom('Kobala', 'Stol'),
     unitPrice: fc.constantFrom('0.00', '65.00', '85.50'),
   });

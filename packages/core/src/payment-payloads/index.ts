@@ -1,2 +1,3 @@
 // Apart from `payment-codes` because the transliteration tables are too large for the app.
-export { invoicePayloads } from './invoice';
+export { invoicePayloads, payeeProblems, version1Payloads } from './invoice';
+export { oneLine } from './order';

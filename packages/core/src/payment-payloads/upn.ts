@@ -22,6 +22,11 @@ function field(text: string, maxLength: number): string {
     .trimEnd();
 }
 
+/** Whether anything of the text is left in a UPN code. */
+export function fitsUpn(text: string): boolean {
+  return field(text, PARTY_LENGTH) !== '';
+}
+
 function partyFields({ name, street, city }: Party): string[] {
   return [name, street, city].map((text) => field(text, PARTY_LENGTH));
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { InvoicesScreen } from '@/modules/invoices/InvoicesScreen';
+import { InvoicesScreen } from '@/modules/invoices/list/InvoicesScreen';
 
 export default function InvoicesRoute() {
   const { issuerId } = useLocalSearchParams<{ issuerId?: string }>();

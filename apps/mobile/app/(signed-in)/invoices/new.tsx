@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewInvoiceScreen } from '@/modules/invoices/DraftScreens';
+import { NewInvoiceScreen } from '@/modules/invoices/draft/DraftScreens';
 
 type Params = Partial<Record<'issuerId' | 'operatorId' | 'month', string>>;
 

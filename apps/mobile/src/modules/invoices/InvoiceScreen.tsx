@@ -1,6 +1,6 @@
 import { wasIssued } from '@tandem/core/invoices';
-import { DraftReview } from './DraftReview';
-import { IssuedScreen } from './IssuedScreen';
+import { DraftReview } from './review/DraftReview';
+import { IssuedScreen } from './issued/IssuedScreen';
 import { useInvoice } from './use-invoice';
 import { Waiting } from './Waiting';
 

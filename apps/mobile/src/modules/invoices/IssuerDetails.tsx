@@ -11,7 +11,7 @@ import { useSchemaForm } from '@/theme/forms/use-schema-form';
 import { FormSheet } from '@/theme/layout/FormSheet';
 import { Notice } from '@/theme/feedback/Notice';
 import { Text } from '@/theme/content/Text';
-import { addProblems } from './draft-values';
+import { addProblems } from './draft/draft-values';
 import type { IssuerId } from './issuer';
 
 interface Props {

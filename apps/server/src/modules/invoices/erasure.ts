@@ -1,8 +1,9 @@
 import { and, eq, exists, inArray, isNull, ne, not, sql } from 'drizzle-orm';
 import { FORMER_PILOT } from '@tandem/core/operators';
 import type { Db } from '../../adapters/database/connection';
+import { amendingIssued } from './issuing/amending';
 import { operators } from '../operators';
-import { invoiceEvents, invoiceLines, invoices } from './tables';
+import { invoiceEvents, invoiceLines, invoiceRecipients, invoices } from './tables';
 
 const REMOVED = 'Removed';
 
@@ -11,15 +12,18 @@ const anonymousIssuer = sql`${invoices.issuer} || jsonb_build_object(
   'name', ${FORMER_PILOT}::text, 'address', null, 'iban', null, 'taxNumber', null, 'invoiceFooter', '',
   'vatId', case when ${invoices.issuer} ->> 'vatId' is not null then ${REMOVED}::text end)`;
 
-const setErasing = (db: Db, value: 'on' | 'off') =>
-  db.execute(sql`select set_config('tandem.erasing', ${value}, true)`);
+const forgetRecipients = (db: Db, issuerId: string) =>
+  db.delete(invoiceRecipients).where(eq(invoiceRecipients.issuerId, issuerId));
 
-/**
- * The one path that may change an issued invoice. It needs system rights, and goes before the
- * profile is deleted. Invoices issued to companies stay, with their amounts and nothing of the
- * pilot; the pilot's other invoices go; an operator's own lose only the name in their history.
- */
-export async function eraseInvoicesOf(db: Db, pilotId: string): Promise<void> {
+/** For an operator that closes. What it has issued stays. */
+export async function eraseDraftsOf(db: Db, operatorId: string): Promise<void> {
+  await db
+    .delete(invoices)
+    .where(and(eq(invoices.operatorId, operatorId), eq(invoices.status, 'draft')));
+  await forgetRecipients(db, operatorId);
+}
+
+async function anonymise(db: Db, pilotId: string): Promise<void> {
   const own = eq(invoices.pilotId, pilotId);
   const toCompany = exists(
     db
@@ -27,7 +31,6 @@ export async function eraseInvoicesOf(db: Db, pilotId: string): Promise<void> {
       .from(operators)
       .where(and(eq(operators.id, invoices.recipientOperatorId), isNull(operators.contactOwnerId))),
   );
-  await setErasing(db, 'on');
   await db
     .delete(invoices)
     .where(and(own, not(sql`(${ne(invoices.status, 'draft')} and ${toCompany})`)));
@@ -46,6 +49,9 @@ export async function eraseInvoicesOf(db: Db, pilotId: string): Promise<void> {
     .set({
       pilotId: null,
       issuer: anonymousIssuer,
+      wording: sql`${invoices.wording} || '{"issuerAddress": []}'`,
+      upnPayload: null,
+      sepaPayload: null,
       note: '',
       voidReason: sql`case when ${invoices.voidReason} is not null then ${REMOVED} end`,
     })
@@ -54,5 +60,14 @@ export async function eraseInvoicesOf(db: Db, pilotId: string): Promise<void> {
     .update(invoiceEvents)
     .set({ actorId: null, actorName: null })
     .where(eq(invoiceEvents.actorId, pilotId));
-  await setErasing(db, 'off');
+}
+
+/**
+ * The one path that may change an issued invoice. It needs system rights, and goes before the
+ * profile is deleted. Invoices issued to companies stay, with their amounts and nothing of the
+ * pilot; the pilot's other invoices go; an operator's own lose only the name in their history.
+ */
+export async function eraseInvoicesOf(db: Db, pilotId: string): Promise<void> {
+  await amendingIssued(db, () => anonymise(db, pilotId));
+  await forgetRecipients(db, pilotId);
 }

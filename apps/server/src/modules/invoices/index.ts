@@ -1,2 +1,3 @@
-export { eraseInvoicesOf } from './erasure';
-export { exportInvoices } from './export';
+export { everyInvoice, exportInvoices } from './accounting/export';
+export { eraseDraftsOf, eraseInvoicesOf } from './erasure';
+export { invoices } from './tables';

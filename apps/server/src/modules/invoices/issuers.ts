@@ -4,7 +4,7 @@ import type { Issuer } from '@tandem/core/api/invoices';
 import { localDate, type IsoDate } from '@tandem/core/dates';
 import { mayMakeEntry } from '@tandem/core/plan';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { assertAdmin, assertMayRunOperator, operators } from '../operators';
 import { invoices } from './tables';
 
@@ -26,7 +26,8 @@ async function findOperator(call: Call, operatorId: string) {
 
 export async function asIssuer(call: Call, operatorId: string | null): Promise<IssuerCall> {
   const source = operatorId ? await findOperator(call, operatorId) : call.caller.profile;
-  const { id, name, address, iban, vatId, taxNumber, chargesVat, invoiceFooter } = source;
+  const name = ('businessName' in source && source.businessName) || source.name;
+  const { id, address, iban, vatId, taxNumber, chargesVat, invoiceFooter } = source;
   return {
     ...call,
     operatorId,

@@ -1,13 +1,13 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, ne, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Invoice, InvoiceListQuery } from '@tandem/core/api/invoices';
+import type { Invoice, InvoiceFilter } from '@tandem/core/api/invoices';
 import { instant } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { asIssuer, type IssuerCall } from './issuers';
-import { invoiceHead, wholeInvoice } from './reply';
+import { invoiceHead, numberOf, wholeInvoice } from './reply';
 import { invoiceEvents, invoiceLines, invoices, type StoredInvoice } from './tables';
 
 const listOrder = keyset<StoredInvoice>({
@@ -16,9 +16,17 @@ const listOrder = keyset<StoredInvoice>({
   position: z.tuple([instant, id]),
 });
 
-/** Core's `daysOverdue`, for the database. */
-export const overdue = ({ today }: IssuerCall) =>
-  and(eq(invoices.status, 'issued'), lt(invoices.dueDate, today));
+/** Core's `isPayable` and `daysOverdue`, for the database. */
+export const unpaid = and(eq(invoices.status, 'issued'), gt(invoices.grossTotal, '0'));
+export const overdue = ({ today }: IssuerCall) => and(unpaid, lt(invoices.dueDate, today));
+
+function inStatus(call: IssuerCall, status: InvoiceFilter['status']) {
+  if (status === 'overdue') return overdue(call);
+  return status === 'issued' ? unpaid : status && eq(invoices.status, status);
+}
+
+export const issuedTo = ({ issuerId }: IssuerCall) =>
+  and(eq(invoices.recipientOperatorId, issuerId), ne(invoices.status, 'draft'));
 
 const hasLine = ({ db }: Call, lineId: string) =>
   inArray(
@@ -30,7 +38,7 @@ export interface OpenInvoice extends IssuerCall {
   row: StoredInvoice;
 }
 
-/** Finds an invoice and acts as its issuer. `lock` makes other writers of it wait. */
+/** Finds an invoice and acts as its issuer. `lock` is for writers: it finds no received invoice. */
 export async function openInvoice(call: Call, invoiceId: string, lock?: 'lock') {
   const query = call.db.select().from(invoices).where(eq(invoices.id, invoiceId));
   const row = onlyRow(await (lock ? query.for('update') : query));
@@ -59,7 +67,19 @@ async function findLines({ db }: Call, rows: StoredInvoice[]) {
   );
 }
 
+/** Of each void invoice's corrected copies, the issued one comes first, and then the latest draft. */
+export async function findCopies({ db }: Call, voidIds: string[]) {
+  if (voidIds.length === 0) return [];
+  const copies = await db
+    .select()
+    .from(invoices)
+    .where(inArray(invoices.replacesId, voidIds))
+    .orderBy(eq(invoices.status, 'draft'), desc(invoices.listedAt));
+  return copies.map((copy) => ({ id: copy.id, number: numberOf(copy), of: copy.replacesId }));
+}
+
 export async function completeInvoices(call: IssuerCall, rows: StoredInvoice[]) {
+  const copies = await findCopies(call, idsOf(rows.filter(({ status }) => status === 'void')));
   const linesOf = await findLines(call, rows);
   const historyOf = byInvoice(
     await call.db
@@ -68,9 +88,11 @@ export async function completeInvoices(call: IssuerCall, rows: StoredInvoice[]) 
       .where(inArray(invoiceEvents.invoiceId, idsOf(rows)))
       .orderBy(invoiceEvents.id),
   );
-  return rows.map((row) =>
-    wholeInvoice(row, { lines: linesOf(row), history: historyOf(row) }, call.issuer),
-  );
+  return rows.map((row) => {
+    const replacedBy = copies.find((copy) => copy.of === row.id) ?? null;
+    const parts = { lines: linesOf(row), history: historyOf(row), replacedBy };
+    return wholeInvoice(row, parts, call.issuer);
+  });
 }
 
 export async function completeInvoice(call: IssuerCall, row: StoredInvoice): Promise<Invoice> {
@@ -82,18 +104,16 @@ export async function findInvoice(call: Call, invoiceId: string): Promise<Invoic
   return completeInvoice(opened, opened.row);
 }
 
-export async function pageOfInvoices(
-  call: IssuerCall,
-  { status, lineId, cursor, limit }: InvoiceListQuery,
-) {
-  const inStatus = status === 'overdue' ? overdue(call) : status && eq(invoices.status, status);
+async function pageOfRows(call: IssuerCall, which: SQL | undefined, filter: InvoiceFilter) {
+  const { status, lineId, cursor, limit } = filter;
+  await readInIndexOrder(call.db);
   const rows = await call.db
     .select()
     .from(invoices)
     .where(
       and(
-        call.issuersOwn,
-        inStatus,
+        which,
+        inStatus(call, status),
         lineId ? hasLine(call, lineId) : undefined,
         listOrder.after(cursor),
       ),
@@ -103,10 +123,22 @@ export async function pageOfInvoices(
   return listOrder.page(rows, limit);
 }
 
-export async function listInvoices(call: IssuerCall, query: InvoiceListQuery) {
-  await readInIndexOrder(call.db);
-  const { items, nextCursor } = await pageOfInvoices(call, query);
+export async function listInvoices(
+  call: IssuerCall,
+  which: SQL | undefined,
+  filter: InvoiceFilter,
+) {
+  const { items, nextCursor } = await pageOfRows(call, which, filter);
   const drafts = items.filter(({ status }) => status === 'draft');
   const linesOf = await findLines(call, drafts);
   return { items: items.map((row) => invoiceHead(row, linesOf(row), call.issuer)), nextCursor };
+}
+
+export async function pageOfInvoices(
+  call: IssuerCall,
+  which: SQL | undefined,
+  filter: InvoiceFilter,
+) {
+  const { items, nextCursor } = await pageOfRows(call, which, filter);
+  return { items: await completeInvoices(call, items), nextCursor };
 }

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { freeLine, HOTEL } from '../invoices';
-import { admins, adminsUnseen, anyAccount, owner, rule, withPlan, type Rights } from './rights';
+import {
+  admins,
+  adminsUnseen,
+  anyAccount,
+  owner,
+  ownerQuietly,
+  rule,
+  withPlan,
+  type Rights,
+} from './rights';
 import type { Scene } from './scene';
 
 interface Issuer {
@@ -33,10 +42,15 @@ function rulesOf({ name, mayName, mayOpen, idIn, invoicesIn }: Issuer) {
     rule(invoicesApi.list, mayName, ofIssuer, name),
     rule(invoicesApi.overview, mayName, ofIssuer, name),
     rule(invoicesApi.unbilledFlights, mayName, ofIssuer, name),
+    rule(invoicesApi.periodSummary, mayName, ofIssuer, name),
+    rule(invoicesApi.ofPeriod, mayName, ofIssuer, name),
+    rule(invoicesApi.exportPeriod, mayName, ofIssuer, name),
     rule(invoicesApi.create, withPlan(mayName), draft, name),
     rule(invoicesApi.get, mayOpen, about('issued'), name),
+    rule(invoicesApi.eslog, mayOpen, about('issued', { query: {} }), name),
     rule(invoicesApi.replace, mayChange, about('draft', { body: content }), name),
-    rule(invoicesApi.setMissingFee, mayChange, about('draft', { body: { pilotFee: '65' } }), name),
+    rule(invoicesApi.setFee, mayChange, about('draft', { body: { pilotFee: '65' } }), name),
+    rule(invoicesApi.update, mayChange, about('draft', { body: { note: 'Thanks' } }), name),
     rule(invoicesApi.remove, mayOpen, about('draft'), name),
     rule(invoicesApi.issue, mayChange, about('draft', { query: {} }), name),
     rule(invoicesApi.markPaid, mayChange, payment, name),
@@ -60,6 +74,10 @@ export const INVOICE_RULES = [
     idIn: ({ company }) => company.id,
     invoicesIn: ({ company }) => company.invoices,
   }),
+  rule(invoicesApi.received, admins, ({ company }) => ({ query: { operatorId: company.id } })),
+  rule(invoicesApi.setFlightFees, withPlan(ownerQuietly), ({ own, company }) => ({
+    body: { recipientOperatorId: company.id, flightIds: [own.flight.id], pilotFee: '65' },
+  })),
   rule(
     invoicesApi.create,
     withPlan(owner),

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ReviseInvoiceScreen } from '@/modules/invoices/DraftScreens';
+import { ReviseInvoiceScreen } from '@/modules/invoices/draft/DraftScreens';
 
 export default function ReviseInvoiceRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PdfScreen } from '@/modules/invoices/PdfScreen';
+import { PdfScreen } from '@/modules/invoices/issued/PdfScreen';
 
 export default function PdfRoute() {
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();

@@ -1,0 +1,147 @@
+import {
+  type InvoiceListQuery,
+  type InvoiceOverview,
+  invoicesApi,
+  type ListedInvoice,
+} from '@tandem/core/api/invoices';
+import { countOf, joined } from '@tandem/core/fields';
+import { formatEuros, sumAmounts } from '@tandem/core/money';
+import { router } from 'expo-router';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useToday } from '@/data/clock';
+import { usePagedApi } from '@/data/queries';
+import { isAdminOf, useOperators } from '@/modules/operators';
+import { Button } from '@/theme/controls/Button';
+import { Chips } from '@/theme/controls/Chips';
+import { Empty } from '@/theme/feedback/Empty';
+import { optionsOf } from '@/theme/fields/choice';
+import { ItemCard } from '@/theme/content/ItemCard';
+import { LeadBlock } from '@/theme/content/LeadBlock';
+import { List } from '@/theme/lists/List';
+import { Loaded } from '@/theme/feedback/Loaded';
+import { ScopeChips } from '@/theme/controls/ScopeChips';
+import { Screen } from '@/theme/layout/Screen';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { type IssuerId, useEntryGuard, useOverview } from '../issuer';
+import { ReadyToBill } from './ReadyToBill';
+import { QueryState } from '../Waiting';
+import { standing, statusPill } from '../wording';
+
+type Filter = NonNullable<InvoiceListQuery['status']> | 'all';
+
+const FILTERS = optionsOf<Filter>({
+  all: 'All',
+  issued: 'Unpaid',
+  overdue: 'Overdue',
+  paid: 'Paid',
+  draft: 'Drafts',
+  void: 'Void',
+});
+
+function Owed({ overview: { unpaid, overdue, unbilled } }: { overview: InvoiceOverview }) {
+  return (
+    <LeadBlock
+      label={unpaid.count > 0 ? `Unpaid · ${countOf(unpaid.count, 'invoice')}` : 'Unpaid'}
+      figure={formatEuros(unpaid.total)}
+      facts={[
+        { label: 'Overdue', value: formatEuros(overdue.total) },
+        { label: 'Not yet billed', value: formatEuros(sumAmounts(unbilled.map((m) => m.total))) },
+      ]}
+    />
+  );
+}
+
+function InvoiceCard({ invoice }: { invoice: ListedInvoice }) {
+  const today = useToday();
+  return (
+    <ItemCard
+      title={invoice.recipientName}
+      detail={joined(invoice.number, standing(invoice, today))}
+      amount={formatEuros(invoice.grossTotal)}
+      pill={statusPill(invoice, today)}
+      onPress={() => router.push(`/invoices/${invoice.id}`)}
+    />
+  );
+}
+
+function NoInvoices({ filtered }: { filtered: boolean }) {
+  return filtered ? (
+    <Empty icon={ReceiptIcon} title="None of these" message="Choose All to see every invoice." />
+  ) : (
+    <Empty
+      icon={ReceiptIcon}
+      title="No invoices yet"
+      message="Bill flights with a payment code that a banking app scans."
+    />
+  );
+}
+
+export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
+  const [filter, setFilter] = useState<Filter>('all');
+  const status = filter === 'all' ? undefined : filter;
+  const overview = useOverview(issuerId);
+  const companies = useOperators().filter(isAdminOf);
+  const asEntry = useEntryGuard(issuerId);
+  const invoices = usePagedApi(
+    invoicesApi.list,
+    { query: { issuerId, status } },
+    { persist: true },
+  );
+  const startNew = asEntry(() => router.push({ pathname: '/invoices/new', params: { issuerId } }));
+
+  const filters = (
+    <>
+      <SectionLabel>Invoices</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="px-4"
+      >
+        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+      </ScrollView>
+    </>
+  );
+  return (
+    <Screen
+      title="Invoices"
+      scroll={false}
+      actions={<Button label="New invoice" onPress={startNew} />}
+    >
+      <ScopeChips
+        label="Whose invoices"
+        operators={companies}
+        operatorId={issuerId}
+        onChange={(chosen) => router.setParams({ issuerId: chosen ?? '' })}
+      />
+      <Loaded query={overview}>
+        {(figures) => (
+          <List
+            items={invoices.data ?? []}
+            keyOf={({ id }) => id}
+            renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+            header={
+              <>
+                <Owed overview={figures} />
+                <ReadyToBill issuerId={issuerId} overview={figures} />
+                {(figures.recipients.length > 0 || status) && filters}
+              </>
+            }
+            empty={
+              invoices.data ? (
+                <NoInvoices filtered={status !== undefined} />
+              ) : (
+                <QueryState query={invoices} />
+              )
+            }
+            onEndReached={invoices.loadMore}
+            loadingMore={invoices.loadingMore}
+            onRefresh={() => Promise.all([overview.refetch(), invoices.refetch()])}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { SQL } from 'drizzle-orm';
+import { invoice as invoiceReply, type Invoice } from '@tandem/core/api/invoices';
+import { invoiceFiles } from '@tandem/core/accounting';
+import type { Call, Transact } from '../../../call';
+import { asNamedIssuer, type IssuerCall } from '../issuers';
+import { issuedTo, pageOfInvoices } from '../queries';
+
+/** Small, since one invoice may list 2,000 flights. */
+const PAGE_SIZE = 100;
+
+/** Each page has its own transaction, so a long export holds neither memory nor a connection. */
+export async function* inPages(
+  transact: Transact,
+  issuerId: string | undefined,
+  which: (call: IssuerCall) => SQL | undefined,
+): AsyncGenerator<Invoice[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await transact(async (call) => {
+      const asIssuer = await asNamedIssuer(call, issuerId);
+      return pageOfInvoices(asIssuer, which(asIssuer), { limit: PAGE_SIZE, cursor });
+    });
+    if (page.items.length > 0) yield invoiceReply.array().parse(page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** The caller's or an operator's own invoices, or those that the operator received, latest first. */
+export function everyInvoice(
+  transact: Transact,
+  { operatorId, received }: { operatorId: string | null; received?: boolean },
+) {
+  return inPages(
+    transact,
+    operatorId ?? undefined,
+    received ? issuedTo : (call) => call.issuersOwn,
+  );
+}
+
+export async function exportInvoices(call: Call) {
+  const invoices: Invoice[] = [];
+  for await (const page of everyInvoice((work) => work(call), { operatorId: null })) {
+    invoices.push(...page);
+  }
+  const files = invoices.flatMap(invoiceFiles);
+  return { invoices, pages: files.map(({ name, content }) => ({ fileName: name, html: content })) };
+}
