@@ -30,20 +30,32 @@ function forecastUrl(source: string, { lat, lon, altitudeM, time }: WeatherReque
   return `${source}/v1/forecast?${query.toString()}`;
 }
 
-function sourceFailed(): never {
-  throw new ApiError('weatherFailed');
+const refusal = z.object({ reason: z.string() });
+
+// Open-Meteo has no error codes. These two reasons will hold however often it is asked.
+const HOLDS_NOTHING = /^Parameter '(start|end)_hour' is out of allowed range|^No data is available/;
+
+/** The log shows a cause's code. A reason may quote the coordinates, which stay out of it. */
+function sourceFailed(reason: string): never {
+  const cause = Object.assign(new Error(), {
+    code: reason.slice(0, 200).replace(/\d+\.\d+/g, '…'),
+  });
+  throw Object.assign(new ApiError('weatherFailed'), { cause });
 }
 
 /** Asks a self-hosted Open-Meteo server for the hour nearest to the flight. */
 export async function estimateWeather(source: string, request: WeatherRequest): Promise<Weather> {
   const response = await fetch(forecastUrl(source, request), {
     signal: AbortSignal.timeout(TIMEOUT_MS),
-  }).catch(sourceFailed);
-  const body = await response.json().catch(sourceFailed);
-  // Open-Meteo answers 400 for a day outside those that it holds.
-  if (response.status === 400) throw new ApiError('noWeather');
+  }).catch(() => sourceFailed('No answer'));
+  const unreadable = () => sourceFailed(`Not a forecast, with status ${response.status}`);
+  const body = await response.json().catch(unreadable);
 
-  const { hourly } = forecast.safeParse(body).data ?? sourceFailed();
+  const reason = refusal.safeParse(body).data?.reason;
+  if (reason && HOLDS_NOTHING.test(reason)) throw new ApiError('noWeather');
+  if (reason) sourceFailed(reason);
+
+  const { hourly } = forecast.safeParse(body).data ?? unreadable();
   if (Object.values(hourly).every((value) => value === null)) throw new ApiError('noWeather');
   return {
     windKmh: hourly.wind_speed_10m,

@@ -7,6 +7,12 @@ interface Answer {
   body: string;
 }
 
+// The replies have the shapes that Open-Meteo's JsonWriter and ForecastApiError give.
+
+export function refusalAnswer(reason: string) {
+  return (): Answer => ({ status: 400, body: JSON.stringify({ error: true, reason }) });
+}
+
 export function hourlyAnswer(
   tempC: number | null,
   windKmh: number | null,
@@ -15,6 +21,19 @@ export function hourlyAnswer(
   return (query: URLSearchParams): Answer => ({
     status: 200,
     body: JSON.stringify({
+      latitude: Number(query.get('latitude')),
+      longitude: Number(query.get('longitude')),
+      generationtime_ms: 0.04,
+      utc_offset_seconds: 0,
+      timezone: 'GMT',
+      timezone_abbreviation: 'GMT',
+      elevation: Number(query.get('elevation')),
+      hourly_units: {
+        time: 'iso8601',
+        temperature_2m: '°C',
+        wind_speed_10m: 'km/h',
+        wind_direction_10m: '°',
+      },
       hourly: {
         time: [query.get('start_hour')],
         temperature_2m: [tempC],

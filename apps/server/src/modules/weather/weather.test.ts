@@ -1,7 +1,7 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { weatherApi } from '@tandem/core/api/weather';
 import { standInForSuite } from '../../testing/suite';
-import { hourlyAnswer, startWeatherSource } from '../../testing/weather-source';
+import { hourlyAnswer, refusalAnswer, startWeatherSource } from '../../testing/weather-source';
 
 const source = await startWeatherSource();
 afterAll(source.close);
@@ -34,14 +34,33 @@ test.each([
   ['only nulls', hourlyAnswer(null, null, null), 'noWeather'],
   [
     'a day out of range',
-    () => ({ status: 400, body: '{"error":true,"reason":"range"}' }),
+    refusalAnswer("Parameter 'start_hour' is out of allowed range from 2027-08-01 to 2027-11-16"),
     'noWeather',
   ],
-  ['a 200 that is not JSON', () => ({ status: 200, body: 'Unexpected error' }), 'weatherFailed'],
+  [
+    'a place that no model covers',
+    refusalAnswer('No data is available for this location'),
+    'noWeather',
+  ],
+  [
+    'a 200 that is not JSON',
+    () => ({ status: 200, body: 'Unexpected error while streaming data: ' }),
+    'weatherFailed',
+  ],
   ['a 500', () => ({ status: 500, body: '{}' }), 'weatherFailed'],
 ])('%s is never taken for weather', async (_, answer, code) => {
   source.answer = answer;
   await expect(estimate()).rejects.toMatchObject({ code });
+});
+
+test('any other refusal is a failure whose reason the host can read, without the place', async () => {
+  source.answer = refusalAnswer('Latitude must be in range of -90 to 90°. Given: 46.1806.');
+  const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
+  await expect(estimate()).rejects.toMatchObject({ code: 'weatherFailed' });
+  const logged = log.mock.calls.join();
+  log.mockRestore();
+  expect(logged).toContain('Latitude must be in range of -90 to 90°');
+  expect(logged).not.toContain('46.1806');
 });
 
 test('with no source it says so', async () => {
