@@ -1,1 +1,3 @@
+# One Metro at a time: they share generated files.
+flock apps/mobile npm run build
 npm run test:browser

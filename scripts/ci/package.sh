@@ -2,6 +2,7 @@
 work=$(mktemp -d)
 trap 'rm -rf "$work"' EXIT
 
+flock apps/mobile npm run build
 npm pack --silent --pack-destination "$work"
 
 for source in "$work"/*.tgz "git+file://$PWD#$(git rev-parse HEAD)"; do

@@ -7,5 +7,5 @@ cd apps/mobile
 flags=()
 [ "$(uname -sm)" != 'Linux aarch64' ] || flags=(--no-bytecode)
 
-npx expo export --platform ios --platform android --output-dir "$output" "${flags[@]}"
+flock . npx expo export --platform ios --platform android --output-dir "$output" "${flags[@]}"
 ls "$output"/_expo/static/js/{ios,android}/*
