@@ -49,7 +49,13 @@ function moduleBorders(workspace) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'apps/mobile/{android,ios}/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    'test-results/',
+    'apps/mobile/{android,ios,generated}/',
+  ]),
   { files: ['apps/mobile/**'], extends: [expo] },
   {
     files: ['**/*.{ts,tsx}'],

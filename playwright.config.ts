@@ -20,6 +20,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    // A worker would hide calls from the tests' routes. Its own tests allow it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Ljubljana',
     actionTimeout: 20_000,

@@ -7,7 +7,8 @@ import { inCheckout, npm, report, ROOT } from './checkout.js';
 const OUTPUT = inCheckout('apps/mobile/dist');
 const BUILT_FROM = join(OUTPUT, '.built-from');
 
-const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|testing$)|\.(test\.tsx?|tsbuildinfo)$/;
+const NOT_SOURCE =
+  /^(\.|node_modules$|dist$|generated$|phone$|android$|ios$|testing$)|\.(test\.tsx?|tsbuildinfo)$/;
 const COMPRESSIBLE = /\.(js|css|html|svg|ttf)$/;
 // The two higher levels take ten times as long for a tenth less.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
@@ -38,8 +39,27 @@ function compress(file) {
   writeFileSync(`${file}.gz`, gzipSync(bytes));
 }
 
+/** It keeps the app's own files and nothing else: with no runtime caching, no API reply. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(OUTPUT, 'service-worker.js'),
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json', '**/*.{br,gz}'],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 /** Exports the app for the browser, unless the last export was of the same sources. */
-export function buildAppIfChanged() {
+export async function buildAppIfChanged() {
   const fingerprint = fingerprintOfSources();
   if (existsSync(BUILT_FROM) && readFileSync(BUILT_FROM, 'utf8') === fingerprint) return;
 
@@ -49,5 +69,6 @@ export function buildAppIfChanged() {
     stdout: process.stderr,
   });
   for (const file of filesIn(OUTPUT)) if (COMPRESSIBLE.test(file)) compress(file);
+  await writeServiceWorker();
   writeFileSync(BUILT_FROM, fingerprint);
 }

@@ -7,7 +7,7 @@ const args = process.argv.slice(2);
 
 async function build() {
   installIfNeeded();
-  buildAppIfChanged();
+  await buildAppIfChanged();
   await buildServer();
 }
 
@@ -50,7 +50,7 @@ const tasks = {
   async demo() {
     stopWithParent();
     installIfNeeded();
-    buildAppIfChanged();
+    await buildAppIfChanged();
     (await import('tsx/esm/api')).register();
     await import('../apps/server/src/demo/main.ts');
   },

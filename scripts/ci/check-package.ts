@@ -7,6 +7,8 @@ import { readingApi } from '@tandem/core/api/reading';
 import { startServerProcess } from '../../apps/server/src/testing/server-process';
 import manifest from '../../package.json';
 
+const FIRST_SCRIPT_LIMIT = 2_500_000;
+
 const [command = 'tandem-logbook'] = process.argv.slice(2);
 assert.equal(execFileSync(command, ['--version'], { encoding: 'utf8' }).trim(), manifest.version);
 
@@ -18,7 +20,12 @@ try {
   assert.equal(script.status, 200);
   assert.ok(script.headers.get('content-encoding'), 'the script is sent compressed');
 
-  const fonts = (await script.text()).match(/\/assets\/[^"]+\.ttf/g) ?? [];
+  const code = await script.text();
+  const size = Buffer.byteLength(code);
+  assert.ok(size <= FIRST_SCRIPT_LIMIT, `the first screen needs ${size} bytes of script`);
+  assert.match(await (await server.send('GET', '/service-worker.js')).text(), /index\.html/);
+
+  const fonts = code.match(/\/assets\/[^"]+\.ttf/g) ?? [];
   assert.ok(fonts.length > 0, 'the script names its fonts');
   for (const font of fonts) assert.equal((await server.send('HEAD', font)).status, 200, font);
 

@@ -1,4 +1,4 @@
-// Redraws the app's icons and splashes from the mark and the tokens: `npm run icons`.
+// Redraws the app's icons, splashes and web manifest from the mark and the tokens: `npm run icons`.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -29,6 +29,28 @@ const pictures = {
   favicon: { pixels: 96, fill: 0.84, ...onAccent, ground: light.accent, cornerRadius: 22 },
 } satisfies Record<string, Picture>;
 
+// A launcher may mask these down to a circle of 80% of their width.
+const homeScreenIcon = (pixels: number) => ({ ...pictures.icon, pixels, fill: 0.64 });
+const HOME_SCREEN_SIZES = [180, 192, 512];
+
+const manifest = {
+  id: '/',
+  name: 'Tandem Logbook',
+  short_name: 'Logbook',
+  description: 'Flights, licences and invoices for tandem pilots',
+  start_url: '/',
+  display: 'standalone',
+  orientation: 'portrait',
+  background_color: light.page,
+  theme_color: light.page,
+  icons: HOME_SCREEN_SIZES.map((pixels) => ({
+    src: `/icon-${pixels}.png`,
+    sizes: `${pixels}x${pixels}`,
+    type: 'image/png',
+    purpose: 'any maskable',
+  })),
+};
+
 function svgOf({ pixels, fill, wing, crew, ground = 'none', cornerRadius = 0 }: Picture) {
   const lineWidth = pixels < 100 ? mark.lineWidth * 2 : mark.lineWidth;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">
@@ -42,12 +64,19 @@ function svgOf({ pixels, fill, wing, crew, ground = 'none', cornerRadius = 0 }: 
   </svg>`;
 }
 
-for (const [name, picture] of Object.entries(pictures)) {
+const inPublic = (name: string) => join(__dirname, '../public', name);
+
+function drawPng(picture: Picture, file: string) {
   void sharp(Buffer.from(svgOf(picture)))
     .png({ palette: true })
-    .toFile(join(__dirname, `${name}.png`));
+    .toFile(file);
 }
 
+for (const [name, picture] of Object.entries(pictures))
+  drawPng(picture, join(__dirname, `${name}.png`));
+for (const pixels of HOME_SCREEN_SIZES)
+  drawPng(homeScreenIcon(pixels), inPublic(`icon-${pixels}.png`));
 for (const name of ['splash-light', 'splash-dark'] as const) {
-  writeFileSync(join(__dirname, '../public', `${name}.svg`), svgOf(pictures[name]));
+  writeFileSync(inPublic(`${name}.svg`), svgOf(pictures[name]));
 }
+writeFileSync(inPublic('manifest.webmanifest'), JSON.stringify(manifest));

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
+import { askToKeepStorage } from '@/adapters/system/home-screen';
 import { useAccount } from '@/data/account';
 import { persisterFor } from '@/data/cache';
 import { useErasureOfLostRights } from '@/data/lost-rights';
@@ -28,6 +29,7 @@ function BackgroundWork({ accountId }: { accountId: string }) {
   useAlertSchedule();
   useShiftNotices();
   useErasureOfLostRights();
+  useEffect(askToKeepStorage, []);
 
   // An upgrade of the device's copy reads old answers, so they are cleared only after it.
   const loaded = useSyncState((state) => state.loaded);

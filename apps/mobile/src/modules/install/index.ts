@@ -1,0 +1,1 @@
+export { InstallNotice } from './InstallNotice';

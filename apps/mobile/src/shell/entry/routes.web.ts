@@ -1,0 +1,20 @@
+import { type ComponentType, lazy } from 'react';
+import files from '../../../generated/route-files.json';
+
+// Sign-in and Today show from the first script. Every other screen is in a second one, which is
+// fetched at once and not on demand, so that none waits for a signal that has gone since.
+
+type Routes = ReturnType<typeof require.context>;
+
+const first = require.context('../../../app', true, /(_layout|sign-in|onboarding|\)\/index)\.tsx$/);
+
+let all: Routes | undefined;
+const loading = import('./all-routes.web').then(({ allRoutes }) => (all = allRoutes));
+
+function routeOf(file: string): unknown {
+  if (first.keys().includes(file)) return first(file);
+  if (all) return all(file);
+  return { default: lazy(async () => (await loading)<{ default: ComponentType }>(file)) };
+}
+
+export const routes = Object.assign(routeOf, first, { keys: () => files }) as Routes;
