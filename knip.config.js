@@ -3,7 +3,7 @@ export default {
     '.': { entry: ['bench/*/main.ts', 'bench/screens/*.ts', 'scripts/ci/*.{js,ts}'] },
     'apps/mobile': {
       // Metro chooses between these twins, which no import names.
-      entry: ['src/**/*.{native,web}.{ts,tsx}'],
+      entry: ['src/**/*.{native,web}.{ts,tsx}', 'phone/testing/node/*.cjs'],
     },
     'apps/server': {
       // Workers and child processes start from these, which no import names.

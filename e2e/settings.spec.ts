@@ -126,5 +126,5 @@ test('signing out warns of flights that are still pending', async ({ page, pilot
   await logFlight(page);
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('1 flight not synced yet');
+  await expect(page.getByRole('dialog')).toContainText('1 change not sent yet');
 });

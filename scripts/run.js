@@ -65,6 +65,11 @@ const tasks = {
     npm(['run', 'test:node']);
     npm(['run', 'test:app']);
   },
+
+  'test-phone'() {
+    installIfNeeded();
+    npm(['run', 'test:phone', '--workspace', '@tandem/mobile', '--', ...args]);
+  },
 };
 
 await tasks[task]();

@@ -8,7 +8,6 @@ export interface WireRequest<Image> {
   url: string;
   headers: Record<string, string>;
   body: unknown;
-  image: Image | undefined;
   /** Sent as a multipart form, in place of a body. */
   upload: { field: string; file: Image } | undefined;
   /** Sent with the body as one multipart form, in which the part `body` holds its JSON. */
@@ -115,7 +114,6 @@ export function createClient<Image = never>(transport: Transport<Image>): Client
       url: urlOf(endpoint.path, params, query),
       headers: queuedAt ? { [QUEUED_AT_HEADER]: queuedAt } : {},
       body,
-      image: files.image,
       upload: field && file ? { field, file } : undefined,
       attachments: attached.length > 0 ? Object.fromEntries(attached) : undefined,
       onProgress,

@@ -13,6 +13,7 @@ const OPENED_BY_MEMBERSHIP = [
 
 /** What a write to a resource can change besides that resource. A resource is a path's first part. */
 const ALSO_CHANGES: Partial<Record<string, string[]>> = {
+  account: ['profile'],
   contacts: ['invoices'],
   // An import brings its own sites, operators and wings.
   flights: [...SUMS_OF_FLIGHTS, 'sites', 'contacts'],
