@@ -162,6 +162,8 @@ const knownRecipient = recipient.extend({
   /** Null where none was chosen, or the issuer has since become or ceased to be a VAT payer. */
   vatTreatment: z.enum(VAT_TREATMENTS).nullable(),
   usualLines: z.array(usualLine),
+  /** Billed more than once. */
+  isRegular: z.boolean(),
 });
 export type KnownRecipient = z.output<typeof knownRecipient>;
 

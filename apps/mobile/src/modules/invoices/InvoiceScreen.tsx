@@ -1,16 +1,27 @@
 import { wasIssued } from '@tandem/core/invoices';
+import { useState } from 'react';
 import { DraftReview } from './review/DraftReview';
 import { IssuedScreen } from './issued/IssuedScreen';
 import { useInvoice } from './use-invoice';
 import { Waiting } from './Waiting';
 
+const RECHECK_MS = 3000;
+
 export function InvoiceScreen({ id }: { id: string }) {
-  const query = useInvoice(id);
+  // Which reading of the draft was the latest when Issue went unanswered.
+  const [doubted, setDoubted] = useState<number>();
+  const query = useInvoice(id, doubted === undefined ? undefined : RECHECK_MS);
+  if (doubted !== undefined && query.dataUpdatedAt !== doubted) setDoubted(undefined);
   const invoice = query.data;
   if (!invoice) return <Waiting title="Invoice" query={query} />;
   return wasIssued(invoice) ? (
     <IssuedScreen invoice={invoice} query={query} />
   ) : (
-    <DraftReview draft={invoice} query={query} />
+    <DraftReview
+      draft={invoice}
+      query={query}
+      isInDoubt={doubted !== undefined}
+      onNoAnswer={() => setDoubted(query.dataUpdatedAt)}
+    />
   );
 }

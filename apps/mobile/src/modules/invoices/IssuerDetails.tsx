@@ -1,17 +1,18 @@
-import type { Issuer } from '@tandem/core/api/invoices';
+import type { FieldErrors } from '@tandem/core/api/errors';
+import { invoicesApi, type Issuer } from '@tandem/core/api/invoices';
 import { operatorsApi } from '@tandem/core/api/operators';
 import { issuerFields } from '@tandem/core/api/profile';
 import { issuerProblems } from '@tandem/core/invoices';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { refresh, send } from '@/data/api';
+import { send } from '@/data/api';
+import { refresh } from '@/data/freshness';
 import { updateProfile } from '@/data/profile';
 import { IssuerFields, issuerValues } from '@/modules/profile';
-import { useSchemaForm } from '@/theme/forms/use-schema-form';
+import { useEditForm } from '@/theme/forms/use-edit-form';
 import { FormSheet } from '@/theme/layout/FormSheet';
 import { Notice } from '@/theme/feedback/Notice';
 import { Text } from '@/theme/content/Text';
-import { addProblems } from './draft/draft-values';
 import type { IssuerId } from './issuer';
 
 interface Props {
@@ -19,23 +20,31 @@ interface Props {
   issuer: Issuer;
 }
 
+/** Shows core's problems in a form, where an address has no field but its first line. */
+export function addProblems(context: z.RefinementCtx, problems: FieldErrors) {
+  for (const [field, message] of Object.entries(problems)) {
+    const path = /address$/i.test(field) ? [field, 'street'] : [field];
+    context.addIssue({ code: 'custom', path, message });
+  }
+}
+
 async function saveDetails(issuerId: IssuerId, body: z.output<typeof issuerFields>) {
   if (issuerId) {
     await send(operatorsApi.update, { params: { id: issuerId }, body });
   } else {
     await updateProfile(body);
-    await refresh();
+    await refresh(invoicesApi.overview, invoicesApi.get);
   }
 }
 
 export function IssuerDetailsSheet({ issuerId, issuer, onClose }: Props & { onClose: () => void }) {
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: issuerFields.superRefine((details, context) =>
       addProblems(context, issuerProblems({ ...details, name: issuer.name })),
     ),
-    defaultValues: issuerValues(issuer),
-    async onSubmit(details) {
-      await saveDetails(issuerId, details);
+    saved: issuerValues(issuer),
+    async onSubmit(changes) {
+      await saveDetails(issuerId, changes);
       onClose();
     },
   });

@@ -1,29 +1,29 @@
-import type { ListedInvoice } from '@tandem/core/api/invoices';
-import { type DateRange, formatDate, type IsoDate, monthOf } from '@tandem/core/dates';
-import { type Address, countOf } from '@tandem/core/fields';
-import { daysOverdue } from '@tandem/core/invoices';
+import type { ListedInvoice, VatTreatment } from '@tandem/core/api/invoices';
+import { type DateRange, formatDate, formatDay, type IsoDate, monthOf } from '@tandem/core/dates';
+import { countOf } from '@tandem/core/fields';
+import { daysOverdue, isPayable } from '@tandem/core/invoices';
 import type { PillProps } from '@/theme/content/Pill';
 
-const STATUS_PILLS = {
+const STATUS_PILLS: Partial<Record<ListedInvoice['status'], PillProps>> = {
   draft: { label: 'Draft', tone: 'neutral' },
   issued: { label: 'Unpaid', tone: 'warning' },
   paid: { label: 'Paid', tone: 'good' },
   void: { label: 'Void', tone: 'neutral' },
-} satisfies Record<ListedInvoice['status'], PillProps>;
+};
 
 export function statusPill(invoice: ListedInvoice, today: IsoDate): PillProps {
-  const late = daysOverdue(invoice, today) > 0;
-  return late ? { label: 'Overdue', tone: 'danger' } : STATUS_PILLS[invoice.status];
+  if (daysOverdue(invoice, today) > 0) return { label: 'Overdue', tone: 'danger' };
+  if (invoice.status === 'issued' && !isPayable(invoice)) return { label: 'Nothing to pay' };
+  return STATUS_PILLS[invoice.status] ?? { label: 'Issued' };
 }
 
 /** Where an invoice stands: `Due 23 Jul`, `12 days overdue`, `Paid 20 Jul`. */
 export function standing(invoice: ListedInvoice, today: IsoDate) {
   const { status, dueDate, paidOn, issueDate } = invoice;
-  const on = (date: IsoDate) =>
-    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'short');
+  const on = (date: IsoDate) => formatDay(date, today);
   const late = daysOverdue(invoice, today);
   if (late > 0) return `${countOf(late, 'day')} overdue`;
-  if (status === 'issued' && dueDate) return `Due ${on(dueDate)}`;
+  if (isPayable(invoice) && dueDate) return `Due ${on(dueDate)}`;
   if (status === 'paid' && paidOn) return `Paid ${on(paidOn)}`;
   return issueDate ? `Issued ${on(issueDate)}` : 'Not issued yet';
 }
@@ -37,8 +37,9 @@ export function formatDays({ from, to }: DateRange) {
     : `${formatDate(from, 'short')} – ${last}`;
 }
 
-export function addressLine(address: Address | null) {
-  if (!address) return null;
-  const { street, postcode, city, country } = address;
-  return [street, `${postcode} ${city}`.trim(), country].filter(Boolean).join(', ');
-}
+export const TREATMENT_LABELS: Record<VatTreatment, string> = {
+  standard: 'VAT at a rate',
+  notVatPayer: 'Not a VAT payer',
+  reverseCharge: 'Reverse charge',
+  exempt: 'Exempt',
+};

@@ -1,28 +1,27 @@
 import type { Invoice } from '@tandem/core/api/invoices';
 import { isoDate, monthOf } from '@tandem/core/dates';
-import { daysFlown, flightsOn } from '@tandem/core/invoices';
+import { daysFlown } from '@tandem/core/invoices';
 import { useContacts } from '@/modules/contacts';
-import { newValues, revisedValues } from './draft-values';
-import { DraftForm } from './DraftForm';
 import { type IssuerId, issuerIdOf, useOverview } from '../issuer';
-import { monthToBill, operatorChoice, SOMEONE_NEW } from './recipients';
-import { NO_FLIGHTS } from './use-chosen-flights';
 import { useInvoice } from '../use-invoice';
 import { Waiting } from '../Waiting';
+import { copyValues, draftValues, newValues } from './draft-values';
+import { DraftForm } from './DraftForm';
+import { findKnown, monthToBill, operatorChoice, SOMEONE_NEW } from './recipients';
 
 interface NewProps {
   issuerId: IssuerId;
   operatorId?: string;
-  /** `YYYY-MM`. The invoice starts with this month's suggested flights. */
+  /** `YYYY-MM`. An invoice to an operator starts with this month's flights. */
   month?: string;
 }
 
-export function NewInvoiceScreen({ issuerId, operatorId, month: askedMonth }: NewProps) {
+export function NewInvoiceScreen({ issuerId, operatorId, month }: NewProps) {
   const overview = useOverview(issuerId);
   const contact = useContacts().find(({ id }) => id === operatorId);
   if (!overview.data) return <Waiting title="New invoice" query={overview} />;
 
-  const month = isoDate.safeParse(`${askedMonth}-01`).success ? askedMonth : undefined;
+  const asked = isoDate.safeParse(`${month}-01`).success ? month : undefined;
   const { recipient } = contact ? operatorChoice(contact, overview.data) : SOMEONE_NEW;
   return (
     <DraftForm
@@ -31,9 +30,8 @@ export function NewInvoiceScreen({ issuerId, operatorId, month: askedMonth }: Ne
       title="New invoice"
       issuerId={issuerId}
       overview={overview.data}
-      values={newValues(recipient, overview.data)}
-      month={month ?? monthToBill(overview.data, null)}
-      flights={month ? { month } : NO_FLIGHTS}
+      values={newValues(recipient)}
+      month={asked ?? monthToBill(overview.data, contact?.id ?? null)}
     />
   );
 }
@@ -41,19 +39,19 @@ export function NewInvoiceScreen({ issuerId, operatorId, month: askedMonth }: Ne
 function Revision({ invoice }: { invoice: Invoice }) {
   const issuerId = issuerIdOf(invoice);
   const overview = useOverview(issuerId);
+  const contact = useContacts().find(({ id }) => id === invoice.recipientOperatorId);
   const isCopy = invoice.status === 'void';
   const title = isCopy ? 'Corrected copy' : 'Edit draft';
   if (!overview.data) return <Waiting title={title} query={overview} />;
+  const known = findKnown(overview.data, invoice);
   return (
     <DraftForm
       title={title}
       issuerId={issuerId}
       overview={overview.data}
-      draftId={isCopy ? undefined : invoice.id}
-      values={revisedValues(invoice)}
+      original={invoice}
+      values={isCopy ? copyValues(invoice, contact, known) : draftValues(invoice)}
       month={monthOf(daysFlown(invoice.lines)?.from ?? overview.data.today)}
-      flights={{ invoiceId: invoice.id }}
-      flightsBefore={flightsOn(invoice.lines).length}
     />
   );
 }

@@ -1,61 +1,21 @@
 import { type InvoiceOverview, invoicesApi, type UnbilledFlight } from '@tandem/core/api/invoices';
-import { formatDate, monthRange } from '@tandem/core/dates';
-import { countOf, joined } from '@tandem/core/fields';
-import { PAYMENT_LABELS } from '@tandem/core/flights';
-import { formatEuros } from '@tandem/core/money';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
+import { monthRange } from '@tandem/core/dates';
+import { countOf } from '@tandem/core/fields';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { usePagedApi } from '@/data/queries';
+import { useContacts } from '@/modules/contacts';
+import { Text } from '@/theme/content/Text';
 import { Button } from '@/theme/controls/Button';
 import { ButtonBar } from '@/theme/controls/ButtonBar';
-import { Icon } from '@/theme/content/Icon';
 import { Loaded } from '@/theme/feedback/Loaded';
-import { Pill } from '@/theme/content/Pill';
 import { Sheet } from '@/theme/layout/Sheet';
-import { Text } from '@/theme/content/Text';
+import { FlightChoice } from './FlightChoice';
+import { type FlightFilter, FlightFilters } from './FlightFilters';
 import { MonthSelect } from './MonthSelect';
 import type { Sale } from './use-chosen-flights';
 
 const SHOWN_AT_A_TIME = 100;
-
-const FULL_PRICE_LABELS = { noFee: 'No fee', notForRecipient: 'Not their flight' };
-
-interface ChoiceProps {
-  flight: UnbilledFlight;
-  isChosen: boolean;
-  onToggle: () => void;
-}
-
-function FlightChoice({ flight, isChosen, onToggle }: ChoiceProps) {
-  const { localDate, startTime, siteName, passengerName, paymentMethod, whyFullPrice } = flight;
-  const paid =
-    paymentMethod !== 'invoice' && `Paid: ${PAYMENT_LABELS[paymentMethod].toLowerCase()}`;
-  return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isChosen}
-      onPress={onToggle}
-      className="min-h-14 flex-row items-center gap-3 border-b border-line py-2 active:opacity-70"
-    >
-      <Icon
-        icon={isChosen ? CheckCircleIcon : CircleIcon}
-        weight={isChosen ? 'fill' : 'regular'}
-        colour={isChosen ? 'accent-text' : 'edge'}
-        size={26}
-      />
-      <View className="flex-1">
-        <Text variant="strong">{`${formatDate(localDate, 'day')}, ${startTime}`}</Text>
-        <Text variant="detail">{joined(siteName, passengerName, paid)}</Text>
-      </View>
-      <View className="max-w-[45%] items-end gap-0.5">
-        <Text>{formatEuros(flight.unitPrice)}</Text>
-        {whyFullPrice && <Pill tone="warning" label={FULL_PRICE_LABELS[whyFullPrice]} />}
-      </View>
-    </Pressable>
-  );
-}
 
 interface Props {
   sale: Sale;
@@ -70,8 +30,10 @@ interface Props {
 export function FlightPicker({ sale, overview, chosen, onChange, onClose, ...props }: Props) {
   const [month, setMonth] = useState(props.month);
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const [filter, setFilter] = useState<FlightFilter>({});
+  const contacts = useContacts();
   const offered = usePagedApi(invoicesApi.unbilledFlights, {
-    query: { ...sale, ...monthRange(month) },
+    query: { ...sale, ...monthRange(month), ...filter },
   });
   const chosenIds = new Set(chosen.map(({ id }) => id));
 
@@ -91,20 +53,34 @@ export function FlightPicker({ sale, overview, chosen, onChange, onClose, ...pro
       actions={<Button label={`Use ${countOf(chosen.length, 'flight')}`} onPress={onClose} />}
     >
       <MonthSelect label="Month" overview={overview} value={month} onChange={setMonth} />
+      {sale.issuerId && (
+        <FlightFilters operatorId={sale.issuerId} filter={filter} onChange={setFilter} />
+      )}
       <Loaded
         query={offered}
-        empty={<Text colour="muted">No unbilled flights in this month.</Text>}
+        empty={<Text colour="muted">No such unbilled flights in this month.</Text>}
       >
         {(flights) => (
           <View>
             <ButtonBar>
-              <Button variant="quiet" label="Select all" onPress={() => add(flights)} />
+              <Button
+                variant="quiet"
+                label="Select all"
+                onPress={() => add(flights.filter(({ suggested }) => suggested))}
+              />
               <Button variant="quiet" label="Select none" onPress={() => onChange([])} />
             </ButtonBar>
+            {flights.some(({ suggested }) => !suggested) && (
+              <Text variant="detail">
+                Select all leaves out what is paid, or is for someone else to pay.
+              </Text>
+            )}
             {flights.slice(0, shown).map((flight) => (
               <FlightChoice
                 key={flight.id}
                 flight={flight}
+                today={overview.today}
+                operatorName={contacts.find(({ id }) => id === flight.operatorId)?.name}
                 isChosen={chosenIds.has(flight.id)}
                 onToggle={() => (chosenIds.has(flight.id) ? remove(flight) : add([flight]))}
               />

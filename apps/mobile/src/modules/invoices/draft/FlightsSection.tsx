@@ -1,17 +1,40 @@
-import { type InvoiceOverview, MAX_INVOICE_FLIGHTS } from '@tandem/core/api/invoices';
+import {
+  type Invoice,
+  type InvoiceOverview,
+  MAX_INVOICE_FLIGHTS,
+  type UnbilledFlight,
+} from '@tandem/core/api/invoices';
 import { countOf } from '@tandem/core/fields';
-import { groupFlights } from '@tandem/core/invoices';
+import { flightsOn, groupFlights, lacksFee } from '@tandem/core/invoices';
 import { useState } from 'react';
+import { SectionLabel } from '@/theme/content/SectionLabel';
+import { Text } from '@/theme/content/Text';
 import { Button } from '@/theme/controls/Button';
 import { Loaded } from '@/theme/feedback/Loaded';
 import { Notice } from '@/theme/feedback/Notice';
-import { SectionLabel } from '@/theme/content/SectionLabel';
-import { Text } from '@/theme/content/Text';
-import { FlightPicker } from './FlightPicker';
 import { LineCard } from '../LineCard';
+import { FlightPicker } from './FlightPicker';
 import { MonthSelect } from './MonthSelect';
 import { PendingFlights } from './PendingFlights';
-import type { ChosenFlights, Sale } from './use-chosen-flights';
+import type { ChosenFlights, FlightSource, Sale } from './use-chosen-flights';
+
+const NAMES_SHOWN = 4;
+
+const WHEN_NONE: Partial<Record<FlightSource['kind'], string>> = {
+  month: 'Nothing is waiting to be billed in this month.',
+  passenger: "A passenger's unpaid flights appear here once you name them.",
+};
+
+function passengersOf(flights: UnbilledFlight[]) {
+  const names = [...new Set(flights.map(({ passengerName }) => passengerName))].filter(Boolean);
+  const others = names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '';
+  return names.length > 0 ? `Flown with ${names.slice(0, NAMES_SHOWN).join(', ')}${others}.` : null;
+}
+
+function pickLabel(count: number) {
+  if (count === 0) return 'Choose flights';
+  return count === 1 ? 'Change the flight' : `Change the ${count} flights`;
+}
 
 interface Props {
   sale: Sale;
@@ -19,22 +42,54 @@ interface Props {
   month: string;
   onMonth: (month: string) => void;
   flights: ChosenFlights;
-  flightsBefore?: number;
+  original: Invoice | undefined;
+  onFee: (flightIds: string[]) => void;
 }
 
-export function FlightsSection({ sale, overview, month, flights, ...props }: Props) {
+function ChosenLines({ chosen, sale, flights, onFee }: Props & { chosen: UnbilledFlight[] }) {
+  const toOperator = sale.recipientOperatorId !== undefined;
+  const lacking = chosen.filter(lacksFee).map(({ id }) => id);
+  const remark =
+    chosen.length === 0 ? WHEN_NONE[flights.source.kind] : !toOperator && passengersOf(chosen);
+  return (
+    <>
+      {groupFlights(chosen.filter((flight) => !lacksFee(flight))).map((line) => (
+        <LineCard
+          key={line.description + line.unitPrice}
+          line={line}
+          onFee={toOperator ? onFee : undefined}
+        />
+      ))}
+      {lacking.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${countOf(lacking.length, 'flight')} with no pilot fee`}
+          message="Say what you are paid before you review."
+          action={{ label: 'Set my fee', onPress: () => onFee(lacking) }}
+        />
+      )}
+      {remark ? <Text colour="muted">{remark}</Text> : null}
+    </>
+  );
+}
+
+export function FlightsSection(props: Props) {
+  const { sale, overview, month, flights, original } = props;
   const [isPicking, setIsPicking] = useState(false);
   const { source, data } = flights;
-  const dropped = data && 'invoiceId' in source ? (props.flightsBefore ?? 0) - data.length : 0;
+  const dropped =
+    original && data && source.kind === 'invoice'
+      ? flightsOn(original.lines).length - data.length
+      : 0;
 
   function changeMonth(next: string) {
     props.onMonth(next);
-    flights.setSource({ month: next });
+    flights.setSource({ kind: 'month', month: next });
   }
 
   return (
     <>
-      {'month' in source ? (
+      {source.kind === 'month' ? (
         <MonthSelect label="Flights of" overview={overview} value={month} onChange={changeMonth} />
       ) : (
         <SectionLabel>Flights</SectionLabel>
@@ -43,7 +98,7 @@ export function FlightsSection({ sale, overview, month, flights, ...props }: Pro
       {dropped > 0 && (
         <Notice
           tone="warning"
-          message={`${countOf(dropped, 'flight')} left out: deleted since, or on another invoice.`}
+          message={`${countOf(dropped, 'flight')} left out: flown for someone else, billed since, or deleted.`}
         />
       )}
       {flights.isCutShort && (
@@ -55,26 +110,17 @@ export function FlightsSection({ sale, overview, month, flights, ...props }: Pro
       <Loaded query={flights}>
         {(chosen) => (
           <>
-            {chosen.length === 0 && 'month' in source && (
-              <Text colour="muted">Nothing is waiting to be billed in this month.</Text>
-            )}
-            {groupFlights(chosen).map((line) => (
-              <LineCard key={line.description + line.unitPrice} line={line} />
-            ))}
+            <ChosenLines {...props} chosen={chosen} />
             <Button
               compact
               variant="secondary"
-              label={
-                chosen.length > 0
-                  ? `Change the ${countOf(chosen.length, 'flight')}`
-                  : 'Choose flights'
-              }
+              label={pickLabel(chosen.length)}
               onPress={() => setIsPicking(true)}
             />
             {isPicking && (
               <FlightPicker
                 {...{ sale, overview, month, chosen }}
-                onChange={(picked) => flights.setSource({ picked })}
+                onChange={(picked) => flights.setSource({ kind: 'picked', flights: picked })}
                 onClose={() => setIsPicking(false)}
               />
             )}

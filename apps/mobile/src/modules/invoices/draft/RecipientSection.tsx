@@ -1,58 +1,95 @@
-import { type InvoiceOverview, invoicesApi } from '@tandem/core/api/invoices';
-import { monthRange } from '@tandem/core/dates';
+import { addressLines } from '@tandem/core/addresses';
+import type { InvoiceOverview, UnbilledFlight } from '@tandem/core/api/invoices';
+import { monthOf } from '@tandem/core/dates';
 import { joined } from '@tandem/core/fields';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useApi } from '@/data/queries';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useContacts } from '@/modules/contacts';
-import { AddressFields } from '@/theme/fields/AddressFields';
-import { FieldShell } from '@/theme/fields/FieldShell';
-import { Select } from '@/theme/fields/Select';
-import { TextField } from '@/theme/fields/TextField';
 import { Icon } from '@/theme/content/Icon';
 import { ItemCard } from '@/theme/content/ItemCard';
-import type { DraftControl } from './draft-values';
+import { Chips } from '@/theme/controls/Chips';
+import { confirm } from '@/theme/feedback/confirm';
+import { AddressFields } from '@/theme/fields/AddressFields';
+import { FieldPair, FieldShell } from '@/theme/fields/FieldShell';
+import { Select } from '@/theme/fields/Select';
+import { TextField } from '@/theme/fields/TextField';
 import type { IssuerId } from '../issuer';
-import { type RecipientChoice, recipientChoices } from './recipients';
-import { addressLine } from '../wording';
+import { type DraftControl, recipientValues } from './draft-values';
+import { type RecipientChoice, recipientChoices, recipientKey } from './recipients';
+
+const MAX_PASSENGER_CHIPS = 6;
+
+const DETAILS = [
+  'recipientName',
+  'recipientAddress',
+  'recipientVatId',
+  'recipientTaxNumber',
+  'recipientEmail',
+] as const;
 
 interface Props {
   control: DraftControl;
   issuerId: IssuerId;
   overview: InvoiceOverview;
+  /** The month whose waiting passengers are one tap away. */
+  month: string;
+  awaiting: UnbilledFlight[];
   onChoose: (choice: RecipientChoice) => void;
 }
 
-/** Passengers' flights that are ready to bill. Without a first day, the whole log would be read. */
-function useAwaitingInvoice(issuerId: IssuerId, { unbilled }: InvoiceOverview) {
-  const earliest = unbilled.filter(({ operatorId }) => operatorId === null).at(-1);
-  const from = earliest && monthRange(earliest.month).from;
-  const { data } = useApi(
-    invoicesApi.unbilledFlights,
-    { query: { issuerId, from, only: 'suggested' } },
-    { enabled: from !== undefined },
+function RecipientFields({ control, isOperator }: { control: DraftControl; isOperator: boolean }) {
+  const optional = { control, placeholder: 'Optional' };
+  const id = { ...optional, kind: 'code', className: 'flex-1' } as const;
+  return (
+    <>
+      <TextField
+        control={control}
+        name="recipientName"
+        kind="name"
+        label="Recipient's name"
+        hint={isOperator ? undefined : 'A private person needs only a name.'}
+      />
+      <AddressFields control={control} name="recipientAddress" />
+      <FieldPair>
+        <TextField {...id} name="recipientVatId" label="Their VAT ID" />
+        <TextField {...id} name="recipientTaxNumber" label="Their tax number" />
+      </FieldPair>
+      <TextField {...optional} name="recipientEmail" kind="email" label="Their e-mail" />
+    </>
   );
-  return data?.items ?? [];
 }
 
 /** A known recipient is one card. The fields open for a new one, or to correct it. */
-export function RecipientSection({ control, issuerId, overview, onChoose }: Props) {
-  const [name, address, vatId, operatorId] = useWatch({
-    control,
-    name: ['recipientName', 'recipientAddress', 'recipientVatId', 'recipientOperatorId'],
-  });
+export function RecipientSection({ control, issuerId, overview, onChoose, ...props }: Props) {
+  const details = useWatch({ control, name: DETAILS });
+  const [recipientName, address, vatId, taxNumber, email] = details;
+  const recipientOperatorId = useWatch({ control, name: 'recipientOperatorId' });
+  const { errors } = useFormState({ control });
   const contacts = useContacts();
-  const awaiting = useAwaitingInvoice(issuerId, overview);
-  const choices = recipientChoices(issuerId ? [] : contacts, awaiting, overview);
-  const [chosen, setChosen] = useState(operatorId || (name && `earlier ${name}`));
   const [isOpen, setIsOpen] = useState(!address.street);
+  const [untyped, setUntyped] = useState(() => JSON.stringify(details));
+  if (!isOpen && DETAILS.some((name) => errors[name])) setIsOpen(true);
 
-  function choose(value: string) {
+  const choices = recipientChoices(issuerId ? [] : contacts, props.awaiting, overview);
+  const key = recipientKey({ recipientOperatorId, recipientName });
+  const waiting = choices.filter(({ flights }) =>
+    flights?.some(({ localDate }) => monthOf(localDate) === props.month),
+  );
+
+  async function choose(value: string) {
     const choice = choices.find((candidate) => candidate.value === value);
     if (!choice) return;
-    setChosen(value);
-    setIsOpen(!choice.recipient.recipientAddress);
+    const question = {
+      title: 'Replace what you typed?',
+      message: `The details of ${recipientName || 'this recipient'} have not been saved.`,
+      action: 'Replace',
+      cancel: 'Keep them',
+    };
+    if (isOpen && JSON.stringify(details) !== untyped && !(await confirm(question))) return;
+    const values = recipientValues(choice.recipient);
+    setUntyped(JSON.stringify(DETAILS.map((name) => values[name])));
+    setIsOpen(!choice.recipient.recipientAddress && !choice.flights);
     onChoose(choice);
   }
 
@@ -62,30 +99,29 @@ export function RecipientSection({ control, issuerId, overview, onChoose }: Prop
         <FieldShell label="Bill to">
           <Select
             label="Bill to"
-            placeholder={name}
+            placeholder={recipientName}
             options={choices}
-            value={chosen}
-            onChange={choose}
+            value={key}
+            onChange={(value) => void choose(value)}
           />
         </FieldShell>
       )}
+      {!recipientName && waiting.length > 0 && (
+        <Chips
+          label="Passengers to bill"
+          options={waiting.slice(0, MAX_PASSENGER_CHIPS)}
+          value={null}
+          onChange={(value) => void choose(value)}
+        />
+      )}
       {isOpen ? (
-        <>
-          <TextField control={control} name="recipientName" kind="name" label="Recipient's name" />
-          <AddressFields control={control} name="recipientAddress" />
-          <TextField
-            control={control}
-            name="recipientVatId"
-            kind="code"
-            label="Recipient's VAT ID"
-            placeholder="Optional"
-            hint={operatorId ? undefined : 'A private person needs only a name.'}
-          />
-        </>
+        <RecipientFields control={control} isOperator={recipientOperatorId !== ''} />
       ) : (
         <ItemCard
-          title={name}
-          detail={joined(addressLine(address), vatId)}
+          title={recipientName}
+          detail={
+            joined(addressLines(address).join(', '), vatId || taxNumber, email) || 'No address'
+          }
           trailing={<Icon icon={PencilSimpleIcon} colour="muted" />}
           onPress={() => setIsOpen(true)}
         />

@@ -1,44 +1,29 @@
 import { USUAL_DAYS_TO_PAY } from '@tandem/core/invoices';
 import { DateField } from '@/theme/fields/DateField';
-import { SwitchField } from '@/theme/fields/SwitchField';
 import { TextField } from '@/theme/fields/TextField';
-import { Text } from '@/theme/content/Text';
 import type { DraftControl } from './draft-values';
 
-export function TermsSection({
-  control,
-  chargesVat,
-}: {
-  control: DraftControl;
-  chargesVat: boolean;
-}) {
+export function TermsSection({ control }: { control: DraftControl }) {
+  const day = { control, clearable: true };
   return (
     <>
-      {chargesVat ? (
-        <>
-          <TextField control={control} name="vatRate" kind="decimal" label="VAT rate, %" />
-          <SwitchField control={control} name="pricesIncludeVat" label="Prices include VAT" />
-        </>
-      ) : (
-        <Text variant="detail">No VAT is charged, and the invoice says why.</Text>
-      )}
-      <DateField
-        clearable
+      <TextField
         control={control}
-        name="dueDate"
-        label="Due date"
-        placeholder={`${USUAL_DAYS_TO_PAY} days after issue`}
+        name="paymentDays"
+        kind="whole"
+        label="Days to pay"
+        placeholder={String(USUAL_DAYS_TO_PAY)}
+        hint="Kept for this recipient."
       />
+      <DateField {...day} name="dueDate" label="Due date" placeholder="By the days to pay" />
       <DateField
-        clearable
-        control={control}
+        {...day}
         name="serviceFrom"
         label="First day of service"
         placeholder="First flight, or day of issue"
       />
       <DateField
-        clearable
-        control={control}
+        {...day}
         name="serviceTo"
         label="Last day of service"
         placeholder="Last flight, or day of issue"

@@ -1,50 +1,56 @@
-import type { FieldErrors } from '@tandem/core/api/errors';
+import type { Contact } from '@tandem/core/api/contacts';
 import {
   draftFields,
   type Invoice,
-  type InvoiceOverview,
-  type Pricing,
-  type Recipient,
+  type Issuer,
+  type KnownRecipient,
   USUAL_VAT_RATE,
 } from '@tandem/core/api/invoices';
-import { freeLinesOf, isVatPayer, contradictions } from '@tandem/core/invoices';
+import {
+  asChosen,
+  contentProblems,
+  contradictions,
+  freeLinesOf,
+  usualTreatment,
+  vatQuestions,
+} from '@tandem/core/invoices';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { BLANK_ADDRESS } from '@/theme/fields/AddressFields';
+import { addProblems } from '../IssuerDetails';
 
-/** Shows core's problems in a form, where an address has no field but its first line. */
-export function addProblems(context: z.RefinementCtx, problems: FieldErrors) {
-  for (const [field, message] of Object.entries(problems)) {
-    const path = /address$/i.test(field) ? [field, 'street'] : [field];
-    context.addIssue({ code: 'custom', path, message });
-  }
+export function draftForm(issuer: Issuer) {
+  return draftFields.superRefine((fields, context) =>
+    addProblems(context, {
+      ...contradictions(fields),
+      ...contentProblems(issuer, fields),
+      ...vatQuestions(issuer, fields),
+    }),
+  );
 }
 
-export const draftForm = draftFields.superRefine((fields, context) =>
-  addProblems(context, contradictions(fields)),
-);
+export const BLANK_LINE = { description: '', qty: '1', unitPrice: '', discount: false };
 
-export const BLANK_LINE = { description: '', qty: '1', unitPrice: '' };
-
-export function recipientValues(recipient: Partial<Recipient>) {
+/** Who is billed, and on what terms. Nothing carries over from one recipient to another. */
+export function recipientValues(recipient: Partial<KnownRecipient>) {
   return {
     recipientName: recipient.recipientName ?? '',
     recipientAddress: recipient.recipientAddress ?? BLANK_ADDRESS,
     recipientVatId: recipient.recipientVatId ?? '',
+    recipientTaxNumber: recipient.recipientTaxNumber ?? '',
+    recipientEmail: recipient.recipientEmail ?? '',
     recipientOperatorId: recipient.recipientOperatorId ?? '',
+    vatTreatment: recipient.vatTreatment ?? ('' as const),
+    exemptionGround: recipient.exemptionGround ?? '',
+    vatRate: recipient.vatRate ?? USUAL_VAT_RATE,
+    pricesIncludeVat: recipient.pricesIncludeVat ?? false,
+    paymentDays: String(recipient.paymentDays ?? ''),
   };
 }
 
-/** A rate of 0 is not carried over: it may only mean that the issuer charged no VAT then. */
-export function pricingValues(earlier: Partial<Pricing> | undefined): Pricing {
-  const { vatRate = '0', pricesIncludeVat = false } = earlier ?? {};
-  return { vatRate: vatRate === '0' ? USUAL_VAT_RATE : vatRate, pricesIncludeVat };
-}
-
-export function newValues(recipient: Partial<Recipient & Pricing>, overview: InvoiceOverview) {
+export function newValues(recipient: Partial<KnownRecipient>) {
   return {
     ...recipientValues(recipient),
-    ...pricingValues({ vatRate: overview.recipients[0]?.vatRate, ...recipient }),
     lines: [] as (typeof BLANK_LINE)[],
     serviceFrom: '',
     serviceTo: '',
@@ -55,22 +61,54 @@ export function newValues(recipient: Partial<Recipient & Pricing>, overview: Inv
 }
 
 export type DraftValues = ReturnType<typeof newValues>;
-export type DraftControl = Control<DraftValues, unknown, z.output<typeof draftForm>>;
+export type DraftControl = Control<DraftValues, unknown, z.output<typeof draftFields>>;
 
-/** A draft as it stands, or a corrected copy of a void invoice, which gets its own due date. */
-export function revisedValues(invoice: Invoice): DraftValues {
-  const { vatRate, pricesIncludeVat } = invoice;
-  const isCopy = invoice.status === 'void';
-  const freeLines = freeLinesOf(invoice.lines);
-  const followsFlights = isCopy && freeLines.length < invoice.lines.length;
+export function draftValues(draft: Invoice): DraftValues {
+  const vatRate = draft.vatTreatment === 'standard' ? draft.vatRate : USUAL_VAT_RATE;
   return {
-    ...recipientValues(invoice),
-    ...(isVatPayer(invoice.issuer) ? { vatRate, pricesIncludeVat } : pricingValues(undefined)),
-    lines: freeLines.map(({ description, qty, unitPrice }) => ({ description, qty, unitPrice })),
-    serviceFrom: followsFlights ? '' : (invoice.serviceFrom ?? ''),
-    serviceTo: followsFlights ? '' : (invoice.serviceTo ?? ''),
-    dueDate: isCopy ? '' : (invoice.dueDate ?? ''),
-    note: invoice.note,
-    replacesId: isCopy ? invoice.id : (invoice.replacesId ?? ''),
+    ...recipientValues({ ...asChosen(draft), vatRate }),
+    lines: freeLinesOf(draft.lines).map(({ description, qty, unitPrice, discount }) => ({
+      description,
+      qty,
+      unitPrice,
+      discount,
+    })),
+    serviceFrom: draft.serviceFrom ?? '',
+    serviceTo: draft.serviceTo ?? '',
+    dueDate: draft.dueDate ?? '',
+    note: draft.note,
+    replacesId: draft.replacesId ?? '',
   };
+}
+
+/** What an operator's own record says comes first, and an earlier invoice fills the gaps. */
+export function withContact<Earlier extends Partial<KnownRecipient>>(
+  earlier: Earlier | undefined,
+  contact: Contact,
+) {
+  return {
+    ...earlier,
+    recipientOperatorId: contact.id,
+    recipientName: contact.name,
+    recipientAddress: contact.address ?? earlier?.recipientAddress ?? null,
+    recipientVatId: contact.vatId ?? earlier?.recipientVatId ?? null,
+  };
+}
+
+/** A corrected copy takes the operator's present details, and gets its own days. */
+export function copyValues(
+  original: Invoice,
+  contact: Contact | undefined,
+  known?: KnownRecipient,
+) {
+  const values = draftValues({ ...original, ...(contact && withContact(original, contact)) });
+  const followedIssuer = original.vatTreatment === usualTreatment(original.issuer);
+  const hasFlights = values.lines.length < original.lines.length;
+  return {
+    ...values,
+    ...(followedIssuer && { vatTreatment: known?.vatTreatment ?? '' }),
+    ...(hasFlights && { serviceFrom: '', serviceTo: '' }),
+    dueDate: '',
+    replacesId: original.id,
+  } satisfies DraftValues;
 }

@@ -13,11 +13,17 @@ test.each([
   expect(monthToBill({ today: '2027-08-02', unbilled: owed(...months) }, 'sky')).toBe(month);
 });
 
-test('operators come first, a former one only while it is owed for, with remembered details', () => {
+test('operators and customers come before passengers, and a former operator only while it owes', () => {
   const contacts = [contact('sky', { archived: true }), contact('old', { archived: true })];
-  const awaiting = [{ passengerName: 'Mia' }, { passengerName: '' }, { passengerName: 'Mia' }];
+  const awaiting = ['Mia', '', 'mia '].map((passengerName, id) => ({
+    id,
+    localDate: '2027-07-01',
+    startTime: '',
+    passengerName,
+  }));
   const recipients = [
-    { recipientName: 'Hotel', recipientOperatorId: null },
+    { recipientName: 'Tom', recipientOperatorId: null },
+    { recipientName: 'Hotel', recipientOperatorId: null, recipientAddress: address },
     { recipientName: 'Sky', recipientOperatorId: 'sky', recipientAddress: address, vatRate: '9.5' },
   ];
 
@@ -26,8 +32,9 @@ test('operators come first, a former one only while it is owed for, with remembe
   expect(choices.map(({ label }) => label)).toEqual([
     'Someone new',
     'sky',
-    'Mia (2 flights)',
     'Hotel',
+    'Mia (2 flights)',
+    'Tom',
   ]);
   expect(choices[1].recipient).toMatchObject({ recipientAddress: address, vatRate: '9.5' });
 });

@@ -1,74 +1,77 @@
 import type { Contact } from '@tandem/core/api/contacts';
-import type {
-  InvoiceOverview,
-  Pricing,
-  Recipient,
-  UnbilledFlight,
-} from '@tandem/core/api/invoices';
+import type { InvoiceOverview, KnownRecipient, UnbilledFlight } from '@tandem/core/api/invoices';
 import { addMonths, monthOf } from '@tandem/core/dates';
-import { countOf } from '@tandem/core/fields';
+import { countOf, foldForSearch } from '@tandem/core/fields';
+import { groupedBy } from '@tandem/core/invoices';
 import type { Option } from '@/theme/controls/Chips';
+import { withContact } from './draft-values';
 
 export interface RecipientChoice extends Option {
-  recipient: Partial<Recipient & Pricing>;
-  /** A passenger's own flights. */
+  recipient: Partial<KnownRecipient>;
+  /** Set on a passenger whose flights are waiting. */
   flights?: UnbilledFlight[];
 }
 
 export const SOMEONE_NEW: RecipientChoice = { value: '', label: 'Someone new', recipient: {} };
 
-/** What the operator keeps about itself comes first; its last invoice fills the gaps. */
-export function operatorChoice(contact: Contact, overview: InvoiceOverview): RecipientChoice {
-  const last = overview.recipients.find((past) => past.recipientOperatorId === contact.id);
-  return {
-    value: contact.id,
-    label: contact.name,
-    recipient: {
-      ...last,
-      recipientOperatorId: contact.id,
-      recipientName: contact.name,
-      recipientAddress: contact.address ?? last?.recipientAddress,
-      recipientVatId: contact.vatId ?? last?.recipientVatId,
-    },
-  };
-}
-
-function passengerChoices(awaiting: readonly UnbilledFlight[]): RecipientChoice[] {
-  const byName = new Map<string, UnbilledFlight[]>();
-  for (const flight of awaiting) {
-    const { passengerName: name } = flight;
-    if (name) byName.set(name, [...(byName.get(name) ?? []), flight]);
-  }
-  return [...byName].map(([name, flights]) => ({
-    value: `passenger ${name}`,
-    label: `${name} (${countOf(flights.length, 'flight')})`,
-    recipient: { recipientName: name },
-    flights,
-  }));
-}
-
 const MAX_PASSENGERS_OFFERED = 30;
 
-/** Operators, then passengers who have yet to be billed, then earlier recipients. */
+export const nameKey = (name: string) => foldForSearch(name).trim().replace(/\s+/g, ' ');
+
+/** An operator goes by its id, and anyone else by name. */
+export function recipientKey(recipient: Partial<KnownRecipient>) {
+  return recipient.recipientOperatorId || nameKey(recipient.recipientName ?? '');
+}
+
+export function findKnown({ recipients }: InvoiceOverview, recipient: Partial<KnownRecipient>) {
+  const key = recipientKey(recipient);
+  return recipients.find((known) => recipientKey(known) === key);
+}
+
+function choiceOf(recipient: Partial<KnownRecipient>, flights?: UnbilledFlight[]): RecipientChoice {
+  const waiting = flights ? ` (${countOf(flights.length, 'flight')})` : '';
+  const label = `${recipient.recipientName}${waiting}`;
+  return { value: recipientKey(recipient), label, recipient, flights };
+}
+
+export function operatorChoice(contact: Contact, overview: InvoiceOverview): RecipientChoice {
+  return choiceOf(withContact(findKnown(overview, { recipientOperatorId: contact.id }), contact));
+}
+
+function passengerChoices(awaiting: readonly UnbilledFlight[], overview: InvoiceOverview) {
+  const named = awaiting.filter(({ passengerName }) => passengerName);
+  return groupedBy(named, ({ passengerName }) => nameKey(passengerName))
+    .reverse()
+    .slice(0, MAX_PASSENGERS_OFFERED)
+    .map((flights) => {
+      const passenger = { recipientName: flights[0].passengerName };
+      return choiceOf(findKnown(overview, passenger) ?? passenger, flights);
+    });
+}
+
+/** Operators and regular customers, then passengers who have yet to be billed, then the rest. */
 export function recipientChoices(
   contacts: readonly Contact[],
   awaiting: readonly UnbilledFlight[],
   overview: InvoiceOverview,
 ): RecipientChoice[] {
   const isOwed = ({ id }: Contact) => overview.unbilled.some((due) => due.operatorId === id);
-  const earlier = overview.recipients.filter((past) => !past.recipientOperatorId);
+  const passengers = passengerChoices(awaiting, overview);
+  const earlier = overview.recipients
+    .filter(({ recipientOperatorId }) => !recipientOperatorId)
+    .map((recipient) => choiceOf(recipient))
+    .filter(({ value }) => !passengers.some((passenger) => passenger.value === value));
+  const isCustomer = ({ recipient }: RecipientChoice) =>
+    Boolean(recipient.isRegular || recipient.recipientAddress);
   return [
     SOMEONE_NEW,
     ...contacts
       .filter((contact) => !contact.archived || isOwed(contact))
       .map((contact) => operatorChoice(contact, overview)),
-    ...passengerChoices(awaiting).slice(0, MAX_PASSENGERS_OFFERED),
-    ...earlier.map((recipient) => ({
-      value: `earlier ${recipient.recipientName}`,
-      label: recipient.recipientName,
-      recipient,
-    })),
-  ];
+    ...earlier.filter(isCustomer),
+    ...passengers,
+    ...earlier.filter((choice) => !isCustomer(choice)),
+  ].filter((choice, index, all) => all.findIndex(({ value }) => value === choice.value) === index);
 }
 
 /** Last month leads, since month end often comes a few days late. Then the latest come first. */

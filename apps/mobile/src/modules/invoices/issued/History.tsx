@@ -6,7 +6,7 @@ import { Card } from '@/theme/content/Card';
 import { SectionLabel } from '@/theme/content/SectionLabel';
 import { Text } from '@/theme/content/Text';
 
-const EVENT_LABELS: Record<InvoiceEvent['kind'], string> = {
+const EVENT_LABELS: Partial<Record<InvoiceEvent['kind'], string>> = {
   issued: 'Issued',
   paid: 'Marked paid',
   paymentUndone: 'Marked unpaid',
@@ -19,7 +19,7 @@ function HistoryEntry({ event, showsActor }: { event: InvoiceEvent; showsActor: 
   const actor = showsActor ? ` · ${event.actorName ?? 'Former admin'}` : '';
   return (
     <View accessible>
-      <Text>{EVENT_LABELS[event.kind] + paidOn}</Text>
+      <Text>{(EVENT_LABELS[event.kind] ?? 'Changed') + paidOn}</Text>
       <Text variant="detail">{`${formatDate(date, 'short')}, ${time}${actor}`}</Text>
     </View>
   );

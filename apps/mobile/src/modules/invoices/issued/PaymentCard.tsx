@@ -1,5 +1,5 @@
 import { formatDate } from '@tandem/core/dates';
-import { type IssuedInvoice, paymentPurpose } from '@tandem/core/invoices';
+import type { IssuedInvoice } from '@tandem/core/invoices';
 import { formatEuros } from '@tandem/core/money';
 import { formatIban } from '@tandem/core/tax';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
@@ -13,13 +13,14 @@ import { Text } from '@/theme/content/Text';
 import { showToast } from '@/theme/feedback/toast';
 import { CODE_LABELS, type CodeKind, PaymentCode } from './PaymentCode';
 
-async function copyDetails({ issuer, grossTotal, reference, number, dueDate }: IssuedInvoice) {
+async function copyDetails(invoice: IssuedInvoice) {
+  const { issuer, grossTotal, reference, paymentPurpose, dueDate } = invoice;
   const details = [
     `Pay to: ${issuer.name}`,
     `IBAN: ${formatIban(issuer.iban ?? '')}`,
     `Amount: ${formatEuros(grossTotal)}`,
     `Reference: ${reference}`,
-    `Purpose: ${paymentPurpose(number)}`,
+    `Purpose: ${paymentPurpose}`,
     `Due: ${formatDate(dueDate)}`,
   ];
   await copyText(details.join('\n'));

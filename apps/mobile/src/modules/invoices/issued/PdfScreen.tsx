@@ -1,5 +1,5 @@
 import type { PrintablePage } from '@tandem/core/invoice-pages';
-import { type IssuedInvoice, wasIssued } from '@tandem/core/invoices';
+import { type DocumentKind, type IssuedInvoice, wasIssued } from '@tandem/core/invoices';
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -7,11 +7,11 @@ import { PdfView } from '@/adapters/files/PdfView';
 import { Button } from '@/theme/controls/Button';
 import { Loaded, Spinner } from '@/theme/feedback/Loaded';
 import { Screen } from '@/theme/layout/Screen';
-import { type PageKind, printablePage, sharePage } from '../printing';
+import { printablePage, sharePage } from '../sharing';
 import { useInvoice } from '../use-invoice';
 import { Waiting } from '../Waiting';
 
-function Preview({ invoice, kind }: { invoice: IssuedInvoice; kind: PageKind }) {
+function Preview({ invoice, kind }: { invoice: IssuedInvoice; kind: DocumentKind }) {
   const [page, setPage] = useState<PrintablePage>();
   const [error, setError] = useState<unknown>();
 
@@ -30,7 +30,7 @@ function Preview({ invoice, kind }: { invoice: IssuedInvoice; kind: PageKind }) 
   );
 }
 
-export function PdfScreen({ id, kind }: { id: string; kind: PageKind }) {
+export function PdfScreen({ id, kind }: { id: string; kind: DocumentKind }) {
   const query = useInvoice(id);
   const invoice = query.data;
   if (!invoice) return <Waiting title="Preview" query={query} />;

@@ -17,8 +17,9 @@ interface Props {
   onClose: () => void;
 }
 
-export async function undoPayment({ id }: IssuedInvoice) {
+export async function undoPayment({ id, number }: IssuedInvoice) {
   showInvoice(await send(invoicesApi.undoPayment, { params: { id } }));
+  showToast(`${number} marked unpaid`);
 }
 
 export function PaidSheet({ invoice, onClose }: Props) {
@@ -66,7 +67,7 @@ export function VoidSheet({ invoice, onClose }: Props) {
     >
       <Text>
         This cannot be undone. The invoice keeps its number, its flights can be billed again, and
-        you get a cancellation to send.
+        you get a numbered cancellation to send.
       </Text>
       {invoice.status === 'paid' && (
         <Notice

@@ -1,16 +1,11 @@
-import {
-  type InvoiceListQuery,
-  type InvoiceOverview,
-  invoicesApi,
-  type ListedInvoice,
-} from '@tandem/core/api/invoices';
-import { countOf, joined } from '@tandem/core/fields';
+import { type InvoiceFilter, type InvoiceOverview, invoicesApi } from '@tandem/core/api/invoices';
+import { countOf } from '@tandem/core/fields';
 import { formatEuros, sumAmounts } from '@tandem/core/money';
 import { router } from 'expo-router';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { TrayArrowDownIcon } from 'phosphor-react-native/src/icons/TrayArrowDown';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useToday } from '@/data/clock';
 import { usePagedApi } from '@/data/queries';
 import { isAdminOf, useOperators } from '@/modules/operators';
 import { Button } from '@/theme/controls/Button';
@@ -27,9 +22,9 @@ import { SectionLabel } from '@/theme/content/SectionLabel';
 import { type IssuerId, useEntryGuard, useOverview } from '../issuer';
 import { ReadyToBill } from './ReadyToBill';
 import { QueryState } from '../Waiting';
-import { standing, statusPill } from '../wording';
+import { InvoiceCard } from './InvoiceCard';
 
-type Filter = NonNullable<InvoiceListQuery['status']> | 'all';
+type Filter = NonNullable<InvoiceFilter['status']> | 'all';
 
 const FILTERS = optionsOf<Filter>({
   all: 'All',
@@ -49,19 +44,6 @@ function Owed({ overview: { unpaid, overdue, unbilled } }: { overview: InvoiceOv
         { label: 'Overdue', value: formatEuros(overdue.total) },
         { label: 'Not yet billed', value: formatEuros(sumAmounts(unbilled.map((m) => m.total))) },
       ]}
-    />
-  );
-}
-
-function InvoiceCard({ invoice }: { invoice: ListedInvoice }) {
-  const today = useToday();
-  return (
-    <ItemCard
-      title={invoice.recipientName}
-      detail={joined(invoice.number, standing(invoice, today))}
-      amount={formatEuros(invoice.grossTotal)}
-      pill={statusPill(invoice, today)}
-      onPress={() => router.push(`/invoices/${invoice.id}`)}
     />
   );
 }
@@ -93,7 +75,14 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
 
   const filters = (
     <>
-      <SectionLabel>Invoices</SectionLabel>
+      <SectionLabel
+        action={{
+          label: 'For the accountant',
+          onPress: () => router.push({ pathname: '/invoices/accountant', params: { issuerId } }),
+        }}
+      >
+        Invoices
+      </SectionLabel>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -121,12 +110,27 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
           <List
             items={invoices.data ?? []}
             keyOf={({ id }) => id}
-            renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+            renderItem={(invoice) => (
+              <InvoiceCard invoice={invoice} party={invoice.recipientName} />
+            )}
             header={
               <>
                 <Owed overview={figures} />
                 <ReadyToBill issuerId={issuerId} overview={figures} />
-                {(figures.recipients.length > 0 || status) && filters}
+                {issuerId && (
+                  <ItemCard
+                    icon={TrayArrowDownIcon}
+                    title="From pilots"
+                    detail="Invoices issued to the company"
+                    onPress={() =>
+                      router.push({
+                        pathname: '/invoices/received',
+                        params: { operatorId: issuerId },
+                      })
+                    }
+                  />
+                )}
+                {(invoices.data?.length !== 0 || status) && filters}
               </>
             }
             empty={

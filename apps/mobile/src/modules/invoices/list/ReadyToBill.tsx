@@ -19,7 +19,7 @@ interface Props {
   overview: InvoiceOverview;
 }
 
-/** Each card starts an invoice with that month's flights already on it. */
+/** Each card starts the invoice for that month's flights, or opens the draft that has them. */
 export function ReadyToBill({ issuerId, overview }: Props) {
   const contacts = useContacts();
   const asEntry = useEntryGuard(issuerId);
@@ -42,18 +42,23 @@ export function ReadyToBill({ issuerId, overview }: Props) {
       >
         Ready to bill
       </SectionLabel>
-      {shown.map(({ operatorId, month, count, total }) => (
+      {shown.map(({ operatorId, month, count, total, draftId }) => (
         <ItemCard
           key={`${month} ${operatorId}`}
           icon={operatorId ? BuildingsIcon : UsersIcon}
           title={operatorId ? nameOf(operatorId) : 'Passengers who pay by invoice'}
           detail={`${formatDate(month, 'month')} · ${countOf(count, 'flight')} · ${formatEuros(total)}`}
-          onPress={asEntry(() =>
-            router.push({
-              pathname: '/invoices/new',
-              params: { issuerId, operatorId: operatorId ?? undefined, month },
-            }),
-          )}
+          pill={draftId ? { label: 'Draft' } : null}
+          onPress={
+            draftId
+              ? () => router.push(`/invoices/${draftId}`)
+              : asEntry(() =>
+                  router.push({
+                    pathname: '/invoices/new',
+                    params: { issuerId, operatorId: operatorId ?? undefined, month },
+                  }),
+                )
+          }
         />
       ))}
     </>

@@ -1,5 +1,12 @@
 import { type Invoice, invoicesApi } from '@tandem/core/api/invoices';
-import { draftProblems, issuerProblems } from '@tandem/core/invoices';
+import {
+  asChosen,
+  draftProblems,
+  flightsOn,
+  issuerProblems,
+  lacksFee,
+  vatQuestions,
+} from '@tandem/core/invoices';
 import { router } from 'expo-router';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
@@ -8,10 +15,11 @@ import { useToday } from '@/data/clock';
 import { Button } from '@/theme/controls/Button';
 import { confirm } from '@/theme/feedback/confirm';
 import { IconButton } from '@/theme/controls/IconButton';
+import { Notice } from '@/theme/feedback/Notice';
 import { goBack } from '@/theme/layout/navigation';
 import { Screen } from '@/theme/layout/Screen';
-import { DraftWarnings } from './DraftWarnings';
-import { InvoiceAmounts, InvoiceFacts, InvoiceLines } from '../InvoiceParts';
+import { DraftContent } from './DraftContent';
+import { InvoiceFacts } from '../InvoiceParts';
 import { issuerIdOf, listHref, useEntryGuard, useOverview } from '../issuer';
 import { IssuerDetailsSheet, MissingIssuerDetails } from '../IssuerDetails';
 import { IssueSheet } from './IssueSheet';
@@ -29,8 +37,16 @@ async function deleteDraft(draft: Invoice) {
   goBack(listHref(issuerIdOf(draft)));
 }
 
+interface Props {
+  draft: Invoice;
+  query: Query;
+  /** Issue got no answer, and the draft has not been read again since. */
+  isInDoubt: boolean;
+  onNoAnswer: () => void;
+}
+
 /** The last look before a draft gets its number. */
-export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) {
+export function DraftReview({ draft, query, isInDoubt, onNoAnswer }: Props) {
   const { issuer } = draft;
   const issuerId = issuerIdOf(draft);
   const asEntry = useEntryGuard(issuerId);
@@ -38,7 +54,10 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
   const ownToday = useToday();
   const today = overview?.today ?? ownToday;
   const [sheet, setSheet] = useState<'issue' | 'details' | null>(null);
-  const problems = Object.values(draftProblems(draft, today));
+  const problems = Object.values({
+    ...vatQuestions(issuer, asChosen(draft)),
+    ...draftProblems(draft, today),
+  });
   const lacksDetails = Object.keys(issuerProblems(issuer)).length > 0;
   const close = () => setSheet(null);
 
@@ -60,20 +79,26 @@ export function DraftReview({ draft, query }: { draft: Invoice; query: Query }) 
           />
           <Button
             label="Issue invoice"
-            disabled={problems.length > 0}
+            disabled={problems.length > 0 || flightsOn(draft.lines).some(lacksFee)}
             onPress={asEntry(() => setSheet(lacksDetails ? 'details' : 'issue'))}
           />
         </>
       }
     >
-      <QueryState query={query} />
+      {isInDoubt ? (
+        <Notice
+          tone="warning"
+          title="This may have been issued"
+          message="No answer came. The app keeps checking, and shows the invoice as soon as it knows."
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
       <MissingIssuerDetails issuerId={issuerId} issuer={issuer} />
-      <DraftWarnings draft={draft} />
-      <InvoiceAmounts invoice={draft} label="Total to bill" />
-      <InvoiceLines invoice={draft} />
+      <DraftContent draft={draft} />
       <InvoiceFacts invoice={draft} issueDate={today} />
       {sheet === 'details' && <IssuerDetailsSheet {...{ issuerId, issuer }} onClose={close} />}
-      {sheet === 'issue' && <IssueSheet draft={draft} overview={overview} onClose={close} />}
+      {sheet === 'issue' && <IssueSheet {...{ draft, overview, onNoAnswer }} onClose={close} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { isApiError } from '@tandem/core/api/errors';
 import {
   type Invoice,
   type InvoiceOverview,
@@ -5,6 +6,7 @@ import {
   issueOptions,
 } from '@tandem/core/api/invoices';
 import { formatEuros } from '@tandem/core/money';
+import { useState } from 'react';
 import { send } from '@/data/api';
 import { Button } from '@/theme/controls/Button';
 import { TextField } from '@/theme/fields/TextField';
@@ -15,12 +17,16 @@ import { showToast } from '@/theme/feedback/toast';
 import { showInvoice } from '../use-invoice';
 
 interface Props {
+  /** As it was reviewed. A change that arrives while the sheet is open does not count. */
   draft: Invoice;
   overview: InvoiceOverview | undefined;
   onClose: () => void;
+  /** The server may have issued it all the same. */
+  onNoAnswer: () => void;
 }
 
-export function IssueSheet({ draft, overview, onClose }: Props) {
+export function IssueSheet({ overview, onClose, onNoAnswer, ...props }: Props) {
+  const [draft] = useState(props.draft);
   const form = useSchemaForm({
     schema: issueOptions,
     defaultValues: { firstNumber: '1' },
@@ -28,9 +34,12 @@ export function IssueSheet({ draft, overview, onClose }: Props) {
       const issued = await send(invoicesApi.issue, {
         params: { id: draft.id },
         query: {
-          reviewedTotal: draft.grossTotal,
+          reviewed: draft.revision ?? undefined,
           firstNumber: firstNumber === 1 ? undefined : firstNumber,
         },
+      }).catch((error: unknown) => {
+        if (isApiError(error) && (error.status === 0 || error.status >= 500)) onNoAnswer();
+        throw error;
       });
       showInvoice(issued);
       showToast(`Invoice ${issued.number} issued`);
