@@ -72,7 +72,8 @@ export function RecipientSection({ control, issuerId, overview, onChoose, ...pro
   if (!isOpen && DETAILS.some((name) => errors[name])) setIsOpen(true);
 
   const choices = recipientChoices(issuerId ? [] : contacts, props.awaiting, overview);
-  const key = recipientKey({ recipientOperatorId, recipientName });
+  const isTyped = isOpen && JSON.stringify(details) !== untyped;
+  const key = recipientKey({ recipientOperatorId, recipientName: isTyped ? '' : recipientName });
   const waiting = choices.filter(({ flights }) =>
     flights?.some(({ localDate }) => monthOf(localDate) === props.month),
   );
@@ -86,7 +87,7 @@ export function RecipientSection({ control, issuerId, overview, onChoose, ...pro
       action: 'Replace',
       cancel: 'Keep them',
     };
-    if (isOpen && JSON.stringify(details) !== untyped && !(await confirm(question))) return;
+    if (isTyped && !(await confirm(question))) return;
     const values = recipientValues(choice.recipient);
     setUntyped(JSON.stringify(DETAILS.map((name) => values[name])));
     setIsOpen(!choice.recipient.recipientAddress && !choice.flights);

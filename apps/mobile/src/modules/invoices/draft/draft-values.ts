@@ -4,6 +4,7 @@ import {
   type Invoice,
   type Issuer,
   type KnownRecipient,
+  type Recipient,
   USUAL_VAT_RATE,
 } from '@tandem/core/api/invoices';
 import {
@@ -82,12 +83,8 @@ export function draftValues(draft: Invoice): DraftValues {
 }
 
 /** What an operator's own record says comes first, and an earlier invoice fills the gaps. */
-export function withContact<Earlier extends Partial<KnownRecipient>>(
-  earlier: Earlier | undefined,
-  contact: Contact,
-) {
+export function detailsOf(contact: Contact, earlier: Recipient | undefined) {
   return {
-    ...earlier,
     recipientOperatorId: contact.id,
     recipientName: contact.name,
     recipientAddress: contact.address ?? earlier?.recipientAddress ?? null,
@@ -101,7 +98,7 @@ export function copyValues(
   contact: Contact | undefined,
   known?: KnownRecipient,
 ) {
-  const values = draftValues({ ...original, ...(contact && withContact(original, contact)) });
+  const values = draftValues({ ...original, ...(contact && detailsOf(contact, original)) });
   const followedIssuer = original.vatTreatment === usualTreatment(original.issuer);
   const hasFlights = values.lines.length < original.lines.length;
   return {

@@ -4,7 +4,7 @@ import { addMonths, monthOf } from '@tandem/core/dates';
 import { countOf, foldForSearch } from '@tandem/core/fields';
 import { groupedBy } from '@tandem/core/invoices';
 import type { Option } from '@/theme/controls/Chips';
-import { withContact } from './draft-values';
+import { detailsOf } from './draft-values';
 
 export interface RecipientChoice extends Option {
   recipient: Partial<KnownRecipient>;
@@ -35,7 +35,8 @@ function choiceOf(recipient: Partial<KnownRecipient>, flights?: UnbilledFlight[]
 }
 
 export function operatorChoice(contact: Contact, overview: InvoiceOverview): RecipientChoice {
-  return choiceOf(withContact(findKnown(overview, { recipientOperatorId: contact.id }), contact));
+  const known = findKnown(overview, { recipientOperatorId: contact.id });
+  return choiceOf({ ...known, ...detailsOf(contact, known) });
 }
 
 function passengerChoices(awaiting: readonly UnbilledFlight[], overview: InvoiceOverview) {
