@@ -14,15 +14,19 @@ const finger = userEvent.setup({
   },
 });
 
-/** A tap with no pause after it, as the first half of a double tap. */
+const isShielded = () =>
+  hostsOf('View', front()).some(({ props }) => props.testID === 'tap-shield');
+
+/** A tap with no pause after it. The next `touch` lands on the same spot, as in a double tap. */
 export async function touch(target, nth = -1) {
   const element = target.props ? target : await control(target, nth);
   if (element.props.accessibilityState?.disabled) throw new Error(`${target} is disabled`);
-  await finger.press(element);
+  if (!isShielded()) await finger.press(element);
 }
 
 /** Taps a control by its name, or an element. */
 export async function tap(target, nth = -1) {
+  if (isShielded()) await settle();
   await touch(target, nth);
   await settle();
 }

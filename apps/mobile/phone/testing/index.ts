@@ -7,6 +7,7 @@ import { notifications } from './native/notifications';
 import { photoLibrary } from './native/photos';
 import { storage } from './native/storage';
 import { system } from './native/system';
+import { display } from './native/views';
 import { outside } from './outside';
 
 export * from './actions';
@@ -19,6 +20,7 @@ export { pass, setClock, settle } from './time';
 export const phone = {
   calendar,
   camera,
+  display,
   documentPicker,
   files,
   network,

@@ -1,6 +1,7 @@
 // Puts the fakes under the libraries, whose own JavaScript then runs as it does on a phone.
 import 'react-native-gesture-handler/jestSetup';
-import { Alert, Dimensions, NativeModules, View } from 'react-native';
+import './views';
+import { Alert, NativeModules } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { outside } from '../outside';
 import { ExpoCalendar } from './calendar';
@@ -74,19 +75,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 Alert.alert = showDialog;
-
-const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
-Dimensions.set({ window: display, screen: display });
-
-// Nothing is laid out, so a view that asks for its size is told that it fills the display.
-View.prototype.componentDidMount = function reportLayout() {
-  const layout = { x: 0, y: 0, width: display.width, height: display.height };
-  if (this.props.onLayout)
-    this.layoutTimer = setTimeout(() => this.props.onLayout?.({ nativeEvent: { layout } }));
-};
-View.prototype.componentWillUnmount = function forgetLayout() {
-  clearTimeout(this.layoutTimer);
-};
 
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 const fromNetwork = (name) => jest.requireActual(`react-native/Libraries/Network/${name}`).default;

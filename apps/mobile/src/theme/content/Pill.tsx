@@ -11,7 +11,7 @@ export interface PillProps {
 export function Pill({ label, tone = 'neutral' }: PillProps) {
   const { wash, colour } = tones[tone];
   return (
-    <View className={clsx('rounded-field px-2.5 py-1', wash)}>
+    <View className={clsx('max-w-full shrink rounded-field px-2.5 py-1', wash)}>
       <Text variant="pill" colour={colour}>
         {label}
       </Text>

@@ -42,7 +42,13 @@ export function Text({ variant = 'body', colour, className, ...props }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={large ? 1.4 : 2}
-      className={clsx(variants[variant], colours[colour ?? (quiet ? 'muted' : 'ink')], className)}
+      // A phone breaks a word that is too long for its line. A browser must be told to.
+      className={clsx(
+        'web:[overflow-wrap:anywhere]',
+        variants[variant],
+        colours[colour ?? (quiet ? 'muted' : 'ink')],
+        className,
+      )}
       {...props}
     />
   );

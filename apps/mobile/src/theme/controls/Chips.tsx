@@ -3,6 +3,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { shielding } from './TapShield';
 
 export interface Option<Value extends string = string> {
   value: Value;
@@ -22,7 +23,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps) {
       role={role}
       aria-label={label}
       aria-checked={chosen}
-      onPress={onPress}
+      onPress={shielding(onPress)}
       className={clsx(
         'min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full py-1 active:opacity-70',
         chosen

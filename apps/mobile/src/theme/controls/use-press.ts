@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { showFailure } from '../feedback/toast';
-
-const DOUBLE_TAP_MS = 400;
+import type { GestureResponderEvent } from 'react-native';
+import { hideToast, showFailure, useToast } from '../feedback/toast';
+import { DOUBLE_TAP_MS, shield, spotOf } from './TapShield';
 
 export type PressHandler = () => unknown;
 
@@ -14,12 +14,15 @@ export function usePress(handler: PressHandler | undefined, repeatable = false) 
   const [resting, setResting] = useState(false);
   const [working, setWorking] = useState(false);
 
-  async function run() {
+  async function run(onSettled?: () => void) {
+    const { toast: earlier } = useToast.getState();
     try {
       const result = handler?.();
       if (!(result instanceof Promise)) return;
       setWorking(true);
-      await result;
+      await result.finally(onSettled);
+      // What was said before this work may no longer be true.
+      if (useToast.getState().toast === earlier) hideToast();
     } catch (error) {
       showFailure(error);
     } finally {
@@ -27,18 +30,22 @@ export function usePress(handler: PressHandler | undefined, repeatable = false) 
     }
   }
 
-  async function runOnce() {
+  async function runOnce(event?: GestureResponderEvent) {
     if (locked.current) return;
     locked.current = true;
     setResting(true);
-    await Promise.all([run(), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
+    const spot = spotOf(event);
+    shield(spot);
+    // A late answer moves things too, just when an impatient finger comes down again.
+    const done = run(() => shield(spot));
+    await Promise.all([done, new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
     locked.current = false;
     setResting(false);
   }
 
   return {
     working,
-    onPress: () => void (repeatable ? run() : runOnce()),
+    onPress: (event?: GestureResponderEvent) => void (repeatable ? run() : runOnce(event)),
     style: { pointerEvents: resting ? 'none' : 'auto' } as const,
   };
 }

@@ -5,23 +5,23 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { hideToast, useToast } from './toast';
-import { raised } from '../look/tokens';
 import { usePress } from '../controls/use-press';
+import { AboveKeyboard } from '../layout/keyboard';
+import { useIsAnySheetOpen } from '../layout/open-sheets';
 import { useRoom } from '../layout/use-room';
+import { raised } from '../look/tokens';
+import { hideToast, useToast } from './toast';
 
 const CLEAR_OF_ACTIONS = 92;
 /** Where text is cramped, a screen's buttons wrap onto a second line. */
 const SECOND_LINE = 64;
 
+/** Shows the toast above the screen's buttons. An open sheet shows it instead. */
 export function ToastHost() {
   const { toast } = useToast();
+  const underSheet = useIsAnySheetOpen();
   const { bottom } = useSafeAreaInsets();
   const clearance = CLEAR_OF_ACTIONS + (useRoom().cramped ? SECOND_LINE : 0);
-  const undo = usePress(() => {
-    hideToast();
-    return toast?.undo?.();
-  });
 
   useEffect(() => {
     if (!toast) return;
@@ -31,11 +31,27 @@ export function ToastHost() {
   }, [toast]);
 
   return (
-    <View
-      role="status"
-      className="absolute w-full max-w-column self-center px-4"
-      style={{ bottom: bottom + clearance, pointerEvents: toast?.undo ? 'auto' : 'none' }}
+    <AboveKeyboard
+      style={{
+        position: 'absolute',
+        width: '100%',
+        bottom: bottom + clearance,
+        pointerEvents: toast?.undo ? 'auto' : 'none',
+      }}
     >
+      {!underSheet && <ToastCard canUndo />}
+    </AboveKeyboard>
+  );
+}
+
+export function ToastCard({ canUndo }: { canUndo?: boolean }) {
+  const { toast } = useToast();
+  const undo = usePress(() => {
+    hideToast();
+    return toast?.undo?.();
+  });
+  return (
+    <View role="status" className="w-full max-w-column self-center px-4">
       {toast && (
         <View
           className="min-h-14 flex-row items-center gap-3 rounded-card border border-edge bg-lead px-4"
@@ -45,7 +61,7 @@ export function ToastHost() {
           <Text colour="on-lead" className="flex-1 py-3">
             {toast.message}
           </Text>
-          {toast.undo && (
+          {canUndo && toast.undo && (
             <Pressable
               role="button"
               onPress={undo.onPress}

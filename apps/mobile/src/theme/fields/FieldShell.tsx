@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Pill, type PillProps } from '../content/Pill';
 import { Text } from '../content/Text';
@@ -13,14 +13,20 @@ interface ShellProps {
   hint?: string;
   error?: string;
   className?: string;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */
-export function FieldShell({ label, hint, error, className, children }: ShellProps) {
+export function FieldShell({ label, hint, error, className, ref, children }: ShellProps) {
   const { textScale } = useRoom();
   return (
-    <View className={clsx('gap-1.5', className)} style={{ minWidth: MIN_WIDTH * textScale }}>
+    <View
+      ref={ref}
+      collapsable={false}
+      className={clsx('gap-1.5', className)}
+      style={{ minWidth: MIN_WIDTH * textScale }}
+    >
       {label ? (
         <Text variant="label" aria-hidden>
           {label}

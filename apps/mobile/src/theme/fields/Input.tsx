@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { type Ref, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { PillProps } from '../content/Pill';
+import { useCanFocus } from '../layout/open-sheets';
 import { useColours, useActiveSkin } from '../look/skin';
 import { FieldBox, FieldPill } from './FieldShell';
 
@@ -11,16 +12,35 @@ export interface InputProps extends TextInputProps {
   invalid?: boolean;
   disabled?: boolean;
   pill?: PillProps | null;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** A text box outside a form, such as a search. In a form, use `TextField`. */
-export function Input({ label, invalid, disabled, pill, onBlur, ...props }: InputProps) {
+export function Input({
+  label,
+  invalid,
+  disabled,
+  pill,
+  onBlur,
+  autoFocus,
+  ref,
+  ...props
+}: InputProps) {
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
+  const canFocus = useCanFocus();
   const [focused, setFocused] = useState(false);
   const colours = useColours();
+
+  useEffect(() => {
+    if (autoFocus && canFocus) input.current?.focus();
+  }, [autoFocus, canFocus, input]);
+
   return (
     <FieldBox invalid={invalid} focused={focused} disabled={disabled}>
       <TextInput
+        ref={input}
+        autoFocus={autoFocus && canFocus}
         aria-label={label}
         aria-invalid={invalid}
         readOnly={disabled}

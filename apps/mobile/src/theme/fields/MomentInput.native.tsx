@@ -3,6 +3,7 @@ import { deviceTimezone, instantAt, wallClock } from '@tandem/core/dates';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { Button } from '../controls/Button';
+import { shielding } from '../controls/TapShield';
 import { Sheet } from '../layout/Sheet';
 import { useColours, useActiveSkin } from '../look/skin';
 import type { MomentProps } from './choice';
@@ -49,7 +50,7 @@ export function MomentInput(props: MomentProps) {
         aria-label={label}
         aria-valuetext={momentInWords(props)}
         disabled={props.disabled}
-        onPress={open}
+        onPress={shielding(open)}
         className="absolute inset-0 rounded-field active:bg-line active:opacity-40"
       />
       {turnedTo && (

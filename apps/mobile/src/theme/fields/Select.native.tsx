@@ -3,10 +3,11 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { Button } from '../controls/Button';
+import { shielding } from '../controls/TapShield';
 import { Sheet } from '../layout/Sheet';
 import { useColours } from '../look/skin';
 import { fonts } from '../look/tokens';
-import { itemsOf, type SelectProps } from './choice';
+import { blankOf, itemsOf, type SelectProps } from './choice';
 import { ChosenValue } from './ChosenValue';
 import { FieldBox } from './FieldShell';
 
@@ -30,7 +31,7 @@ const pickerItems = (props: SelectProps) =>
 function SystemDialog(props: ControlProps) {
   return (
     <>
-      <ChosenValue {...props} icon={CaretDownIcon} />
+      <ChosenValue {...props} placeholder={blankOf(props)} icon={CaretDownIcon} />
       <View className="absolute inset-0 justify-center opacity-[0.02]">
         <Picker
           accessibilityLabel={props.label}
@@ -68,10 +69,10 @@ function WheelInSheet(props: ControlProps) {
         aria-label={props.label}
         aria-valuetext={props.words}
         disabled={props.disabled}
-        onPress={open}
+        onPress={shielding(open)}
         className="flex-1 flex-row active:opacity-60"
       >
-        <ChosenValue {...props} icon={CaretDownIcon} />
+        <ChosenValue {...props} placeholder={blankOf(props)} icon={CaretDownIcon} />
       </Pressable>
       {turnedTo !== null && (
         <Sheet

@@ -7,7 +7,7 @@ import { type FieldProps, useField } from './use-field';
 export function SwitchField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
   const { value, onChange, accessibilityLabel, shell } = useField(props);
   return (
-    <View className={props.className}>
+    <View ref={shell.ref} collapsable={false} className={props.className}>
       <Toggle
         label={props.label}
         accessibilityLabel={accessibilityLabel}
@@ -15,7 +15,7 @@ export function SwitchField<Values extends FieldValues, Parsed>(props: FieldProp
         disabled={props.disabled}
         onChange={onChange}
       />
-      <FieldNote {...shell} />
+      <FieldNote hint={shell.hint} error={shell.error} />
     </View>
   );
 }

@@ -33,14 +33,14 @@ interface Props<Values extends FieldValues, Parsed>
 }
 
 export function TextField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
-  const { text, onChange, onBlur, attach, accessibilityLabel, shell } = useField(props);
+  const { text, onChange, onBlur, input, accessibilityLabel, shell } = useField(props);
   const { placeholder, autoFocus, autoComplete = 'off', onSubmitEditing, returnKeyType } = props;
   return (
     <FieldShell {...shell}>
       <Input
         {...kinds[props.kind ?? 'text']}
         {...{ placeholder, autoFocus, autoComplete, onSubmitEditing, returnKeyType }}
-        ref={attach}
+        ref={input}
         label={accessibilityLabel}
         accessibilityHint={shell.error ?? shell.hint}
         value={text}

@@ -24,10 +24,19 @@ export interface MomentProps extends ChoiceProps {
   clearable?: boolean;
 }
 
+/** Stands for a value that was never recorded, or that this version of the app does not know. */
+export const UNKNOWN = '—';
+
+/** What a picker shows when its value is none of its options. */
+export function blankOf({ value, placeholder = 'Choose' }: SelectProps) {
+  return value === '' ? placeholder : UNKNOWN;
+}
+
 /** A picker always shows one of its items, so a value that is none of them gets a blank item. */
-export function itemsOf({ options, value, placeholder = 'Choose' }: SelectProps) {
+export function itemsOf(props: SelectProps) {
+  const { options, value } = props;
   const listed = options.some((option) => option.value === value);
-  return listed ? options : [{ value, label: placeholder }, ...options];
+  return listed ? options : [{ value, label: blankOf(props) }, ...options];
 }
 
 /** Options from core's values and their labels. */

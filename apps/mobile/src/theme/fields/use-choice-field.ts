@@ -1,4 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
+import { UNKNOWN } from './choice';
 import { type FieldProps, useField } from './use-field';
 
 export interface ChoiceFieldProps<Values extends FieldValues, Parsed> extends FieldProps<
@@ -14,17 +15,17 @@ export interface ChoiceFieldProps<Values extends FieldValues, Parsed> extends Fi
 export function useChoiceField<Values extends FieldValues, Parsed>(
   props: ChoiceFieldProps<Values, Parsed>,
 ) {
-  const { text, onChange, accessibilityLabel, shell } = useField(props);
+  const { value, text, onChange, accessibilityLabel, shell } = useField(props);
   const choice = {
     label: accessibilityLabel,
     value: text,
     invalid: Boolean(shell.error),
-    placeholder: props.placeholder,
+    placeholder: props.placeholder ?? (value === null ? UNKNOWN : undefined),
     disabled: props.disabled,
     pill: props.pill,
-    onChange: (value: string) => {
-      onChange(value);
-      props.onEdit?.(value);
+    onChange: (chosen: string) => {
+      onChange(chosen);
+      props.onEdit?.(chosen);
     },
   };
   return { shell, choice };

@@ -1,6 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import type { TextInput, View } from 'react-native';
 import type { PillProps } from '../content/Pill';
+import { useReveal } from '../layout/RevealingScroll';
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -24,7 +26,16 @@ export function isOnScreen(control: object, path: string) {
 
 export function useField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
   const { control, name, label, accessibilityLabel = label, hint, className } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
+  const error = fieldState.error?.message;
+  const view = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  const reveal = useReveal();
+
+  const revealError = useEffectEvent(() => {
+    if (error && view.current) reveal({ view: view.current, focus: () => input.current?.focus() });
+  });
+  useEffect(() => revealError(), [formState.submitCount]);
 
   useEffect(() => {
     const names = namesOnScreen.get(control) ?? new Set();
@@ -38,8 +49,8 @@ export function useField<Values extends FieldValues, Parsed>(props: FieldProps<V
     text: typeof value === 'string' || typeof value === 'number' ? String(value) : '',
     onChange: field.onChange,
     onBlur: field.onBlur,
-    attach: field.ref,
+    input,
     accessibilityLabel,
-    shell: { label, hint, className, error: fieldState.error?.message },
+    shell: { label, hint, className, error, ref: view },
   };
 }

@@ -6,6 +6,8 @@ import { ButtonBar } from '../controls/ButtonBar';
 import { AboveKeyboard, FormScroll } from './keyboard';
 import { goBack } from './navigation';
 import { Notice } from '../feedback/Notice';
+import { RevealingScroll } from './RevealingScroll';
+import { useSystemBack } from './use-system-back';
 import { BackBar, TitleBar } from './ScreenHeader';
 import { columnWidth } from '../look/tokens';
 import { useRefreshControl } from '../lists/use-refresh-control';
@@ -35,6 +37,7 @@ export function Screen({ back = '/', tools, actions, problem, scroll = true, ...
   const refreshControl = useRefreshControl(props.onRefresh);
   const title = <TitleBar title={props.title} aside={props.aside} tools={!back && tools} />;
   const hasFooter = Boolean(actions) || Boolean(problem);
+  useSystemBack(typeof back === 'function' ? back : undefined);
 
   return (
     <View
@@ -46,18 +49,17 @@ export function Screen({ back = '/', tools, actions, problem, scroll = true, ...
         <BackBar onBack={typeof back === 'function' ? back : () => goBack(back)} tools={tools} />
       )}
       {scroll ? (
-        <FormScroll
+        <RevealingScroll
+          as={FormScroll}
+          contentClassName="grow gap-3 px-4 pb-6"
           style={{ flex: 1 }}
           contentContainerStyle={{ ...column, flexGrow: 1 }}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           tabIndex={0}
         >
-          <View className="grow gap-3 px-4 pb-6">
-            {title}
-            {props.children}
-          </View>
-        </FormScroll>
+          {title}
+          {props.children}
+        </RevealingScroll>
       ) : (
         <View className="flex-1 gap-3 px-4" style={column}>
           {title}

@@ -34,7 +34,7 @@ export function TitleBar({ title, aside, tools }: TitleProps) {
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-4">
-        <Text variant="title" role="heading" aria-level={1} className="min-w-0 max-w-full shrink">
+        <Text variant="title" role="heading" aria-level={1} className="shrink">
           {title}
         </Text>
         {typeof aside === 'string' ? (

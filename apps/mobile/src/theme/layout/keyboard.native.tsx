@@ -1,24 +1,31 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import type { ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** Room under the focused field for its error and for the screen's actions. */
 const FIELD_CLEARANCE = 128;
 
-export function FormScroll(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} {...props} />;
+export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  return (
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={FIELD_CLEARANCE}
+      {...props}
+    />
+  );
 }
 
-export function AboveKeyboard({ children }: { children: ReactNode }) {
+export function AboveKeyboard(props: ViewProps) {
   const { bottom } = useSafeAreaInsets();
-  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
+  return <KeyboardStickyView offset={{ opened: bottom }} {...props} />;
 }
 
 export function ShrinkForKeyboard({ children }: { children: ReactNode }) {

@@ -1,7 +1,3 @@
 // A browser makes room for its keyboard by itself.
-export {
-  Fragment as AboveKeyboard,
-  Fragment as KeyboardProvider,
-  Fragment as ShrinkForKeyboard,
-} from 'react';
-export { ScrollView as FormScroll } from 'react-native';
+export { Fragment as KeyboardProvider, Fragment as ShrinkForKeyboard } from 'react';
+export { ScrollView as FormScroll, View as AboveKeyboard } from 'react-native';
