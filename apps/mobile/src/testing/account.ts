@@ -13,6 +13,7 @@ export function sampleProfile(fields = {}) {
     id: 'ana',
     email: 'ana@example.com',
     name: 'Ana Kovač',
+    businessName: null,
     timezone: 'Europe/Ljubljana',
     defaultPrice: null,
     reviewUrl: null,
