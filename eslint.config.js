@@ -28,6 +28,16 @@ const layers = {
   },
 };
 
+// Iterator helpers are missing too. The ES2023 types already refuse those.
+const missingFromHermes = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((api) => ({ ...api, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
 function globToRegex(glob) {
   return glob.replace('*', '.*').replace('{', '(').replace('}', ')').replaceAll(',', '|');
 }
@@ -101,6 +111,11 @@ export default defineConfig(
     // These repeat what tsc checks, and cannot follow .native and .web twins.
     files: ['apps/mobile/**'],
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  {
+    files: ['apps/mobile/{app,src}/**', 'packages/core/src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   forbid(['packages/core/src/**'], layers.platform),
   forbid(['apps/server/src/adapters/**'], layers.modules),

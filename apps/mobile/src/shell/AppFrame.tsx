@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -40,7 +39,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <SignInUpkeep />
           <SkinScope>
             <View className="flex-1 bg-page">{children}</View>
-            <NewScreenShield />
+            <TapShield />
             <ToastHost />
             <ConfirmHost />
           </SkinScope>
@@ -48,8 +47,4 @@ export function AppFrame({ children }: { children: ReactNode }) {
       </KeyboardProvider>
     </GestureRoot>
   );
-}
-
-function NewScreenShield() {
-  return <TapShield key={usePathname()} />;
 }
