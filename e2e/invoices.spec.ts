@@ -148,6 +148,7 @@ test('missing details are asked for in place, and what was typed stays', async (
   await field(page, 'IBAN').fill('si56 1910 0000 0123 438');
   await button(page, 'Save details').click();
   await expect(sheet).toBeHidden();
+  await button(page, /VAT at 22%/).click();
   await page.getByRole('switch', { name: 'Prices include VAT' }).click();
   await snap(page, 'new-terms');
   await button(page, 'Review').click();
@@ -232,4 +233,12 @@ test('the list leads with what is owed, filters, and deletes a draft', async ({
   await expectAccessible(page);
   await button(page, 'Delete').click();
   await expect(screenOf(page).getByText('None of these')).toBeVisible();
+
+  await button(page, 'For the accountant').click();
+  await expect(screenOf(page)).toContainText('3 invoices€3,233.00');
+  await snap(page, 'accountant');
+  await expectAccessible(page);
+  const download = page.waitForEvent('download');
+  await button(page, 'Share zip').click();
+  expect((await download).suggestedFilename()).toBe('invoices-2027-07-01-2027-07-31.zip');
 });

@@ -12,7 +12,7 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   const [admin, pilot] = [await server.signIn(VAT_PAYER), await server.signIn(VAT_PAYER)];
   const company = { ...VAT_PAYER, iban: null };
   const operatorId = await seedOperator(server, { admins: [admin], pilots: [pilot], ...company });
-  const sold = { operatorId, price: '150', pilotFee: '65' };
+  const sold = { operatorId, price: '150', pilotFee: '65', passengerName: 'Mia Berg' };
   const adminsFlight = await addFlight(admin, (await addSite(admin)).id, sold);
   const flight = await addFlight(pilot, (await addSite(pilot)).id, sold);
   await addInvoice(pilot, { flightIds: [flight.id], recipientOperatorId: operatorId });
@@ -23,8 +23,18 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   await page.getByRole('radio', { name: 'Sample Tandem d.o.o.' }).click();
   await expect(screenOf(page).getByText('No invoices yet')).toBeVisible();
   await snap(page, 'operator-invoices');
+  await button(page, /From pilots/).click();
+  await snap(page, 'received');
+  await button(page, /Ana Kovač.*2027-0001/).click();
+  await expect(page.getByRole('img', { name: 'UPN QR code' })).toBeVisible();
+  await page.goto(`/invoices?issuerId=${operatorId}`);
   await button(page, /July 2027 · 2 flights · €300\.00/).click();
+  await snap(page, 'operator-new');
   await field(page, "Recipient's name").fill('Hotel Krn');
+  await button(page, 'Choose flights').click();
+  await button(page, 'Select all').click();
+  await snap(page, 'operator-picker');
+  await button(page, 'Use 2 flights').click();
   await button(page, 'Review').click();
   await expect(screenOf(page).getByText('The IBAN is missing.')).toBeVisible();
   await snap(page, 'operator-review');
@@ -46,4 +56,29 @@ test("an admin bills a hotel for two pilots' flights, in the company's own numbe
   const pilotsPhone = await phoneOf(pilot);
   await pilotsPhone.goto(`/flights/${flight.id}`);
   await expect(screenOf(pilotsPhone)).toContainText('its operator’s invoice. Ask them to void');
+});
+
+test("an operator's name of 200 characters leaves Invoices as wide as the phone", async ({
+  server,
+  phoneOf,
+}) => {
+  const admin = await server.signIn(VAT_PAYER);
+  const operatorId = await seedOperator(server, { admins: [admin], name: 'W'.repeat(200) });
+  await addFlight(admin, (await addSite(admin)).id, { operatorId });
+  const page = await phoneOf(admin);
+  const overflowing = () =>
+    screenOf(page)
+      .getByText(/W{200}/)
+      .evaluateAll(
+        (names) => names.filter((name) => name.getBoundingClientRect().right > innerWidth).length,
+      );
+
+  await page.goto('/invoices');
+  await expect(button(page, /July 2027/)).toBeVisible();
+  await snap(page, 'long-operator');
+  expect(await overflowing()).toBe(0);
+
+  await button(page, /July 2027/).click();
+  await expect(button(page, 'Set my fee')).toBeVisible();
+  expect(await overflowing()).toBe(0);
 });

@@ -11,8 +11,8 @@ export function InvoiceScreen({ id }: { id: string }) {
   // Which reading of the draft was the latest when Issue went unanswered.
   const [doubted, setDoubted] = useState<number>();
   const query = useInvoice(id, doubted === undefined ? undefined : RECHECK_MS);
-  if (doubted !== undefined && query.dataUpdatedAt !== doubted) setDoubted(undefined);
-  const invoice = query.data;
+  const { data: invoice, dataUpdatedAt } = query;
+  if (doubted !== undefined && dataUpdatedAt !== doubted) setDoubted(undefined);
   if (!invoice) return <Waiting title="Invoice" query={query} />;
   return wasIssued(invoice) ? (
     <IssuedScreen invoice={invoice} query={query} />
@@ -21,7 +21,7 @@ export function InvoiceScreen({ id }: { id: string }) {
       draft={invoice}
       query={query}
       isInDoubt={doubted !== undefined}
-      onNoAnswer={() => setDoubted(query.dataUpdatedAt)}
+      onNoAnswer={() => setDoubted(dataUpdatedAt)}
     />
   );
 }

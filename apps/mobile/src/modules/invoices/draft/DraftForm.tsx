@@ -102,8 +102,7 @@ export function DraftForm({ title, issuerId, overview, original, values, ...star
       title={title}
       aside={issuerId && issuer.name}
       back={listHref(issuerId)}
-      // The choice takes no focus, so its error may be out of sight.
-      problem={form.problem ?? formState.errors.vatTreatment?.message}
+      problem={form.problem}
       actions={
         <>
           <RunningTotal control={control} issuer={issuer} flights={flights.data} />

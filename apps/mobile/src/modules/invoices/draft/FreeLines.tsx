@@ -27,12 +27,10 @@ export function FreeLines({ control, usual }: { control: DraftControl; usual: Us
     name: `lines.${index}.${key}` as const,
     accessibilityLabel: `${label}, line ${index + 1}`,
   });
-  const addUsual = (line: UsualLine) =>
-    append({ ...BLANK_LINE, ...line, qty: '' }, { focusName: `lines.${fields.length}.qty` });
 
   return (
     <>
-      {fields.map(({ id, discount }, index) => {
+      {fields.map(({ id, discount, qty }, index) => {
         const words = WORDS[discount ? 'discount' : 'charge'];
         return (
           <Card key={id}>
@@ -41,7 +39,12 @@ export function FreeLines({ control, usual }: { control: DraftControl; usual: Us
               placeholder={words.example}
             />
             <FieldPair>
-              <TextField {...field(index, 'qty', 'Quantity')} kind="decimal" className="flex-[2]" />
+              <TextField
+                {...field(index, 'qty', 'Quantity')}
+                autoFocus={qty === ''}
+                kind="decimal"
+                className="flex-[2]"
+              />
               <TextField
                 {...field(index, 'unitPrice', words.price)}
                 kind="decimal"
@@ -68,7 +71,7 @@ export function FreeLines({ control, usual }: { control: DraftControl; usual: Us
                 variant="secondary"
                 icon={PlusIcon}
                 label={`${line.description}, ${formatEuros(line.unitPrice)}`}
-                onPress={() => addUsual(line)}
+                onPress={() => append({ ...BLANK_LINE, ...line, qty: '' })}
               />
             ))}
           <View className="flex-row flex-wrap justify-center">
