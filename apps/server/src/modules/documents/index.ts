@@ -1,2 +1,4 @@
 export { exportDocuments } from './export';
-export { readScan } from './scans';
+export { listDocuments } from './queries';
+export { readScan, replaceScan, tryReadScan } from './scans';
+export { scans } from './tables';

@@ -33,7 +33,19 @@ export async function replaceScan(db: Db, key: Buffer, place: ScanPlace, scan: S
   return document;
 }
 
+const storedAt = (db: Db, place: ScanPlace) =>
+  db.select({ encrypted: scans.encrypted }).from(scans).where(at(place));
+
 export async function readScan(db: Db, key: Buffer, place: ScanPlace): Promise<Buffer> {
-  const rows = await db.select({ encrypted: scans.encrypted }).from(scans).where(at(place));
-  return decryptScan(key, place, onlyRow(rows).encrypted);
+  return decryptScan(key, place, onlyRow(await storedAt(db, place)).encrypted);
+}
+
+/** Undefined when the scan is gone, or does not open with this key. */
+export async function tryReadScan(db: Db, key: Buffer, place: ScanPlace) {
+  const [row] = await storedAt(db, place);
+  try {
+    return row && decryptScan(key, place, row.encrypted);
+  } catch {
+    return undefined;
+  }
 }
