@@ -41,10 +41,15 @@ export function createMirrorStorage({ storage, newId }: SyncPorts) {
     if (!index || index.revision === revision) return undefined;
     const { revision: storedRevision, months, ...rest } = index;
     const flights = await Promise.all(months.map((name) => storedMonth(name).read()));
-    const upgraded = 'documents' in (index as object) ? {} : await documentsOfVersion1({ storage });
     revision = storedRevision;
     written = new Map();
-    return { ...rest, ...upgraded, flights: flights.flatMap((month) => month ?? []) };
+    const mirror = { ...rest, flights: flights.flatMap((month) => month ?? []) };
+    if (Object.keys(index).includes('documents')) return mirror;
+
+    // Stored at once, since the cached answers that the documents come from do not last.
+    const upgraded = { ...mirror, ...(await documentsOfVersion1(storage)) };
+    await Promise.allSettled([write(upgraded)]);
+    return upgraded;
   }
 
   async function write(mirror: Mirror) {

@@ -19,7 +19,7 @@ export const MONTH_UPGRADES: Upgrade[] = [(flights: unknown[]) => flights.map(wh
 export const INDEX_UPGRADES: Upgrade[] = [(index: object) => ({ ...index, totals: null })];
 
 /** Version 1 kept the documents beside the mirror, among the cached answers. */
-export async function documentsOfVersion1({ storage }: Pick<SyncPorts, 'storage'>) {
+export async function documentsOfVersion1(storage: SyncPorts['storage']) {
   async function cached<Answer>(path: string) {
     const name = `cache/query-${JSON.stringify([path, {}])}`;
     return (await storage.entry<{ state: { data: Answer } }>(name).read())?.state.data;
