@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import ICAL from 'ical.js';
+import { convertIcsCalendar } from 'ts-ics';
 import { documentsApi } from '@tandem/core/api/documents';
 import { sample } from './camera';
 import { expect, type Pilot } from './fixtures';
@@ -19,21 +19,23 @@ export async function seedDocument(pilot: Pilot, fields = {}, photo?: string) {
   const params = { id: randomUUID() };
   const medical = { type: 'medical', number: 'SVN.MED.40817', expiresOn: '2027-07-27' } as const;
   await pilot.call(documentsApi.giveConsent);
-  await pilot.call(documentsApi.create, { body: { ...params, ...medical, ...fields } });
-  if (photo) {
-    await pilot.call(documentsApi.putImage, {
-      params,
-      query: {},
-      image: await readFile(sample(photo)),
-    });
-  }
+  await pilot.call(documentsApi.create, {
+    body: { ...params, ...medical, ...fields },
+    attachments: { front: photo ? await readFile(sample(photo)) : undefined },
+  });
   return params;
 }
 
-export async function pickPhoto(page: Page, name: string, from = 'Library') {
+interface PickedFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export async function pickPhoto(page: Page, file: string | PickedFile, from = 'Library') {
   const chooser = page.waitForEvent('filechooser');
   await button(page, from).click();
-  await (await chooser).setFiles(sample(name));
+  await (await chooser).setFiles(typeof file === 'string' ? sample(file) : file);
 }
 
 /** From the list to a form that the reader is filling in, on a device that has not read before. */
@@ -50,15 +52,24 @@ export async function saveWithStandingConsent(page: Page) {
   await button(page, 'Save').click();
 }
 
+/** Neither below the screen nor behind its buttons. */
+export async function expectDateInView(page: Page) {
+  const cutOut = page.getByRole('img', { name: 'Where the date was read' });
+  const choices = page.getByRole('radiogroup', { name: 'Expiry' });
+  for (const part of [field(page, 'Expires on'), cutOut, choices]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+}
+
 /** The events of the calendar file that this button gives. */
 export async function exportedEvents(page: Page, label = 'Add to calendar') {
   const download = page.waitForEvent('download');
   await button(page, label).click();
   const file = await readFile(await (await download).path(), 'utf8');
-  return ICAL.Component.fromString(file)
-    .getAllSubcomponents('vevent')
-    .map((component) => {
-      const { uid, summary, startDate } = new ICAL.Event(component);
-      return { uid, summary, date: startDate.toString(), allDay: startDate.isDate };
-    });
+  return (convertIcsCalendar(undefined, file).events ?? []).map(({ uid, summary, start }) => ({
+    uid,
+    summary,
+    date: start.date.toISOString().slice(0, 10),
+    allDay: start.type === 'DATE',
+  }));
 }

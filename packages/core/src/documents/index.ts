@@ -2,6 +2,7 @@ export * from './calendar-event';
 export * from './form';
 export * from './framing';
 export * from './printable';
+export * from './readings';
 export * from './renewal';
 export * from './saves';
 export * from './scans';

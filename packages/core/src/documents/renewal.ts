@@ -25,7 +25,9 @@ function comparable(text: string): string {
 const agree = (one: string, other: string) =>
   comparable(one) !== '' && comparable(one) === comparable(other);
 
-export const sharesNumber = (one: Details, other: Details) => agree(one.number, other.number);
+export function sharesNumber(one: { number: string }, other: { number: string }): boolean {
+  return agree(one.number, other.number);
+}
 
 /** A document of another type stands alone, so that it cannot end the warnings of this one. */
 export const mayRenew = (scanned: { type?: string }, held: Details) => scanned.type === held.type;

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { DocumentScreen } from '@/modules/documents/DocumentScreen';
+import { DocumentScreen } from '@/modules/documents/saved/DocumentScreen';
 
 export default function DocumentRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AdjustScreen } from '@/modules/documents/AdjustScreen';
+import { AdjustScreen } from '@/modules/documents/camera/AdjustScreen';
 import { sideFrom } from '@/modules/documents/navigation';
-import { WithDraft } from '@/modules/documents/WithDraft';
+import { WithDraft } from '@/modules/documents/drafts/WithDraft';
 
 export default function AdjustRoute() {
   const params = useLocalSearchParams<{ draft: string; side?: string }>();

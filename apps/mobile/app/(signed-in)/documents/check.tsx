@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { CheckScreen } from '@/modules/documents/CheckScreen';
-import { WithDraft } from '@/modules/documents/WithDraft';
+import { CheckScreen } from '@/modules/documents/form/CheckScreen';
+import { WithDraft } from '@/modules/documents/drafts/WithDraft';
 
 export default function CheckRoute() {
   const params = useLocalSearchParams<{ draft: string }>();

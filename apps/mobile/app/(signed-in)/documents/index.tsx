@@ -1,1 +1,1 @@
-export { DocumentsScreen as default } from '@/modules/documents/DocumentsScreen';
+export { DocumentsScreen as default } from '@/modules/documents/saved/DocumentsScreen';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { sideFrom } from '@/modules/documents/navigation';
-import { ScanScreen } from '@/modules/documents/ScanScreen';
+import { ScanScreen } from '@/modules/documents/camera/ScanScreen';
 
 export default function ScanRoute() {
   const params = useLocalSearchParams<{ draft?: string; side?: string; renews?: string }>();

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { sideFrom } from '@/modules/documents/navigation';
-import { ShowScreen } from '@/modules/documents/ShowScreen';
+import { ShowScreen } from '@/modules/documents/saved/ShowScreen';
 
 export default function ShowRoute() {
-  const { id, side } = useLocalSearchParams<{ id: string; side?: string }>();
-  return <ShowScreen id={id} firstSide={sideFrom(side)} />;
+  const { id, page } = useLocalSearchParams<{ id: string; page?: string }>();
+  return <ShowScreen id={id} firstPage={Number(page)} />;
 }

@@ -3,7 +3,7 @@ import { type ExpiryEvent, REMINDER_MINUTES } from '@tandem/core/documents';
 // On iOS the newer API looks an event up by another identifier than the one that it hands out.
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import type { DeviceCalendar } from './types';
+import type { DeviceCalendar, PlacedEvent } from './types';
 
 /** Wide enough for an all-day event in any timezone. */
 const SEARCH_MARGIN_MS = 2 * DAY_MS;
@@ -50,20 +50,20 @@ async function calendars() {
  * An id only says where to look. Android reuses ids, and still answers for an event that was
  * deleted by hand until it next syncs; a listing of the day has neither fault.
  */
-const find: DeviceCalendar['find'] = async ({ key, eventId, date }) => {
+const find: DeviceCalendar['find'] = async ({ key, eventId, dates }) => {
   const calendarIds = (await calendars()).map(({ id }) => id);
-  if (calendarIds.length === 0) return undefined;
+  if (calendarIds.length === 0) return [];
 
   const known = eventId ? await Calendar.getEventAsync(eventId).catch(() => undefined) : undefined;
-  for (const day of [known?.startDate, date]) {
-    if (!day) continue;
+  const ours = new Map<string, PlacedEvent>();
+  for (const day of known ? [known.startDate, ...dates] : dates) {
     const time = new Date(day).getTime();
     const [from, to] = [new Date(time - SEARCH_MARGIN_MS), new Date(time + SEARCH_MARGIN_MS)];
-    const events = await Calendar.getEventsAsync(calendarIds, from, to);
-    const ours = events.find(({ notes }: { notes: string | null }) => notes?.includes(key));
-    if (ours) return { eventId: ours.id, calendarId: ours.calendarId };
+    for (const { id, calendarId, notes } of await Calendar.getEventsAsync(calendarIds, from, to)) {
+      if ((notes as string | null)?.includes(key)) ours.set(id, { eventId: id, calendarId });
+    }
   }
-  return undefined;
+  return [...ours.values()];
 };
 
 export const deviceCalendar: DeviceCalendar | null = {

@@ -18,8 +18,8 @@ export interface DeviceCalendar {
   askForAccess(): Promise<boolean>;
   /** Those that take events, the device's usual one first. */
   calendars(): Promise<CalendarChoice[]>;
-  /** Our event with this key: the one known by `eventId`, else one on `date`. */
-  find(sought: { key: string; eventId?: string; date?: string }): Promise<PlacedEvent | undefined>;
+  /** Our events with this key: the one known by `eventId`, and any on these dates. */
+  find(sought: { key: string; eventId?: string; dates: string[] }): Promise<PlacedEvent[]>;
   add(event: ExpiryEvent, calendarId: string): Promise<PlacedEvent>;
   update(placed: PlacedEvent, event: ExpiryEvent): Promise<void>;
   remove(placed: PlacedEvent): Promise<void>;

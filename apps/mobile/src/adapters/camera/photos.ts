@@ -10,34 +10,42 @@ export interface PhotoSize {
   height: number;
 }
 
+export interface Photo extends LocalImage {
+  /** It may have a transparent ground, which a JPEG would make black. */
+  transparent?: boolean;
+}
+
 /** Null when the pilot picks nothing. The system's picker needs no permission. */
-export async function pickPhoto(): Promise<LocalImage | null> {
+export async function pickPhoto(): Promise<Photo | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch(unopenable);
-  return assets?.[0] ?? null;
+  const picked = assets?.[0];
+  if (!picked) return null;
+  return { uri: picked.uri, transparent: /^image\/(png|webp|gif)$/.test(picked.mimeType ?? '') };
 }
 
 function unopenable(): never {
   throw new ExplainedError('That file cannot be opened as a photo. Choose a JPEG or PNG');
 }
 
-async function asJpeg(image: ImageRef): Promise<LocalImage & PhotoSize> {
-  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+async function saved(image: ImageRef, { transparent }: Photo): Promise<LocalImage & PhotoSize> {
+  const format = transparent ? SaveFormat.PNG : SaveFormat.JPEG;
+  const { uri, width, height } = await image.saveAsync({ format, compress: 0.85 });
   return { uri, width, height };
 }
 
-/** A JPEG that is small enough to send, turned as its EXIF data asks and then without that data. */
-export async function shrinkPhoto({ uri }: LocalImage) {
-  const context = ImageManipulator.manipulate(uri);
+/** A copy that is small enough to send, turned as its EXIF data asks and then without that data. */
+export async function shrinkPhoto(photo: Photo) {
+  const context = ImageManipulator.manipulate(photo.uri);
   const whole = await context.renderAsync().catch(unopenable);
-  if (Math.max(whole.width, whole.height) <= SCAN_SIZE) return asJpeg(whole);
+  if (Math.max(whole.width, whole.height) <= SCAN_SIZE) return saved(whole, photo);
 
   const size = whole.width > whole.height ? { width: SCAN_SIZE } : { height: SCAN_SIZE };
-  return asJpeg(await context.resize(size).renderAsync());
+  return saved(await context.resize(size).renderAsync(), photo);
 }
 
 /** `box` is in fractions of the turned photo. */
-export async function turnAndCrop({ uri }: LocalImage, rotation: Rotation, box: PhotoBox) {
-  const context = ImageManipulator.manipulate(uri).rotate(rotation);
+export async function turnAndCrop(photo: Photo, rotation: Rotation, box: PhotoBox) {
+  const context = ImageManipulator.manipulate(photo.uri).rotate(rotation);
   const { width, height } = await context.renderAsync();
   const cropped = context.crop({
     originX: Math.floor(box.x * width),
@@ -45,5 +53,5 @@ export async function turnAndCrop({ uri }: LocalImage, rotation: Rotation, box: 
     width: Math.floor(box.width * width),
     height: Math.floor(box.height * height),
   });
-  return asJpeg(await cropped.renderAsync());
+  return saved(await cropped.renderAsync(), photo);
 }

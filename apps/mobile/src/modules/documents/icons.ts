@@ -5,9 +5,11 @@ import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/Identifi
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { Glyph } from '@/theme/content/Icon';
 
-export const DOCUMENT_ICONS: Record<DocumentType, Glyph> = {
+const ICONS: Partial<Record<DocumentType, Glyph>> = {
   licence: IdentificationCardIcon,
   medical: FirstAidIcon,
   insurance: ShieldCheckIcon,
-  other: FileTextIcon,
 };
+
+export const documentIcon = (type: DocumentType) => ICONS[type] ?? FileTextIcon;
+export const DOCUMENT_ICONS = { ...ICONS, other: FileTextIcon } as Record<DocumentType, Glyph>;

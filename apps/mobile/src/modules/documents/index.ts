@@ -1,4 +1,4 @@
-export { DOCUMENT_ICONS } from './icons';
-export { useDocuments } from './use-documents';
-export { useDraftCount } from './drafts';
+export { useDraftCount } from './drafts/store';
+export { DOCUMENT_ICONS, documentIcon } from './icons';
 export { useDocumentUpkeep } from './upkeep';
+export { unsentRenewalOf, useDocuments, useDocumentsToWarnOf } from './use-documents';

@@ -1,17 +1,13 @@
 import { currentDocuments } from '@tandem/core/documents';
 import { useEffect } from 'react';
-import { onReconnectOrForeground } from '@/adapters/network/network';
 import { keepsScansOffline, photoStore } from '@/adapters/storage/photo-store';
 import { useProfile } from '@/data/account';
 import { onSignInEnd } from '@/data/ending';
-import { followDocuments } from './calendar';
-import { eraseDrafts, restoreDrafts, useDrafts } from './drafts';
-import { copyScans, forgetStaleScans } from './saved-scans';
-import { sendPendingDrafts } from './saving';
-import { useDocuments } from './use-documents';
-
-/** A weak signal can return without the system saying so. */
-const RETRY_MS = 30_000;
+import { useLogbook, useSyncState } from '@/modules/sync';
+import { followDocuments } from './calendar/calendar';
+import { queueWaitingDrafts } from './drafts/saving';
+import { eraseDrafts, restoreDrafts, useDrafts } from './drafts/store';
+import { copyScans, forgetStaleScans } from './saved/saved-scans';
 
 onSignInEnd(async (accountId, ending) => {
   useDrafts.setState({ drafts: null });
@@ -23,29 +19,27 @@ onSignInEnd(async (accountId, ending) => {
   ]);
 });
 
-/** Sends what waits, and keeps the calendar and the phone's scans in step with the documents. */
+/** Brings back the drafts, and keeps the calendar and the device's scans in step with the documents. */
 export function useDocumentUpkeep() {
   const { id } = useProfile();
-  const { data: documents, dataUpdatedAt } = useDocuments();
-
-  // Whatever fails here is tried again at the next waking.
-  useEffect(() => {
-    const send = () => void Promise.allSettled([sendPendingDrafts()]);
-    void restoreDrafts(id).then(send);
-    const timer = setInterval(send, RETRY_MS);
-    const stopListening = onReconnectOrForeground(send);
-    return () => {
-      clearInterval(timer);
-      stopListening();
-    };
-  }, [id]);
+  const loaded = useSyncState((state) => state.loaded);
+  const isKnown = useSyncState(({ mirror }) => mirror.fetched);
+  const { documents, unsent } = useLogbook();
 
   useEffect(() => {
-    if (!documents) return;
+    if (loaded) void Promise.allSettled([restoreDrafts(id).then(queueWaitingDrafts)]);
+  }, [id, loaded]);
+
+  // Whatever fails here is tried again when the documents are next fetched.
+  useEffect(() => {
+    if (!isKnown) return;
+    const mayStay = documents.filter(
+      ({ id }) => !(unsent.get(id)?.isNew && unsent.get(id)?.refused),
+    );
     void Promise.allSettled([
-      followDocuments(documents),
+      followDocuments(mayStay),
       forgetStaleScans(documents),
       keepsScansOffline && copyScans([...new Set([...currentDocuments(documents), ...documents])]),
     ]);
-  }, [documents, dataUpdatedAt]);
+  }, [isKnown, documents, unsent]);
 }

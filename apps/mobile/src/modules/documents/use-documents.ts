@@ -1,26 +1,29 @@
-import { documentsApi, type PilotDocument } from '@tandem/core/api/documents';
-import type { Page } from '@tandem/core/api/endpoint';
-import { refresh } from '@/data/api';
-import { queryClient } from '@/data/cache';
-import { useApi } from '@/data/queries';
+import type { PilotDocument } from '@tandem/core/api/documents';
+import type { Logbook } from '@tandem/core/sync';
+import { useLogbook, useLogbookQuery, useSyncState } from '@/modules/sync';
 
-/** Every document, renewed ones too. It is kept on the device. */
+/** Every document, renewed ones too, as it will be once what waits has been sent. */
 export function useDocuments() {
-  const query = useApi(documentsApi.list, {}, { persist: true });
-  const { data, error, refetch, dataUpdatedAt } = query;
-  return { data: data?.items, error, refetch, dataUpdatedAt };
+  const { data, ...query } = useLogbookQuery('documents');
+  return { ...query, data: data?.documents };
 }
 
-export function useMedicalConsent() {
-  return useApi(documentsApi.consent, {}, { persist: true }).data?.givenAt ?? null;
-}
+export const isUnsentRenewal = ({ unsent }: Logbook, { id, seriesId }: PilotDocument) =>
+  seriesId !== id && unsent.get(id)?.isNew === true;
 
-/** Lets the next screen show a saved document without waiting for the list to be fetched again. */
-export function showSaved(document: PilotDocument) {
-  queryClient.setQueriesData<Page<PilotDocument>>(
-    { queryKey: [documentsApi.list.path] },
-    (page) =>
-      page && { ...page, items: [...page.items.filter(({ id }) => id !== document.id), document] },
+/** The renewal of this document that the server does not have yet. */
+export function unsentRenewalOf(logbook: Logbook, document: PilotDocument) {
+  return logbook.documents.find(
+    (other) =>
+      other.id !== document.id &&
+      other.seriesId === document.seriesId &&
+      isUnsentRenewal(logbook, other),
   );
-  void refresh(documentsApi.list, documentsApi.consent);
+}
+
+/** A warning ends only once the renewal is safely saved. Undefined until the server has been heard. */
+export function useDocumentsToWarnOf() {
+  const logbook = useLogbook();
+  const isKnown = useSyncState(({ mirror }) => mirror.fetched);
+  return isKnown ? logbook.documents.filter((one) => !isUnsentRenewal(logbook, one)) : undefined;
 }

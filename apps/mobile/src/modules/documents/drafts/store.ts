@@ -1,0 +1,68 @@
+import { SIDES } from '@tandem/core/api/documents';
+import { create } from 'zustand';
+import { ExplainedError } from '@/adapters/explained-error';
+import { photoStore } from '@/adapters/storage/photo-store';
+import {
+  accountStorage,
+  accountStorageNames,
+  clearAccountStorage,
+} from '@/adapters/storage/storage';
+import { currentProfile } from '@/data/account';
+import { type Draft, type DraftScan, hasWork, scanOf } from './draft';
+import { DRAFT_UPGRADES } from './upgrades';
+
+const PREFIX = 'document-drafts/';
+
+/** Null until the device's drafts have been read. */
+export const useDrafts = create<{ drafts: Draft[] | null }>(() => ({ drafts: null }));
+
+export const allDrafts = () => useDrafts.getState().drafts ?? [];
+export const findDraft = (id: string) => allDrafts().find((draft) => draft.id === id);
+export const useDraftCount = () => useDrafts(({ drafts }) => drafts?.filter(hasWork).length ?? 0);
+
+export const waitingPhotos = (accountId = currentProfile().id) => photoStore(accountId, 'waiting');
+
+const stored = (id: string, accountId = currentProfile().id) =>
+  accountStorage<Draft>(accountId, PREFIX + id, DRAFT_UPGRADES);
+
+export function deviceFull(): never {
+  throw new ExplainedError('There is no room left on this device. Free some, and try again');
+}
+
+const others = (id: string) => allDrafts().filter((draft) => draft.id !== id);
+
+export async function keepDraft(draft: Draft) {
+  useDrafts.setState({ drafts: [...others(draft.id), draft] });
+  await stored(draft.id).write(draft).catch(deviceFull);
+}
+
+/** Does nothing when the draft has been saved or discarded meanwhile. */
+export async function changeDraft(id: string, change: (draft: Draft) => Partial<Draft>) {
+  const draft = findDraft(id);
+  if (draft) await keepDraft({ ...draft, ...change(draft) });
+}
+
+export async function removeFilesOf(scan: DraftScan | undefined) {
+  if (scan) await waitingPhotos().removeWhere((name) => name.startsWith(scan.name));
+}
+
+export async function dropDraft(id: string) {
+  const draft = findDraft(id);
+  if (!draft) return;
+  useDrafts.setState({ drafts: others(id) });
+  await stored(id).remove();
+  for (const side of SIDES) await removeFilesOf(scanOf(draft, side));
+}
+
+export async function restoreDrafts(accountId: string) {
+  const names = await accountStorageNames(accountId, PREFIX);
+  const drafts = await Promise.all(
+    names.map((name) => stored(name.slice(PREFIX.length), accountId).read()),
+  );
+  useDrafts.setState({ drafts: drafts.filter((draft) => draft !== undefined) });
+}
+
+export async function eraseDrafts(accountId: string) {
+  await clearAccountStorage(accountId, PREFIX);
+  await waitingPhotos(accountId).removeWhere(() => true);
+}
