@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
-import { MAX_UPLOAD_BYTES } from './upload';
+import { MAX_UPLOAD_BYTES } from '@tandem/core/api/endpoint';
 import { addFlight, addSite } from '../testing/samples';
 import { standInForSuite } from '../testing/suite';
 

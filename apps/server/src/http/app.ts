@@ -8,13 +8,14 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { MAX_UPLOAD_BYTES } from '@tandem/core/api/endpoint';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
 import { accountOf, createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
 import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
-import { MAX_UPLOAD_BYTES, uploadTooLarge } from './upload';
+import { uploadTooLarge } from './upload';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;

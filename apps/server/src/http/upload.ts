@@ -1,16 +1,16 @@
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import type { Endpoint } from '@tandem/core/api/endpoint';
+import { MAX_UPLOAD_BYTES, type Endpoint } from '@tandem/core/api/endpoint';
 import { ApiError, invalidField } from '@tandem/core/api/errors';
 import { assertPhoto, damagedPhoto, isPdf } from '../adapters/images';
-
-export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 
 /** The files of one request, by the names of their parts. */
 export type Uploads = Record<string, Buffer>;
 
 export function uploadTooLarge(): ApiError {
-  return new ApiError('tooLarge', { message: 'That file is larger than 15 MB' });
+  return new ApiError('tooLarge', {
+    message: `That file is larger than ${MAX_UPLOAD_BYTES / 2 ** 20} MB`,
+  });
 }
 
 /** Refuses at the limit, where `toBuffer` alone would first read to the end. */

@@ -7,7 +7,7 @@ import { signInApi } from '@tandem/core/api/sign-in';
 import { connect } from './client';
 
 type Environment = Record<string, string>;
-type Command = [program: string, ...args: string[]];
+export type Command = [program: string, ...args: string[]];
 
 export const FROM_SOURCE: Command = [
   process.execPath,
@@ -15,6 +15,8 @@ export const FROM_SOURCE: Command = [
   pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
   fileURLToPath(new URL('../main.ts', import.meta.url)),
 ];
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs the command line with these settings and none from the caller's environment. */
 export function launch(settings: Environment, [program, ...args]: Command = FROM_SOURCE) {
@@ -57,6 +59,7 @@ export async function startServerProcess(settings: Environment, command?: Comman
   return {
     url,
     pid: child.pid,
+    printed,
     ...visitor,
     requestLink,
 

@@ -1,5 +1,4 @@
 // Everything here is sent to version 1, so it is written in that version's API.
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 const address = (street, postcode, city, country = '') => ({ street, postcode, city, country });
@@ -20,17 +19,6 @@ const HOTEL = {
   recipientAddress: address('Trg svobode 12', '5222', 'Kobarid'),
 };
 const line = (description, qty, unitPrice) => ({ description, qty, unitPrice });
-
-/** `request` gives the reply of a call that must succeed, and `add` makes a row under a new id. */
-export function withRequests(account) {
-  async function request(method, path, body, image) {
-    const response = await account.send(method, `/api${path}`, { body, image });
-    if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
-    return response.status === 204 ? undefined : response.json();
-  }
-  const add = (path, fields) => request('POST', path, { id: randomUUID(), ...fields });
-  return { ...account, request, add };
-}
 
 async function foundCompany({ admin, ana, bor }) {
   await ana.request('PATCH', '/profile', {
@@ -83,8 +71,12 @@ async function fileDocuments(pilot) {
   ];
   for (const fields of documents) {
     const { id } = await pilot.add('/documents', fields);
-    await pilot.request('POST', `/documents/${id}/image`, undefined, await photo('white'));
-    await pilot.request('POST', `/documents/${id}/image?side=back`, undefined, await photo('teal'));
+    await pilot.request('POST', `/documents/${id}/image`, undefined, {
+      image: await photo('white'),
+    });
+    await pilot.request('POST', `/documents/${id}/image?side=back`, undefined, {
+      image: await photo('teal'),
+    });
   }
   await pilot.add('/documents', { type: 'insurance', number: 'TP-77', expiresOn: '2027-08-01' });
 }
@@ -96,11 +88,6 @@ function logbookOf(pilot, siteId) {
     const usual = { durationMin: 20, price: '170', paymentMethod: 'invoice', conditions: 'smooth' };
     return (await pilot.add('/flights', { ...usual, siteId, startAt, ...fields })).id;
   };
-}
-
-async function issue(issuer, fields, query = '') {
-  const { id } = await issuer.add('/invoices', fields);
-  return issuer.request('POST', `/invoices/${id}/issue${query}`);
 }
 
 async function flyAndBill({ admin, ana, bor }, { operatorId, siteId }) {
@@ -139,17 +126,17 @@ async function flyAndBill({ admin, ana, bor }, { operatorId, siteId }) {
     recipientAddress: COMPANY.address,
     recipientVatId: COMPANY.vatId,
   };
-  await issue(ana, { ...toCompany, flightIds: forCompany }, '?firstNumber=41');
+  await ana.issue({ ...toCompany, flightIds: forCompany }, '?firstNumber=41');
 
   const toHotel = { ...HOTEL, pricesIncludeVat: true, flightIds: [await anaFlies()] };
-  const paid = await issue(ana, { ...toHotel, lines: [line('Video', '1,5', '33,33')] });
+  const paid = await ana.issue({ ...toHotel, lines: [line('Video', '1,5', '33,33')] });
   await ana.request('PUT', `/invoices/${paid.id}/payment`, { paidOn: '2027-07-20' });
 
-  const mistaken = await issue(ana, { ...HOTEL, lines: [line('Voucher', '5', '160')] });
+  const mistaken = await ana.issue({ ...HOTEL, lines: [line('Voucher', '5', '160')] });
   await ana.request('POST', `/invoices/${mistaken.id}/void`, { reason: 'Four, not five' });
-  await issue(ana, { ...HOTEL, lines: [line('Voucher', '4', '160')], replacesId: mistaken.id });
-  await issue(ana, { recipientName: 'Zoë Šavli', vatRate: '9.5', lines: [line('Let', '1', '0')] });
-  await issue(ana, {
+  await ana.issue({ ...HOTEL, lines: [line('Voucher', '4', '160')], replacesId: mistaken.id });
+  await ana.issue({ recipientName: 'Zoë Šavli', vatRate: '9.5', lines: [line('Let', '1', '0')] });
+  await ana.issue({
     recipientName: 'Ridge Tours Ltd',
     recipientAddress: address('1 High Street', 'LA22 9BT', 'Ambleside', 'United Kingdom'),
     vatRate: '0',
@@ -158,14 +145,14 @@ async function flyAndBill({ admin, ana, bor }, { operatorId, siteId }) {
   });
   await ana.add('/invoices', { ...HOTEL, flightIds: [await anaFlies()] });
 
-  await issue(bor, {
+  await bor.issue({
     recipientOperatorId: contact.id,
     recipientName: contact.name,
     recipientAddress: address('Hauptplatz 1', '9761', 'Greifenburg', 'Österreich'),
     recipientVatId: 'ATU13585627',
     flightIds: [await borFlies({ operatorId: contact.id, pilotFee: '70' })],
   });
-  await issue(admin, { ...HOTEL, issuerId: operatorId, flightIds: forCompany.slice(0, 1) });
+  await admin.issue({ ...HOTEL, issuerId: operatorId, flightIds: forCompany.slice(0, 1) });
 }
 
 /** An operator with its admin, a pilot who charges VAT and one who does not. */

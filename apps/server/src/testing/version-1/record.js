@@ -5,7 +5,8 @@ import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { startPostgresCluster } from '../postgres-cluster';
-import { fillAccounts, withRequests } from './accounts.js';
+import { withRequests } from '../requests';
+import { fillAccounts } from './accounts.js';
 import { digestOf, printedOn } from './printed';
 
 const SECRET = 'the secret of the version 1 test database';
