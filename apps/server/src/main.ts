@@ -26,4 +26,18 @@ program
     (await import('./commands/plan')).setPlan(email, until),
   );
 
+program
+  .command('skip-numbers')
+  .description('After a restore: skip the invoice numbers that may have been given out since')
+  .argument('<count>', 'how many numbers to leave out')
+  .option('--issuer <name>', "only for this pilot's e-mail address, or this operator's name")
+  .action(async (count: string, { issuer }: { issuer?: string }) =>
+    (await import('./commands/numbers')).skipNumbersCommand(count, issuer),
+  );
+
+program
+  .command('forget-scans')
+  .description('After the secret is lost: delete the scans that the present one cannot open')
+  .action(async () => (await import('./commands/scans')).forgetScans());
+
 await runCommand(() => program.parseAsync());

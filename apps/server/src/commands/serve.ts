@@ -3,6 +3,7 @@ import { buildApp } from '../http/app';
 import { closeServices, type Services } from '../services';
 import { StartError, type Settings } from '../settings';
 import { onStopSignal } from './process';
+import { assertScansOpen } from './scans';
 
 /** How long requests in hand may take to finish, once the server is told to stop. */
 const GRACE_MS = 15_000;
@@ -35,6 +36,7 @@ export async function serve(services: Services): Promise<string> {
   }
 
   try {
+    await assertScansOpen(services);
     await listen(app, settings);
   } catch (error) {
     await stop();

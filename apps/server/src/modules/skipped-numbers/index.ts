@@ -1,1 +1,1 @@
-export { lastSkipped } from './queries';
+export { lastSkipped, setLastSkipped } from './queries';

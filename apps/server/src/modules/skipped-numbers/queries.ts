@@ -11,3 +11,12 @@ export async function lastSkipped(db: Db, issuerId: string, year: number) {
     .where(and(or(eq(pilotId, issuerId), eq(operatorId, issuerId)), eq(skippedNumbers.year, year)));
   return skipped ?? { lastInvoice: 0, lastCancellation: 0 };
 }
+
+/** Needs system rights. */
+export async function setLastSkipped(db: Db, row: typeof skippedNumbers.$inferInsert) {
+  const { pilotId, operatorId, year } = skippedNumbers;
+  await db
+    .insert(skippedNumbers)
+    .values(row)
+    .onConflictDoUpdate({ target: [pilotId, operatorId, year], set: row });
+}
