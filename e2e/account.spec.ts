@@ -43,7 +43,7 @@ test('deleting the account offers the export first, then clears server and devic
   await snap(page, 'delete-account');
 
   await deleteAccount(page);
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(page.getByText('This account was deleted')).toBeVisible();
   await expect(pilot.call(profileApi.get)).rejects.toMatchObject({ status: 401 });
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

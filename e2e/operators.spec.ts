@@ -91,7 +91,8 @@ test('an admin edits the details, removes a member and closes', async ({
   expect((await pilots[0].call(operatorsApi.list)).items).toEqual([]);
 
   await button(page, 'Close operator').click();
-  await expect(page.getByRole('dialog')).toContainText('save the invoices first');
+  await expect(page.getByRole('dialog')).toContainText('Export the operator');
+  await snap(page, 'close-operator');
   await expectAccessible(page);
   await button(page, 'Close for good').click();
   await expect(screenOf(page).getByText('No operators yet')).toBeVisible();
@@ -145,9 +146,12 @@ test("a read-only operator's entries open the paywall, and cancelling still work
 
   await button(page, 'Shifts').click();
   await expectPaywall('New shift');
-  await button(page, /^Cancel shift:/).click();
+  await button(page, /^Manage:/).click();
+  await expectPaywall('Edit');
   await button(page, 'Cancel shift').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel shift' }).click();
   await expect(screenOf(page).getByText('Cancelled', { exact: true })).toBeVisible();
+  await back();
   await back();
 
   await button(page, 'Reservations').click();

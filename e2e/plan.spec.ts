@@ -71,7 +71,7 @@ test('after the trial, every entry in the logbook opens the paywall, and deletin
 
   for (const [list, name, add, save] of [
     ['Sites', /^Kobala/, 'Add a site', 'Save site'],
-    ['Private operators', /^Bovec Air/, 'Add an operator', 'Save operator'],
+    ['Operators I bill', /^Bovec Air/, 'Add an operator', 'Save operator'],
   ] as const) {
     await button(page, list).click();
     await meetPaywall(add);

@@ -29,7 +29,11 @@ test('acceptance check 10: two Mondays totalling 300 show an average of 150', as
   const weekday = (name) => cellsOf(page, 'Average by weekday', name);
   await expect(weekday('Monday')).toHaveText(['Monday', '2', '€150.00']);
   await expect(weekday('Sunday')).toHaveText(['Sunday', '0', '—']);
-  await expect(cellsOf(page, 'Revenue by month', 'Jul')).toHaveText(['Jul', '€300.00', '—']);
+  await expect(cellsOf(page, 'Revenue by month', 'Jul 2027')).toHaveText([
+    'Jul 2027',
+    '€300.00',
+    '—',
+  ]);
   await expect(screenOf(page).getByText('15 Jun to 16 Jun')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Mine' })).toBeHidden();
 
@@ -67,6 +71,9 @@ test("an admin switches between the operator's figures and their own", async ({
   await admin.call(flightsApi.create, { body: entry('2027-07-01', 0) });
 
   await page.goto(`/statistics?operatorId=${operatorId}`);
+  await expect(screenOf(page).getByText('Revenue · Aug 2026 – Jul 2027')).toBeVisible();
+  await snap(page, 'statistics-12-months');
+  await page.getByRole('radio', { name: 'Year' }).click();
   await expect(cellsOf(page, 'Pilots', 'Bor Šturm')).toHaveText(['Bor Šturm', '200', '€34,000.00']);
   await expect(screenOf(page).getByText('Same days of 2026+14.9%')).toBeVisible();
   await snap(page, 'statistics');
@@ -91,9 +98,9 @@ test('saved figures show when the server cannot be reached, and unsaved ones say
   await page.route(`**/api${statisticsApi.get.path}*`, (route) => route.abort());
   await page.reload();
   await expect(screenOf(page).getByText('Best day')).toBeVisible();
-  await button(page, 'Previous year').click();
+  await button(page, 'Previous 12 months').click();
   await expect(screenOf(page).getByText('No connection', { exact: true })).toBeVisible();
   await page.unrouteAll();
   await button(page, 'Try again').click();
-  await expect(screenOf(page).getByText('No flights in 2026')).toBeVisible();
+  await expect(screenOf(page).getByText('No flights in Aug 2025 – Jul 2026')).toBeVisible();
 });

@@ -123,3 +123,16 @@ test.each([
   expect(urgency).toMatchObject({ label, tone, needsAttention: tone !== 'good' });
   expect(describeDue('document', urgency.daysLeft)).toBe(sentence);
 });
+
+test("a fleet item's alert names its owner and serial number, alone or among others", () => {
+  const wing = { make: 'Ozone', model: 'Magnum 4', nextInspection: '2027-07-10' };
+  const equipment = [
+    { ...wing, id: 'a', ownerName: 'Ana', serial: 'MG-1' },
+    { ...wing, id: 'b', ownerName: 'Bor', serial: 'MG-2' },
+  ];
+  const time = { now: new Date('2027-07-01T10:00Z'), timezone: 'Europe/Ljubljana' };
+  const bodyFor = (items) =>
+    notificationSchedule(alertSubjects({ equipment: items }), null, time)[0].body;
+  expect(bodyFor(equipment.slice(0, 1))).toBe('Due on Sat 10 July 2027 · Ana · MG-1');
+  expect(bodyFor(equipment)).toMatch(/in 3 days · Ana · MG-1\n.*in 3 days · Bor · MG-2$/);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mayMakeEntry, planState, trialDaysLeft, trialEnd } from '.';
+import { lastDayOfPlan, mayMakeEntry, planState, trialDaysLeft, trialEnd } from '.';
 
 const july = (day, time = '10:00') => new Date(`2027-07-${day}T${time}Z`);
 const trial = { trialEndsAt: trialEnd(july('01')), paidUntil: null };
@@ -24,4 +24,9 @@ test('an entry queued in the trial is taken for 14 days after it', () => {
   expect(mayMakeEntry(trial, july('05'), july('04', '11:00'))).toBe(false);
   expect(mayMakeEntry(trial, july('18', '09:59'), july('03'))).toBe(true);
   expect(mayMakeEntry(trial, july('18'), july('03'))).toBe(false);
+});
+
+test('a plan that ends at midnight lasts through the day before, and any other through its own', () => {
+  expect(lastDayOfPlan('2028-03-31T22:00:00.000Z', 'Europe/Ljubljana')).toBe('2028-03-31');
+  expect(lastDayOfPlan('2028-03-31T22:30:00.000Z', 'Europe/Ljubljana')).toBe('2028-04-01');
 });

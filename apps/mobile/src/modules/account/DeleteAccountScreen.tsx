@@ -3,7 +3,7 @@ import { isApiError } from '@tandem/core/api/errors';
 import { FORMER_PILOT } from '@tandem/core/operators';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { call } from '@/data/api';
+import { send } from '@/data/api';
 import { endSignIn } from '@/data/ending';
 import { Button } from '@/theme/controls/Button';
 import { Card } from '@/theme/content/Card';
@@ -28,7 +28,7 @@ export function DeleteAccountScreen() {
     });
     if (!agreed) return;
     try {
-      await call(accountApi.remove);
+      await send(accountApi.remove);
       await endSignIn('deleted');
     } catch (error) {
       if (!isApiError(error, 'lastAdmin')) throw error;

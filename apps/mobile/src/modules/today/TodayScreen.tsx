@@ -5,6 +5,7 @@ import { refresh } from '@/data/freshness';
 import { useToday } from '@/data/clock';
 import { ExpiryWarnings, NotificationsBanner } from '@/modules/alerts';
 import { LogActions, TodayFigures, TodayFlights } from '@/modules/flights';
+import { InstallNotice } from '@/modules/install';
 import { InvitationPrompt } from '@/modules/operators';
 import { PlanNotice } from '@/modules/plan';
 import { ReviewPrompt } from '@/modules/reviews';
@@ -39,6 +40,7 @@ export function TodayScreen() {
       <TodayFlights />
       <Destinations />
       <NotificationsBanner />
+      <InstallNotice />
     </Screen>
   );
 }

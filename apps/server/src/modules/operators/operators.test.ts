@@ -134,7 +134,7 @@ test('closing ends every membership and invitation, and tells the members', asyn
   const invitee = await server.signIn();
   await invite(invitee.email);
   await addReservation();
-  const shift = await claim(pilot, await addShift());
+  await claim(pilot, await addShift());
 
   await admin.call(operatorsApi.close, { params: { id } });
 

@@ -4,6 +4,7 @@ import { withSystemRights } from '../../adapters/database/rights';
 import { updateById } from '../../adapters/database/rows';
 import type { Call } from '../../call';
 import { eraseFleet } from '../equipment';
+import { eraseDraftsOf } from '../invoices';
 import { memberships, operators } from '../operators';
 import { closeShiftsOf } from '../shifts';
 import { endMemberships } from './members';
@@ -25,6 +26,7 @@ export async function closeOperator(call: Call, operatorId: string): Promise<voi
   await withSystemRights(db, async () => {
     await endMemberships(call, operatorId, members, closingMessage(operatorName));
     await closeShiftsOf(call, operatorId);
+    await eraseDraftsOf(db, operatorId);
     await eraseFleet(db, operatorId);
     await db.delete(invitationMails).where(eq(invitationMails.operatorId, operatorId));
   });
