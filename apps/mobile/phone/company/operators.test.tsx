@@ -2,6 +2,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { operatorsApi } from '@tandem/core/api/operators';
 import { reservationsApi } from '@tandem/core/api/reservations';
 import { shiftsApi } from '@tandem/core/api/shifts';
+import { HOUR_MS, MINUTE_MS } from '@tandem/core/dates';
 import {
   answer,
   controls,
@@ -16,7 +17,6 @@ import {
   phone,
   see,
   server,
-  setClock,
   setMoment,
   shows,
   tap,
@@ -141,8 +141,7 @@ test('Today moves on to the second shift as the first ends, with no signal', asy
   await openSignedIn('/', pilots[0]);
   await see('until 12:00');
   await goOffline();
-  setClock(`${TODAY}T11:00:00Z`);
-  await pass(60_000);
+  await pass(2 * HOUR_MS + 2 * MINUTE_MS);
   await see('Next shift', '14:00');
 });
 
