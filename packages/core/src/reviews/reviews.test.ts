@@ -6,7 +6,10 @@ import { isUnasked, recentPassengers, reviewMessage, reviewReminder } from '.';
 const reviewUrl = 'https://g.page/r/ana';
 
 const flight = (startAt, fields = {}, siteTimezone = 'Europe/Ljubljana') =>
-  loggedFlight({ startAt, passengerPhone: '+386 41 123 456', ...fields }, { siteTimezone });
+  loggedFlight(
+    { id: startAt, siteId: 'Kobala', startAt, passengerPhone: '+386 41 123 456', ...fields },
+    { pilotId: 'Ana', siteTimezone, at: startAt },
+  );
 const threeFlights = ['08', '10', '12'].map((hour) =>
   flight(`2027-07-15T${hour}:00:00Z`, { passengerPhone: `+386 41 123 4${hour}` }),
 );

@@ -5,7 +5,8 @@ import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useToday } from '@/data/clock';
-import { DOCUMENT_ICONS, useDocuments } from '@/modules/documents';
+import { documentIcon, unsentRenewalOf } from '@/modules/documents';
+import { useLogbook } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { Card } from '@/theme/content/Card';
 import { IconSquare } from '@/theme/content/Icon';
@@ -23,7 +24,8 @@ const ACTIONS = { document: 'Renew', equipment: 'Inspect' };
 function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
   const { id, type, name, marks, dueOn } = subject;
   const { cramped } = useRoom();
-  const document = useDocuments().data?.find((each) => each.id === id);
+  const logbook = useLogbook();
+  const document = logbook.documents.find((each) => each.id === id);
   const { working, ...press } = usePress(() => router.push(subjectPath(subject)));
   return (
     <Pressable
@@ -31,7 +33,7 @@ function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
       className="min-h-12 flex-row items-center gap-3 px-3 py-1 active:opacity-70"
       {...press}
     >
-      {!cramped && <IconSquare icon={document ? DOCUMENT_ICONS[document.type] : BackpackIcon} />}
+      {!cramped && <IconSquare icon={document ? documentIcon(document.type) : BackpackIcon} />}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={cramped ? 3 : 1}>
           {name}
@@ -39,7 +41,11 @@ function Warning({ subject, today }: { subject: AlertSubject; today: string }) {
         {marks ? <Text variant="detail">{marks}</Text> : null}
         <Text variant="detail">{describeDue(type, daysBetween(today, dueOn))}</Text>
       </View>
-      <Pill label={ACTIONS[type]} tone={urgencyOf(type, dueOn, today).tone} />
+      {document && unsentRenewalOf(logbook, document) ? (
+        <Pill label="Renewal waits" />
+      ) : (
+        <Pill label={ACTIONS[type]} tone={urgencyOf(type, dueOn, today).tone} />
+      )}
     </Pressable>
   );
 }

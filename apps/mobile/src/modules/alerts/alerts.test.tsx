@@ -2,14 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { useAccount } from '@/data/account';
-import { useDocuments } from '@/modules/documents';
+import { useDocumentsToWarnOf } from '@/modules/documents';
 import { useInspectedEquipment } from '@/modules/equipment';
 import { useReviewReminder } from '@/modules/reviews';
 import { NotificationsBanner, useAlertSchedule } from '.';
 import { useNotificationPermission } from './permission';
 
 jest.mock('expo-notifications', () => jest.requireActual('../../testing/phone-notifications'));
-jest.mock('@/modules/documents', () => ({ useDocuments: jest.fn() }));
+jest.mock('@/modules/documents', () => ({ useDocumentsToWarnOf: jest.fn() }));
 jest.mock('@/modules/equipment', () => ({ useInspectedEquipment: jest.fn() }));
 jest.mock('@/modules/reviews', () => ({ useReviewReminder: jest.fn() }));
 
@@ -22,7 +22,7 @@ function Today() {
 }
 
 function have({ documents = [], equipment = [], reminder = null }) {
-  useDocuments.mockReturnValue({ data: documents });
+  useDocumentsToWarnOf.mockReturnValue(documents);
   useInspectedEquipment.mockReturnValue(equipment);
   useReviewReminder.mockReturnValue(reminder);
 }
@@ -70,7 +70,7 @@ test('what is scheduled stays while the documents are not known yet', async () =
   render(<Today />);
   await settle();
 
-  useDocuments.mockReturnValue({ data: undefined });
+  useDocumentsToWarnOf.mockReturnValue(undefined);
   screen.rerender(<Today />);
   await settle();
 

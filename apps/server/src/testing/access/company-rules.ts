@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountApi } from '@tandem/core/api/account';
 import { equipmentApi } from '@tandem/core/api/equipment';
 import { flightsApi } from '@tandem/core/api/flights';
 import { operatorsApi } from '@tandem/core/api/operators';
@@ -33,6 +34,7 @@ const operatorRules = [
   })),
   rule(operatorsApi.update, withPlan(admins), (scene) => ({ ...operator(scene), ...renamed })),
   rule(operatorsApi.close, admins, operator),
+  rule(accountApi.exportOperator, admins, operator),
   rule(operatorsApi.members, members, operator),
   rule(operatorsApi.invite, withPlan(admins), (scene) => ({
     ...operator(scene),
