@@ -1,3 +1,3 @@
-export { everyInvoice, exportInvoices } from './accounting/export';
+export { everyInvoice } from './accounting/export';
 export { eraseDraftsOf, eraseInvoicesOf } from './erasure';
 export { invoices } from './tables';

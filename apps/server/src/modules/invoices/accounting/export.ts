@@ -1,7 +1,6 @@
 import type { SQL } from 'drizzle-orm';
 import { invoice as invoiceReply, type Invoice } from '@tandem/core/api/invoices';
-import { invoiceFiles } from '@tandem/core/accounting';
-import type { Call, Transact } from '../../../call';
+import type { Transact } from '../../../call';
 import { asNamedIssuer, type IssuerCall } from '../issuers';
 import { issuedTo, pageOfInvoices } from '../queries';
 
@@ -35,13 +34,4 @@ export function everyInvoice(
     operatorId ?? undefined,
     received ? issuedTo : (call) => call.issuersOwn,
   );
-}
-
-export async function exportInvoices(call: Call) {
-  const invoices: Invoice[] = [];
-  for await (const page of everyInvoice((work) => work(call), { operatorId: null })) {
-    invoices.push(...page);
-  }
-  const files = invoices.flatMap(invoiceFiles);
-  return { invoices, pages: files.map(({ name, content }) => ({ fileName: name, html: content })) };
 }
