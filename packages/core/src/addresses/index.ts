@@ -1,10 +1,10 @@
-import de from 'i18n-iso-countries/langs/de.json';
-import en from 'i18n-iso-countries/langs/en.json';
-import es from 'i18n-iso-countries/langs/es.json';
-import fr from 'i18n-iso-countries/langs/fr.json';
-import hr from 'i18n-iso-countries/langs/hr.json';
-import it from 'i18n-iso-countries/langs/it.json';
-import sl from 'i18n-iso-countries/langs/sl.json';
+import de from 'i18n-iso-countries/langs/de.json' with { type: 'json' };
+import en from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
+import es from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
+import fr from 'i18n-iso-countries/langs/fr.json' with { type: 'json' };
+import hr from 'i18n-iso-countries/langs/hr.json' with { type: 'json' };
+import it from 'i18n-iso-countries/langs/it.json' with { type: 'json' };
+import sl from 'i18n-iso-countries/langs/sl.json' with { type: 'json' };
 import { foldForSearch, type Address } from '../fields';
 
 const keyOf = (name: string) => foldForSearch(name).replace(/[^a-z]/g, '');
