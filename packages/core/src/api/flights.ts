@@ -13,6 +13,9 @@ export const PASSENGER_SOURCES = ['walkIn', 'online', 'hotel', 'agency', 'other'
 export const WEATHER_FIELDS = ['windKmh', 'windDirDeg', 'tempC'] as const;
 export const MAX_BATCH_SIZE = 500;
 
+/** The unit that a pasted number of minutes may have. */
+export const MINUTES = /\s*min(ut[aes]*)?\.?$/i;
+
 export type FlightKind = (typeof FLIGHT_KINDS)[number];
 export type PassengerSource = (typeof PASSENGER_SOURCES)[number];
 export type WeatherField = (typeof WEATHER_FIELDS)[number];
@@ -47,9 +50,9 @@ export const hasRequiredFields = z.superRefine<Parameters<typeof missingFields>[
 );
 
 const weatherFields = z.object({
-  windKmh: clearable(typedNumber({ places: 1, max: 200 })),
-  windDirDeg: clearable(wholeNumber(0, 360)),
-  tempC: clearable(typedNumber({ places: 1, min: -60, max: 60 })),
+  windKmh: clearable(typedNumber({ places: 1, max: 200, unit: /\s*km\/?h$/i })),
+  windDirDeg: clearable(wholeNumber(0, 360, /\s*°$/)),
+  tempC: clearable(typedNumber({ places: 1, min: -60, max: 60, unit: /\s*(°\s*C?|C)$/i })),
 });
 
 /** A flight as it is entered. A new field goes here and into `flight`, the table and the form. */
@@ -61,7 +64,7 @@ export const flightFields = z.object({
   startAt: instant,
   /** The clocks that the start was read on. Left out, they are the site's. */
   timezone: timezone.optional(),
-  durationMin: clearable(wholeNumber(1, 1440)),
+  durationMin: clearable(wholeNumber(1, 1440, MINUTES)),
   passengerName: text(200).optional(),
   passengerPhone: clearable(phone),
   passengerSource: clearable(z.enum(PASSENGER_SOURCES, 'Choose where the passenger came from')),
@@ -135,7 +138,7 @@ export const flight = z.object({
 });
 export type Flight = z.output<typeof flight>;
 
-const flightFilter = z.object({
+export const flightFilter = z.object({
   from: isoDate.optional(),
   to: isoDate.optional(),
   siteId: id.optional(),
@@ -169,10 +172,18 @@ export const flightsApi = {
   exportCsv: endpoint({
     method: 'GET',
     path: '/flights/export.csv',
-    summary: 'The whole log as CSV, newest first',
+    summary: 'The log, or what a filter shows of it, as CSV, newest first',
     access: 'signedIn',
-    query: z.object({ dialect: z.enum(CSV_DIALECTS).default('comma') }),
+    query: flightFilter.extend({ dialect: z.enum(CSV_DIALECTS).default('comma') }),
     download: 'text/csv',
+  }),
+  statement: endpoint({
+    method: 'GET',
+    path: '/flights/statement.html',
+    summary: 'A statement of experience to print and sign, without passengers or money',
+    access: 'signedIn',
+    query: flightFilter.extend({ listFlights: z.stringbool().default(false) }),
+    download: 'text/html',
   }),
   get: endpoint({
     method: 'GET',

@@ -16,7 +16,13 @@ const MARKS = {
 };
 const BYTE_ORDER_MARK = '\ufeff';
 const CRLF = '\r\n';
-const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+// Text that already looks guarded is guarded again, so that it can be told apart when read back.
+const STARTS_A_FORMULA = /^'*[=+\-@\t\r]/;
+
+/** A cell's text without the apostrophe that keeps a spreadsheet from running it. */
+export function unguarded(cell: string): string {
+  return cell.startsWith("'") && STARTS_A_FORMULA.test(cell) ? cell.slice(1) : cell;
+}
 
 function lines(cells: (string | null)[][], dialect: CsvDialect): string {
   if (cells.length === 0) return '';

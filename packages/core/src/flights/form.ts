@@ -4,6 +4,8 @@ import {
   flightFields,
   hasRequiredFields,
   type Flight,
+  type FlightChanges,
+  WEATHER_FIELDS,
 } from '../api/flights';
 import { clockTime, instantAt, isoDate, wallClock, type Instant, type WallClock } from '../dates';
 import { id, requiredText } from '../fields';
@@ -77,4 +79,25 @@ export function enteredFlight(
   shownAt?: Instant,
 ) {
   return { ...fields, startAt: startOf({ date, time: time || MIDDAY }, timezone, shownAt) };
+}
+
+/** What an edit form sends. The parts of a start, and those of the weather, only mean something together. */
+export function enteredChanges(
+  flight: Flight,
+  { date, time, ...changes }: Partial<EnteredFlight>,
+  all: EnteredFlight,
+  timezone: string,
+): FlightChanges {
+  const { startAt } = enteredFlight(all, timezone, flight.startAt);
+  const isRetimed = startAt !== flight.startAt || time !== undefined;
+  const hasWeather = [...WEATHER_FIELDS, 'weatherEstimated', 'typedWeather'].some(
+    (name) => name in changes,
+  );
+  const { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather } = all;
+  return {
+    ...changes,
+    ...(isRetimed && { startAt }),
+    ...(isRetimed && all.time === '' && { timeKnown: false }),
+    ...(hasWeather && { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather }),
+  };
 }

@@ -1,4 +1,4 @@
-export * from './csv';
+export * from './change-form';
 export * from './day';
 export * from './form';
 export * from './labels';

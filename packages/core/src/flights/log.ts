@@ -1,4 +1,5 @@
 import type { Flight, FlightFilter, FlightTotals } from '../api/flights';
+import { addDays, addMonths, type DateRange, type IsoDate } from '../dates';
 import { foldForSearch } from '../fields';
 import { NO_MONEY, sumAmounts, type Amount } from '../money';
 
@@ -42,4 +43,9 @@ export function matchesFilter(flight: Flight, filter: FlightFilter): boolean {
 export function newestFirst(a: Flight, b: Flight): number {
   const position = (flight: Flight) => flight.localDate + flight.startAt + flight.id;
   return Number(position(a) < position(b)) - Number(position(a) > position(b));
+}
+
+/** The months that end today. */
+export function lastMonths(months: number, today: IsoDate): DateRange {
+  return { from: addDays(addMonths(today, -months), 1), to: today };
 }

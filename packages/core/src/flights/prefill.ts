@@ -45,6 +45,13 @@ function jobOfShift(known: Known, { siteId, operatorId }: HeldShift, last: Fligh
   return { siteId, operatorId, price: alike?.price };
 }
 
+/** A flight's wing and harness, unless they have been retired since. */
+export function gearOf({ equipment }: Known, flight: Flight | undefined) {
+  const inUse = (wanted: string | null | undefined) =>
+    equipment.find(({ id, retired }) => id === wanted && !retired)?.id ?? '';
+  return { wingId: inUse(flight?.wingId), harnessId: inUse(flight?.harnessId) };
+}
+
 /**
  * The next flight, guessed from the last: never its passenger, notes or weather, nor a site,
  * operator or gear that has been put away since. The first flight of a shift follows the shift.
@@ -62,8 +69,6 @@ export function prefilledFlight(
   const firstSite = sites.length === 1 ? sites[0] : undefined;
   const site = job ? sites.find(({ id }) => id === job.siteId) : firstSite;
   const operator = known.contacts.find(({ id, archived }) => id === job?.operatorId && !archived);
-  const gear = (wanted: string | null | undefined) =>
-    known.equipment.find(({ id, retired }) => id === wanted && !retired)?.id ?? '';
 
   return {
     ...BLANK_FLIGHT,
@@ -75,8 +80,7 @@ export function prefilledFlight(
     pilotFee: operator ? prefilledFee(known, operator.id) : '',
     paymentMethod: last?.paymentMethod ?? 'cash',
     conditions: last?.conditions ?? 'smooth',
-    wingId: gear(last?.wingId),
-    harnessId: gear(last?.harnessId),
+    ...gearOf(known, last),
   };
 }
 

@@ -20,6 +20,12 @@ export const SOLO_LACKS = {
 
 const ON_ANY_INVOICE = ['kind', 'price', 'localDate', 'operatorId'] as const;
 
+/** What each issued invoice shows of a flight. The operator's does not show the pilot's fee. */
+export const LOCKED_BY = {
+  invoiceLineId: [...ON_ANY_INVOICE, 'pilotFee'],
+  operatorInvoiceLineId: ON_ANY_INVOICE,
+} as const;
+
 export const TOO_FAR_AHEAD = 'That is in the future. Check the date';
 
 function given<Fields extends object>(fields: Fields): Fields {
@@ -67,6 +73,8 @@ export function changedFlight(
   return asItsKind({
     ...changed,
     ...weatherAfterEdit(flight, changed, changes),
+    // A passenger whose number was wrong has not been asked.
+    reviewAskedAt: changed.passengerPhone === flight.passengerPhone ? flight.reviewAskedAt : null,
     timezone,
     localDate: localDate(changed.startAt, timezone),
     updatedAt: at,
@@ -92,12 +100,11 @@ export function isBilled(flight: Flight): boolean {
   return flight.invoiceLineId !== null || flight.operatorInvoiceLineId !== null;
 }
 
-export type LockedField = (typeof ON_ANY_INVOICE)[number] | 'pilotFee';
+export type LockedField = (typeof LOCKED_BY.invoiceLineId)[number];
 
-/** What issued invoices show of a flight. The operator's does not show the pilot's fee. */
 export function lockedFields(flight: Flight): readonly LockedField[] {
-  if (flight.invoiceLineId) return [...ON_ANY_INVOICE, 'pilotFee'];
-  return flight.operatorInvoiceLineId ? ON_ANY_INVOICE : [];
+  if (flight.invoiceLineId) return LOCKED_BY.invoiceLineId;
+  return flight.operatorInvoiceLineId ? LOCKED_BY.operatorInvoiceLineId : [];
 }
 
 /** The fields that this edit changes although an issued invoice depends on them. */

@@ -60,21 +60,33 @@ export function withEstimatedWeather(flight: Flight, estimate: Partial<Weather>)
   return filled;
 }
 
+type PlaceAndTime = Pick<Flight, 'siteId' | 'startAt'>;
+
+/** An estimate is for one site and one hour. */
+export function needsOtherEstimate(before: PlaceAndTime, after: PlaceAndTime): boolean {
+  const shift = Math.abs(Date.parse(after.startAt) - Date.parse(before.startAt));
+  return after.siteId !== before.siteId || shift > HOUR_MS;
+}
+
 /** An edited value is the pilot's, and an estimate does not follow a flight that is moved. */
 export function weatherAfterEdit(before: Flight, after: Flight, changes: FlightChanges) {
-  const { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather } = after;
-  const weather = { windKmh, windDirDeg, tempC, weatherEstimated, typedWeather };
-  if (changes.typedWeather || changes.weatherEstimated) return weather;
+  const edited = changes.weatherEstimated
+    ? []
+    : WEATHER_FIELDS.filter((name) => after[name] !== before[name]);
+  const typedWeather =
+    changes.typedWeather ??
+    WEATHER_FIELDS.filter((name) => before.typedWeather.includes(name) || edited.includes(name));
+  const estimated = WEATHER_FIELDS.filter(
+    (name) => after.weatherEstimated && !typedWeather.includes(name),
+  );
 
-  const isTyped = (name: (typeof WEATHER_FIELDS)[number]) =>
-    typedWeather.includes(name) || after[name] !== before[name];
-  const shift = Math.abs(Date.parse(after.startAt) - Date.parse(before.startAt));
-  const moved = after.siteId !== before.siteId || shift > HOUR_MS;
-  const estimated = WEATHER_FIELDS.filter((name) => weatherEstimated && !isTyped(name));
-  if (moved) for (const name of estimated) weather[name] = null;
+  const weather = { windKmh: after.windKmh, windDirDeg: after.windDirDeg, tempC: after.tempC };
+  if (needsOtherEstimate(before, after)) {
+    for (const name of estimated) weather[name] = changes[name] ?? null;
+  }
   return {
     ...weather,
-    typedWeather: WEATHER_FIELDS.filter(isTyped),
+    typedWeather,
     weatherEstimated: estimated.some((name) => weather[name] !== null),
   };
 }

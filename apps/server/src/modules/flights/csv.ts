@@ -1,18 +1,18 @@
+import type { FlightFilter } from '@tandem/core/api/flights';
 import type { CsvDialect } from '@tandem/core/csv';
-import { logbookCsv, namesById } from '@tandem/core/flights';
-import type { Call, Transact } from '../../http/api';
-import { findContacts } from '../contacts';
-import { listEquipment } from '../equipment';
-import { listSites } from '../sites';
+import { logbookCsv } from '@tandem/core/flights-csv';
+import type { Transact } from '../../call';
 import { wholeLog } from './queries';
+import { findNames } from './references';
 
-async function findNames(call: Call) {
-  const named = [...(await listSites(call)), ...(await findContacts(call))];
-  return namesById(named, await listEquipment(call));
-}
-
-export async function* streamLogbookCsv(transact: Transact, dialect: CsvDialect) {
-  const csv = logbookCsv(await transact(findNames), dialect);
+export async function* streamLogbookCsv(
+  transact: Transact,
+  dialect: CsvDialect,
+  filter: FlightFilter = {},
+) {
+  const csv = await transact(async (call) =>
+    logbookCsv(await findNames(call), dialect, call.caller.profile.timezone),
+  );
   yield csv.header;
-  for await (const page of wholeLog(transact)) yield csv.records(page);
+  for await (const page of wholeLog(transact, filter)) yield csv.records(page);
 }

@@ -65,6 +65,33 @@ describe('logging', () => {
     expect(await logbook()).toHaveLength(7);
   });
 
+  test('a solo flight needs no price and keeps none, and needs one to become a tandem', async () => {
+    const { pilot, log, edit } = await pilotAtSite();
+    const solo = await log({ kind: 'solo', price: undefined, passengerName: 'Maja' });
+    expect(solo).toMatchObject({ passengerName: '', price: null, paymentMethod: null });
+    const totals = await pilot.call(flightsApi.totals, { query: { kind: 'solo' } });
+    expect(totals).toMatchObject({ flights: 1, minutes: 20, earnings: '0.00' });
+    await expect(edit(solo, { kind: 'tandem' })).rejects.toMatchObject({
+      fields: { price: 'Enter a number' },
+    });
+    await expect(log({ price: undefined, durationMin: 'x' })).rejects.toMatchObject({
+      fields: { price: 'Enter a number', durationMin: 'Enter a whole number' },
+    });
+  });
+
+  test('no flight is more than a day ahead, but one that was stored so stays editable', async () => {
+    server.clock.set('2027-07-14T04:00:00Z');
+    const { log, edit } = await pilotAtSite();
+    const flight = await log({ startAt: '2027-07-15T18:00:00Z' });
+    const refusal = { fields: { startAt: expect.stringMatching(/future/) } };
+    await expect(log({ startAt: '2072-07-15T10:00:00Z' })).rejects.toMatchObject(refusal);
+    await expect(edit(flight, { startAt: '2027-07-16T10:00:00Z' })).rejects.toMatchObject(refusal);
+
+    const misdated = { startAt: '2072-07-15T10:00:00Z', localDate: '2072-07-15' };
+    await server.seed((db) => db.update(flights).set(misdated).where(eq(flights.id, flight.id)));
+    expect((await edit(flight, { notes: 'When?' })).notes).toBe('When?');
+  });
+
   test('a batch holds at most 500 flights', async () => {
     const { pilot, site } = await pilotAtSite();
     const save = (length) =>
@@ -118,6 +145,33 @@ describe('editing', () => {
       windKmh: 0,
       weatherEstimated: true,
     });
+  });
+
+  test('emptied weather stays empty, and an estimate does not follow a flight that is moved', async () => {
+    const { pilot, log, edit } = await pilotAtSite();
+    const body = { windKmh: 14, windDirDeg: 225, tempC: 21 };
+    const none = { windKmh: null, windDirDeg: null, tempC: null };
+    const fill = (params) => pilot.call(flightsApi.fillWeather, { params, body });
+
+    const emptied = await edit(await fill(await log()), none);
+    expect(await fill(emptied)).toMatchObject({ ...none, weatherEstimated: false });
+
+    const flight = await fill(await log({ windKmh: 5 }));
+    expect(await edit(flight, { startAt: '2027-07-15T10:20:00Z' })).toMatchObject({ tempC: 21 });
+    const moved = await edit(flight, { startAt: '2027-07-01T10:00:00Z' });
+    expect(moved).toMatchObject({ ...none, windKmh: 5, weatherEstimated: false });
+    expect(await fill(moved)).toMatchObject({ ...body, windKmh: 5 });
+  });
+
+  test('a passenger whose number is corrected can be asked for a review again', async () => {
+    const { pilot, log, edit } = await pilotAtSite();
+    const params = await log({ passengerPhone: '041 123 456' });
+    await pilot.call(flightsApi.markReviewAsked, {
+      params,
+      body: { reviewAskedAt: params.startAt },
+    });
+    expect((await edit(params, { notes: 'Hi' })).reviewAskedAt).toBe(params.startAt);
+    expect((await edit(params, { passengerPhone: '041 123 457' })).reviewAskedAt).toBeNull();
   });
 
   test('a billed flight keeps its price, fee and day, and cannot be deleted', async () => {

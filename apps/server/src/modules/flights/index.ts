@@ -1,3 +1,4 @@
 export { streamLogbookCsv } from './csv';
-export { flightEarnings, logOrder, wholeLog } from './queries';
-export { flights } from './tables';
+export { flightEarnings, logOrder, logPages, wholeLog } from './queries';
+export { bulkChanges, flights } from './tables';
+export { insertFlights } from './writes';

@@ -1,4 +1,5 @@
-import { and, count, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, lte, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Flight, FlightFilter } from '@tandem/core/api/flights';
 import { instant, isoDate } from '@tandem/core/dates';
@@ -6,10 +7,10 @@ import { foldForSearch, id } from '@tandem/core/fields';
 import { addTotals } from '@tandem/core/flights';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call, Transact } from '../../http/api';
+import type { Call, Transact } from '../../call';
 import { flights } from './tables';
 
-const EXPORT_PAGE_SIZE = 1000;
+const STREAMED_PAGE_SIZE = 500;
 
 export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
   columns: [flights.localDate, flights.startAt, flights.id],
@@ -20,7 +21,9 @@ export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
 /** Core's `earningsOf`, for sums in the database: zero where it is unknown. */
 export const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price}, 0.00)`;
 
-function matching({ caller }: Call, filter: FlightFilter) {
+export const sumOfMinutes = () => sql`coalesce(sum(${flights.durationMin}), 0)`.mapWith(Number);
+
+export function matching({ caller }: Call, filter: FlightFilter) {
   const { from, to, siteId, operatorId, kind, passenger } = filter;
   return and(
     eq(flights.pilotId, caller.id),
@@ -35,28 +38,51 @@ function matching({ caller }: Call, filter: FlightFilter) {
   );
 }
 
-export async function listFlights(
-  call: Call,
-  query: FlightFilter & { limit: number; cursor?: string },
-) {
+type Columns = Record<string, PgColumn>;
+type LogQuery = FlightFilter & { limit: number; cursor?: string };
+type LogRow<Wanted> = Pick<
+  typeof flights.$inferSelect,
+  (keyof Wanted & keyof typeof flights.$inferSelect) | 'id' | 'localDate' | 'startAt'
+>;
+
+async function pageOfLog<Wanted extends Columns>(call: Call, query: LogQuery, columns: Wanted) {
   await readInIndexOrder(call.db);
-  const rows = await call.db
-    .select()
+  const selected: Columns = {
+    ...columns,
+    id: flights.id,
+    localDate: flights.localDate,
+    startAt: flights.startAt,
+  };
+  const rows: unknown[] = await call.db
+    .select(selected)
     .from(flights)
     .where(and(matching(call, query), logOrder.after(query.cursor)))
     .orderBy(...logOrder.order)
     .limit(query.limit + 1);
-  return logOrder.page(rows, query.limit);
+  return logOrder.page(rows as LogRow<Wanted>[], query.limit);
 }
 
-/** Each page has its own transaction, so a slow download holds neither memory nor a connection. */
-export async function* wholeLog(transact: Transact): AsyncGenerator<Flight[]> {
+export function listFlights(call: Call, query: LogQuery) {
+  return pageOfLog(call, query, getTableColumns(flights));
+}
+
+/** Each page has its own transaction, so a slow reader holds neither memory nor a connection. */
+export async function* logPages<Wanted extends Columns>(
+  transact: Transact,
+  filter: FlightFilter,
+  columns: Wanted,
+) {
   let cursor: string | undefined;
   do {
-    const page = await transact((call) => listFlights(call, { limit: EXPORT_PAGE_SIZE, cursor }));
+    const query = { ...filter, limit: STREAMED_PAGE_SIZE, cursor };
+    const page = await transact((call) => pageOfLog(call, query, columns));
     yield page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
+}
+
+export function wholeLog(transact: Transact, filter: FlightFilter = {}): AsyncGenerator<Flight[]> {
+  return logPages(transact, filter, getTableColumns(flights));
 }
 
 export async function findFlight(call: Call, flightId: string): Promise<Flight> {
@@ -73,7 +99,7 @@ export async function flightTotals(call: Call, filter: FlightFilter) {
     .select({
       wingId: flights.wingId,
       flights: count(),
-      minutes: sql`coalesce(sum(${flights.durationMin}), 0)`.mapWith(Number),
+      minutes: sumOfMinutes(),
       earnings: sql<string>`sum(${flightEarnings})`,
     })
     .from(flights)

@@ -1,10 +1,11 @@
 import { ApiError } from '@tandem/core/api/errors';
 import type { Flight, FlightChanges } from '@tandem/core/api/flights';
+import { namesById } from '@tandem/core/flights';
 import { inIds, statement } from '../../adapters/database/prepared';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { findContacts } from '../contacts';
-import { equipment } from '../equipment';
-import { sites } from '../sites';
+import { equipment, listEquipment } from '../equipment';
+import { listSites, sites } from '../sites';
 
 const NOUNS = { siteId: 'site', operatorId: 'operator', wingId: 'wing', harnessId: 'harness' };
 type Reference = keyof typeof NOUNS;
@@ -63,6 +64,8 @@ export async function findReferences(call: Call, entries: Pick<FlightChanges, Re
 
     timezoneOf: (id: string | undefined) => siteId.get(id ?? '')?.timezone,
 
+    leftAtOf: (id: string | null | undefined) => operatorId.get(id ?? '')?.leftAt,
+
     /** A flight flown after leaving an operator is kept, as the pilot's alone. */
     withoutLeftOperator(flight: Flight): Flight {
       const leftAt = operatorId.get(flight.operatorId ?? '')?.leftAt;
@@ -80,4 +83,9 @@ export function changedReferences(flight: Flight, changes: FlightChanges) {
     FlightChanges,
     Reference
   >;
+}
+
+export async function findNames(call: Call) {
+  const named = [...(await listSites(call)), ...(await findContacts(call))];
+  return namesById(named, await listEquipment(call));
 }

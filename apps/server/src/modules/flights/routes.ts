@@ -1,12 +1,14 @@
-import { Readable } from 'node:stream';
 import { ApiError } from '@tandem/core/api/errors';
 import { flightsApi } from '@tandem/core/api/flights';
+import { bulkApi } from '@tandem/core/api/flights-bulk';
 import { localDate } from '@tandem/core/dates';
 import { withEstimatedWeather } from '@tandem/core/flights';
 import { wholeList } from '../../adapters/database/rows';
 import type { Api } from '../../http/api';
+import { changeMany, previewChange, undoChange } from './bulk';
 import { streamLogbookCsv } from './csv';
 import { findFlight, flightTotals, listFlights } from './queries';
+import { streamStatement } from './statement';
 import { deleteFlight, editFlight, logFlights, reviseFlight } from './writes';
 
 export function flightRoutes(api: Api): void {
@@ -34,8 +36,17 @@ export function flightRoutes(api: Api): void {
     reviseFlight(call, call.params.id, (flight) => ({ ...flight, ...call.body })),
   );
 
-  api.serveSlow(flightsApi.exportCsv, async ({ transact, caller, query, now }) => ({
+  api.serve(bulkApi.preview, (call) => previewChange(call, call.body));
+  api.serve(bulkApi.change, (call) => changeMany(call, call.body));
+  api.serve(bulkApi.undo, (call) => undoChange(call, call.params.id));
+
+  api.serveHeavy(flightsApi.exportCsv, async ({ transact, caller, query, now }) => ({
     fileName: `logbook-${localDate(now, caller.profile.timezone)}.csv`,
-    body: Readable.from(streamLogbookCsv(transact, query.dialect), { objectMode: false }),
+    body: streamLogbookCsv(transact, query.dialect, query),
+  }));
+
+  api.serveHeavy(flightsApi.statement, async ({ transact, caller, query, now }) => ({
+    fileName: `experience-${localDate(now, caller.profile.timezone)}.html`,
+    body: streamStatement(transact, query, query.listFlights),
   }));
 }

@@ -17,8 +17,8 @@ import {
   PASSENGER_SOURCES,
   PAYMENT_METHODS,
   WEATHER_FIELDS,
-  type Flight,
 } from '@tandem/core/api/flights';
+import type { BulkChanges } from '@tandem/core/api/flights-bulk';
 import { instant, money } from '../../adapters/database/columns';
 import { callerId, callerIsAdminOf, rowRights } from '../../adapters/database/rights';
 import { equipment } from '../equipment';
@@ -70,18 +70,7 @@ export const flights = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    // The columns after the log's order let statistics read the index alone.
-    index('flights_of_pilot').on(
-      table.pilotId,
-      table.localDate,
-      table.startAt,
-      table.id,
-      table.operatorId,
-      table.passengerSource,
-      table.price,
-      table.pilotFee,
-      table.kind,
-    ),
+    index('flights_of_pilot').on(table.pilotId, table.localDate, table.startAt, table.id),
     index().on(table.siteId, table.localDate, table.startAt, table.id),
     index().on(table.operatorId, table.localDate, table.startAt, table.id),
     // A flight leaves it once billed, so finding what an operator has yet to bill reads no other.
@@ -128,7 +117,7 @@ export const bulkChanges = pgTable(
       .primaryKey()
       .references(() => profiles.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
-    changes: jsonb().$type<Partial<Flight>>().notNull(),
+    changes: jsonb().$type<BulkChanges>().notNull(),
     before: jsonb().notNull(),
   },
   (table) => rowRights({ owner: sql`${table.pilotId} = ${callerId}` }),

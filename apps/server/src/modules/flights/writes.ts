@@ -1,5 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { ApiError } from '@tandem/core/api/errors';
+import { ApiError, invalidField } from '@tandem/core/api/errors';
 import {
   missingFields,
   type Flight,
@@ -7,10 +7,17 @@ import {
   type NewFlight,
 } from '@tandem/core/api/flights';
 import { foldForSearch } from '@tandem/core/fields';
-import { changedFlight, isBilled, lockedChanges, loggedFlight } from '@tandem/core/flights';
+import {
+  changedFlight,
+  isBilled,
+  isTooFarAhead,
+  lockedChanges,
+  loggedFlight,
+  TOO_FAR_AHEAD,
+} from '@tandem/core/flights';
 import { inIds, rowsFromJson, statement } from '../../adapters/database/prepared';
 import { updateById } from '../../adapters/database/rows';
-import type { Call } from '../../http/api';
+import type { Call } from '../../call';
 import { changedReferences, findReferences } from './references';
 import { deletedFlights, flights } from './tables';
 
@@ -22,7 +29,8 @@ const stored = (flight: Flight) => ({
 const own = ({ caller }: Call, ids: string[]) =>
   and(eq(flights.pilotId, caller.id), inArray(flights.id, ids));
 
-const insertFlights = statement((db) =>
+/** Takes `rows`, whole rows of the table as JSON. */
+export const insertFlights = statement((db) =>
   db
     .insert(flights)
     .select(rowsFromJson(flights))
@@ -59,6 +67,7 @@ export async function logFlights(
     references.assertVisible(entry, pathOf(index));
     const siteTimezone = references.timezoneOf(entry.siteId) ?? caller.profile.timezone;
     const flight = loggedFlight(entry, { pilotId: caller.id, siteTimezone, at: now.toISOString() });
+    if (isTooFarAhead(flight, now)) throw invalidField(`${pathOf(index)}startAt`, TOO_FAR_AHEAD);
     return references.withoutLeftOperator(flight);
   });
   const ids = logged.map(({ id }) => id);
@@ -111,6 +120,10 @@ export async function reviseFlight(
   }
   const missing = after.importId ? {} : missingFields(after);
   if (Object.keys(missing).length > 0) throw new ApiError('invalidInput', { fields: missing });
+  // One that was stored with such a date must stay editable.
+  if (after.localDate !== before.localDate && isTooFarAhead(after, call.now)) {
+    throw invalidField('startAt', TOO_FAR_AHEAD);
+  }
   return updateById(call.db, flights, id, stored({ ...after, updatedAt: call.now.toISOString() }));
 }
 

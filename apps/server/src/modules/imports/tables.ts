@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { IMPORT_STATES } from '@tandem/core/api/imports';
 import { instant } from '../../adapters/database/columns';
 import { callerId, rowRights } from '../../adapters/database/rights';
 import { profiles } from '../profile';
@@ -13,6 +14,8 @@ export const flightImports = pgTable(
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
     fileName: text().notNull(),
+    state: text({ enum: IMPORT_STATES }).notNull().default('done'),
+    total: integer().notNull().default(0),
     added: integer().notNull(),
     minutes: integer().notNull(),
     /** The sites, gear and operators that it made. */
@@ -24,6 +27,9 @@ export const flightImports = pgTable(
   },
   (table) => [
     index().on(table.pilotId),
+    uniqueIndex('one_import_at_a_time')
+      .on(table.pilotId)
+      .where(sql`state = 'adding'`),
     ...rowRights({ owner: sql`${table.pilotId} = ${callerId}` }),
   ],
 );

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { accountApi } from '@tandem/core/api/account';
 import { contactsApi } from '@tandem/core/api/contacts';
 import { equipmentApi } from '@tandem/core/api/equipment';
-import { flightsApi } from '@tandem/core/api/flights';
 import { healthApi } from '@tandem/core/api/health';
 import { planApi } from '@tandem/core/api/plan';
 import { profileApi } from '@tandem/core/api/profile';
@@ -11,14 +10,12 @@ import { sitesApi } from '@tandem/core/api/sites';
 import { statisticsApi } from '@tandem/core/api/statistics';
 import { weatherApi } from '@tandem/core/api/weather';
 import { testReceipt } from '@tandem/core/plan';
-import { flightEntry } from '../samples';
 import { documentRules } from './document-rules';
+import { flightRules } from './flight-rules';
 import { anyAccount, anyone, owner, rule, withPlan } from './rights';
-import type { Scene } from './scene';
 
 const noFilter = () => ({ query: {} });
 const named = () => ({ body: { id: randomUUID(), name: 'New' } });
-const flight = ({ own }: Scene) => ({ params: own.flight });
 
 const accountRules = [
   rule(healthApi.check, anyone),
@@ -47,22 +44,6 @@ const logbookRules = [
   rule(contactsApi.update, withPlan(owner), ({ own }) => ({ params: own.contact, ...named() })),
   rule(contactsApi.remove, owner, ({ own }) => ({ params: own.contact })),
 
-  rule(flightsApi.list, anyAccount, noFilter),
-  rule(flightsApi.totals, anyAccount, noFilter),
-  rule(flightsApi.exportCsv, anyAccount, noFilter),
-  rule(flightsApi.get, owner, flight),
-  rule(flightsApi.create, withPlan(owner), ({ own }) => ({ body: flightEntry(own.site.id) })),
-  rule(flightsApi.createBatch, withPlan(owner), ({ own }) => ({
-    body: { flights: [flightEntry(own.site.id)] },
-  })),
-  rule(flightsApi.update, withPlan(owner), (scene) => ({ ...flight(scene), body: { price: '1' } })),
-  rule(flightsApi.fillWeather, owner, (scene) => ({ ...flight(scene), body: { tempC: 20 } })),
-  rule(flightsApi.markReviewAsked, owner, (scene) => ({
-    ...flight(scene),
-    body: { reviewAskedAt: scene.own.flight.startAt },
-  })),
-  rule(flightsApi.remove, owner, flight),
-
   rule(weatherApi.estimate, anyAccount, () => ({
     body: { lat: 46.18, lon: 13.78, time: new Date().toISOString() },
   })),
@@ -79,4 +60,4 @@ const logbookRules = [
   rule(equipmentApi.retire, owner, ({ own }) => ({ params: own.wing })),
 ];
 
-export const PERSONAL_RULES = [...accountRules, ...logbookRules, ...documentRules];
+export const PERSONAL_RULES = [...accountRules, ...logbookRules, ...flightRules, ...documentRules];

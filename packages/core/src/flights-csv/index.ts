@@ -1,9 +1,15 @@
 import type { Flight } from '../api/flights';
 import { csvWriter, type CsvColumn, type CsvDialect } from '../csv';
-import { CONDITION_LABELS, KIND_LABELS, PAYMENT_LABELS, SOURCE_LABELS } from './labels';
-import { earningsOf } from './log';
-import type { Names } from './names';
-import { startTimeOf } from './rules';
+import {
+  CONDITION_LABELS,
+  earningsOf,
+  KIND_LABELS,
+  PAYMENT_LABELS,
+  SOURCE_LABELS,
+  startTimeOf,
+  type Names,
+} from '../flights';
+import { internationalPhone } from '../phones';
 
 type Column = CsvColumn<Flight>;
 
@@ -14,7 +20,8 @@ const number = (title: string, value: Column['value']): Column => ({
   value,
 });
 
-export function logbookCsv(names: Names, dialect: CsvDialect) {
+/** Phones are in international form, since a spreadsheet drops a leading zero. */
+export function logbookCsv(names: Names, dialect: CsvDialect, homeTimezone: string) {
   const nameOf = (id: string | null) => id && names.get(id);
   return csvWriter(
     [
@@ -24,7 +31,10 @@ export function logbookCsv(names: Names, dialect: CsvDialect) {
       text('Operator', (flight) => nameOf(flight.operatorId)),
       number('Minutes', (flight) => flight.durationMin),
       text('Passenger', (flight) => flight.passengerName),
-      text('Phone', (flight) => flight.passengerPhone),
+      text(
+        'Phone',
+        ({ passengerPhone: phone }) => phone && internationalPhone(phone, homeTimezone),
+      ),
       text('Source', ({ passengerSource }) => passengerSource && SOURCE_LABELS[passengerSource]),
       number('Price (EUR)', (flight) => flight.price),
       number('Pilot fee (EUR)', (flight) => flight.pilotFee),

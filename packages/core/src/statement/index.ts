@@ -1,0 +1,1 @@
+export { statementPage, type Experience, type ListedFlight } from './page';
