@@ -1,1 +1,1 @@
-export { LogDayScreen as default } from '@/modules/flights/LogDayScreen';
+export { LogDayScreen as default } from '@/modules/flights/day/LogDayScreen';

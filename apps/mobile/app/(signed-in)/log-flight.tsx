@@ -1,1 +1,1 @@
-export { LogFlightScreen as default } from '@/modules/flights/LogFlightScreen';
+export { LogFlightScreen as default } from '@/modules/flights/form/LogFlightScreen';

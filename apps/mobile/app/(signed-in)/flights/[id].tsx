@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditFlightScreen } from '@/modules/flights/EditFlightScreen';
+import { EditFlightScreen } from '@/modules/flights/form/EditFlightScreen';
 
 export default function FlightRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

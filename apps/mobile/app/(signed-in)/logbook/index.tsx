@@ -1,1 +1,1 @@
-export { LogbookScreen as default } from '@/modules/flights/LogbookScreen';
+export { LogbookScreen as default } from '@/modules/flights/logbook/LogbookScreen';
