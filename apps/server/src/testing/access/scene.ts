@@ -13,6 +13,7 @@ import { addDraft, addInvoice, freeLine, VAT_PAYER } from '../invoices';
 import { claim, daysAhead, memberParams, removeMember, seedCompany } from '../operators';
 import { addFlight, addSite } from '../samples';
 import type { Pilot, StandIn } from '../stand-in';
+import { seedUndoable } from './flight-scene';
 
 export type Scene = Awaited<ReturnType<typeof seedScene>>;
 type Company = Awaited<ReturnType<typeof seedCompany>>;
@@ -51,6 +52,7 @@ async function seedOwnThings(server: StandIn, pilot: Pilot, company: Company, im
     wing: await addEquipment(pilot, { serial: mark }),
     flight: await addFlight(pilot, company.site.id, { operatorId: company.id, notes: mark }),
     invoices: await seedInvoices(server, pilot, mark),
+    ...(await seedUndoable(pilot, mark)),
   };
 }
 
