@@ -1,13 +1,28 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
+import type * as Dialogs from './plugins/with-dialog-colours';
+import type * as Notifications from './plugins/with-local-notifications-only';
 import type * as Tokens from './src/theme/look/tokens';
 
 // Expo compiles this file alone, not what it imports.
-const { skins }: typeof Tokens = requireTypeScript(
-  './src/theme/look/tokens.ts',
-  require.resolve('./package.json'),
+const load = (file: string) => requireTypeScript(file, require.resolve('./package.json'));
+const { skins }: typeof Tokens = load('./src/theme/look/tokens.ts');
+const { withDialogColours }: typeof Dialogs = load('./plugins/with-dialog-colours.ts');
+const { withLocalNotificationsOnly }: typeof Notifications = load(
+  './plugins/with-local-notifications-only.ts',
 );
+
+/** What the server keeps for an account, in Apple's words. */
+const COLLECTED = [
+  'Name',
+  'EmailAddress',
+  'PhysicalAddress',
+  'PhoneNumber',
+  'OtherFinancialInfo',
+  'Health',
+  'PhotosorVideos',
+  'OtherUserContent',
+];
 
 const identifier = process.env.APP_ID ?? 'app.tandemlogbook';
 const androidMapKey = process.env.ANDROID_MAP_KEY;
@@ -21,11 +36,22 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: skins.light.page,
+  primaryColor: skins.light.accent,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: identifier,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSCameraUsageDescription: cameraPermission },
+    // CocoaPods adds the libraries' reasons for the system APIs that they use.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED.map((kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: identifier,
@@ -50,6 +76,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sharing',
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: skins.light.accent }],
@@ -82,11 +110,7 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SERVER_URL, hasAndroidMapKey: Boolean(androidMapKey) },
 };
 
-/** expo-notifications always asks for remote push, which a free Apple account cannot sign. */
-const withLocalNotificationsOnly: ConfigPlugin = (expo) =>
-  withEntitlementsPlist(expo, (project) => {
-    delete project.modResults['aps-environment'];
-    return project;
-  });
-
-export default withLocalNotificationsOnly(config);
+export default withDialogColours(withLocalNotificationsOnly(config), {
+  light: skins.light['accent-text'],
+  dark: skins.dark['accent-text'],
+});

@@ -39,12 +39,13 @@ function Watched({ children }) {
 /** Ends the app as the system would: no timer fires, and no reply arrives. What it stored stays. */
 export async function closeApp() {
   dropConnections();
+  system.endingApp = true;
   await cleanupAsync();
   await pass(0);
   dropConnections();
   forgetAppState();
   jest.clearAllTimers();
-  Object.assign(system, { dialog: null, picker: null });
+  Object.assign(system, { dialog: null, picker: null, endingApp: false });
   running = undefined;
 }
 

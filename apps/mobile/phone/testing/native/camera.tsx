@@ -32,8 +32,9 @@ const photoOutput = {
 };
 
 function Camera(props) {
-  const { isActive, torchMode, device, onPreviewStarted, onPreviewStopped } = props;
+  const { isActive, zoom, torchMode, device, onPreviewStarted, onPreviewStopped } = props;
   if (torchMode === 'on' && !device.hasTorch) throw new Error('This camera has no torch');
+  if (zoom > device.maxZoom) throw new Error('The zoom is out of range');
   useEffect(() => {
     if (isActive === camera.running) return;
     camera.running = isActive;

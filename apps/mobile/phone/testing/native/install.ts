@@ -9,6 +9,7 @@ import { visionCamera } from './camera';
 import { ExpoAsset, ExpoDocumentPicker, ExpoPrint, ExpoSharing, FileSystem } from './files';
 import { ExpoNetwork, Networking } from './network';
 import { notificationModules } from './notifications';
+import { Pdf } from './pdf-viewer';
 import { ExpoImageManipulator, ExponentImagePicker } from './photos';
 import { ExpoSecureStore, RNCAsyncStorage } from './storage';
 import { AppState, showDialog, systemExpoModules, systemTurboModules } from './system';
@@ -55,7 +56,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 }));
 jest.doMock('react-native-vision-camera', () => visionCamera);
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
-jest.mock('react-native-pdf', () => 'Pdf');
+jest.doMock('react-native-pdf', () => Pdf);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

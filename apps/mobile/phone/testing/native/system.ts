@@ -13,6 +13,7 @@ export const system = phoneState(() => ({
   picker: null,
   /** Android's Back found nothing to close, and left the app. */
   leftApp: false,
+  endingApp: false,
 }));
 
 const stateListeners = new Set();

@@ -12,6 +12,9 @@ import { useInForeground } from '../system/foreground';
 /** The list of cameras is empty at first, also on a phone that has some. */
 const SEARCH_MS = 2000;
 
+/** Unzoomed, a card fills the frame at 9 cm, nearer than many lenses focus. This makes it 18. */
+const ZOOM = 2;
+
 export function CameraView({ ref, active, torch, onStatus }: CameraProps) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice('back');
@@ -55,6 +58,8 @@ export function CameraView({ ref, active, torch, onStatus }: CameraProps) {
       isActive={active && inForeground}
       // A phone held flat over a page cannot tell which way is up.
       orientationSource="interface"
+      // Android refuses both until the preview runs.
+      zoom={preview === 'ready' ? Math.min(ZOOM, device.maxZoom) : undefined}
       torchMode={hasTorch && preview === 'ready' ? torchMode : undefined}
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       onPreviewStarted={() => setPreview('ready')}
