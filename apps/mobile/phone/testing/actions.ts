@@ -1,9 +1,19 @@
-import { fireEvent, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { inspectScreen } from './checks/screen';
 import { system } from './native/system';
-import { control, eventually, field, front, hostsOf, matches, shownLines } from './reading';
-import { settle, tick } from './time';
+import {
+  control,
+  controls,
+  textOf,
+  eventually,
+  field,
+  front,
+  hostsOf,
+  matches,
+  shownLines,
+} from './reading';
+import { pass, settle, tick } from './time';
 
 const android = Platform.OS === 'android';
 
@@ -100,4 +110,22 @@ export async function pullToRefresh() {
   const scrolls = hostsOf('RCTScrollView', front()).filter((one) => shownLines(one).length > 0);
   scrolls.findLast(({ props }) => props.refreshControl).props.refreshControl.props.onRefresh();
   await settle();
+}
+
+/** Puts a finger on every control and slides it off. Gives the names of those that did not react. */
+export async function pressEveryControl() {
+  const all = controls().filter(({ props }) => !props.accessibilityState?.disabled);
+  const looks = () => all.map(({ props }) => JSON.stringify([props.style, props.transform]));
+  const event = { persist() {}, currentTarget: { measure() {} }, nativeEvent: {} };
+  const send = (name) => act(async () => all.forEach(({ props }) => props[name]?.(event)));
+
+  const resting = looks();
+  await send('onResponderGrant');
+  inspectScreen();
+  const pressed = looks();
+  await send('onResponderTerminate');
+  await pass(200);
+  return all
+    .filter((_, index) => pressed[index] === resting[index])
+    .map((one) => one.props.accessibilityLabel ?? textOf(one));
 }

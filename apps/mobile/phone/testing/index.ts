@@ -12,6 +12,7 @@ import { outside } from './outside';
 
 export * from './actions';
 export * from './app';
+export { scanCode } from './codes';
 export { fromServer, server, weather } from './outside';
 export * from './reading';
 export { pass, setClock, settle } from './time';
