@@ -3,7 +3,6 @@ import { shiftsApi } from '@tandem/core/api/shifts';
 import { DAY_MS } from '@tandem/core/dates';
 import {
   choose,
-  controls,
   currentPath,
   fill,
   fromServer,
@@ -103,7 +102,12 @@ test('acceptance checks 1 and 7: a new pilot scans a medical into the calendar, 
   await tap(/Kobala/);
   await tap('Use 1 flight');
   await tap('Add details');
-  await fillAll({ 'Street and number': 'Trg 1', Postcode: '5220', 'Town or city': 'Tolmin' });
+  await fillAll({
+    'Street and number': 'Trg 1',
+    Postcode: '5220',
+    'Town or city': 'Tolmin',
+    'Tax number': '50223054',
+  });
   await tap('Save details');
   await tap('Review');
   await tap('Issue invoice');
@@ -196,7 +200,7 @@ test('acceptance check 8: of two pilots who claim one place, the slower sees who
   await claim(pilots[1], shift);
   arrive();
   await see(/^Shift just filled/, 'Full', /Bor Leban/);
-  expect(controls(/^Claim/)).toEqual([]);
+  expect(shownLines()).not.toContainEqual(expect.stringMatching(/^Claim/));
 });
 
 test('acceptance check 9: the 19:00 reminder stands until all three passengers are asked', async () => {

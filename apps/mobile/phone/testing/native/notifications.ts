@@ -60,7 +60,7 @@ export const notificationModules = {
     setNotificationChannelAsync: async (id) => void notifications.channels.push(id),
   },
   ExpoNotificationsEmitter: Object.assign(emitter, {
-    removeListeners() {},
+    __expo_module_name__: 'ExpoNotificationsEmitter',
     getLastNotificationResponse: () => notifications.lastTap,
     clearLastNotificationResponse: () => void (notifications.lastTap = null),
   }),
