@@ -101,8 +101,9 @@ test('a save waits out a database that is down, and then outlives a lost signal 
   server.faults.clear();
   server.faults.failNext(documentsApi.list, 'captivePortal', 50);
   await pass(60_000);
-  expect(await saved()).toHaveLength(1);
   await goOffline();
+  server.faults.clear();
+  expect(await saved()).toHaveLength(1);
   await openApp('/documents');
 
   await see('31 Jan 2028 · in calendar');

@@ -12,4 +12,3 @@ const ICONS: Partial<Record<DocumentType, Glyph>> = {
 };
 
 export const documentIcon = (type: DocumentType) => ICONS[type] ?? FileTextIcon;
-export const DOCUMENT_ICONS = { ...ICONS, other: FileTextIcon } as Record<DocumentType, Glyph>;

@@ -1,4 +1,4 @@
 export { useDraftCount } from './drafts/store';
-export { DOCUMENT_ICONS, documentIcon } from './icons';
+export { documentIcon } from './icons';
 export { useDocumentUpkeep } from './upkeep';
-export { unsentRenewalOf, useDocuments, useDocumentsToWarnOf } from './use-documents';
+export { unsentRenewalOf, useDocumentsToWarnOf } from './use-documents';

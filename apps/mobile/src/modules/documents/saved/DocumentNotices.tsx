@@ -41,11 +41,15 @@ async function askAndDiscard({ id }: PilotDocument, isNew: boolean) {
 export function UnsentNotice({ document }: Props) {
   const unsent = useLogbook().unsent.get(document.id);
   const isHeldUp = useSyncState(({ failure }) => failure !== null);
+  // The server may have a new document whose reply was lost, and Discard must still delete it.
+  const isNew = useSyncState(({ writes }) =>
+    writes.some((write) => write.kind === 'addDocument' && write.subjectId === document.id),
+  );
   const refusal = unsent?.refused?.refusal;
   if (!unsent || !(refusal || isHeldUp)) return null;
   const discard = {
-    label: unsent.isNew ? 'Discard' : 'Discard changes',
-    onPress: () => askAndDiscard(document, unsent.isNew),
+    label: isNew ? 'Discard' : 'Discard changes',
+    onPress: () => askAndDiscard(document, isNew),
   };
   if (!refusal) {
     const message = 'It is safe on this device, and is saved as soon as the server can be reached.';
