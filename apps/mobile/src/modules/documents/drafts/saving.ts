@@ -61,8 +61,8 @@ async function queueNew(draft: Draft, fields: DocumentFields) {
   );
 }
 
-/** A draft outlives its document's first save only if the app stopped halfway. */
-const isHalfSaved = ({ id, isEdit }: Draft) =>
+/** The app may have stopped halfway through a save, or another browser tab may have made it. */
+const isAlreadySaved = ({ id, isEdit }: Draft) =>
   !isEdit && currentLogbook().documents.some((document) => document.id === id);
 
 /** Hands a draft to the outbox. An edit sends only `changes`. */
@@ -72,13 +72,8 @@ export async function saveDraft(
   changes: Partial<DocumentFields>,
 ) {
   if (draft.isEdit) await queueChanges(draft, changes);
-  else if (isHalfSaved(draft)) await queueChanges(draft, all);
+  else if (isAlreadySaved(draft)) await queueChanges(draft, all);
   else await queueNew(draft, all);
-  await dropDraft(draft.id);
-}
-
-export async function discardDraft(draft: Draft) {
-  if (isHalfSaved(draft)) await queueWrite({ kind: 'deleteDocument', subjectId: draft.id });
   await dropDraft(draft.id);
 }
 

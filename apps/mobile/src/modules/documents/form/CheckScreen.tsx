@@ -9,7 +9,7 @@ import { goBack } from '@/theme/layout/navigation';
 import { Screen } from '@/theme/layout/Screen';
 import { useRoom } from '@/theme/layout/use-room';
 import { type Draft, hasWork, newScanOf } from '../drafts/draft';
-import { discardDraft } from '../drafts/saving';
+import { dropDraft } from '../drafts/store';
 import { photographSide } from '../navigation';
 import { DraftSides } from './DraftSides';
 import { ExpiryField, READ_PILL } from './ExpiryField';
@@ -28,7 +28,7 @@ async function askAndDiscard(draft: Draft) {
     destructive: true,
   });
   if (!agreed) return;
-  await discardDraft(draft);
+  await dropDraft(draft.id);
   goBack('/documents');
 }
 

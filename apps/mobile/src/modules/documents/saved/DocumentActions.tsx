@@ -1,6 +1,4 @@
 import type { PilotDocument } from '@tandem/core/api/documents';
-import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
-import { useState } from 'react';
 import { Button } from '@/theme/controls/Button';
 import { CalendarButton } from '../calendar/CalendarButton';
 import { entryOf, useCalendarRecord } from '../calendar/record';
@@ -13,10 +11,7 @@ interface Props {
 
 export function DocumentActions({ document, daysLeft }: Props) {
   const inCalendar = entryOf(useCalendarRecord(), document.seriesId) !== undefined;
-  // Once there, the button keeps its place, or Renew would widen under a second tap.
-  const [wasOffered, setWasOffered] = useState(false);
-  if (!inCalendar && !wasOffered) setWasOffered(true);
-  const offersCalendar = wasOffered && daysLeft !== null && daysLeft >= 0;
+  const offersCalendar = !inCalendar && daysLeft !== null && daysLeft >= 0;
 
   return (
     <>
@@ -25,17 +20,7 @@ export function DocumentActions({ document, daysLeft }: Props) {
         label="Renew"
         onPress={() => renewDocument(document)}
       />
-      {offersCalendar && (
-        <CalendarButton
-          documents={[document]}
-          label="Add to calendar"
-          {...(inCalendar && {
-            label: 'Added to calendar',
-            icon: CalendarCheckIcon,
-            disabled: true,
-          })}
-        />
-      )}
+      {offersCalendar && <CalendarButton label="Add to calendar" documents={[document]} />}
     </>
   );
 }
