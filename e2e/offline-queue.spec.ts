@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import { sites } from '../apps/server/src/modules/sites';
 import { addSite } from '../apps/server/src/testing/samples';
 import { expectAccessible } from './testing/access';
+import { seedDocument } from './testing/documents';
 import { expect, test } from './testing/fixtures';
 import {
   badges,
@@ -95,9 +96,12 @@ test('offline, across a restart: a new site, a flight, an edit, and a deleted fl
   await button(page, 'Logbook').click();
   await expect(flightCards(page)).toHaveText([/Stol · Kept.*€95\.00Pending/]);
   await snap(page, 'logbook-offline');
+  await button(page, /^3 changes waiting/).click();
+  await expectAccessible(page);
+  await snap(page, 'waiting');
 
   await regainSignal(page);
-  await expect(screenOf(page).getByText(/to send$/)).toHaveCount(0);
+  await expect(screenOf(page).getByText('Nothing is waiting')).toBeVisible();
   expect(await flightsOnServer(pilot)).toMatchObject([{ passengerName: 'Kept', price: '95.00' }]);
   expect((await pilot.call(sitesApi.list)).items).toMatchObject([{ name: 'Stol' }]);
 });
@@ -129,14 +133,14 @@ test('of seven flights the second is refused: six sync, and it can be mended', a
   );
   await snap(page, 'today-refused');
   await button(page, 'See why').click();
-  await expect(title(page, 'Refused changes')).toBeVisible();
+  await expect(title(page, 'Waiting to be sent')).toBeVisible();
   await expectAccessible(page);
   await snap(page, 'refused');
 
   await button(page, 'Mend').click();
   await field(page, 'Site').selectOption({ label: 'Kobala' });
   await button(page, 'Save flight').click();
-  await expect(screenOf(page).getByText('Nothing is refused')).toBeVisible();
+  await expect(screenOf(page).getByText('Nothing is waiting')).toBeVisible();
   await expect.poll(() => flightsOnServer(pilot)).toHaveLength(1 + 7);
 });
 
@@ -202,7 +206,9 @@ test("two phones' edits both survive, and a deleted flight stays deleted", async
   await deleteFlight(second, /Mia/);
   await expect.poll(() => flightsOnServer(pilot)).toEqual([]);
   await regainSignal(page);
-  await expect(screenOf(page).getByText(/^None yet/)).toBeVisible();
+  await expect(screenOf(page).getByText('had been deleted on another device')).toBeVisible();
+  await snap(page, 'today-note');
+  await expect(flightCards(page)).toHaveCount(0);
   expect(await flightsOnServer(pilot)).toEqual([]);
 });
 
@@ -219,24 +225,31 @@ test("two tabs keep, show and send each other's flights", async ({ page, context
   expect(await flightsOnServer(pilot)).toHaveLength(1 + 3);
 });
 
-test('with storage full the form never says saved, and the queue is unharmed', async ({
-  page,
-  pilot,
-}) => {
-  await openTodayOffline(page, pilot);
-  await repeat(page, 1);
-  await expectPending(page, 1);
-  await page.evaluate(() => {
+/** Takes all the room that is left, under this key. */
+function fillStorage(page: Page, key: string) {
+  return page.evaluate((name) => {
     let filler = '';
     for (let size = 2 ** 23; size >= 1; size /= 2) {
       try {
-        localStorage.setItem('filler', filler + 'x'.repeat(size));
+        localStorage.setItem(name, `"${filler}${'x'.repeat(size)}"`);
         filler += 'x'.repeat(size);
       } catch {
         // Too much for the room that is left, so try half.
       }
     }
-  });
+  }, key);
+}
+
+test('a full cache gives way to flights, and with no room left the form never says saved', async ({
+  page,
+  pilot,
+}) => {
+  await openTodayOffline(page, pilot);
+  await fillStorage(page, `account/${pilot.id}/cache/query-roster`);
+  await repeat(page, 1);
+  await expectPending(page, 1);
+
+  await fillStorage(page, 'filler');
   await button(page, 'Log flight').click();
   await field(page, 'Passenger').fill('Eva');
   await button(page, 'Save flight').click();
@@ -247,4 +260,32 @@ test('with storage full the form never says saved, and the queue is unharmed', a
   await expect(badges(page, 'Pending')).toHaveCount(2);
   await regainSignal(page);
   await expect.poll(() => flightsOnServer(pilot)).toMatchObject([{ passengerName: 'Eva' }, {}, {}]);
+});
+
+test('an installed app keeps saved scans for when there is no signal, and a tab keeps none', async ({
+  page,
+  pilot,
+}) => {
+  const { id } = await seedDocument(pilot, {}, 'medical.jpg');
+  const scan = screenOf(page).locator('img[src^="blob:"]');
+  async function openThenReloadOffline() {
+    await regainSignal(page);
+    await page.goto(`/documents/${id}`);
+    await expect(scan).toBeVisible();
+    await loseSignal(page);
+    await page.reload();
+    await expect(title(page, 'Medical')).toBeVisible();
+  }
+
+  await openThenReloadOffline();
+  await expect(screenOf(page).getByText(/needs a connection/i)).toBeVisible();
+  await expect(scan).toHaveCount(0);
+
+  // A headless browser installs nothing, so the page is told what an installed one would be.
+  await page.addInitScript(() => {
+    const ask = window.matchMedia;
+    window.matchMedia = (query) => ask(query.replace('standalone', 'browser'));
+  });
+  await openThenReloadOffline();
+  await expect(scan).toBeVisible();
 });

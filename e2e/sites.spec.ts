@@ -14,10 +14,15 @@ test('a site is edited, archived and then no longer offered', async ({ page, pil
   await button(page, 'Save site').click();
   await expect(page.getByRole('alert')).toContainText('That link holds no coordinates');
   await field(page, 'Coordinates').fill('46,1806 13,7794');
-  await field(page, 'Take-off altitude, m').fill('1085');
+  await expect(field(page, 'Timezone')).toBeInViewport({ ratio: 1 });
+  await field(page, 'Take-off altitude, m').fill('1085 m');
   await button(page, 'Save site').click();
   await expect(button(page, /^Kobala/)).toContainText('1085 m');
   await snap(page, 'sites');
+  await button(page, 'Add a site').click();
+  await field(page, 'Site name').fill('kobala');
+  await snap(page, 'site-namesake');
+  await button(page, 'Use Kobala').click();
   await button(page, /^Kobala/).click();
   await button(page, 'Archive').click();
   await expect
@@ -53,7 +58,7 @@ test("an admin shares a site, which the operator's pilots can use but not change
   await expectAccessible(memberPage);
 });
 
-test('a private operator is edited and archived', async ({ page, pilot }) => {
+test('an operator that the pilot bills is edited and archived', async ({ page, pilot }) => {
   await page.goto('/contacts');
   await button(page, 'Add an operator').click();
   await field(page, 'Name').fill('Bovec Air');

@@ -1,4 +1,3 @@
-export * from './changes';
 export * from './engine';
 export { isCreation, isEdit } from './kinds';
 export * from './logbook';

@@ -1,1 +1,0 @@
-export { OutboxNotice as RefusedNotice } from '@/modules/sync';
