@@ -1,6 +1,6 @@
 import { accountApi } from '@tandem/core/api/account';
 import { localDate } from '@tandem/core/dates';
-import { logbookCsv } from '@tandem/core/flights';
+import { logbookCsv } from '@tandem/core/flights-csv';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { shareFile } from '@/adapters/files/files';
 import { currentProfile } from '@/data/account';
@@ -12,7 +12,11 @@ import { currentLogbook, pendingFlights, syncNow } from '@/modules/sync';
 function withPendingFlights(archive: Uint8Array) {
   const flights = pendingFlights();
   if (flights.length === 0) return archive;
-  const { header, records } = logbookCsv(currentLogbook().names, 'comma');
+  const { header, records } = logbookCsv(
+    currentLogbook().names,
+    'comma',
+    currentProfile().timezone,
+  );
   const files = {
     ...unzipSync(archive),
     'flights-pending.csv': strToU8(header + records(flights)),
