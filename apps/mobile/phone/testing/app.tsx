@@ -39,9 +39,12 @@ function Watched({ children }) {
 /** Ends the app as the system would: no timer fires, and no reply arrives. What it stored stays. */
 export async function closeApp() {
   dropConnections();
+  // A killed app runs no clean-up, so what it stores on its way out here does not count.
+  const stored = { items: new Map(storage.items), keychain: new Map(storage.keychain) };
   system.endingApp = true;
   await cleanupAsync();
   await pass(0);
+  Object.assign(storage, stored);
   dropConnections();
   forgetAppState();
   jest.clearAllTimers();

@@ -8,7 +8,7 @@ import { skins } from './tokens';
 
 export type SkinChoice = 'system' | keyof typeof skins;
 
-const stored = deviceStorage<SkinChoice>('skin', 1);
+const stored = deviceStorage<SkinChoice>('skin');
 
 export const useChosenSkin = create<SkinChoice>(() => 'system');
 
