@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../adapters/database/connection';
 import { sessionOn } from '../adapters/database/embedded/session';
 import { openPostgres } from '../adapters/database/postgres';
+import { blankDatabase } from './blank-database';
 
 async function runOn(url: string, script: string): Promise<void> {
   const client = new pg.Client({ connectionString: url });
@@ -22,7 +22,7 @@ async function openOnPostgres(serverUrl: string, dump: string): Promise<Database
 }
 
 async function openInMemory(dump: string): Promise<Database> {
-  const client = new PGlite();
+  const client = await blankDatabase();
   await client.exec(`${dump}; reset all; set search_path to public`);
   const { inTurn, transaction, migrate } = sessionOn((...query) => client.query(...query));
   await migrate();
