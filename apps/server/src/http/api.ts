@@ -13,8 +13,6 @@ import type { Services } from '../services';
 import { sendDownload, type Download } from './download';
 import { readUploads, type Uploads } from './upload';
 
-export type { Call, Transact };
-
 declare module 'fastify' {
   interface FastifyRequest {
     claims?: TokenClaims;
