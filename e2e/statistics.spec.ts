@@ -37,7 +37,7 @@ test('acceptance check 10: two Mondays totalling 300 show an average of 150', as
   await expect(screenOf(page).getByText('15 Jun to 16 Jun')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Mine' })).toBeHidden();
 
-  await page.getByRole('radio', { name: 'Month' }).click();
+  await page.getByRole('radio', { name: 'Month', exact: true }).click();
   await expect(cellsOf(page, 'Revenue by month', 'Jul')).toHaveText(['Jul', '€300.00', '+50%']);
   await snap(page, 'statistics-month');
   await button(page, 'Previous month').click();

@@ -4,6 +4,7 @@ import { documentRoutes } from '../modules/documents/routes';
 import { equipmentRoutes } from '../modules/equipment/routes';
 import { flightRoutes } from '../modules/flights/routes';
 import { healthRoutes } from '../modules/health/routes';
+import { importRoutes } from '../modules/imports/routes';
 import { invoiceRoutes } from '../modules/invoices/routes';
 import { operatorRoutes } from '../modules/operators/routes';
 import { planRoutes } from '../modules/plan/routes';
@@ -26,6 +27,7 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   equipmentRoutes,
   flightRoutes,
   healthRoutes,
+  importRoutes,
   invoiceRoutes,
   operatorRoutes,
   planRoutes,

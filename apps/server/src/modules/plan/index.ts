@@ -1,1 +1,2 @@
 export { setPlanEnd } from './writes';
+export { purchases } from './tables';

@@ -2,4 +2,4 @@ export { reopenPlacesOf } from './claims';
 export { closeShiftsOf } from './cancelling';
 export { tellPilots, type Message } from './messages';
 export { listClaims, listShifts, lockShift } from './queries';
-export { reservations, shifts } from './tables';
+export { pushMessages, reservations, shifts } from './tables';
