@@ -18,6 +18,12 @@ import { goBack } from '@/theme/layout/navigation';
 import { Sheet } from '@/theme/layout/Sheet';
 import { isAdminOf } from './use-operators';
 
+/** A call that failed may still have counted. */
+function lookAgain(error: unknown): never {
+  void refresh();
+  throw error;
+}
+
 /** Leaves the screen before the refresh takes its operator away. */
 function finish(message: string) {
   goBack('/operators');
@@ -34,7 +40,7 @@ async function leave({ id, name }: Operator) {
     destructive: true,
   });
   if (!agreed) return;
-  await call(operatorsApi.leave, { params: { id } });
+  await call(operatorsApi.leave, { params: { id } }).catch(lookAgain);
   finish(`You left ${name}`);
 }
 
@@ -75,7 +81,7 @@ function CloseSheet({ operator, onClose }: { operator: Operator; onClose: () => 
   const showProblem = (error: unknown) => setProblem(describeFailure(error));
 
   async function close() {
-    await call(operatorsApi.close, { params: { id } });
+    await call(operatorsApi.close, { params: { id } }).catch(lookAgain);
     onClose();
     finish(`${name} is closed`);
   }

@@ -31,16 +31,16 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
   const name = periodName(length, statistics);
   const { previousPeriod } = statistics;
   const isPartial = daysBetween(previousPeriod.to, statistics.from) > 1;
+  const isRolling = length === 'twelveMonths';
   const previousName = {
     month: formatDate(previousPeriod.from, 'monthName'),
     year: periodName('year', previousPeriod),
-    twelveMonths: 'the year before',
+    twelveMonths: 'A year before',
   }[length];
   const monthName = (month: string) =>
-    length === 'twelveMonths'
-      ? periodName('month', monthRange(month))
-      : formatDate(month, 'monthName');
-  const sameDays = isPartial && `Same days of ${previousName}`;
+    isRolling ? periodName('month', monthRange(month)) : formatDate(month, 'monthName');
+  const sameDays = isPartial && !isRolling && `Same days of ${previousName}`;
+  const against = isRolling ? 'Year on year' : `Against ${previousName}`;
 
   return (
     <>
@@ -48,7 +48,7 @@ export function Figures({ statistics, length }: { statistics: Statistics; length
         label={`Revenue · ${name}`}
         figure={formatEuros(statistics.revenue)}
         facts={[
-          { label: sameDays || `Against ${previousName}`, value: formatChange(statistics.change) },
+          { label: sameDays || against, value: formatChange(statistics.change) },
           { label: 'Flights', value: String(statistics.flights) },
           { label: 'Days flown', value: String(statistics.flownDays) },
         ]}
