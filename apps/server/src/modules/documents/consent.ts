@@ -5,18 +5,22 @@ import type { Instant } from '@tandem/core/dates';
 import type { Db } from '../../adapters/database/connection';
 import type { Call } from '../../call';
 import { deleteDocuments } from './deletion';
+import { lockDocuments } from './lock';
 import { consentWithdrawals, documents, medicalConsents } from './tables';
 
 const isAfter = (one: Instant, other: Instant) => Date.parse(one) > Date.parse(other);
 
+/** In this order, a withdrawal between the two reads never shows beside the consent that it ended. */
 export async function consentOf(db: Db) {
-  const [consent] = await db.select().from(medicalConsents);
   const [withdrawal] = await db.select().from(consentWithdrawals);
+  const [consent] = await db.select().from(medicalConsents);
   return { givenAt: consent?.givenAt ?? null, withdrawnAt: withdrawal?.withdrawnAt ?? null };
 }
 
 /** Giving it again keeps the first date. */
-export async function giveConsent({ db, caller, now }: Call) {
+export async function giveConsent(call: Call) {
+  const { db, caller, now } = call;
+  await lockDocuments(call);
   await db
     .insert(medicalConsents)
     .values({ ownerId: caller.profile.id, givenAt: now.toISOString() })
@@ -24,8 +28,9 @@ export async function giveConsent({ db, caller, now }: Call) {
   return consentOf(db);
 }
 
-/** A medical that is being saved at this moment goes by cascade. */
-export async function withdrawConsent({ db, caller, now }: Call, askedAt?: Instant): Promise<void> {
+export async function withdrawConsent(call: Call, askedAt?: Instant): Promise<void> {
+  const { db, caller, now } = call;
+  await lockDocuments(call);
   const last = (await consentOf(db)).withdrawnAt;
   if (askedAt && last && !isAfter(askedAt, last)) return;
 
@@ -39,19 +44,15 @@ export async function withdrawConsent({ db, caller, now }: Call, askedAt?: Insta
   await db.delete(medicalConsents);
 }
 
-/**
- * Holds the standing consent until the transaction ends, so that a withdrawal waits and then
- * deletes. Without one it records `offered`, unless that was given before the last withdrawal.
- */
+/** Where none stands it records `offered`, unless that was given before the last withdrawal. */
 export async function requireConsent(call: Call, offered: NewDocument['consent']): Promise<void> {
-  const standing = await call.db.select().from(medicalConsents).for('key share');
-  if (standing.length > 0) return;
+  const { givenAt, withdrawnAt } = await consentOf(call.db);
+  if (givenAt) return;
   if (!offered) throw new ApiError('consentRequired');
-
-  const { withdrawnAt } = await giveConsent(call);
   if (withdrawnAt && (!offered.after || isAfter(withdrawnAt, offered.after))) {
     throw new ApiError('consentRequired', {
       message: 'You have withdrawn your consent since. Give it again to keep this medical',
     });
   }
+  await giveConsent(call);
 }

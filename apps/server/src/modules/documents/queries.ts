@@ -12,6 +12,7 @@ import { insertOnce, onlyRow, updateById } from '../../adapters/database/rows';
 import type { Call } from '../../call';
 import { requireConsent } from './consent';
 import { assertNotDeleted, deleteDocuments } from './deletion';
+import { lockDocuments } from './lock';
 import { documents } from './tables';
 
 const MAX_DOCUMENTS = 500;
@@ -77,6 +78,7 @@ export async function updateDocument(call: Call, id: string, changes: DocumentCh
   return document;
 }
 
-export async function removeDocument(db: Db, id: string): Promise<void> {
-  onlyRow(await deleteDocuments(db, eq(documents.id, id)));
+export async function removeDocument(call: Call, id: string): Promise<void> {
+  await lockDocuments(call);
+  onlyRow(await deleteDocuments(call.db, eq(documents.id, id)));
 }

@@ -20,7 +20,7 @@ export function documentRoutes(api: Api, { keys, reader }: Services): void {
     const scans = await scanIntake(reader, request).takeAll(attachments, body.unread);
     return transact((call) => saveChanges(call, keys.scans, { ...body, ...request.params }, scans));
   });
-  api.serve(documentsApi.remove, ({ db, params }) => removeDocument(db, params.id));
+  api.serve(documentsApi.remove, (call) => removeDocument(call, call.params.id));
 
   api.serveHeavy(documentsApi.putImage, async ({ params, query, image, transact, ...request }) => {
     const scan = await scanIntake(reader, request).take(query.side, image);

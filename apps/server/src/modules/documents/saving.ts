@@ -8,6 +8,7 @@ import { ApiError } from '@tandem/core/api/errors';
 import { conflictingType, looksLike } from '@tandem/core/documents';
 import type { Call } from '../../call';
 import type { IncomingScan, IncomingScans } from './incoming-scans';
+import { lockDocuments } from './lock';
 import { createDocument, documentIfAny, updateDocument } from './queries';
 import { replaceScan } from './scans';
 
@@ -37,6 +38,7 @@ async function withScans(
 
 /** A repeat changes nothing, since the document may have been edited in between. */
 export async function saveNew(call: Call, key: Buffer, body: NewDocument, scans: IncomingScans) {
+  await lockDocuments(call);
   const repeated = await documentIfAny(call.db, body.id);
   if (repeated) return repeated;
   const document = await createDocument(call, body);
@@ -51,6 +53,7 @@ export async function saveChanges(
   changes: DocumentChanges & { id: string },
   scans: IncomingScans,
 ) {
+  await lockDocuments(call);
   const document = await updateDocument(call, changes.id, changes);
   if (scans.front) assertRightType(scans.front, { type: document.type, replaces: true });
   const removed = Object.fromEntries((changes.removeScans ?? []).map((side) => [side, null]));

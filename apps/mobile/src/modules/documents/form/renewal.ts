@@ -72,6 +72,7 @@ export async function askBeforeSaving(
           : `Save it as ${TYPE_WITH_ARTICLE[type]} only if it is one, since your warnings will follow its date.`,
       action: `It is ${TYPE_WITH_ARTICLE[type]}`,
       cancel: 'Go back',
+      destructive: true,
     });
     if (!insists) return null;
   }
