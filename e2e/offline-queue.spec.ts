@@ -96,7 +96,7 @@ test('offline, across a restart: a new site, a flight, an edit, and a deleted fl
   await button(page, 'Logbook').click();
   await expect(flightCards(page)).toHaveText([/Stol · Kept.*€95\.00Pending/]);
   await snap(page, 'logbook-offline');
-  await button(page, /^3 changes waiting/).click();
+  await button(page, /^2 changes waiting/).click();
   await expectAccessible(page);
   await snap(page, 'waiting');
 

@@ -2,7 +2,7 @@ import { isCreation, isEdit, topicOf, viewOf } from './kinds';
 import { withLaterEdits, withoutLockedFields } from './mending';
 import type { Mirror, Topic } from './mirror';
 import type { Refusal } from './refusal';
-import { subjectsOf, type QueuedWrite } from './writes';
+import { isDocumentSave, subjectsOf, type QueuedWrite } from './writes';
 
 type Writes = readonly QueuedWrite[];
 export type WriteTest = (write: QueuedWrite) => boolean;
@@ -26,6 +26,15 @@ function withTimezones(write: QueuedWrite, mirror: Mirror, writes: Writes): Queu
   return moves ? { ...write, fields: onSiteClocks(write.fields) } : write;
 }
 
+/** A consent that still waits goes with every medical, since the one that carries it may be discarded. */
+function withWaitingConsent(write: QueuedWrite, writes: Writes): QueuedWrite {
+  if (!isDocumentSave(write) || write.fields.type !== 'medical' || write.fields.consent)
+    return write;
+  const saves = writes.filter(isDocumentSave);
+  const consent = saves.flatMap(({ fields }) => fields.consent ?? []).at(-1);
+  return consent ? ({ ...write, fields: { ...write.fields, consent } } as QueuedWrite) : write;
+}
+
 /** The documents that a write does away with. Their waiting saves and photos are never sent. */
 function erasedBy(write: QueuedWrite, mirror: Mirror, writes: Writes): string[] {
   if (write.kind === 'deleteDocument') return [write.subjectId];
@@ -45,7 +54,7 @@ export function withoutSubjects(writes: Writes, ids: readonly string[]): QueuedW
 }
 
 export function afterAdding(writes: Writes, added: QueuedWrite, mirror: Mirror): QueuedWrite[] {
-  const write = withTimezones(added, mirror, writes);
+  const write = withWaitingConsent(withTimezones(added, mirror, writes), writes);
   if (isEdit(write)) return afterMending(writes, write.subjectId, [write]);
   return [...withoutSubjects(writes, erasedBy(write, mirror, writes)), write];
 }

@@ -60,13 +60,11 @@ export function subjectsOf(write: Write): string[] {
   return write.kind === 'logFlights' ? write.entries.map(({ id }) => id) : [write.subjectId];
 }
 
-export function isDocumentSave<Given extends Write>(
-  write: Given,
-): write is Given & WithFiles & About<object> {
-  return 'files' in write;
-}
+export type DocumentWrite = QueuedWrite<'addDocument' | 'editDocument'>;
 
-export function fileNamesOf(write: Write): string[] {
+export const isDocumentSave = (write: QueuedWrite): write is DocumentWrite => 'files' in write;
+
+export function fileNamesOf(write: QueuedWrite): string[] {
   return isDocumentSave(write) ? Object.values(write.files).filter(Boolean) : [];
 }
 

@@ -25,19 +25,20 @@ const storage: TextStorage = {
 
 const accountKey = (accountId: string, name: string) => `account/${accountId}/${name}`;
 
-type Upgrades = readonly Upgrade[] | number;
-const chainOf = (upgrades?: Upgrades) => (typeof upgrades === 'number' ? [] : upgrades);
-
-export function deviceStorage<Value>(name: string, upgrades?: Upgrades) {
-  return storedValue<Value>(storage, `device/${name}`, chainOf(upgrades));
+export function deviceStorage<Value>(name: string, upgrades?: readonly Upgrade[]) {
+  return storedValue<Value>(storage, `device/${name}`, upgrades);
 }
 
 /**
  * A name that starts with `cache/` is removed whenever the sign-in ends. Any other waits for the
  * account to return, and goes only when the account is deleted.
  */
-export function accountStorage<Value>(accountId: string, name: string, upgrades?: Upgrades) {
-  return storedValue<Value>(storage, accountKey(accountId, name), chainOf(upgrades));
+export function accountStorage<Value>(
+  accountId: string,
+  name: string,
+  upgrades?: readonly Upgrade[],
+) {
+  return storedValue<Value>(storage, accountKey(accountId, name), upgrades);
 }
 
 export async function accountStorageNames(accountId: string, prefix: string) {

@@ -169,6 +169,15 @@ describe('consent', () => {
     expect(await onServer()).toMatchObject([{ id, front: 40 }]);
   });
 
+  test('given with a medical that is then discarded still covers the next', async () => {
+    const { phone, scan, reconnect, onServer } = await offlineScanner();
+    const discarded = await scan(FIRST_MEDICAL);
+    const id = await scan({ ...LICENCE, type: 'medical' });
+    await phone.sync.add({ kind: 'deleteDocument', subjectId: discarded });
+    await reconnect();
+    expect(await onServer()).toMatchObject([{ id }]);
+  });
+
   test('withdrawn offline erases waiting medicals at once, and spares one saved afterwards', async () => {
     const { phone, scan, seed, withdraw, reconnect, onServer } = await offlineScanner();
     await seed(FIRST_MEDICAL);

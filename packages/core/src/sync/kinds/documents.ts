@@ -4,15 +4,16 @@ import { withSave } from '../../documents/saves';
 import { imageRefOf } from '../../documents/scans';
 import type { Confirmed } from '../mirror';
 import type { LocalFile } from '../ports';
-import type { QueuedWrite } from '../writes';
+import type { DocumentWrite } from '../writes';
 import { changing, creating, target, type Rules, type Sending, type View } from './rule';
-
-type Save = QueuedWrite<'addDocument' | 'editDocument'>;
 
 const isMedical = ({ type }: PilotDocument) => type === 'medical';
 
 /** Until it is sent, a file's name on the device stands as the document's `imageRef`. */
-function showSave({ kind, subjectId: id, fields, files, queuedAt, refusal }: Save, view: View) {
+function showSave(
+  { kind, subjectId: id, fields, files, queuedAt, refusal }: DocumentWrite,
+  view: View,
+) {
   if (kind === 'addDocument' && view.documents.some((document) => document.id === id)) return;
   const waitingScans = {
     ...(files.front && { imageRef: files.front, pdfPages: null }),
@@ -27,7 +28,7 @@ function showSave({ kind, subjectId: id, fields, files, queuedAt, refusal }: Sav
 }
 
 async function sendSave(
-  write: Save,
+  write: DocumentWrite,
   { files, mirror: { consent } }: Sending,
   call: (attachments: Partial<Record<Side, LocalFile>>) => Promise<PilotDocument>,
 ): Promise<Confirmed> {
@@ -52,7 +53,7 @@ async function sendSave(
   return { documents: [document], consent: { ...consent, givenAt } };
 }
 
-export const DOCUMENT_RULES: Rules<Save['kind'] | 'deleteDocument' | 'withdrawConsent'> = {
+export const DOCUMENT_RULES: Rules<DocumentWrite['kind'] | 'deleteDocument' | 'withdrawConsent'> = {
   addDocument: {
     topic: 'documents',
     action: 'create',
