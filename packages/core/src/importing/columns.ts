@@ -62,32 +62,30 @@ function settle(
   const clock = hintsOf(column.title).utc ? 'startUtc' : 'time';
   const holdsDates = mostly(column.sample, splitDate);
   const start = holdsDates && !all.includes('date') ? 'date' : clock;
-  switch (titled) {
-    case 'time':
-      return start;
-    case 'duration':
-      return durationUnitOf(column);
-    case 'timeOrDuration': {
-      const isClock = holdsClockTimes(column) && !all.includes('time');
-      if (isClock || holdsDates) return start;
-      const isLate = all.includes('duration') && !all.includes('time');
-      return isLate ? clock : durationUnitOf(column);
-    }
-    case 'siteOrTime':
-      if (holdsDates || clock === 'startUtc') return start;
-      if (mostly(column.sample, (cell) => secondsOfDay(cell) !== undefined)) return 'time';
-      return all.includes('site') ? 'notes' : 'site';
-    case 'landing':
-      return holdsClockTimes(column) ? 'landingTime' : 'notes';
-    case 'count':
-      return holdsCounts(column) ? 'count' : 'notes';
-    case 'kind':
-      return column.sample.some(kindOf) ? 'kind' : 'notes';
-    case 'id':
-      return column.sample.every((cell) => id.safeParse(cell).success) ? 'id' : 'notes';
-    default:
-      return titled;
+  const fits = (meaning: ColumnMeaning, doesFit: boolean) => (doesFit ? meaning : 'notes');
+
+  if (titled === 'time') return start;
+  if (titled === 'duration') return durationUnitOf(column);
+  if (titled === 'timeOrDuration') {
+    if (holdsDates) return start;
+    const isClock = !all.includes('time') && (holdsClockTimes(column) || all.includes('duration'));
+    return isClock ? clock : durationUnitOf(column);
   }
+  if (titled === 'siteOrTime') {
+    const holdsTimes = mostly(column.sample, (cell) => secondsOfDay(cell) !== undefined);
+    return holdsDates || holdsTimes || clock === 'startUtc'
+      ? start
+      : fits('site', !all.includes('site'));
+  }
+  if (titled === 'landing') return fits('landingTime', holdsClockTimes(column));
+  if (titled === 'count') return fits('count', holdsCounts(column));
+  if (titled === 'kind') return fits('kind', column.sample.some(kindOf));
+  if (titled === 'id')
+    return fits(
+      'id',
+      column.sample.every((cell) => id.safeParse(cell).success),
+    );
+  return titled;
 }
 
 /** For a file whose titles say nothing, or that has none. */
@@ -99,10 +97,8 @@ function meaningOfValues(column: Column): ColumnMeaning {
 
 /** Hours beside minutes are either the two parts of an airtime, or the same airtime again. */
 function areHoursAndMinutes(hours: Column, minutes: Column): boolean {
-  const whole = (cell: Cell) => Number.isInteger(numberOf(cell));
   return (
-    mostly(hours.sample, whole) &&
-    numbersIn(hours).every(Number.isInteger) &&
+    hours.sample.every((cell) => Number.isInteger(numberOf(cell))) &&
     (median(numbersIn(minutes)) ?? 60) < 60
   );
 }

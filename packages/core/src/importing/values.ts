@@ -47,7 +47,7 @@ function money(cell: Cell) {
   if (data !== undefined) return data;
   return isFree(cell)
     ? toAmount(0)
-    : new Unreadable(`is not an amount in euros. ${error?.issues[0]?.message}`);
+    : new Unreadable(`is not an amount in euros. ${error.issues[0]?.message}`);
 }
 
 const weather = (field: 'windKmh' | 'windDirDeg' | 'tempC') => (cell: Cell) =>

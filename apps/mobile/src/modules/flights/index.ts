@@ -1,4 +1,4 @@
 export { LogActions } from './today/LogActions';
-export { markReviewAsked, useTodaysFlights } from './today/today';
+export { markReviewAsked } from './today/today';
 export { TodayFigures } from './today/TodayFigures';
 export { TodayFlights } from './today/TodayFlights';

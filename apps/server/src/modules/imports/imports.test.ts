@@ -17,7 +17,7 @@ import { profileApi } from '@tandem/core/api/profile';
 import { sitesApi } from '@tandem/core/api/sites';
 import { statisticsApi } from '@tandem/core/api/statistics';
 import { awaitsWeather, namesById } from '@tandem/core/flights';
-import { flightsToAsk } from '@tandem/core/reviews';
+import { recentPassengers } from '@tandem/core/reviews';
 import { addEquipment } from '../../testing/equipment';
 import { addFlight, addSite, flightEntry } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
@@ -70,7 +70,7 @@ describe('importing', () => {
       { siteId: site.id, price: '100.00', paymentMethod: 'invoice', billedElsewhere: true },
     ]);
     expect(log.filter(awaitsWeather)).toEqual([]);
-    expect(flightsToAsk(log)).toEqual([]);
+    expect(recentPassengers(log, new Date('2027-07-16'))).toEqual([]);
     const recipientOperatorId = log[2].operatorId;
     expect(await pilot.list(invoicesApi.unbilledFlights, { recipientOperatorId })).toEqual([]);
     const year = { from: '2027-01-01', to: '2027-12-31' };
@@ -118,10 +118,8 @@ describe('importing', () => {
 
   test('a failure partway, or a crash, leaves nothing', async () => {
     const pilot = await signIn();
-    await server.seed((db) =>
-      db.execute(
-        sql`reset role; alter table flights add constraint trial check (duration_min <> 777)`,
-      ),
+    await server.services.database.transaction((db) =>
+      db.execute(sql`alter table flights add constraint trial check (duration_min <> 777)`),
     );
     const file = csv(...times(300, ROW), ROW.replace(';20;', ';777;'));
     await expect(pilot.bring(file)).rejects.toMatchObject({ status: 500 });

@@ -15,16 +15,17 @@ type Props = ReturnType<typeof cellOf> & {
 
 export function GridCell({ column, style, standsOut, onEdit, ...props }: Props) {
   const { text, onChange, onBlur, input, accessibilityLabel, shell } = useField(props);
+  const { ref: box, error } = shell;
   const [focused, setFocused] = useState(false);
   const restingEdge = focused ? 'border-ink bg-card' : 'border-transparent border-l-line';
   return (
-    <View ref={shell.ref} collapsable={false} style={style}>
+    <View ref={box} collapsable={false} style={style}>
       <TextInput
         {...column.input}
         ref={input}
         aria-label={accessibilityLabel}
-        aria-invalid={Boolean(shell.error)}
-        accessibilityHint={shell.error}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error}
         value={text}
         selectTextOnFocus
         autoComplete="off"
@@ -36,7 +37,7 @@ export function GridCell({ column, style, standsOut, onEdit, ...props }: Props) 
           'min-h-11 w-full border px-1 py-0 text-[1rem] web:outline-none',
           column.name !== 'passengerName' && 'text-center',
           standsOut ? 'font-strong text-accent-text' : 'font-regular text-ink',
-          shell.error ? 'border-danger bg-danger-wash' : restingEdge,
+          error ? 'border-danger bg-danger-wash' : restingEdge,
         )}
         onChangeText={(typed) => {
           onChange(typed);
