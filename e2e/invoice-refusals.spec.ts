@@ -132,7 +132,7 @@ test('in read-only every entry meets the paywall, and sharing and deleting work'
   await lapsed.call(invoicesApi.markPaid, { params: paid, body: { paidOn: '2027-07-01' } });
   await voidInvoice(lapsed, voided);
   await addDraft(lapsed, { lines: [freeLine('80')] });
-  await addFlight(lapsed, (await addSite(lapsed)).id);
+  await addFlight(lapsed, (await addSite(lapsed)).id, { startAt: '2027-07-01T08:00:00Z' });
   server.clock.set('2027-07-20T10:00:00Z');
   const page = await phoneOf(lapsed);
   const printed = page.locator('#print-frame');

@@ -82,7 +82,7 @@ test('a small taxpayer bills operators at home and abroad, and the next month ta
   await see('Not a VAT payer', '1 flight with no pilot fee', '—');
   await tap('Review');
   await fill('My fee, €', '6');
-  await tapAll('Save fee', /^Change the fee/);
+  await tapAll('Save fee', /1 × €6\.00/);
   await fill('My fee, €', '60');
   await tap('Save fee');
   await goBack();

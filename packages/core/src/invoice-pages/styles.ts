@@ -75,7 +75,8 @@ footer { margin-top: 5mm; color: ${MUTED}; font-size: 7.5pt; }
 
 .annex { padding-top: 8mm; font-size: 8.5pt; break-inside: avoid; }
 .annex td { padding-top: 1.1mm; padding-bottom: 1.1mm; }
-.site, .times { width: 50%; white-space: normal; }
+.site, .times { white-space: normal; overflow-wrap: break-word; }
+.site { max-width: 70mm; }
 .annex > p { margin-top: 3mm; }
 .annex > p i { display: block; }
 article + article { break-before: page; }

@@ -7,7 +7,7 @@ export type IssuedInvoice = Invoice &
 
 /** True of paid and void invoices too. The database allows no issue without these fields. */
 export function wasIssued(invoice: Invoice): invoice is IssuedInvoice {
-  return invoice.status !== 'draft';
+  return invoice.number !== null;
 }
 
 export function isPayable({ status, grossTotal }: Pick<Invoice, 'status' | 'grossTotal'>): boolean {

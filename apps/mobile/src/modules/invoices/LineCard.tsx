@@ -23,7 +23,6 @@ export function LineCard({ line, onFee }: Props) {
       detail={joined(quantity, days && formatDays(days))}
       amount={formatEuros(linePrice(line))}
       trailing={changeFee && <Icon icon={PencilSimpleIcon} colour="muted" />}
-      accessibilityLabel={changeFee && `Change the fee: ${line.description}, ${quantity}`}
       onPress={changeFee}
     />
   );

@@ -1,3 +1,3 @@
 export { everyInvoice } from './accounting/export';
 export { eraseDraftsOf, eraseInvoicesOf } from './erasure';
-export { invoices } from './tables';
+export { invoiceRecipients, invoices } from './tables';
