@@ -54,7 +54,9 @@ export async function attachPdf(draft: Draft, file: PickedFile) {
 
 /** Brings a document's own scan into its edit: to adjust it, or to have it read as if it were new. */
 export async function reopenScan(draft: Draft, side: Side, scan: LocalImage, isSavedScan: boolean) {
-  await replaceScan(draft, side, { ...(await keptCopyOf(scan)), isSavedScan });
+  // One that the server has not kept has had no white put behind it.
+  const copy = await keptCopyOf({ ...scan, transparent: !isSavedScan });
+  await replaceScan(draft, side, { ...copy, isSavedScan });
 }
 
 /** Removing a new scan brings back the saved one that it would have replaced. */
