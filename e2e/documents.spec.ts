@@ -11,7 +11,6 @@ import {
   pickPhoto,
   READING,
   saveWithStandingConsent,
-  scanFromLibrary,
   seedDocument,
 } from './testing/documents';
 import { expect } from './testing/fixtures';

@@ -20,7 +20,7 @@ export async function pilotWith(...documents) {
   return { pilot, held, saved };
 }
 
-export async function agreeToReading() {
+async function agreeToReading() {
   if (controls('Read my photos').length > 0) await tap('Read my photos');
 }
 

@@ -3,7 +3,7 @@ import type { Instant } from '../dates';
 import { mayRenew } from './renewal';
 
 /** A new document, or changes to the one with this id. */
-export type DocumentSave = DocumentChanges & Pick<NewDocument, 'id' | 'renewsId'>;
+type DocumentSave = DocumentChanges & Pick<NewDocument, 'id' | 'renewsId'>;
 
 function startedBy(save: DocumentSave, documents: readonly PilotDocument[], at: Instant) {
   const { id, type, renewsId } = save;

@@ -1,6 +1,6 @@
 import type { ExpiryEvent } from '@tandem/core/documents';
 
-export interface CalendarChoice {
+interface CalendarChoice {
   id: string;
   name: string;
   /** Tells apart two of one name, such as iCloud's and Outlook's "Calendar". */

@@ -42,7 +42,8 @@ export function describeOutcome({ values }: Draft, held: PilotDocument) {
       return `This one is older. The one that runs ${validity} stays current, and this one is kept as its history.`;
     case 'same':
       return `Both run ${validity}. Check that this is the new one.`;
-    default:
+    case 'later':
+    case null:
       return `The old one (${validity}) is kept as history. Its alerts and calendar event move to the new date.`;
   }
 }
