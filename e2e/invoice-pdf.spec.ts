@@ -228,6 +228,7 @@ test('an invoice abroad has its clause, and its annex gives a long site name the
   const { pages } = await print(page, invoicePage(invoice, fonts), 'abroad');
 
   expect(pages[0]).toMatch(/SI50223054.*Obrnjena davčna obveznost.*140,00 €/);
+  await page.setViewportSize({ width: 794, height: 1123 });
   const linesOfName = await page.locator('.site').evaluate((cell) => {
     const text = document.createRange();
     text.selectNodeContents(cell);

@@ -116,7 +116,6 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
             header={
               <>
                 <Owed overview={figures} />
-                <ReadyToBill issuerId={issuerId} overview={figures} />
                 {issuerId && (
                   <ItemCard
                     icon={TrayArrowDownIcon}
@@ -130,6 +129,7 @@ export function InvoicesScreen({ issuerId }: { issuerId: IssuerId }) {
                     }
                   />
                 )}
+                <ReadyToBill issuerId={issuerId} overview={figures} />
                 {(invoices.data?.length !== 0 || status) && filters}
               </>
             }
