@@ -30,7 +30,8 @@ async function faultsOnScreen() {
   const faults = (await pressEveryControl()).map((name) => `"${name}" does not show a press`);
   if (shows('The app hit a fault')) faults.push('It crashed');
   if (shownLines().length === 0) faults.push('It is blank');
-  if (screen.queryAllByLabelText('Loading').length > 0) faults.push('It never stops loading');
+  if (screen.queryAllByLabelText('Loading').length > 0)
+    faults.push(`It never stops loading: ${shownLines()}`);
   return [...faults, ...takeFaults()];
 }
 
@@ -55,7 +56,7 @@ async function addressOf(route, user, operatorId) {
   if (!route.includes('[id]') && !byQuery) return route;
   const query = resource === 'reservations' ? `?operatorId=${operatorId}` : '';
   const { items } = await (await user.send('GET', `/api/${resource}${query}`)).json();
-  const { id } = items.find(({ status }) => status !== 'draft');
+  const { id } = items.find(({ status, imageRef }) => status !== 'draft' && imageRef !== null);
   return byQuery ? `${route}?id=${id}` : route.replace('[id]', id);
 }
 

@@ -7,6 +7,8 @@ import { keepTicking, setClock } from './time';
 
 configure({ asyncUtilTimeout: 30_000 });
 watchConsole();
+// React takes a stack trace for every element, and Jest's hundred frames make that slow.
+Error.stackTraceLimit = 15;
 
 const usualWeather = weather.answer;
 let stopTicking;

@@ -23,6 +23,8 @@ const STYLE_TYPES = [
   [/^pointerEvents$/, oneOf('auto none box-none box-only')],
 ];
 
+const FLAGS = ['busy', 'disabled', 'expanded', 'selected'];
+
 const PROP_TYPES = [
   [/^aria-(busy|disabled|expanded|hidden|modal|selected)$/, isBoolean],
   [/^(accessible|collapsable|editable|focusable|multiline|readOnly|autoFocus)$/, isBoolean],
@@ -30,10 +32,8 @@ const PROP_TYPES = [
   [/^(numberOfLines|maxLength|maxFontSizeMultiplier)$/, isNumber],
   [/[cC]olor$/, isColour],
   [/^(aria-live|accessibilityLiveRegion)$/, oneOf('polite assertive off none')],
-  [/^accessibilityState$/, ({ checked, ...rest }) => given(rest).every(([, on]) => isBoolean(on))],
+  [/^accessibilityState$/, (state) => FLAGS.every((flag) => isBoolean(state[flag] ?? false))],
 ];
-
-const given = (record) => Object.entries(record).filter(([, value]) => (value ?? null) !== null);
 
 const fitsType = (types, name, value) =>
   types.find(([names]) => names.test(name))?.[1](value) ?? true;
@@ -49,17 +49,33 @@ function isValidStyle(name, value) {
   }
 }
 
-const describe = ([name, value]) => `${name} cannot be ${JSON.stringify(value)}`;
+const verdicts = { style: new Map(), prop: new Map() };
+const validators = {
+  style: isValidStyle,
+  prop: (name, value) => fitsType(PROP_TYPES, name, value),
+};
+
+/** The same few values come by at every look, so each is judged once. */
+function isValid(kind, name, value) {
+  if (typeof value === 'function') return true;
+  if (typeof value === 'object') return validators[kind](name, value);
+  const key = `${name} ${typeof value} ${value}`;
+  if (!verdicts[kind].has(key)) verdicts[kind].set(key, validators[kind](name, value));
+  return verdicts[kind].get(key);
+}
+
+function faultsIn(record, kindOf) {
+  return Object.keys(record ?? {})
+    .filter((name) => (record[name] ?? null) !== null && !isValid(kindOf(name), name, record[name]))
+    .map((name) => `${name} cannot be ${JSON.stringify(record[name])}`);
+}
 
 /** What React Native would refuse or drop among the props of one of its own views. */
-export function faultsInProps({ style, contentContainerStyle, ...props }) {
-  const styles = [style, contentContainerStyle].flatMap((one) =>
-    given(StyleSheet.flatten(one) ?? {}),
-  );
-  // A view takes a style that is given as a prop as it takes any other.
-  styles.push(...given(props).filter(([name]) => name in styleAttributes));
+export function faultsInProps(props) {
   return [
-    ...styles.filter(([name, value]) => !isValidStyle(name, value)),
-    ...given(props).filter(([name, value]) => !fitsType(PROP_TYPES, name, value)),
-  ].map(describe);
+    ...faultsIn(StyleSheet.flatten(props.style), () => 'style'),
+    ...faultsIn(StyleSheet.flatten(props.contentContainerStyle), () => 'style'),
+    // A view takes a style that is given as a prop as it takes any other.
+    ...faultsIn(props, (name) => (name in styleAttributes ? 'style' : 'prop')),
+  ];
 }

@@ -8,6 +8,8 @@ export const camera = phoneState(() => ({
   device: { hasTorch: true, supportsFocusMetering: true, minZoom: 1, maxZoom: 10 },
   sees: null,
   running: false,
+  flashed: false,
+  format: undefined,
 }));
 
 function useCameraPermission() {
@@ -25,7 +27,8 @@ function useCameraPermission() {
 }
 
 const photoOutput = {
-  async capturePhotoToFile() {
+  async capturePhotoToFile({ flashMode }) {
+    camera.flashed = flashMode !== 'off';
     if (!camera.running) throw new Error('The photo output is not connected to a running session');
     return { filePath: offered(camera.sees).uri.replace('file://', '') };
   },
@@ -49,5 +52,8 @@ export const visionCamera = {
   Camera,
   useCameraDevice: () => camera.device,
   useCameraPermission,
-  usePhotoOutput: () => photoOutput,
+  usePhotoOutput({ containerFormat }) {
+    camera.format = containerFormat;
+    return photoOutput;
+  },
 };

@@ -57,9 +57,10 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 jest.doMock('react-native-vision-camera', () => visionCamera);
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.doMock('react-native-pdf', () => Pdf);
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

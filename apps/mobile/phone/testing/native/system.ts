@@ -8,6 +8,8 @@ export const system = phoneState(() => ({
   clipboard: '',
   texts: [],
   canText: true,
+  /** Whether the app was built with a key for Google's maps. */
+  hasMapKey: false,
   cancelsTexts: false,
   dialog: null,
   picker: null,
@@ -69,6 +71,15 @@ export const systemExpoModules = {
   },
   ExponentConstants: {
     executionEnvironment: 'bare',
-    manifest: { scheme: 'tandemlogbook', version: '0.1.0', extra: { serverUrl: server.url } },
+    manifest: {
+      scheme: 'tandemlogbook',
+      version: '0.1.0',
+      extra: {
+        serverUrl: server.url,
+        get hasAndroidMapKey() {
+          return system.hasMapKey;
+        },
+      },
+    },
   },
 };
