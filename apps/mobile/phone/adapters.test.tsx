@@ -4,6 +4,7 @@ import { readingApi } from '@tandem/core/api/reading';
 import { AppState, Platform } from 'react-native';
 import {
   currentPath,
+  eventually,
   fill,
   fromServer,
   goBack,
@@ -125,7 +126,7 @@ test('the PDF preview shows the page with its typeface, and is left safely while
   const { id } = await addInvoice(pilot);
   await openSignedIn('/', pilot);
   await goTo(`/invoices/${id}/pdf`);
-  const [{ props }] = hostsOf('Pdf');
+  const { props } = await eventually(() => hostsOf('Pdf')[0], 'PDF');
   expect(props.trustAllCerts).toBe(false);
   expect(phone.files.read(props.source.uri).toString()).toContain(btoa('a bundled file'));
 

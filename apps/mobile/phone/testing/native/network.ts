@@ -112,12 +112,15 @@ async function carry(id, { method, url, headers, data, responseType }) {
     const size = content.body.length;
 
     const seconds = data.formData ? network.uploadSeconds : 0;
+    const startedAt = Date.now();
     let reported = 0;
     for (let second = 0; second < seconds; second++) {
       const handedOver = Math.floor((size * second) / seconds) + SOCKET_BUFFER_BYTES;
       if (reported < size)
         emit('didSendNetworkData', (reported = Math.min(handedOver, size)), size);
-      await new Promise((resolve) => setTimeout(resolve, 1000));
+      await new Promise((resolve) =>
+        setTimeout(resolve, startedAt + (second + 1) * 1000 - Date.now()),
+      );
       requireSignal();
     }
     if (reported < size) emit('didSendNetworkData', size, size);

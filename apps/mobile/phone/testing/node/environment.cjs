@@ -50,16 +50,5 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     weather?.close();
     await server?.close();
     await super.teardown();
-    setTimeout(
-      () =>
-        console.log(
-          'ACTIVE',
-          process.getActiveResourcesInfo(),
-          process
-            ._getActiveHandles()
-            .map((h) => h.constructor.name + (h.spawnargs ?? '') + (h.remotePort ?? '')),
-        ),
-      700,
-    ).unref();
   }
 };
