@@ -87,6 +87,7 @@ test('a toast rides above the keyboard and over a sheet, and goes once it is unt
   expect(shownLines(front())).toContain('Not paid yet');
   await goBack();
   await tap('Share PDF');
+  expect(phone.sharing.shared).toHaveLength(1);
   expect(shows('Not paid yet')).toBe(false);
 });
 

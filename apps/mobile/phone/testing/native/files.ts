@@ -8,6 +8,9 @@ const library = dirname(require.resolve('expo-file-system/package.json'));
 export const FileSystem = jest.requireActual(join(library, 'mocks/FileSystem'));
 const { FileSystemDirectory, FileSystemFile, cacheDirectory, documentDirectory } = FileSystem;
 
+/** Stands for every font and picture of the app. expo-asset remembers where it is. */
+const BUNDLED_FILE = `${FileSystem.bundleDirectory}asset`;
+
 function filesUnder(folder) {
   return new FileSystemDirectory(folder)
     .listAsRecords()
@@ -17,6 +20,7 @@ function filesUnder(folder) {
 /** The phone's files, on the in-memory file system that expo-file-system ships. */
 export const files = phoneState(() => {
   FileSystem.__resetMockFileSystem();
+  new FileSystemFile(BUNDLED_FILE).write('a bundled file');
   return {
     list: () => [documentDirectory, cacheDirectory].flatMap(filesUnder),
     exists: (uri) => new FileSystemFile(uri).exists,
@@ -88,5 +92,5 @@ export const ExpoPrint = {
 };
 
 export const ExpoAsset = {
-  downloadAsync: async (_address, _hash, type) => cacheFile(`.${type}`, 'a bundled file'),
+  downloadAsync: async () => BUNDLED_FILE,
 };

@@ -9,6 +9,20 @@ const fromServer = (name) => typeScript.then(() => import(new URL(`${name}.ts`, 
 /** Opening a database takes seconds, so a worker keeps its own from file to file. */
 let server;
 let weather;
+let closeDatabase;
+let idle;
+
+/** Jest does not say which file is a worker's last, and an open database keeps it from ending. */
+const LAST_FILE_AFTER_MS = 250;
+
+async function stopServer() {
+  weather?.close();
+  await server?.close();
+  idle = setTimeout(() => {
+    server = undefined;
+    void closeDatabase?.();
+  }, LAST_FILE_AFTER_MS).unref();
+}
 
 async function startServer() {
   const { startStandIn } = await fromServer('testing/stand-in');
@@ -21,6 +35,7 @@ async function startServer() {
     return server.restart();
   }
   server = await startStandIn({ TEST_BILLING: 'true', WEATHER_URL: weather.url });
+  closeDatabase = server.services.database.close;
   server.services.database.close = async () => {};
 }
 
@@ -28,6 +43,7 @@ async function startServer() {
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
+    clearTimeout(idle);
     this.platform = config.projectConfig.haste.defaultPlatform;
   }
 
@@ -47,8 +63,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
-    weather?.close();
-    await server?.close();
+    await stopServer();
     await super.teardown();
   }
 };

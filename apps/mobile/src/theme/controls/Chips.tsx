@@ -35,6 +35,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps) {
       <Text
         variant={chosen ? 'strong' : 'body'}
         colour={chosen ? 'accent-text' : 'ink'}
+        numberOfLines={2}
         className="shrink"
       >
         {label}
