@@ -1,5 +1,6 @@
 export { boxAround, distance, grown, turned, type Box, type Point } from './geometry';
 export { minBy, clamp, mean, median, quantile, sum } from './numbers';
-export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './recognised-page';
+export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './page/recognised-page';
+export { bestPage } from './best-page';
 export { readDocument } from './read-document';
 export { betterReading, deservesSecondLook } from './second-look';

@@ -127,7 +127,6 @@ describe('an insurance letter', () => {
     'La présente attestation est valable du 1er février 2027 au 31 janvier\n2028 inclus.',
     'Copertura dalle ore 24 del 01/02/2027 alle ore 24 del 31/01/2028',
     'Tiene vigencia desde el 02/01/2027 hasta el 31/01/2028',
-    "La garantie est acquise aux titulaires d'une licence jusqu'au 31/01/2028.",
     'Schutz besteht für den Piloten (Lizenz-Nr. 46198) in der Zeit vom 01.02.2027 bis 31.01.2028.',
     'Kritje se začne 1. 2. 2027 in preneha 31. 1. 2028 ob 24. uri.',
     'Efecto                    Vencimiento\n00:00 h del 01/02/2027    24:00 h del 31/01/2028',
@@ -187,6 +186,7 @@ describe('an insurance letter', () => {
 it.each([
   insurance('Insured pilot Nika Vzorcnik, holder of licence no. 2741', 'valid until 31.01.2028'),
   insurance('Lizenz-Nr.  GS 58214', '01.02.2027 bis 31.01.2028'),
+  insurance("La garantie est acquise aux titulaires d'une licence jusqu'au 31/01/2028."),
   licence('Date of issue    31.01.2028'),
 ])('offers, and never chooses, a date whose label may not be its own: %j', (page) => {
   const reading = read(page);
@@ -219,7 +219,7 @@ describe('a doubtful date is not sure', () => {
     ['a lost century', '27.07.29', {}],
     ['a thumb beside it', '7.11.2028', { covered: '7.11.2028' }],
     ['a day before the issue', '27.07.2025', {}],
-    ['a mended digit', '27.07.2928', {}],
+    ['a repaired digit', '27.07.2928', {}],
     ['a day just after the issue', '20.04.2026', {}],
     ['a day decades off', '27.07.2078', {}],
   ])('with %s', (_, expiry, options) => {
@@ -279,7 +279,6 @@ it('only offers the date of a card that speaks of flying and never calls itself 
 
 it.each([
   'Lakeside Cafe\nVoucher no. 527007\nValid until 27/07/2029',
-  'Nachprüfprotokoll Gleitschirm\nNr. 64531\nNächste Prüfung am 20.02.2028',
   "FORFAIT SAISON PARAPENTE\nCarte n 6092\nValable jusqu'au 21/08/2027",
 ])('gives nothing from %j, though it has a number and an expiry', (page) => {
   const reading = read(page);

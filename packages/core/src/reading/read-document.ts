@@ -1,17 +1,18 @@
 import type { DateChoice, PhotoBox, PhotoProblem, Reading } from '../api/reading';
 import type { IsoDate } from '../dates';
-import { findNumber } from './document-number';
-import { findType } from './document-type';
-import { isLegible } from './doubts';
-import { findExpiry, guessExpiry } from './expiry';
+import { findCandidates } from './evidence/candidates';
+import { findLabelledDates } from './evidence/labelled-dates';
+import { isLegible, touchesFrame } from './evidence/legibility';
+import type { Sheet } from './evidence/sheet';
+import { findNumber } from './fields/document-number';
+import { callsItselfALicence, findKind, suggestTitle, typeOf } from './fields/document-type';
+import { findExpiry } from './fields/expiry';
+import { guesses, type Offer } from './fields/offers';
 import { bottomOf, grown, rightOf } from './geometry';
-import { showsNoExpiry } from './missing-values';
 import { clamp } from './numbers';
-import type { Offer } from './offers';
-import { findPageDates } from './page-dates';
-import { boxInPhoto, toPassages, type Excerpt } from './passages';
-import { photoProblems } from './photo-problems';
-import type { RecognisedPage } from './recognised-page';
+import { photoProblems } from './page/photo-problems';
+import type { RecognisedPage } from './page/recognised-page';
+import { boxInPhoto, toPassages, type Excerpt } from './text/passages';
 
 export interface PageReading extends Omit<
   Reading,
@@ -31,12 +32,8 @@ function fractionsOf(excerpt: Excerpt, page: RecognisedPage): PhotoBox {
 }
 
 function choicesOf(offers: readonly Offer[], page: RecognisedPage): DateChoice[] {
-  const choices = offers.flatMap(({ printed, label }) =>
-    [printed.date, ...printed.alternatives].map((date) => ({
-      date,
-      label,
-      box: fractionsOf(printed, page),
-    })),
+  const choices = offers.flatMap(({ date, alternatives, label, source }) =>
+    [date, ...alternatives].map((one) => ({ date: one, label, box: fractionsOf(source, page) })),
   );
   return choices.filter(
     ({ date }, index) => choices.findIndex((other) => other.date === date) === index,
@@ -58,33 +55,34 @@ const UNREAD: PageReading = {
 /** Chooses a document's type, number and expiry date from the text that was recognised on it. */
 export function readDocument(page: RecognisedPage, today: IsoDate): PageReading {
   const passages = toPassages(page.lines, today);
-  const dates = findPageDates(passages);
-  const type = findType(passages);
+  const dates = findLabelledDates(passages);
   const problems = photoProblems(page);
-  if (!type) {
-    const isPoorPhoto = problems.includes('dark') || problems.includes('blurry');
-    if (!isPoorPhoto) return { ...UNREAD, problems: [...problems, 'notADocument'] };
+  const found = findKind(passages);
+  const { kind = 'certificate', title } = found ?? {};
+  const [isBlurry, hasGlare] = [problems.includes('blurry'), problems.includes('glare')];
+  const sheet: Sheet = { page, passages, dates, kind, title, today, isBlurry, hasGlare };
+  if (!found) {
+    if (!isBlurry && !problems.includes('dark'))
+      return { ...UNREAD, problems: [...problems, 'notADocument'] };
     // A certificate has several dates; one alone is as likely on a ticket or a receipt.
-    const { offers } = guessExpiry({ dates: dates.length > 1 ? dates : [], today });
+    const offers = dates.length > 1 ? guesses(findCandidates(sheet), sheet) : [];
     return { ...UNREAD, problems, choices: choicesOf(offers, page) };
   }
 
-  const evidence = { page, passages, dates, type, today, isBlurry: problems.includes('blurry') };
-  const { offers, expiry, doubts } = findExpiry(evidence);
-  const number = findNumber(passages, type);
-  const sure = expiry !== undefined && doubts.length === 0;
-  const noExpiry =
-    [offers, doubts, problems].every(({ length }) => length === 0) && showsNoExpiry(evidence);
-  const cutOff: PhotoProblem[] = doubts.includes('touchesFrame') ? ['cutOff'] : [];
+  const { offers, noExpiry, ...expiry } = findExpiry(sheet);
+  const chosen = kind !== 'licence' || callsItselfALicence(passages) ? expiry.chosen : undefined;
+  const sure = expiry.sure && chosen !== undefined;
+  const number = findNumber(passages, typeOf(kind));
+  const cutOff: PhotoProblem[] = dates.some((date) => touchesFrame(date, sheet)) ? ['cutOff'] : [];
   return {
-    type,
-    title: null,
+    type: typeOf(kind),
+    title: suggestTitle(kind, title),
     number,
-    expiresOn: expiry?.date ?? null,
+    expiresOn: chosen?.date ?? null,
     sure,
-    noExpiry,
+    noExpiry: noExpiry && problems.length === 0,
     choices: choicesOf(offers, page),
-    legibleDates: dates.filter((one) => isLegible(one, evidence)).map(({ date }) => date),
+    legibleDates: dates.filter((one) => isLegible(one, sheet)).map(({ date }) => date),
     // A photo that gave everything needs no retake, however it looks.
     problems: sure && number ? [] : [...new Set([...cutOff, ...problems])],
   };

@@ -1,17 +1,19 @@
 import { expect, it } from 'vitest';
 import { betterReading, deservesSecondLook } from './second-look';
+import { drawnPage } from './testing/drawn-page';
 import { read } from './testing/read-drawing';
 
 const licence = (row, options = {}) => read(`PILOT LICENCE\nNo. JP-2741\n${row}`, options);
 const clear = licence('Valid until    14.03.2029');
 const garbled = licence('Vld ntl        14.03.2029');
 
-it('looks again only when the expiry is open and nothing hides it', () => {
-  expect(deservesSecondLook(garbled)).toBe(true);
-  expect(deservesSecondLook({ ...garbled, problems: ['blurry'] })).toBe(true);
-  expect(deservesSecondLook(clear)).toBe(false);
-  expect(deservesSecondLook(licence('Valid    unlimited'))).toBe(false);
-  expect(deservesSecondLook(licence('Valid until    ░░░░░░░░░░'))).toBe(false);
+it('looks again only when the expiry is open, the print is soft and nothing hides it', () => {
+  const soft = drawnPage('Vld ntl', { faint: 'Vld ntl' });
+  expect(deservesSecondLook(garbled, soft)).toBe(true);
+  expect(deservesSecondLook(garbled, drawnPage('Iki kada'))).toBe(false);
+  expect(deservesSecondLook(clear, soft)).toBe(false);
+  expect(deservesSecondLook(licence('Valid    unlimited'), soft)).toBe(false);
+  expect(deservesSecondLook(licence('Valid until    ░░░░░░░░░░'), soft)).toBe(false);
 });
 
 it('takes a second reading that settles the expiry', () => {

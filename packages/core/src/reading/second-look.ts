@@ -1,14 +1,18 @@
 import type { DateChoice } from '../api/reading';
 import { centreOf, distance, type Box } from './geometry';
+import { hasSoftPrint } from './page/photo-problems';
+import type { RecognisedPage } from './page/recognised-page';
 import type { PageReading } from './read-document';
 
 const isSamePlace = (a: Box, b: Box) => distance(centreOf(a), centreOf(b)) < a.height / 2;
 
-/** Where nothing of a document is hidden, an open expiry is most often due to soft print. */
-export function deservesSecondLook(first: PageReading): boolean {
-  const { sure, expiresOn, noExpiry, problems, legibleDates } = first;
-  if (sure || noExpiry || problems.some((one) => one !== 'blurry' && one !== 'dark')) return false;
-  return expiresOn === null || (problems.length > 0 && legibleDates.includes(expiresOn));
+/** Only soft print is worth it. A page that was read well and leaves the date open would get a second throw. */
+export function deservesSecondLook(
+  { sure, noExpiry, problems }: PageReading,
+  page: RecognisedPage,
+): boolean {
+  const isHidden = problems.includes('glare') || problems.includes('cutOff');
+  return !sure && !noExpiry && !isHidden && hasSoftPrint(page);
 }
 
 /**
@@ -18,7 +22,10 @@ export function deservesSecondLook(first: PageReading): boolean {
 export function betterReading(first: PageReading, second: PageReading): PageReading {
   if (first.type !== null && second.type !== first.type) return first;
   const number = first.number ?? second.number;
-  if (second.sure && first.legibleDates.some((date) => date === second.expiresOn)) {
+  const losesRival = first.choices.some(
+    ({ date }) => first.legibleDates.includes(date) && !second.legibleDates.includes(date),
+  );
+  if (second.sure && !losesRival && first.legibleDates.some((date) => date === second.expiresOn)) {
     return { ...second, number };
   }
   const isSettled = ({ date }: DateChoice) => first.legibleDates.includes(date);
@@ -27,5 +34,12 @@ export function betterReading(first: PageReading, second: PageReading): PageRead
       (old) => old.date === date || (isSettled(old) && isSamePlace(old.box, box)),
     );
   const more = first.expiresOn === null ? second.choices.filter(isNew) : [];
-  return { ...first, type: second.type, number, choices: [...first.choices, ...more] };
+  return {
+    ...first,
+    type: second.type,
+    title: second.title,
+    problems: first.type === second.type ? first.problems : second.problems,
+    number,
+    choices: [...first.choices, ...more],
+  };
 }

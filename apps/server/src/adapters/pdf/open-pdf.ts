@@ -81,7 +81,11 @@ export async function withPdf<Result>(
     }
     const pageCount = pdfium.FPDF_GetPageCount(document);
     if (pageCount < 1) throw damagedPdf();
-    if (pageCount > MAX_PDF_PAGES) throw new ApiError('pdfTooLong');
+    if (pageCount > MAX_PDF_PAGES) {
+      throw new ApiError('pdfTooLong', {
+        message: `That PDF has ${pageCount} pages, and at most ${MAX_PDF_PAGES} are taken. Choose a shorter one, or photograph the page`,
+      });
+    }
     return await work({
       pageCount,
       withPage(number, use) {

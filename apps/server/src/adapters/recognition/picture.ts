@@ -23,9 +23,10 @@ export function decodePicture(image: Uint8Array): Promise<Picture> {
   return toPicture(openPhoto(image).toColourspace('srgb')).catch(damagedPhoto);
 }
 
-/** Darkens blurred strokes far more than it lightens, since a halo reads as a gap in a letter. */
-export function sharpened(picture: Picture): Promise<Picture> {
-  return toPicture(editPicture(picture).sharpen({ sigma: 3, m1: 2.5, m2: 2.5, y2: 5, y3: 60 }));
+/** Evens out the grain, then darkens strokes more than it lightens: a halo reads as a gap in a letter. */
+export async function sharpened(picture: Picture): Promise<Picture> {
+  const smooth = await toPicture(editPicture(picture).blur(0.7));
+  return toPicture(editPicture(smooth).sharpen({ sigma: 2, m1: 3, m2: 3, y2: 40, y3: 80 }));
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Reading } from '@tandem/core/api/reading';
 import type { IsoDate } from '@tandem/core/dates';
-import { betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
+import { bestPage, betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
 import { isPdf } from '../images';
 import { drawPage } from '../pdf/draw-page';
 import { withPdf, type Pdf } from '../pdf/open-pdf';
@@ -9,37 +9,40 @@ import { loadModels, type Models } from './models/models';
 import { decodePicture, sharpened, toPicture, type Picture } from './picture';
 import { recognisePhoto } from './recognise-photo';
 
+/** More would not be read within the time that the app waits. */
+const MOST_SCANNED_PAGES = 4;
+
 let models: Promise<Models> | undefined;
 
 async function readPicture(picture: Picture, today: IsoDate) {
   models ??= loadModels();
   const { page, ...framing } = await recognisePhoto(picture, await models);
   let reading = readDocument(page, today);
-  if (deservesSecondLook(reading)) {
+  if (deservesSecondLook(reading, page)) {
     // Only the text is taken, since sharpening would hide blur and invent glare.
-    const { lines } = (await recognisePhoto(await sharpened(picture), await models)).page;
-    reading = betterReading(reading, readDocument({ ...page, lines }, today));
+    const again = await recognisePhoto(await sharpened(picture), await models, { withCare: true });
+    reading = betterReading(reading, readDocument({ ...page, lines: again.page.lines }, today));
   }
   return { ...reading, ...framing, size: { width: page.width, height: page.height } };
 }
 
+/** Pages with text cost next to nothing and are all read. Scanned ones only while the expiry is open. */
 async function readPdf(pdf: Pdf, today: IsoDate): Promise<Reading> {
   const readings: Reading[] = [];
+  const scanned: number[] = [];
+  const onPage = (page: number) => ({ page, pages: pdf.pageCount, corners: null });
   for (let page = 1; page <= pdf.pageCount; page++) {
     const text = pdf.withPage(page, pageText);
-    const reading = text
-      ? {
-          ...readDocument(text, today),
-          rotation: 0 as const,
-          size: { width: text.width, height: text.height },
-        }
-      : await readPicture(await toPicture(pdf.withPage(page, drawPage)), today);
-    readings.push({ ...reading, corners: null, page, pages: pdf.pageCount });
-    if (reading.sure) break;
+    const size = text && { width: text.width, height: text.height };
+    if (size) readings.push({ ...readDocument(text, today), rotation: 0, size, ...onPage(page) });
+    else scanned.push(page);
   }
-  const worth = ({ sure, choices, type }: Reading) =>
-    4 * Number(sure) + 2 * Number(choices.length > 0) + Number(type !== null);
-  return readings.reduce((best, reading) => (worth(reading) > worth(best) ? reading : best));
+  for (const page of scanned.slice(0, MOST_SCANNED_PAGES)) {
+    if (readings.some(({ sure }) => sure)) break;
+    const picture = await toPicture(pdf.withPage(page, drawPage));
+    readings.push({ ...(await readPicture(picture, today)), ...onPage(page) });
+  }
+  return bestPage(readings);
 }
 
 export async function readFile(file: Buffer, today: IsoDate): Promise<Reading> {

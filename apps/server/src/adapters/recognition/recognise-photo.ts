@@ -36,10 +36,16 @@ function uprightAngle(angle: number, rotation: Rotation): number {
   return Math.atan2(Math.sin(turnedAngle), Math.cos(turnedAngle));
 }
 
-async function readLines(picture: Picture, strips: Strip[], rotation: Rotation, models: Models) {
+async function readLines(
+  picture: Picture,
+  strips: Strip[],
+  rotation: Rotation,
+  models: Models,
+  withCare: boolean,
+) {
   const lines: RecognisedLine[] = [];
   for (const strip of strips) {
-    const read = await readStrip(picture, fitToInk(picture, strip), models);
+    const read = await readStrip(picture, fitToInk(picture, strip), models, withCare);
     const characters = read.map(({ position, ...character }) => ({
       ...character,
       ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
@@ -73,7 +79,11 @@ function cornersOfText({ characters, height, angle }: RecognisedLine): Point[] {
   );
 }
 
-export async function recognisePhoto(picture: Picture, models: Models): Promise<Recognition> {
+export async function recognisePhoto(
+  picture: Picture,
+  models: Models,
+  { withCare = false } = {},
+): Promise<Recognition> {
   const found = await findStrips(picture, models.detector);
   const upsideDown = await isUpsideDown(picture, found.strips, models);
   const angle = found.angle + (upsideDown ? Math.PI : 0);
@@ -86,7 +96,7 @@ export async function recognisePhoto(picture: Picture, models: Models): Promise<
     toPicture(
       editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
     ),
-    readLines(picture, strips, rotation, models),
+    readLines(picture, strips, rotation, models, withCare),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;

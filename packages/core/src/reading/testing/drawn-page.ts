@@ -1,5 +1,5 @@
 import type { Box } from '../geometry';
-import type { RecognisedLine, RecognisedPage } from '../recognised-page';
+import type { RecognisedLine, RecognisedPage } from '../page/recognised-page';
 
 const LETTER = 12;
 const LINE = 28;

@@ -3,7 +3,8 @@ import type { Language } from './language';
 export const finnish: Language = {
   locales: ['fi'],
   phrases: {
-    expiry: 'viimeinen voimassaolopäivä, voimassaolo päättyy, päättyy, päättymispäivä',
+    expiry:
+      'viimeinen voimassaolopäivä, voimassaolo päättyy, päättyy, päättymispäivä, asti, saakka',
     validity: 'voimassa, vakuutuskausi',
     from: 'alkaen, alkaa',
     noExpiry: 'toistaiseksi',
@@ -11,13 +12,22 @@ export const finnish: Language = {
     birth: 'syntymäaika',
     exam: 'tarkastus',
     next: 'seuraava',
-    unrelated: 'edellisen, eräpäivä',
     medical: 'lääketieteellinen',
+    class: 'luokka',
     insurance: 'vakuutus',
     licence: 'lupakirja, lisenssi',
-    flying: 'varjoliito',
-    class: 'luokka',
-    number: 'nro',
+    rating: 'kelpuutus',
+    firstAid: 'ensiapu',
+    passport: 'passi',
+    identityCard: 'henkilökortti',
+    equipment: 'varavarjo',
+    otherPermit: 'ajokortti',
     certificate: 'todistus, todistuksen',
+    unrelated:
+      'edellisen, eräpäivä, edellinen, lääkäri, lääkärin, valtuutus, maksukortti, luottokortti, maksu, tarjous, alennus',
+    flying: 'varjoliito',
+    number: 'nro',
+    field: 'nimi, rajoitukset, allekirjoitus',
+    plain: 'tämä, tämän, päivä, päivämäärä',
   },
 };

@@ -1,49 +1,77 @@
-export type Meaning =
-  /** A label that can only mean the last day. */
+/** Words that say what a date is. */
+type DateWord =
+  /** Can only mean the last day. */
   | 'expiry'
   /** "Valid" or "period", which may stand before a first day, a last day or both. */
   | 'validity'
   | 'until'
   | 'from'
-  /** Words that may stand between "until" or "from" and the date. */
+  /** May stand between "until" or "from" and the date. */
   | 'filler'
   | 'endOfMonth'
   | 'noExpiry'
-  /** Documents that do not expire unless they say so. */
-  | 'lifelong'
-  /** What stands in a table's cell in place of a date. */
+  /** Stands in a table's cell in place of a date. */
   | 'notApplicable'
   | 'issue'
   | 'birth'
   | 'exam'
-  | 'next'
-  /** Marks a date as belonging to something else: an earlier certificate, an ECG, a payment. */
-  | 'unrelated'
+  /** "Next" or "due". */
+  | 'next';
+
+/** Words that say whose a date or a number is. */
+type Subject =
   | 'medical'
-  | 'insurance'
-  | 'licence'
-  /** The sport and its pilots, which hint at a licence when nothing says otherwise. */
-  | 'flying'
-  | 'tandem'
-  | 'otherRating'
   | 'class'
   | 'lapl'
   | 'singlePilot'
-  | 'number'
-  | 'certificate'
+  | 'insurance'
   | 'policy'
+  | 'cover'
+  | 'licence'
+  /** Licences that do not expire unless they say so. */
+  | 'lifelong'
+  | 'rating'
+  | 'tandem'
+  | 'otherRating'
   | 'member'
+  | 'firstAid'
+  | 'radio'
+  | 'passport'
+  | 'identityCard'
+  /** A reserve's repack or a wing's inspection. */
+  | 'equipment'
+  /** Any other permit that a person holds: to drive, to reside, to guide. */
+  | 'otherPermit'
+  | 'certificate'
+  | 'card'
+  /** Never the document itself: an earlier certificate, an ECG, the examiner, a payment, an offer. */
+  | 'unrelated'
+  /** Dated papers that nobody keeps: a voucher, a ticket. */
+  | 'otherPaper';
+
+export type Meaning =
+  | DateWord
+  | Subject
+  /** The sport and its pilots, which hint at a licence when nothing says otherwise. */
+  | 'flying'
+  | 'number'
   /** Marks a number as belonging to something else: a phone, a tax office, a doctor. */
   | 'otherNumber'
-  /** Papers that speak of flying and are none of ours: a voucher, a wing's inspection report. */
-  | 'otherPaper'
+  /** The label of a field that holds words, such as the name. */
+  | 'field'
+  /** Words that change nothing in a label: "date", "this", "details". */
+  | 'plain'
   /** Signs of a country that writes the month first, and of one that does not. */
   | 'monthFirst'
   | 'dayFirst';
 
 export interface Language {
-  /** The names of the months come from these locales. */
+  /** The names of the months, and the words for "months" and "years", come from these locales. */
   locales: string[];
+  /** Months as forms print them and the locales do not. */
+  moreMonths?: Record<string, number>;
+  /** How "two years" is counted. */
+  numerals?: Record<string, number>;
   /**
    * Comma-separated. Case, accents and spaces do not count. A phrase of up to four letters must be
    * a whole word; a longer one may begin or end a word, and may be slightly misread.

@@ -14,6 +14,7 @@ interface Cut {
 }
 
 const QUICK: Cut = { stretch: 0.85, heightShare: 1, rows: QUICK_HEIGHT };
+const CAREFUL: Cut = { stretch: 1.15, heightShare: 1 };
 const FURTHER_CUTS: Cut[] = [
   { stretch: 1.25, heightShare: 1 },
   { stretch: 1.3, heightShare: 1.25 },
@@ -61,8 +62,8 @@ export async function legibility(picture: Picture, strip: Strip, models: Models)
 }
 
 /** Reads a strip once, then its figures again in other ways until the readings agree. */
-export async function readStrip(picture: Picture, strip: Strip, models: Models) {
-  const characters = await readCut(picture, strip, QUICK, models);
+export async function readStrip(picture: Picture, strip: Strip, models: Models, withCare: boolean) {
+  const characters = await readCut(picture, strip, withCare ? CAREFUL : QUICK, models);
   const reach = (0.3 * strip.height) / strip.length;
   // Last first, so that putting one in leaves the others in their places.
   for (const { text, start, end, from, to } of figuresIn(characters).reverse()) {

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { findTerms } from './terms';
+import { LANGUAGES } from '../vocabulary';
+
+const meanings = (text) => findTerms(text).map(({ meaning }) => meaning);
+
+it('finds every phrase of every language', () => {
+  for (const { phrases } of LANGUAGES) {
+    for (const [meaning, list] of Object.entries(phrases)) {
+      for (const phrase of list.split(', ')) expect(meanings(phrase), phrase).toContain(meaning);
+    }
+  }
+});
+
+it.each([
+  ['Datumrojstva', ['plain', 'birth']],
+  ['GULTIG BIS', ['expiry']],
+  ['Ve1ja d0', ['expiry']],
+  ['Valid untii', ['expiry']],
+  ['Velja od', ['validity', 'from']],
+  ['Valido dal', ['validity', 'from']],
+  ['Polisnummer', ['policy', 'number']],
+])('reads %s without its accents, spaces or every letter', (text, expected) => {
+  expect(meanings(text)).toEqual(expected);
+});
+
+it.each(['Hangstart', 'Tomaz Cebulsek', 'Windenergie', '02/09/2011'])(
+  'finds no short phrase inside %s',
+  (text) => {
+    expect(meanings(text)).toEqual([]);
+  },
+);
