@@ -11,7 +11,7 @@ import { ItemCard } from '@/theme/content/ItemCard';
 import { Chips } from '@/theme/controls/Chips';
 import { confirm } from '@/theme/feedback/confirm';
 import { AddressFields } from '@/theme/fields/AddressFields';
-import { FieldPair, FieldShell } from '@/theme/fields/FieldShell';
+import { FieldShell } from '@/theme/fields/FieldShell';
 import { Select } from '@/theme/fields/Select';
 import { TextField } from '@/theme/fields/TextField';
 import type { IssuerId } from '../issuer';
@@ -40,7 +40,6 @@ interface Props {
 
 function RecipientFields({ control, isOperator }: { control: DraftControl; isOperator: boolean }) {
   const optional = { control, placeholder: 'Optional' };
-  const id = { ...optional, kind: 'code', className: 'flex-1' } as const;
   return (
     <>
       <TextField
@@ -51,10 +50,8 @@ function RecipientFields({ control, isOperator }: { control: DraftControl; isOpe
         hint={isOperator ? undefined : 'A private person needs only a name.'}
       />
       <AddressFields control={control} name="recipientAddress" />
-      <FieldPair>
-        <TextField {...id} name="recipientVatId" label="Their VAT ID" />
-        <TextField {...id} name="recipientTaxNumber" label="Their tax number" />
-      </FieldPair>
+      <TextField {...optional} kind="code" name="recipientVatId" label="Their VAT ID" />
+      <TextField {...optional} kind="code" name="recipientTaxNumber" label="Their tax number" />
       <TextField {...optional} name="recipientEmail" kind="email" label="Their e-mail" />
     </>
   );
