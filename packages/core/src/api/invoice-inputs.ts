@@ -76,7 +76,7 @@ export const issueOptions = z.object({
 export type IssueOptions = z.output<typeof issueOptions>;
 
 /** Null says that the pilot is paid each flight's full price. */
-export const feeAnswer = z.object({ pilotFee: typedAmount.nullable() });
+const feeAnswer = z.object({ pilotFee: typedAmount.nullable() });
 export type FeeAnswer = z.output<typeof feeAnswer>;
 
 export const flightFees = feeAnswer.extend({ recipientOperatorId: id, flightIds });

@@ -53,7 +53,7 @@ const unbilledQuery = ofIssuer.extend({
 export type UnbilledQuery = z.output<typeof unbilledQuery>;
 
 /** Invoices count on the day of issue, and cancellations on the day of voiding. */
-export const periodQuery = ofIssuer
+const periodQuery = ofIssuer
   .extend(days.shape)
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],

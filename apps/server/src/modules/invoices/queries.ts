@@ -78,7 +78,7 @@ export async function findCopies({ db }: Call, voidIds: string[]) {
   return copies.map((copy) => ({ id: copy.id, number: numberOf(copy), of: copy.replacesId }));
 }
 
-export async function completeInvoices(call: IssuerCall, rows: StoredInvoice[]) {
+async function completeInvoices(call: IssuerCall, rows: StoredInvoice[]) {
   const copies = await findCopies(call, idsOf(rows.filter(({ status }) => status === 'void')));
   const linesOf = await findLines(call, rows);
   const historyOf = byInvoice(
