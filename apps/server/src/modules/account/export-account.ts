@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { contact } from '@tandem/core/api/contacts';
 import { equipmentItem } from '@tandem/core/api/equipment';
 import { flight } from '@tandem/core/api/flights';
 import { site } from '@tandem/core/api/sites';
+import { withSystemRights } from '../../adapters/database/rights';
 import type { Keys } from '../../adapters/keys';
 import type { ZipEntry } from '../../adapters/zip';
 import type { Call, Transact } from '../../call';
@@ -9,24 +11,32 @@ import { findContacts } from '../contacts';
 import { exportDocuments, tryReadScan } from '../documents';
 import { listEquipment } from '../equipment';
 import { streamLogbookCsv, wholeLog } from '../flights';
+import { listImports } from '../imports';
 import { listMemberships } from '../operators';
+import { purchases } from '../plan';
 import { profileReply } from '../profile';
-import { listClaims } from '../shifts';
+import { listClaims, pushMessages } from '../shifts';
 import { listSites } from '../sites';
 import { operatorFiles } from './export-operator';
-import { invoiceEntries, json, longJson, type Exporting } from './export-parts';
+import { invoiceEntries, json, longJson, recipientsOf, type Exporting } from './export-parts';
 
 const SCAN_LOST = 'This scan could not be read on the server, or was deleted during the export.\n';
 
 /** Through the API's own schemas, so that the archive shows no more of an operator than the app. */
 async function smallLists(call: Call): Promise<ZipEntry[]> {
+  const { db, caller, now } = call;
+  const bought = () => db.select().from(purchases).where(eq(purchases.pilotId, caller.id));
   return [
-    json('profile', profileReply(call.caller.profile, call.now)),
+    json('profile', profileReply(caller.profile, now)),
+    json('purchases', await withSystemRights(db, bought)),
+    json('imports', await listImports(call)),
+    await recipientsOf(call, caller.id),
     json('sites', site.array().parse(await listSites(call))),
     json('contacts', contact.array().parse(await findContacts(call))),
     json('equipment', equipmentItem.array().parse(await listEquipment(call))),
     json('memberships', await listMemberships(call)),
     json('claims', await listClaims(call)),
+    json('notices', await db.select().from(pushMessages)),
   ];
 }
 

@@ -14,7 +14,14 @@ import { listReservations } from '../reservations';
 import { listShifts } from '../shifts';
 import { listSites } from '../sites';
 import { listMembers } from '../teams';
-import { everyPage, invoiceEntries, json, longJson, type Exporting } from './export-parts';
+import {
+  everyPage,
+  invoiceEntries,
+  json,
+  longJson,
+  recipientsOf,
+  type Exporting,
+} from './export-parts';
 
 /** Without a first day, the list holds only coming shifts. */
 const EVER = '1900-01-01';
@@ -28,6 +35,7 @@ async function smallLists(call: Call, operatorId: string): Promise<ZipEntry[]> {
     json('operator', operatorsApi.update.reply.parse(await findOperator(call, operatorId))),
     json('members', operatorsApi.members.reply.parse(members).items),
     json('pilots', pilots),
+    await recipientsOf(call, operatorId),
     json('sites', site.array().parse((await listSites(call)).filter(isIts))),
     json('equipment', equipmentItem.array().parse((await listEquipment(call)).filter(isIts))),
   ];

@@ -1,8 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { MAX_PAGE_SIZE, type Page } from '@tandem/core/api/endpoint';
 import type { Heavy } from '../../adapters/heavy-work/pool';
 import type { ZipEntry } from '../../adapters/zip';
 import type { Call, Transact } from '../../call';
-import { everyInvoice } from '../invoices';
+import { everyInvoice, invoiceRecipients } from '../invoices';
 import type * as jobs from './jobs';
 
 /** What an export is made with. Each step is short, so that others are served in between. */
@@ -45,6 +46,11 @@ export async function* everyPage<Item>(
     yield page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
+}
+
+export async function recipientsOf({ db }: Call, issuerId: string): Promise<ZipEntry> {
+  const billed = eq(invoiceRecipients.issuerId, issuerId);
+  return json('recipients', await db.select().from(invoiceRecipients).where(billed));
 }
 
 /** Invoices as the API gives them, and each issued one as a page to print and as e-SLOG. */

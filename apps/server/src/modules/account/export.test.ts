@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { basename } from 'node:path';
+import { eq, sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -58,6 +59,7 @@ test("an operator's export holds its past, both ways of invoicing, and nothing p
   expect(read('shifts')).toMatchObject([{ claims: [{ pilotId: pilots[0].id }] }]);
   expect(read('reservations')).toMatchObject([{ name: 'Müller family' }]);
   expect(read('flights')).toMatchObject([{ price: '100.00' }, { price: '100.00' }]);
+  expect(read('recipients')).toMatchObject([{ recipientName: 'Hotel Soča d.o.o.' }]);
   expect(read('invoices')).toMatchObject([{ status: 'void' }]);
   expect(files['invoices/2027-0001-cancellation.html']).toContain('ST-2027-0001');
   expect(files['invoices/2027-0001.xml']).toContain('122.00');
@@ -74,6 +76,41 @@ test("an operator's export holds its past, both ways of invoicing, and nothing p
   }
   const members = await filesOf(pilots[0], accountApi.exportAll);
   expect(Object.keys(members).filter((name) => name.startsWith('operators/'))).toEqual([]);
+});
+
+const TABLES_BY_FILE = {
+  profile: ['profiles'],
+  purchases: ['purchases'],
+  flights: ['flights'],
+  imports: ['flight_imports'],
+  sites: ['sites', 'site_loans'],
+  contacts: ['operators'],
+  equipment: ['equipment', 'fleet_history'],
+  documents: ['documents', 'scans', 'medical_consents', 'consent_withdrawals'],
+  invoices: ['invoices', 'invoice_lines', 'invoice_events'],
+  recipients: ['invoice_recipients'],
+  memberships: ['memberships'],
+  claims: ['shift_claims'],
+  notices: ['push_messages'],
+  shifts: ['shifts'],
+  reservations: ['reservations'],
+};
+const BOOKKEEPING = [
+  ...['sign_ins', 'sign_in_links', 'invitation_mails', 'bulk_changes', 'flight_sums'],
+  ...['skipped_numbers', 'deleted_accounts', 'deleted_documents', 'deleted_flights'],
+];
+
+test("every table has its file in an admin's export, or is only the server's bookkeeping", async () => {
+  const { admin } = await seedCompany(server);
+  const { rows } = await server.seed((db) =>
+    db.execute(sql`select tablename from pg_tables where schemaname = 'public'`),
+  );
+  const known = [...Object.values(TABLES_BY_FILE).flat(), ...BOOKKEEPING];
+  expect(rows.map(({ tablename }) => tablename).sort()).toEqual(known.sort());
+
+  const paths = Object.keys(await filesOf(admin, accountApi.exportAll));
+  const names = paths.map((path) => basename(path, '.json'));
+  expect(names).toEqual(expect.arrayContaining(Object.keys(TABLES_BY_FILE)));
 });
 
 test('a scan that cannot be read is named, and the rest of the export arrives', async () => {
