@@ -1,18 +1,29 @@
 export default {
+  ignoreBinaries: ['mount', 'umount'],
   workspaces: {
-    '.': { entry: ['bench/*/main.ts', 'bench/screens/*.ts', 'scripts/ci/*.{js,ts}'] },
+    '.': {
+      entry: ['bench/*/main.ts', 'bench/screens/*.ts', 'scripts/ci/*.{js,ts}'],
+      // The native projects are read with the very copies that generated them.
+      ignoreDependencies: ['expo', '@expo/plist'],
+    },
     'apps/mobile': {
-      // Metro chooses between these twins, which no import names.
-      entry: ['src/**/*.{native,web}.{ts,tsx}', 'phone/testing/node/*.cjs'],
+      // Metro chooses between the twins and Jest loads its own parts, so no import names them.
+      entry: [
+        'src/**/*.{native,web}.{ts,tsx}',
+        'phone/testing/node/*.cjs',
+        'src/testing/version-1/record.mjs',
+      ],
+      // The phone tests must meet the very copies that Expo and nativewind bring.
+      ignoreDependencies: ['expo-modules-core', 'react-native-css-interop'],
     },
     'apps/server': {
       // Workers and child processes start from these, which no import names.
       entry: [
-        'src/{main,worker}.ts',
+        'src/{main,worker,database-thread}.ts',
         'src/modules/*/jobs.ts',
-        'src/adapters/heavy-work/from-source.js',
+        'src/adapters/threads/from-source.js',
         'src/adapters/recognition/recognition-process.ts',
-        'src/testing/trial-worker.ts',
+        'src/testing/{trial-worker.ts,version-1/record.js}',
       ],
     },
     // moment-timezone runs on moment. Naming it here sets its version.

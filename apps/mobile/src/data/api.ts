@@ -17,8 +17,6 @@ export const call: Client<LocalImage> = async (endpoint, ...input) => {
   }
 };
 
-export { refresh } from './freshness';
-
 /** A write, after which every open screen shows the new state, or the conflict that refused it. */
 export const send: Client<LocalImage> = async (endpoint, ...input) => {
   try {
