@@ -73,7 +73,8 @@ test("a newer server's enum values blank no list and crash no screen", async () 
         resource === 'reservations'
           ? `?operatorId=${operatorId}&from=${server.clock.now().toISOString().slice(0, 10)}`
           : '';
-      const [first] = (await get(user, `/${resource}${query}`)).items;
+      const { items } = await get(user, `/${resource}${query}`);
+      const first = items.find(({ ownerId = user.id }) => ownerId === user.id);
       const expected = new RegExp(first[field].replace(/\W/g, '.'));
       faults.push(
         ...(await faultsAt(resource === 'flights' ? '/logbook' : `/${resource}`, expected)),
