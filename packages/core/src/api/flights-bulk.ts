@@ -4,8 +4,8 @@ import { typedAmount } from '../money';
 import { byId, endpoint } from './endpoint';
 import { flight, flightFields, flightFilter } from './flights';
 
-export const MAX_PICKED_FLIGHTS = 5000;
-export const SKIP_REASONS = ['billed', 'solo', 'leftOperator'] as const;
+const MAX_PICKED_FLIGHTS = 5000;
+const SKIP_REASONS = ['billed', 'solo', 'leftOperator'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 const picked = z

@@ -44,7 +44,7 @@ const AS_FIRST = ['durationMin', 'price', 'pilotFee', 'paymentMethod'] as const;
 const FOLLOWING = [...AS_ABOVE, ...AS_FIRST, 'time'] as const;
 
 /** What a row takes from other rows, until the pilot sets it there. */
-export type FollowingField = (typeof FOLLOWING)[number];
+type FollowingField = (typeof FOLLOWING)[number];
 
 export const isFollowing = (name: string): name is FollowingField =>
   FOLLOWING.some((field) => field === name);

@@ -44,7 +44,7 @@ interface Logging {
 
 /** The flight that an entry becomes, on the server and while it waits on the phone. */
 export function loggedFlight(
-  entry: NewFlight & Partial<Pick<Flight, 'timeKnown' | 'importId'>>,
+  entry: NewFlight & Partial<Pick<Flight, 'importId'>>,
   { pilotId, siteTimezone, at }: Logging & { pilotId: string },
 ): Flight {
   const timezone = entry.timezone ?? siteTimezone;

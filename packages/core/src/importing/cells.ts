@@ -38,10 +38,13 @@ export function mostly(cells: Cell[], fits: (cell: Cell) => unknown): boolean {
   return cells.filter(fits).length > cells.length / 2;
 }
 
+const MOST_REMEMBERED = 1000;
+
 /** A log says the same few things again and again, so each is worked out once. */
 export function remembered<Key, Result>(work: (key: Key) => Result): (key: Key) => Result {
   const known = new Map<Key, Result>();
   return (key) => {
+    if (known.size > MOST_REMEMBERED) known.clear();
     if (!known.has(key)) known.set(key, work(key));
     return known.get(key) as Result;
   };

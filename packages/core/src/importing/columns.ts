@@ -7,7 +7,7 @@ import { minutesOf, numberOf, secondsOfDay } from './times';
 import { hintsOf, meaningOfTitle, wordsOf, type TitleMeaning } from './titles';
 import { kindOf } from './words';
 
-export interface Column {
+interface Column {
   title: string;
   /** Values from all through the file, none of them empty. */
   sample: Cell[];

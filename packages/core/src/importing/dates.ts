@@ -4,7 +4,7 @@ import { nameKey, type Cell } from './cells';
 
 type DateOrder = ImportChoices['dateOrder'];
 
-export interface WrittenDate {
+interface WrittenDate {
   year: string;
   /** As if the day came first. */
   month: number;

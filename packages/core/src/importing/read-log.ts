@@ -18,7 +18,7 @@ import { quoted, rowReader, type ReadRow } from './row';
 import { tableOf, tooManyFlights, type Table } from './table';
 import { cellReaders } from './values';
 
-export type ReadLog = Pick<
+type ReadLog = Pick<
   ImportPreview,
   'columns' | 'choices' | 'question' | 'problems' | 'passedOverRows' | 'passedOverSheets'
 > & { flights: ReadFlight[] };

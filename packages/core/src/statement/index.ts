@@ -1,1 +1,1 @@
-export { statementPage, type Experience, type ListedFlight } from './page';
+export { statementPage, type Experience } from './page';

@@ -20,7 +20,7 @@ export interface Experience {
   recent: Record<'last12' | 'last24', { period: DateRange; tallies: Tally[] }>;
 }
 
-export type ListedFlight = Pick<
+type ListedFlight = Pick<
   Flight,
   'kind' | 'localDate' | 'startAt' | 'timezone' | 'timeKnown' | 'siteId' | 'wingId' | 'durationMin'
 >;

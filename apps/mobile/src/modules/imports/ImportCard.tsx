@@ -12,7 +12,7 @@ import { Notice } from '@/theme/feedback/Notice';
 import { showToast } from '@/theme/feedback/toast';
 
 const flown = (flights: number, minutes: number) =>
-  `${countOf(flights, 'flight')} and ${formatMinutes(minutes)}`;
+  `${countOf(flights, 'flight')} (${formatMinutes(minutes)})`;
 
 /** The profile's earlier flights may be the very ones that have now come in. */
 function DeductionOffer({ flightImport }: { flightImport: FlightImport }) {
@@ -34,7 +34,7 @@ function DeductionOffer({ flightImport }: { flightImport: FlightImport }) {
     <Notice
       tone="warning"
       title="Counted twice?"
-      message={`Your profile adds ${flown(openingFlights, openingMinutes)} from before this logbook. If these are among them, ${left} are left.`}
+      message={`Your profile adds ${flown(openingFlights, openingMinutes)} from before this logbook. If the imported ones are among them, that leaves ${left}.`}
       action={{ label: 'Lower my earlier flights', onPress: deduct }}
     />
   );

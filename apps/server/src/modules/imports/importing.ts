@@ -4,6 +4,7 @@ import { localDate, MINUTE_MS } from '@tandem/core/dates';
 import type { Heavy } from '../../adapters/heavy-work/pool';
 import type { Caller, Transact } from '../../call';
 import type * as jobs from './jobs';
+import { jsonOf } from './parcels';
 import { findKnownNames, findLogged, listImports } from './queries';
 import { takeBack } from './undo';
 import { addBatch, beginImport, createNames, finishImport } from './writes';
@@ -86,7 +87,7 @@ export async function runImport(
 
   const earlier = await transact(listImports);
   const same = earlier.find((each) => each.id === id && each.state === 'done');
-  if (same) return { ...same, alreadyThere: read.count - same.added, problems };
+  if (same) return { ...same, alreadyThere: read.flights.count - same.added, problems };
   const abandoned = earlier.find(
     ({ state, createdAt }) =>
       state !== 'done' && now.getTime() - Date.parse(createdAt) > ABANDONED_AFTER_MS,
@@ -100,7 +101,7 @@ export async function runImport(
     let added = 0;
     await transact((call) => createNames(call, id, plan));
     for (const rows of plan.batches)
-      added = await transact((call) => addBatch(call, id, rows, added));
+      added = await transact((call) => addBatch(call, id, jsonOf(rows), added));
     if (added > 0) await transact((call) => finishImport(call, id));
     kept = added > 0;
     return { id, ...plan.summary, problems };

@@ -1,27 +1,22 @@
 import type { ReadingOptions } from '@tandem/core/api/imports';
 import type { IsoDate } from '@tandem/core/dates';
-import { readLog, type ReadFlight } from '@tandem/core/importing';
+import { readLog } from '@tandem/core/importing';
 import { sheetsOf } from './files';
-import type { LoggedFlight } from './matching';
-import { datesOf, planImport, type PlanRequest } from './plan';
+import { packer } from './parcels';
+import { datesOf, type FileFlights } from './plan';
 
-// Long lists cross between threads as JSON, since copying their objects would hold up the main one.
+export { planImport as plan } from './plan';
 
 export async function read(job: { file: Uint8Array; options: ReadingOptions; today: IsoDate }) {
   const { flights, ...understood } = readLog(await sheetsOf(job.file), job.options, job.today);
-  return {
-    understood,
+  const parcels = packer();
+  flights.forEach(parcels.add);
+  const [first, last] = [flights[0], flights.at(-1)];
+  const inFile: FileFlights = {
+    parcels: parcels.finish(),
     count: flights.length,
-    dates: datesOf(flights),
-    flights: JSON.stringify(flights),
+    // Our own export begins with the last flight, also when all are of one day.
+    newestFirst: Boolean(first && last && (first.exportedId ?? first.date > last.date)),
   };
-}
-
-export function plan({
-  flights,
-  logged,
-  ...request
-}: PlanRequest & { flights: string; logged: string[] }) {
-  const inLog = logged.flatMap((page) => JSON.parse(page) as LoggedFlight[]);
-  return planImport(JSON.parse(flights) as ReadFlight[], inLog, request);
+  return { understood, dates: datesOf(flights.map(({ date }) => date)), flights: inFile };
 }

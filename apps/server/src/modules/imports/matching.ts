@@ -22,8 +22,8 @@ export function importKeyOf(flight: ReadFlight): string {
  * imported from, or as one logged by hand. Each flight answers for one row only, so identical rows
  * stay separate flights.
  */
-export function flightMatcher(logged: LoggedFlight[]) {
-  const unmatched = new Set(logged.map(({ id }) => id));
+export function flightMatcher(logged: Iterable<LoggedFlight>) {
+  const unmatched = new Set<string>();
   const idsByKey = new Map<string, string[]>();
   const offer = (key: string, id: string) => {
     if (!idsByKey.get(key)?.push(id)) idsByKey.set(key, [id]);
@@ -37,6 +37,7 @@ export function flightMatcher(logged: LoggedFlight[]) {
 
   for (const flight of logged) {
     const { id, siteId, localDate, startAt, timezone, importKey } = flight;
+    unmatched.add(id);
     if (importKey) {
       offer(importKey, id);
     } else {

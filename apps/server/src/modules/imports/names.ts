@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tandem/core/api/errors';
-import { nameKey } from '@tandem/core/importing';
+import { nameKey, remembered } from '@tandem/core/importing';
 
-export const NAME_KINDS = ['site', 'wing', 'harness', 'operator'] as const;
+const NAME_KINDS = ['site', 'wing', 'harness', 'operator'] as const;
 export type NameKind = (typeof NAME_KINDS)[number];
 
-export interface Named {
+interface Named {
   id: string;
   name: string;
   /** Of a site. */
@@ -21,7 +21,8 @@ const MAX_NEW_NAMES = 1000;
 
 /** Finds what a file names among what the pilot has, and notes what must be made. */
 export function nameBook(known: NamesByKind) {
-  const keyOf = (kind: NameKind, name: string) => `${kind} ${nameKey(name)}`;
+  const folded = remembered(nameKey);
+  const keyOf = (kind: NameKind, name: string) => `${kind} ${folded(name)}`;
   const byKey = new Map(
     NAME_KINDS.flatMap((kind) =>
       known[kind].map((each) => [keyOf(kind, each.name), each] as const),

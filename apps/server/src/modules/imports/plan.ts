@@ -1,20 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { WEATHER_FIELDS } from '@tandem/core/api/flights';
+import { WEATHER_FIELDS, type Flight } from '@tandem/core/api/flights';
 import type { ImportPreview } from '@tandem/core/api/imports';
-import { wallClock, type Instant } from '@tandem/core/dates';
+import { localDate, wallClock, type Instant, type IsoDate } from '@tandem/core/dates';
 import { foldForSearch } from '@tandem/core/fields';
 import { loggedFlight, MIDDAY, startOf } from '@tandem/core/flights';
 import type { ReadFlight } from '@tandem/core/importing';
 import { flightMatcher, importKeyOf, type LoggedFlight } from './matching';
 import { nameBook, type NameKind, type NamesByKind } from './names';
+import { packer, unpacked, type Parcel } from './parcels';
 
 /** A flight must have a site, and this one holds those whose file names none. */
 export const UNKNOWN_SITE = 'Unknown site';
 
-const BATCH_SIZE = 250;
 const FLIGHTS_SHOWN = 5;
 
-export interface PlanRequest {
+export interface FileFlights {
+  parcels: Parcel[];
+  count: number;
+  newestFirst: boolean;
+}
+
+interface PlanRequest {
+  flights: FileFlights;
+  /** What the log already holds on their days. */
+  logged: Parcel[];
   known: NamesByKind;
   pilot: { id: string; timezone: string };
   at: Instant;
@@ -28,14 +37,14 @@ export interface Plan {
     'added' | 'minutes' | 'alreadyThere' | 'firstFlights' | 'dates' | 'sharedWith'
   >;
   created: NamesByKind;
-  /** Rows of the flights table, as JSON. */
-  batches: string[];
+  /** Rows of the flights table. */
+  batches: Parcel[];
 }
 
-/** Whether the file begins with its last flight, as our own export does. */
-function runsBackwards(flights: ReadFlight[]): boolean {
-  const [first, last] = [flights[0], flights.at(-1)];
-  return Boolean(first && last && (first.exportedId ?? first.date > last.date));
+export function datesOf(dates: Iterable<IsoDate>) {
+  const days = [...new Set(dates)].sort();
+  const [from, to] = [days[0], days.at(-1)];
+  return from && to ? { from, to } : null;
 }
 
 /** Flights with no time follow each other from midday, a millisecond apart, in the file's order. */
@@ -45,92 +54,82 @@ function startAtOf({ date, time, instant }: ReadFlight, timezone: string, place:
   return instant ?? new Date(midday() + place).toISOString();
 }
 
-const withoutNulls = (_: string, value: unknown) => value ?? undefined;
+type Placing = Pick<Flight, 'siteId' | 'wingId' | 'harnessId' | 'operatorId' | 'timezone'>;
 
-/** What importing these flights adds to a log that holds `logged` on their days. */
-export function planImport(
-  flights: ReadFlight[],
-  logged: LoggedFlight[],
-  request: PlanRequest,
-): Plan {
-  const { known, pilot, at, importId } = request;
-  const names = nameBook(known);
-  const isLogged = flightMatcher(logged);
-  const backwards = runsBackwards(flights);
-  const sharedWith = new Set<string>();
+/** Makes rows of the flights table. Each starts as a copy of one, which is quicker than core's parsing. */
+function rowMaker({ pilot, at, importId }: PlanRequest) {
+  const entry = { id: '', siteId: '', startAt: at, importId };
+  const logged = loggedFlight(entry, { pilotId: pilot.id, siteTimezone: pilot.timezone, at });
+  const blank = { ...logged, importKey: '', passengerSearch: '' };
+
+  return (read: ReadFlight, placing: Placing, place: number, importKey: string) => {
+    const { date, time, instant, exportedId, site, wing, harness, operator, ...said } = read;
+    const startAt = startAtOf(read, placing.timezone, place);
+    return Object.assign({ ...blank }, said, placing, {
+      id: randomUUID(),
+      startAt,
+      timeKnown: Boolean(time ?? instant),
+      localDate: instant && !time ? localDate(instant, placing.timezone) : date,
+      billedElsewhere: read.kind === 'tandem',
+      // No estimate is added to what the file said.
+      typedWeather: WEATHER_FIELDS.filter((name) => !read.weatherEstimated || read[name] === null),
+      importKey,
+      passengerSearch: foldForSearch(read.passengerName),
+    });
+  };
+}
+
+/** What importing a file's flights adds to the log. */
+export function planImport(request: PlanRequest): Plan {
+  const { flights, pilot } = request;
+  const names = nameBook(request.known);
+  const rowOf = rowMaker(request);
+  const isLogged = flightMatcher(unpacked<LoggedFlight>(request.logged));
+  const [sharedWith, days, rows] = [new Set<string>(), new Set<IsoDate>(), packer()];
+  const firstFlights: Plan['summary']['firstFlights'] = [];
+  let [seen, added, minutes] = [0, 0, 0];
 
   function idOf(kind: Exclude<NameKind, 'site'>, name: string) {
     const named = name ? names.findOrAdd(kind, name) : undefined;
     if (named?.isCompany) sharedWith.add(named.name);
-    return named?.id;
+    return named?.id ?? null;
   }
 
-  const fresh = flights.flatMap((read, index) => {
-    const site = read.site || UNKNOWN_SITE;
-    const importKey = importKeyOf({ ...read, site });
-    if (isLogged(read, importKey, names.find('site', site)?.id)) return [];
-    const atSite = names.findOrAdd('site', site, read.timezone ?? pilot.timezone);
-    const ids = {
-      siteId: atSite.id,
+  for (const read of unpacked<ReadFlight>(flights.parcels)) {
+    seen++;
+    read.site ||= UNKNOWN_SITE;
+    const importKey = importKeyOf(read);
+    if (isLogged(read, importKey, names.find('site', read.site)?.id)) continue;
+
+    const site = names.findOrAdd('site', read.site, read.timezone ?? pilot.timezone);
+    const placing = {
+      siteId: site.id,
       wingId: idOf('wing', read.wing),
       harnessId: idOf('harness', read.harness),
       operatorId: idOf('operator', read.operator),
+      timezone: read.timezone ?? site.timezone ?? pilot.timezone,
     };
-    const timezone = read.timezone ?? atSite.timezone ?? pilot.timezone;
-    return {
-      read,
-      site,
-      ids,
-      importKey,
-      timezone,
-      place: backwards ? flights.length - index : index,
-    };
-  });
-
-  function rowOf({ read, ids, importKey, timezone, place }: (typeof fresh)[number]) {
-    const entry = {
-      ...read,
-      ...ids,
-      id: randomUUID(),
-      startAt: startAtOf(read, timezone, place),
-      timeKnown: Boolean(read.time ?? read.instant),
-      timezone,
-      billedElsewhere: read.kind === 'tandem',
-      // No estimate is added to what the file said.
-      typedWeather: WEATHER_FIELDS.filter((name) => !read.weatherEstimated || read[name] === null),
-      importId,
-    };
-    const flight = loggedFlight(entry, { pilotId: pilot.id, siteTimezone: timezone, at });
-    return Object.assign(flight, {
-      importKey,
-      passengerSearch: foldForSearch(flight.passengerName),
-    });
+    days.add(read.date);
+    minutes += read.durationMin ?? 0;
+    if (added++ < FLIGHTS_SHOWN) {
+      const time = read.time ?? (read.instant && wallClock(read.instant, placing.timezone).time);
+      firstFlights.push({ ...read, time });
+    }
+    const place = flights.newestFirst ? flights.count - seen : seen;
+    if (request.importId) rows.add(rowOf(read, placing, place, importKey));
   }
 
-  const batches: string[] = [];
-  for (let from = 0; importId && from < fresh.length; from += BATCH_SIZE) {
-    batches.push(JSON.stringify(fresh.slice(from, from + BATCH_SIZE).map(rowOf), withoutNulls));
-  }
+  const alreadyThere = flights.count - added;
   return {
     summary: {
-      added: fresh.length,
-      minutes: fresh.reduce((sum, { read }) => sum + (read.durationMin ?? 0), 0),
-      alreadyThere: flights.length - fresh.length,
-      firstFlights: fresh.slice(0, FLIGHTS_SHOWN).map(({ read, site, timezone }) => ({
-        ...read,
-        site,
-        time: read.time ?? (read.instant && wallClock(read.instant, timezone).time),
-      })),
-      dates: datesOf(fresh.map(({ read }) => read)),
+      added,
+      minutes,
+      alreadyThere,
+      firstFlights,
+      dates: datesOf(days),
       sharedWith: [...sharedWith],
     },
     created: names.created,
-    batches,
+    batches: rows.finish(),
   };
-}
-
-export function datesOf(flights: ReadFlight[]) {
-  const days = [...new Set(flights.map(({ date }) => date))].sort();
-  const [from, to] = [days[0], days.at(-1)];
-  return from && to ? { from, to } : null;
 }

@@ -7,6 +7,7 @@ import { listEquipment } from '../equipment';
 import { flights, logPages } from '../flights';
 import { listSites } from '../sites';
 import type { NamesByKind } from './names';
+import { pack, type Parcel } from './parcels';
 import { flightImports } from './tables';
 
 export const ownImport = ({ caller }: Call, id: string) =>
@@ -46,13 +47,13 @@ export async function findKnownNames(call: Call): Promise<NamesByKind> {
   };
 }
 
-/** The flights that the log has on these days, as pages of JSON. */
-export async function findLogged(transact: Transact, { from, to }: DateRange): Promise<string[]> {
+/** The flights that the log has on these days. */
+export async function findLogged(transact: Transact, { from, to }: DateRange): Promise<Parcel[]> {
   const { timezone, siteId, durationMin, passengerName, importKey } = flights;
   const columns = { timezone, siteId, durationMin, passengerName, importKey };
   // A time in UTC can fall on the day before or after at the site.
   const days = { from: addDays(from, -1), to: addDays(to, 1) };
-  const pages: string[] = [];
-  for await (const page of logPages(transact, days, columns)) pages.push(JSON.stringify(page));
+  const pages: Parcel[] = [];
+  for await (const page of logPages(transact, days, columns)) pages.push(pack(page));
   return pages;
 }

@@ -15,7 +15,7 @@ import { siteLoans, sites } from '../sites';
 import { ownImport } from './queries';
 import { flightImports } from './tables';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 500;
 
 type Import = Pick<typeof flightImports.$inferSelect, 'id' | 'pilotId'>;
 

@@ -27,7 +27,7 @@ export function GridCell({ column, style, standsOut, onEdit, ...props }: Props) 
         aria-invalid={Boolean(error)}
         accessibilityHint={error}
         value={text}
-        selectTextOnFocus
+        selectTextOnFocus={column.name !== 'passengerName'}
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={useActiveSkin()}

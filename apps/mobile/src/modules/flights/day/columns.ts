@@ -22,7 +22,7 @@ const COLUMNS: GridColumn[] = [
     name: 'durationMin',
     label: 'Minutes',
     heading: 'Min',
-    width: 42,
+    width: 44,
     input: { inputMode: 'numeric' },
   },
   {
