@@ -18,6 +18,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr, .signing { break-inside: avoid; }
 th, td { padding: 1mm 0 1mm 2mm; border-bottom: .2mm solid ${RULE}; text-align: right; vertical-align: top; }
 th { font-size: 8.5pt; }
+th ~ td { white-space: nowrap; }
 thead tr:last-child th { border-bottom-color: ${INK}; }
 th[scope=row], .list th, .list td { padding-left: 0; font-size: inherit; text-align: left; }
 th[scope=row] { font-weight: 400; }

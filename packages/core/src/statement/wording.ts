@@ -16,7 +16,7 @@ const TERMS = {
   total: ['Skupaj', 'Total'],
   flights: ['Leti', 'Flights'],
   airtime: ['Nalet', 'Airtime'],
-  byYear: ['Po letih', 'By year'],
+  byYear: ['Po koledarskih letih', 'By year'],
   byWing: ['Po padalih', 'By wing'],
   noWing: ['Padalo ni zapisano', 'Wing not recorded'],
   recent: ['Nedavni nalet', 'Recent experience'],

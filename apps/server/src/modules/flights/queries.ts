@@ -19,7 +19,7 @@ export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
 });
 
 /** Core's `earningsOf`, for sums in the database: zero where it is unknown. */
-export const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price}, 0.00)`;
+const flightEarnings = sql<string>`coalesce(${flights.pilotFee}, ${flights.price}, 0.00)`;
 
 export const sumOfMinutes = () => sql`coalesce(sum(${flights.durationMin}), 0)`.mapWith(Number);
 

@@ -100,7 +100,8 @@ export async function takeBack(step: Step, taken: Import): Promise<void> {
     const [removed] = await db.delete(flightImports).where(record).returning();
     if (!removed) return;
     // Undoing the last change of many flights could bring back a name that goes here.
-    await db.delete(bulkChanges).where(eq(bulkChanges.pilotId, taken.pilotId));
+    if (removed.added > 0)
+      await db.delete(bulkChanges).where(eq(bulkChanges.pilotId, taken.pilotId));
     await removeUnusedNames(db, removed.createdIds);
     await db
       .update(profiles)
