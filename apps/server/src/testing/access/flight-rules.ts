@@ -8,7 +8,11 @@ import type { Scene } from './scene';
 
 const noFilter = () => ({ query: {} });
 const flight = ({ own }: Scene) => ({ params: own.flight });
-const oldLog = () => ({ query: {}, file: Buffer.from('Date,Site\n2020-07-15,Stol') });
+// A rehearsal undoes each transaction and an import writes in several, so a bad row stops it first.
+const oldLog = () => ({
+  query: {},
+  file: Buffer.from('Date,Site\n2020-07-15,Stol\n2020-02-31,Stol'),
+});
 const newWing = ({ own }: Scene) => ({ flights: { filter: {} }, changes: { wingId: own.wing.id } });
 
 export const flightRules = [
