@@ -51,11 +51,14 @@ const COLUMNS: GridColumn[] = [
   },
 ];
 
-/** With large text the cells keep their room, and wrap onto a second line. */
+/** With large text the cells keep their room, and wrap onto a second line, where an empty one names itself. */
 export function useColumns(withFee: boolean) {
   const { textScale } = useRoom();
   return COLUMNS.filter(({ name }) => withFee || name !== 'pilotFee').map((column) => ({
-    column,
+    column:
+      textScale > 1
+        ? { ...column, input: { ...column.input, placeholder: column.heading } }
+        : column,
     style: { width: column.width * textScale, flexGrow: column.name === 'passengerName' ? 1 : 0 },
   }));
 }
