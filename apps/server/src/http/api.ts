@@ -1,16 +1,15 @@
-import { finished } from 'node:stream/promises';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { QUEUED_AT_HEADER, type Endpoint, type RequestPart } from '@tandem/core/api/endpoint';
 import { ApiError, errorReply } from '@tandem/core/api/errors';
 import { instant } from '@tandem/core/dates';
 import { mayMakeEntry } from '@tandem/core/plan';
-import { accountQueues } from '../adapters/heavy-work/account-queues';
 import { createPool, type Heavy } from '../adapters/heavy-work/pool';
 import type { Call, Caller, Transact } from '../call';
 import { identifyCaller, readToken, type TokenClaims } from '../modules/sign-in';
 import type { Services } from '../services';
 import { sendDownload, type Download } from './download';
+import { createTraffic } from './traffic';
 import { readUploads, type Uploads } from './upload';
 
 declare module 'fastify' {
@@ -19,11 +18,6 @@ declare module 'fastify' {
     uploads?: Uploads;
   }
 }
-
-/** A request that waits has not been read yet, so it holds no memory. */
-const HEAVY_REQUESTS = { atOnce: 4, waiting: 28 };
-/** Half of PostgreSQL's connections, so that no account's slow queries can take them all. */
-const TRANSACTIONS = { atOnce: 5, waiting: 1000 };
 
 type Input<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> } & {
   now: Date;
@@ -79,40 +73,30 @@ function send({ reply, download }: Endpoint, response: FastifyReply, answer: unk
   return sendDownload(response, { mediaType, ...(answer as Download) });
 }
 
-/** Whose limits a request counts against. */
-export const accountOf = ({ claims, ip }: FastifyRequest) => claims?.profileId ?? ip;
-
 const stepsOf = (transact: Transact) => transact(async ({ caller }) => ({ caller, transact }));
 
 /** Turns core's endpoints into routes. Sign-in and the plan are enforced here for all of them. */
 export function createApi(app: FastifyInstance, services: Services) {
   const pool = createPool();
   app.addHook('onClose', pool.close);
-  const inAccountsTurn = accountQueues(HEAVY_REQUESTS);
-  const withAccountsConnection = accountQueues(TRANSACTIONS);
-
-  /** The turn lasts until the last byte of the reply has left, or the caller has. */
-  const waitForTurn = (request: FastifyRequest, { raw }: FastifyReply) =>
-    new Promise<void>((begin, refuse) => {
-      const ended = finished(raw).catch(() => undefined);
-      inAccountsTurn(accountOf(request), () => (begin(), ended)).catch(refuse);
-    });
+  const traffic = createTraffic();
 
   function route<E extends Endpoint>(
     endpoint: E,
     handle: (input: Input<E>, transact: Transact, request: FastifyRequest) => Promise<Answer<E>>,
-    { isHeavy = false } = {},
+    pace: 'quick' | 'slow' | 'heavy' = 'quick',
   ): void {
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
-      async onRequest(request) {
+      async onRequest(request, response) {
+        if (pace === 'quick') traffic.noteQuick(response);
         if (endpoint.access === 'public') return;
         request.claims = await readToken(services, request.headers.authorization);
       },
       async preValidation(request, response) {
-        if (isHeavy) await waitForTurn(request, response);
+        if (pace === 'heavy') await traffic.admitHeavy(request, response);
         if (endpoint.upload || endpoint.attachments) {
           request.uploads = await readUploads(request, endpoint);
         }
@@ -121,14 +105,16 @@ export function createApi(app: FastifyInstance, services: Services) {
         const { params, query, body, uploads } = request;
         const files = endpoint.attachments ? { attachments: uploads } : uploads;
         const now = services.now();
-        const transact: Transact = (work) =>
-          withAccountsConnection(accountOf(request), () =>
+        const transact: Transact = async (work) => {
+          if (pace === 'heavy') await traffic.giveWay();
+          return traffic.withConnection(request, () =>
             services.database.transaction(async (db) => {
               const call = { db, caller: await identifyCaller(db, request.claims), now };
               assertPlanAllows(endpoint, request, call);
               return work(call);
             }),
           );
+        };
         const input = { params, query, body, ...files, now } as unknown as Input<E>;
         return send(endpoint, response, await handle(input, transact, request));
       },
@@ -143,8 +129,10 @@ export function createApi(app: FastifyInstance, services: Services) {
 
     /** For a route that waits on something else, and must not hold a transaction meanwhile. */
     serveSlow<E extends Endpoint>(endpoint: E, handler: Handler<E, Steps>) {
-      route(endpoint, async (input, transact) =>
-        handler({ ...input, ...(await stepsOf(transact)) }),
+      route(
+        endpoint,
+        async (input, transact) => handler({ ...input, ...(await stepsOf(transact)) }),
+        'slow',
       );
     },
 
@@ -156,7 +144,7 @@ export function createApi(app: FastifyInstance, services: Services) {
           const steps = await stepsOf(transact);
           return handler({ ...input, ...steps, heavy: pool.forAccount(steps.caller.id) });
         },
-        { isHeavy: true },
+        'heavy',
       );
     },
 

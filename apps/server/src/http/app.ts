@@ -11,10 +11,11 @@ import {
 import { MAX_UPLOAD_BYTES } from '@tandem/core/api/endpoint';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
-import { accountOf, createApi } from './api';
+import { createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
 import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
+import { accountOf } from './traffic';
 import { uploadTooLarge } from './upload';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
 
