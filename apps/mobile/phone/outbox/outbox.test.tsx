@@ -64,7 +64,9 @@ test('all that version 1 left on a phone opens with no signal, and is then sent 
   await see(/Stol · Eva/, /Kobala · Mia/);
   expect(shows(/Tom/)).toBe(false);
   await goTo('/documents');
-  await see('Medical', 'Tandem licence', /TP-1/, /UNSAVED-2/, /with your consent/);
+  await see('Medical', 'Tandem licence', /TP-1/, /with your consent/);
+  await tap('Tap to finish it');
+  expect(await valueOf('Number')).toBe('UNSAVED-2');
   await goTo('/log-flight');
   expect(await valueOf('Passenger')).toBe('Half-typed Dora');
 
