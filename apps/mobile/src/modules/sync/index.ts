@@ -3,7 +3,6 @@ export { OutboxNotice } from './OutboxNotice';
 export { useSignOutDelivery } from './sign-outs';
 export {
   currentLogbook,
-  currentSync,
   discardEdits,
   mendRefused,
   pendingFlights,

@@ -61,9 +61,10 @@ function start(accountId: string): Sync {
 async function stop(dropsDocuments = false) {
   const sync = running?.sync;
   running = undefined;
-  const steps = [dropsDocuments && sync?.discard(isDocumentSave), sync?.stop()];
   useSyncState.setState(NOBODY);
-  await Promise.allSettled(steps);
+  if (!sync) return;
+  const dropping = dropsDocuments ? sync.discard(isDocumentSave) : Promise.resolve();
+  await Promise.allSettled([dropping, sync.stop()]);
 }
 
 onSignInEnd((_accountId, ending) => stop(ending === 'signedOut'));
