@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { contactsApi } from '@tandem/core/api/contacts';
+import { ApiError } from '@tandem/core/api/errors';
 import { flightsApi } from '@tandem/core/api/flights';
 import { bulkApi } from '@tandem/core/api/flights-bulk';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { addEquipment } from '../../testing/equipment';
-import { addFlight, addSite } from '../../testing/samples';
+import { addFlight, addSite, flightEntry } from '../../testing/samples';
 import { standInForSuite } from '../../testing/suite';
 import { flights } from './tables';
 
@@ -118,4 +119,29 @@ test('flights that were billed elsewhere are not ready to bill, until the mark i
   expect(await ready()).toEqual([]);
   await change(ALL, { billedElsewhere: false });
   expect(await ready()).toHaveLength(2);
+});
+
+test('a long change that is cut short between its steps is finished by sending it again', async () => {
+  const { pilot, log, change, undo } = await pilotWith({});
+  const entries = Array.from({ length: 500 }, () => flightEntry(log[0].siteId));
+  await pilot.call(flightsApi.createBatch, { body: { flights: entries } });
+  const earned = async () => (await pilot.call(flightsApi.totals, { query: {} })).earnings;
+
+  const { database } = server.services;
+  const { transaction } = database;
+  const [id, upToFirstStep] = [randomUUID(), 3];
+  const spy = vi.spyOn(database, 'transaction').mockRejectedValue(new ApiError('unavailable'));
+  for (let done = 0; done < upToFirstStep; done++) spy.mockImplementationOnce(transaction);
+  await expect(change(ALL, { price: '1' }, { id, expected: 501 })).rejects.toMatchObject({
+    status: 503,
+  });
+  spy.mockRestore();
+  expect(await earned()).toBe('600.00');
+
+  expect(await change(ALL, { price: '1' }, { id, expected: 501 })).toMatchObject({
+    changed: 501,
+    unchanged: 0,
+  });
+  expect(await earned()).toBe('501.00');
+  expect(await undo({ id })).toEqual({ restored: 501, kept: 0 });
 });

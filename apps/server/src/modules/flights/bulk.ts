@@ -1,185 +1,127 @@
-import { and, count, eq, gt, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
-import type {
-  BulkChanges,
-  BulkOutcome,
-  BulkRequest,
-  FlightSelection,
-  SkipReason,
-} from '@tandem/core/api/flights-bulk';
-import { LOCKED_BY, SOLO_LACKS } from '@tandem/core/flights';
+import type { BulkRequest } from '@tandem/core/api/flights-bulk';
+import { SOLO_LACKS } from '@tandem/core/flights';
 import { onlyRow } from '../../adapters/database/rows';
-import type { Call } from '../../call';
-import { logOrder, matching } from './queries';
-import { findReferences } from './references';
+import type { Call, Transact } from '../../call';
+import {
+  among,
+  anyOf,
+  fieldsOf,
+  isLocked,
+  outcomeOf,
+  selected,
+  verdictOn,
+  type Field,
+} from './bulk-preview';
 import { bulkChanges, flights } from './tables';
 
-const BILLED_NAMED = 20;
-
-type Field = keyof BulkChanges;
-
-const fieldsOf = (changes: BulkChanges) => Object.keys(changes) as Field[];
-const anyOf = (conditions: (SQL | undefined)[]) => or(sql`false`, ...conditions) as SQL;
-const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
-
-function selected(call: Call, selection: FlightSelection) {
-  if ('ids' in selection) return and(matching(call, {}), among(selection.ids));
-  return and(matching(call, selection.filter), selection.except && not(among(selection.except)));
-}
-
-const differs = (changes: BulkChanges, field: Field) =>
-  sql`${flights[field]} is distinct from ${changes[field]}`;
-
-/** Core's `lockedFields`, for many flights. One on the pilot's own invoice was not billed elsewhere. */
-function isLocked(field: Field): SQL {
-  const lines = (['invoiceLineId', 'operatorInvoiceLineId'] as const).filter(
-    (line) =>
-      LOCKED_BY[line].some((name) => name === field) ||
-      (line === 'invoiceLineId' && field === 'billedElsewhere'),
-  );
-  return anyOf(lines.map((line) => sql`${flights[line]} is not null`));
-}
-
-/** What becomes of each flight. */
-async function verdictOn(call: Call, changes: BulkChanges) {
-  const references = await findReferences(call, [changes]);
-  references.assertVisible(changes, 'changes.');
-  const leftAt = references.leftAtOf(changes.operatorId);
-  const fields = fieldsOf(changes);
-  const isForTandems = fields.some((field) => field in SOLO_LACKS || field === 'billedElsewhere');
-  return sql<SkipReason | 'unchanged' | 'changed'>`case
-    when not ${anyOf(fields.map((field) => differs(changes, field)))} then 'unchanged'
-    when ${isForTandems ? eq(flights.kind, 'solo') : sql`false`} then 'solo'
-    when ${anyOf(fields.map((field) => and(differs(changes, field), isLocked(field))))} then 'billed'
-    when ${leftAt ? gt(flights.startAt, leftAt) : sql`false`} then 'leftOperator'
-    else 'changed' end`;
-}
-
-async function outcomeOf(
-  call: Call,
-  selection: FlightSelection,
-  verdict: SQL<string>,
-): Promise<BulkOutcome> {
-  const rows = await call.db
-    .select({ verdict, flights: count() })
-    .from(flights)
-    .where(selected(call, selection))
-    .groupBy(sql`1`);
-  const counted = (wanted: string) => rows.find((row) => row.verdict === wanted)?.flights ?? 0;
-  const findBilled = () =>
-    call.db
-      .select()
-      .from(flights)
-      .where(and(selected(call, selection), sql`${verdict} = 'billed'`))
-      .orderBy(...logOrder.order)
-      .limit(BILLED_NAMED);
-  return {
-    changed: counted('changed'),
-    unchanged: counted('unchanged'),
-    skipped: {
-      billed: counted('billed'),
-      solo: counted('solo'),
-      leftOperator: counted('leftOperator'),
-    },
-    billed: counted('billed') > 0 ? await findBilled() : [],
-  };
-}
-
-export async function previewChange(call: Call, { flights: selection, changes }: BulkRequest) {
-  return outcomeOf(call, selection, await verdictOn(call, changes));
-}
+const FLIGHTS_A_STEP = 500;
 
 const latestOf = ({ caller }: Call, id: string) =>
   and(eq(bulkChanges.pilotId, caller.id), eq(bulkChanges.id, id));
-const sizeOfChange = sql<number>`jsonb_array_length(${bulkChanges.before})`;
 
-/** What the flights held before a change, as a table. */
-function formerValues(call: Call, id: string, changes: BulkChanges) {
-  const columns = fieldsOf(changes).map((field) => `"${field}" ${flights[field].getSQLType()}`);
-  const kept = sql`(select ${bulkChanges.before} from ${bulkChanges} where ${latestOf(call, id)})`;
-  return sql`jsonb_to_recordset(${kept}) as former(id uuid, ${sql.raw(columns.join(', '))})`;
-}
+type ChangeRequest = BulkRequest & { id: string; expected?: number };
 
-export async function changeMany(
+/** Notes which flights will change and what they hold now. A request that is sent twice is noted once. */
+async function noteChange(
   call: Call,
-  request: BulkRequest & { id: string; expected?: number },
+  { id, flights: selection, changes, expected }: ChangeRequest,
 ) {
-  const { db, caller, now } = call;
-  const { id, changes, expected } = request;
+  const { db, caller } = call;
   const verdict = await verdictOn(call, changes);
-  // The row is this pilot's lock, so a request that is sent twice is applied once.
-  const [isNew] = await db
-    .insert(bulkChanges)
-    .values({ pilotId: caller.id, id, changes, before: [] })
-    .onConflictDoUpdate({
-      target: bulkChanges.pilotId,
-      set: { id, changes, before: [] },
-      setWhere: not(eq(bulkChanges.id, id)),
-    })
-    .returning({ id: bulkChanges.id });
-  const outcome = await outcomeOf(call, request.flights, verdict);
-  if (!isNew) {
-    const { changed } = onlyRow(
-      await db.select({ changed: sizeOfChange }).from(bulkChanges).where(latestOf(call, id)),
-    );
-    return { ...outcome, changed, unchanged: Math.max(0, outcome.unchanged - changed) };
-  }
-
-  // Locked in the order in which invoices lock them, so that the two cannot deadlock.
+  const outcome = await outcomeOf(call, selection, verdict);
   const former = sql.join(
     fieldsOf(changes).map((field) => sql`${flights[field]} as ${sql.identifier(field)}`),
     sql`, `,
   );
-  const locked = sql`select ${flights.id}, ${former} from ${flights}
-    where ${selected(call, request.flights)} and ${verdict} = 'changed' order by ${flights.id} for update`;
-  const { changed } = onlyRow(
-    await db
-      .update(bulkChanges)
-      .set({ before: sql`(select coalesce(jsonb_agg(locked), '[]') from (${locked}) as locked)` })
-      .where(latestOf(call, id))
-      .returning({ changed: sizeOfChange }),
-  );
-  if (expected !== undefined && changed !== expected) throw new ApiError('conflict');
+  const before = sql`(select coalesce(jsonb_agg(former order by former.id), '[]') from (
+    select ${flights.id}, ${former} from ${flights}
+    where ${selected(call, selection)} and ${verdict} = 'changed') as former)`;
+  const [noted] = await db
+    .insert(bulkChanges)
+    .values({ pilotId: caller.id, id, changes, before })
+    .onConflictDoUpdate({
+      target: bulkChanges.pilotId,
+      set: { id, changes, before: sql`excluded.before` },
+      setWhere: not(eq(bulkChanges.id, id)),
+    })
+    .returning();
+  if (noted && expected !== undefined && noted.before.length !== expected) {
+    throw new ApiError('conflict');
+  }
 
-  await db
-    .update(flights)
-    .set({ ...changes, updatedAt: now.toISOString() })
-    .from(formerValues(call, id, changes))
-    .where(eq(flights.id, sql`former.id`));
-  return { ...outcome, changed };
+  const change = noted ?? onlyRow(await db.select().from(bulkChanges).where(latestOf(call, id)));
+  const doneEarlier = Math.max(0, change.before.length - outcome.changed);
+  const unchanged = Math.max(0, outcome.unchanged - doneEarlier);
+  return { change, isRepeat: !noted, outcome: { ...outcome, unchanged } };
 }
 
-export async function undoChange(call: Call, id: string) {
-  const { db, now } = call;
-  const [latest] = await db
-    .select({ changes: bulkChanges.changes, size: sizeOfChange })
-    .from(bulkChanges)
-    .where(latestOf(call, id))
-    .for('update');
-  if (!latest) throw new ApiError('notFound', { message: 'That change can no longer be undone' });
+type NotedChange = typeof bulkChanges.$inferSelect;
 
-  const { changes, size } = latest;
+/**
+ * Takes the noted flights forward or back, in steps that let other calls in. One that has been
+ * edited or billed meanwhile stays as it is, so a run that was cut short can simply be repeated.
+ */
+async function moveFlights(transact: Transact, change: NotedChange, direction: 'forward' | 'back') {
+  const { changes, before } = change;
   const fields = fieldsOf(changes);
-  const formerOf = (field: Field) => sql`former.${sql.identifier(field)}`;
+  const former = (field: Field) => sql`former.${sql.identifier(field)}`;
+  const changed = (field: Field) => sql`${changes[field]}`;
+  const [from, to] = direction === 'forward' ? [former, changed] : [changed, former];
   const movedOn = fields.flatMap((field) => [
-    differs(changes, field),
-    and(isLocked(field), sql`${flights[field]} is distinct from ${formerOf(field)}`),
+    sql`${flights[field]} is distinct from ${from(field)}`,
+    and(isLocked(field), sql`${flights[field]} is distinct from ${to(field)}`),
   ]);
-  const restored = await db
-    .update(flights)
-    .set({
-      ...Object.fromEntries(fields.map((field) => [field, formerOf(field)])),
-      updatedAt: now.toISOString(),
-    })
-    .from(formerValues(call, id, changes))
-    .where(
-      and(
-        eq(flights.id, sql`former.id`),
-        not(anyOf(movedOn)),
-        fields.some((field) => field in SOLO_LACKS) ? eq(flights.kind, 'tandem') : undefined,
-      ),
-    )
-    .returning({ id: flights.id });
-  await db.delete(bulkChanges).where(latestOf(call, id));
-  return { restored: restored.length, kept: size - restored.length };
+  const columns = sql.raw(
+    fields.map((field) => `"${field}" ${flights[field].getSQLType()}`).join(),
+  );
+
+  async function moveSome({ db, now }: Call, some: NotedChange['before']) {
+    const ids = among(some.map(({ id }) => id));
+    // Locked in the order in which invoices lock them, so that the two cannot deadlock.
+    await db.select({ id: flights.id }).from(flights).where(ids).orderBy(flights.id).for('update');
+    const moved = await db
+      .update(flights)
+      .set({
+        ...Object.fromEntries(fields.map((field) => [field, to(field)])),
+        updatedAt: now.toISOString(),
+      })
+      .from(
+        sql`jsonb_to_recordset(${JSON.stringify(some)}::text::jsonb) as former(id uuid, ${columns})`,
+      )
+      .where(
+        and(
+          ids,
+          eq(flights.id, sql`former.id`),
+          not(anyOf(movedOn)),
+          fields.some((field) => field in SOLO_LACKS) ? eq(flights.kind, 'tandem') : undefined,
+        ),
+      )
+      .returning({ id: flights.id });
+    return moved.length;
+  }
+
+  let moved = 0;
+  for (let start = 0; start < before.length; start += FLIGHTS_A_STEP) {
+    moved += await transact((call) => moveSome(call, before.slice(start, start + FLIGHTS_A_STEP)));
+  }
+  return moved;
+}
+
+export async function changeMany(transact: Transact, request: ChangeRequest) {
+  const { change, isRepeat, outcome } = await transact((call) => noteChange(call, request));
+  const moved = await moveFlights(transact, change, 'forward');
+  return { ...outcome, changed: isRepeat ? change.before.length : moved };
+}
+
+export async function undoChange(transact: Transact, id: string) {
+  const [change] = await transact(async (call) =>
+    call.db.select().from(bulkChanges).where(latestOf(call, id)),
+  );
+  if (!change) throw new ApiError('notFound', { message: 'That change can no longer be undone' });
+
+  const restored = await moveFlights(transact, change, 'back');
+  await transact(async (call) => call.db.delete(bulkChanges).where(latestOf(call, id)));
+  return { restored, kept: change.before.length - restored };
 }

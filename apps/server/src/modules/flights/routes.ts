@@ -5,7 +5,8 @@ import { localDate } from '@tandem/core/dates';
 import { withEstimatedWeather } from '@tandem/core/flights';
 import { wholeList } from '../../adapters/database/rows';
 import type { Api } from '../../http/api';
-import { changeMany, previewChange, undoChange } from './bulk';
+import { changeMany, undoChange } from './bulk';
+import { previewChange } from './bulk-preview';
 import { streamLogbookCsv } from './csv';
 import { findFlight, flightTotals, listFlights } from './queries';
 import { streamStatement } from './statement';
@@ -37,8 +38,8 @@ export function flightRoutes(api: Api): void {
   );
 
   api.serve(bulkApi.preview, (call) => previewChange(call, call.body));
-  api.serve(bulkApi.change, (call) => changeMany(call, call.body));
-  api.serve(bulkApi.undo, (call) => undoChange(call, call.params.id));
+  api.serveHeavy(bulkApi.change, ({ transact, body }) => changeMany(transact, body));
+  api.serveHeavy(bulkApi.undo, ({ transact, params }) => undoChange(transact, params.id));
 
   api.serveHeavy(flightsApi.exportCsv, async ({ transact, caller, query, now }) => ({
     fileName: `logbook-${localDate(now, caller.profile.timezone)}.csv`,

@@ -118,7 +118,7 @@ export const bulkChanges = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
     changes: jsonb().$type<BulkChanges>().notNull(),
-    before: jsonb().notNull(),
+    before: jsonb().$type<{ id: string }[]>().notNull(),
   },
   (table) => rowRights({ owner: sql`${table.pilotId} = ${callerId}` }),
 );
