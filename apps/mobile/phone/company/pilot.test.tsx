@@ -1,5 +1,6 @@
 import { equipmentApi } from '@tandem/core/api/equipment';
 import { flightsApi } from '@tandem/core/api/flights';
+import { Platform } from 'react-native';
 import {
   answer,
   currentPath,
@@ -89,6 +90,28 @@ test("yesterday's passengers get one text a number, and a corrected number anoth
   await tap(/^1 passenger to ask/);
   await tap('Send to Jürgen');
   expect(JSON.stringify(phone.system.texts.at(-1))).toContain('+491712222223');
+});
+
+test('the reminder stays until the last passenger is asked, which a cancelled text is not', async () => {
+  const { addFlight, addSite } = await fromServer('testing/samples');
+  const pilot = await server.signIn({ reviewUrl: 'https://g.page/r/ana', reviewText: 'Hvala!' });
+  const flown = { startAt: '2027-11-01T08:00:00Z', passengerPhone: '+386 41 111 111' };
+  await addFlight(pilot, (await addSite(pilot)).id, flown);
+  phone.notifications.permission = { status: 'granted' };
+  await openSignedIn('/reviews', pilot);
+  expect(phone.notifications.scheduled).toMatchObject([{ firesAt: '2027-11-01T18:00:00.000Z' }]);
+
+  phone.system.cancelsTexts = true;
+  await tap('Send next');
+  expect(phone.system.texts).toEqual([
+    { number: '+38641111111', message: 'Hvala!\nhttps://g.page/r/ana\nAna Kovač' },
+  ]);
+  // Android cannot tell that it was cancelled.
+  expect(shows('Send next')).toBe(Platform.OS === 'ios');
+
+  phone.system.cancelsTexts = false;
+  if (shows('Send next')) await tap('Send next');
+  expect(phone.notifications.scheduled).toEqual([]);
 });
 
 test('the code step survives a restart and gives way to Back, and a used link leads on', async () => {

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useProfile } from '@/data/account';
 import { useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { OutboxNotice, queueWrite, useQueuedForm } from '@/modules/sync';
+import { queueWrite, useQueuedForm } from '@/modules/sync';
 import { Card } from '@/theme/content/Card';
 import { Button } from '@/theme/controls/Button';
 import { confirmDiscard } from '@/theme/feedback/confirm';

@@ -159,14 +159,14 @@ test('the figures of any period equal those of the flights, after any writes at 
   for (const ends of fc.sample(fc.tuple(day, day), { seed: 3, numRuns: 12 })) {
     const [from, to] = ends.sort();
     for (const { rows, worth, ...scope } of scopes) {
-      const tally = (keep = (_row) => true) => {
+      const tally = (keep) => {
         const kept = rows.filter(
           (row) => row.localDate >= from && row.localDate <= to && keep(row),
         );
         return { flights: kept.length, revenue: sumAmounts(kept.map(worth)) };
       };
       const figures = await statisticsOf(admin, { from, to, ...scope });
-      expect(figures).toMatchObject(tally());
+      expect(figures).toMatchObject(tally(() => true));
       const flown = (entries) => entries.filter((entry) => entry.flights > 0);
       const sources = PASSENGER_SOURCES.map((source) => ({
         source,
