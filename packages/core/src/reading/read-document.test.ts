@@ -194,6 +194,67 @@ it.each([
   expect(datesOf(reading)).toEqual(['2028-01-31']);
 });
 
+describe('whose date it is', () => {
+  it.each([
+    'Passport valid until    01.05.2030',
+    'Examiner\nValid until    01.05.2030',
+    'Fishing licence valid until    01.05.2030',
+    'Locker rental\nValid until    01.05.2030',
+    'This special offer for all of our members is valid until 01.05.2030.',
+  ])("passes over another thing's: %j", (block) => {
+    expect(read(licence('Valid until    14.03.2029', '', block))).toMatchObject(
+      sureOf('2029-03-14'),
+    );
+    expect(read(licence('Issued    14.03.2026', '', block)).expiresOn).toBeNull();
+  });
+
+  it('only offers a date beside a later one that nothing explains', () => {
+    const reading = read(licence('Valid until    14.03.2029', '', 'Pratesta    01.05.2030'));
+    expect(reading.sure).toBe(false);
+    expect(datesOf(reading)).toEqual(['2029-03-14', '2030-05-01']);
+  });
+});
+
+describe('the last day', () => {
+  it.each([
+    ['Ablauf    01.02.2028, 00:00 Uhr', '2028-01-31'],
+    ['Ablauf    01.02.2028    0 Uhr', '2028-01-31'],
+    ['Vencimiento: a las 00:00 horas del    01/02/2028', '2028-01-31'],
+    ['Cover ends    February 1, 2028 at 12:01 a.m.', '2028-01-31'],
+    ['Gültig vom 01.02.2027, 00:00 Uhr bis 01.02.2028', '2028-02-01'],
+    ['Ablauf    01.02.2028, 12:00 Uhr', '2028-02-01'],
+  ])('of %j is %s', (row, date) => {
+    expect(read(insurance(row))).toMatchObject(sureOf(date));
+  });
+
+  it.each(['9t June 2028', 'gh June 2028', '9" June 2028', '9 m June 2028'])(
+    'is not the end of the month in %j',
+    (date) => {
+      expect(read(licence(`Valid until    ${date}`)).sure).toBe(false);
+    },
+  );
+
+  it.each(['Valid for 24 months', 'Validità    24 mesi', 'Das Zeugnis gilt zwei Jahre.'])(
+    'is computed, and only offered, for %j',
+    (term) => {
+      expect(read(`MEDICAL CERTIFICATE\nIssued    17.07.2026\n${term}`)).toMatchObject({
+        expiresOn: null,
+        choices: [{ date: '2028-07-17', label: '24 months from issue' }],
+      });
+    },
+  );
+});
+
+it.each([
+  ['Erste-Hilfe-Bescheinigung\nGültig bis    14.03.2029', 'First aid certificate'],
+  ["Flight Radio Operator's Licence\nExpires    14.03.2029", 'Radio licence'],
+  ['OSEBNA IZKAZNICA\nVelja do    14.03.2029', 'ID card'],
+  ['RESERVE REPACK CARD\nNext repack due    14.03.2029', 'Reserve repack card'],
+  ['AVALANCHE CERTIFICATE\nValid until    14.03.2029', 'Avalanche certificate'],
+])('takes %j for another paper, and suggests its title', (page, title) => {
+  expect(read(page)).toMatchObject({ type: 'other', title, ...sureOf('2029-03-14') });
+});
+
 describe('03/04/2028', () => {
   it.each([
     ['a European card', 'DOVOLJENJE PILOTA\nVelja do 03/04/2028', '2028-04-03'],

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { PageCorners, Rotation } from '@tandem/core/api/reading';
 import { turnedSize } from '@tandem/core/documents';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@tandem/core/reading';
 import { findStrips } from './lines/find-strips';
 import { fitToInk } from './lines/fit-to-ink';
+import { POOL_SIZE } from './models/model-pool';
 import type { Models } from './models/models';
 import { isUpsideDown, uprightRotation } from './lines/orientation';
 import { findOutline } from './page/page-outline';
@@ -43,23 +45,21 @@ async function readLines(
   models: Models,
   withCare: boolean,
 ) {
-  const lines: RecognisedLine[] = [];
-  for (const strip of strips) {
+  // Twice as many as the pool reads at once, so that the next is always cut and waiting.
+  const lines = await pLimit(2 * POOL_SIZE).map(strips, async (strip): Promise<RecognisedLine> => {
     const read = await readStrip(picture, fitToInk(picture, strip), models, withCare);
-    const characters = read.map(({ position, ...character }) => ({
-      ...character,
-      ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
-    }));
-    if (characters.length === 0) continue;
-    lines.push({
-      characters,
+    return {
+      characters: read.map(({ position, ...character }) => ({
+        ...character,
+        ...rotatePoint(pointOn(strip, (position - 0.5) * strip.length), picture, rotation),
+      })),
       height: strip.height * LINE_SHARE,
       angle: uprightAngle(strip.angle, rotation),
       coveredStart: isEndCovered(picture, strip, -1),
       coveredEnd: isEndCovered(picture, strip, 1),
-    });
-  }
-  return lines;
+    };
+  });
+  return lines.filter(({ characters }) => characters.length > 0);
 }
 
 /** The corners of a line's letters. None for what the grain of a table was mistaken for. */
@@ -79,6 +79,17 @@ function cornersOfText({ characters, height, angle }: RecognisedLine): Point[] {
   );
 }
 
+async function judgeLight(picture: Picture, strips: readonly Strip[], rotation: Rotation) {
+  const preview = await toPicture(
+    editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
+  );
+  return {
+    preview,
+    patches: findGlare(preview, paperLevel(picture, strips)),
+    light: measureLight(preview),
+  };
+}
+
 export async function recognisePhoto(
   picture: Picture,
   models: Models,
@@ -91,23 +102,21 @@ export async function recognisePhoto(
     .toSorted((a, b) => b.height - a.height)
     .slice(0, MOST_LINES);
   const rotation = uprightRotation(angle);
-  // sharp makes the preview on a thread of its own while the lines are read.
-  const [preview, lines] = await Promise.all([
-    toPicture(
-      editPicture(picture).resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside' }).rotate(rotation),
-    ),
+  // The light is judged here while the pool reads the lines.
+  const [{ preview, patches, light }, lines] = await Promise.all([
+    judgeLight(picture, strips, rotation),
     readLines(picture, strips, rotation, models, withCare),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;
-  const glare = findGlare(preview, paperLevel(picture, strips)).map(({ x, y, width, height }) => ({
+  const glare = patches.map(({ x, y, width, height }) => ({
     x: x * scale,
     y: y * scale,
     width: width * scale,
     height: height * scale,
   }));
   const text = lines.flatMap(cornersOfText).map(({ x, y }) => ({ x: x / scale, y: y / scale }));
-  const page = { ...turnedSize(picture, rotation), lines, glare, ...measureLight(preview) };
+  const page = { ...turnedSize(picture, rotation), lines, glare, ...light };
   return {
     page,
     rotation,

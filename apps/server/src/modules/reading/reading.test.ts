@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { cornersParameter, readingApi } from '@tandem/core/api/reading';
+import { writePdf } from '../../adapters/pdf/testing/write-pdf';
 import { connect } from '../../testing/client';
 import { standInForSuite } from '../../testing/suite';
 
@@ -105,6 +106,21 @@ describe('reading a photo', () => {
     expect(await read(grey)).toMatchObject({ expiresOn: '2031-03-31' });
   });
 
+  it('reads dark print on a transparent ground as on white', async () => {
+    const ink = await sharp(sample('first-aid.jpg'))
+      .threshold(110)
+      .negate()
+      .extractChannel(0)
+      .toBuffer();
+    const create = { width: 1280, height: 960, channels: 3, background: 'black' };
+    const png = await sharp({ create }).joinChannel(ink).png().toBuffer();
+    expect(await read(png)).toMatchObject({
+      title: 'First aid certificate',
+      expiresOn: '2029-09-30',
+      problems: [],
+    });
+  });
+
   it('reads a JPEG with stray bytes between its parts, as some phones write', async () => {
     const photo = sample('licence.jpg');
     const at = photo.indexOf('ffda', 0, 'hex');
@@ -123,6 +139,69 @@ describe('reading a photo', () => {
   it('is only for those who are signed in', async () => {
     const reading = connect(server.url).call(readingApi.read, { image: sample('licence.jpg') });
     await expect(reading).rejects.toMatchObject({ code: 'signedOut' });
+  });
+});
+
+describe('a PDF', () => {
+  const policy = (end) => `Certificate of Insurance
+Policy number  TP-7730415
+Insured pilot  Nika Vzorcnik
+Valid until  ${end}`;
+  const terms = {
+    text: 'Pilot licence\nLicence number  JP-1\nThe licence must be carried on every flight.',
+  };
+
+  it.each([
+    ['after a page of terms', [terms, { text: policy('31.01.2028') }], 2],
+    ['on a page that is stored on its side', [{ text: policy('31.01.2028'), turned: true }], 1],
+    ['in a form field', [{ text: policy(''), filledIn: '31.01.2028' }], 1],
+  ])('gives the date %s', async (_, pages, page) => {
+    const reading = await read(writePdf(pages));
+    expect(reading).toMatchObject({
+      type: 'insurance',
+      number: 'TP-7730415',
+      expiresOn: '2028-01-31',
+      sure: true,
+      page,
+      pages: pages.length,
+    });
+    expect(reading.choices[0].box.x).toBeCloseTo(0.41, 1);
+    expect(reading.choices[0].box.y).toBeCloseTo(0.16, 1);
+  });
+
+  it('is not sure when its pages give different dates', async () => {
+    const pages = ['31.01.2027', '31.01.2028'].map((end) => ({ text: policy(end) }));
+    expect(await read(writePdf(pages))).toMatchObject({ sure: false });
+  });
+
+  it("is read from a scan's picture, and not from the scanner's hidden text", async () => {
+    const photo = { jpeg: sample('licence.jpg'), width: 1280, height: 960 };
+    const scan = writePdf([{ photo, text: policy('31.01.2028'), hidden: true }]);
+    expect(await read(scan)).toMatchObject({
+      type: 'licence',
+      expiresOn: '2031-03-31',
+      corners: null,
+    });
+  });
+
+  it.each([
+    ['pdfLocked', sample('locked.pdf')],
+    ['pdfTooLong', writePdf(Array(11).fill(terms))],
+    ['notAnImage', sample('insurance.pdf').subarray(0, 40)],
+  ])('is refused with %s, and the next one is read', async (code, pdf) => {
+    await expect(read(pdf)).rejects.toMatchObject({ code });
+    expect(await read(writePdf(Array(10).fill(terms)))).toMatchObject({ pages: 10 });
+  });
+
+  it('has each of its pages drawn on white', async () => {
+    const draw = (page) =>
+      pilot.call(readingApi.pdfPage, { image: sample('insurance.pdf'), query: { page } });
+    const page = sharp(await draw(2));
+    expect(await page.metadata()).toMatchObject({ format: 'jpeg', width: 1414, height: 2000 });
+    const [red] = (await page.stats()).channels;
+    expect(red.mean).toBeGreaterThan(245);
+    expect(red.min).toBeLessThan(50);
+    await expect(draw(3)).rejects.toMatchObject({ code: 'notFound' });
   });
 });
 

@@ -129,7 +129,10 @@ export function findCandidates(sheet: Sheet): Candidate[] {
       wholeYearsFromStart: mustEnd && followsStart(date),
       endsPeriod: mustEnd && one.endsPeriod,
       unclearSubject: ownership.label === 'unclear',
-      unclearBlock: ownership.block === 'unclear' && ownership.label !== 'own',
+      unclearBlock:
+        ownership.block === 'unclear' &&
+        ownership.label !== 'own' &&
+        !(one.endsPeriod && one.passage.isProse),
       blockOfAnother: ownership.block === 'other',
       contestedLabel: one.contested,
     };

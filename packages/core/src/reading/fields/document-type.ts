@@ -64,6 +64,7 @@ export function findKind(
   passages: readonly Passage[],
 ): { kind: Kind; title: Passage | undefined } | undefined {
   const lines = passages.filter(({ text }) => text.length > 3);
+  const upperLines = lines.slice(0, Math.max(TITLE_LINES, (2 * lines.length) / 3));
   const usualHeight = median(lines.map(({ lineHeight }) => lineHeight));
   const prominence = (passage: Passage) => {
     const size = Math.min(1.6, passage.lineHeight / usualHeight) ** 2;
@@ -78,7 +79,7 @@ export function findKind(
     const isInReach = (line: Passage) =>
       typeOf(kind) !== 'other' || kind === 'otherPaper' || lines.indexOf(line) < TITLE_LINES;
     const weight = (line: Passage) => (isInReach(line) ? signIn(line, kind) * prominence(line) : 0);
-    const title = minBy(lines, (line) => -weight(line));
+    const title = minBy(upperLines, (line) => -weight(line));
     return {
       kind,
       title,

@@ -52,6 +52,18 @@ function isValueOfRowAbove(column: Label, row: Label, passages: readonly Passage
   );
 }
 
+/** A title or heading that begins over the rows' labels is not the heading of their values' column. */
+function spansRows(column: Label, row: Label): boolean {
+  const [above, label] = [column.lines[0]?.passage, row.lines[0]?.passage];
+  return (
+    row.adjacent &&
+    above !== undefined &&
+    label !== undefined &&
+    above.box.x < label.box.x + label.lineHeight &&
+    !means(above.terms, 'expiry', 'validity')
+  );
+}
+
 /** A label beyond other values heads the row only if those values stand under headings as well. */
 function isOneTable(row: Label, column: Label, passages: readonly Passage[]): boolean {
   const [label, heading] = [row.lines[0]?.passage, column.lines[0]?.passage];
@@ -90,7 +102,11 @@ function labelsAround(
     (row?.adjacent && termsOf(row).length > 0) || hasInline ? undefined : labelBelow(box, others);
   const column = below ?? labelAbove(box, passages);
   if (!row || !column) return { row, column };
-  if (isValueOfRowAbove(column, row, passages) || isAboveOwnHeading(column, row, passages)) {
+  if (
+    isValueOfRowAbove(column, row, passages) ||
+    spansRows(column, row) ||
+    isAboveOwnHeading(column, row, passages)
+  ) {
     return { row };
   }
   return row.adjacent || isOneTable(row, column, passages) ? { row, column } : { column };

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../dates';
-import { believableAmong, findTerms, means, type Term } from './terms';
+import { believableAmong, findTerms, means, nearestLabel, type Term } from './terms';
 import { boxAround, centreOf, grown, rightOf, type Box, type Point } from '../geometry';
 import { overlap, type Span } from './letters';
 import { pageLeveller } from '../page/level-page';
@@ -33,6 +33,7 @@ export interface Excerpt extends Span {
 }
 
 const SCRIBBLE = 0.5;
+const BLURRED = 0.92;
 // Distances are in line heights, here and throughout this folder.
 const HALF_LETTER = 0.2;
 const WORD_GAP = 0.55;
@@ -181,6 +182,11 @@ function toPassage(lines: Glyph[][], today: IsoDate): Passage {
   const dates = findPrintedDates(text, today);
   const isInDate = (term: Term) =>
     dates.some((date) => overlap(date, term) && term.start >= date.start);
+  const terms = findTerms(text).filter((term) => !isInDate(term));
+  const isBlurred =
+    mean(glyphs.map(({ confidence }) => confidence)) < BLURRED &&
+    !terms.some(({ start, end }) => end - start > 4);
+  const label = isBlurred && dates.length === 0 ? nearestLabel(text) : undefined;
   return {
     text,
     glyphs,
@@ -188,7 +194,7 @@ function toPassage(lines: Glyph[][], today: IsoDate): Passage {
     lineHeight: heightOf(glyphs),
     isProse:
       readsAsProse(textOf(lines[0] ?? [])) || (lines.length > 1 && text.length > LONGEST_LABEL),
-    terms: findTerms(text).filter((term) => !isInDate(term)),
+    terms: label ? [label] : terms,
     dates,
   };
 }

@@ -17,8 +17,8 @@ it.each([
   ['GULTIG BIS', ['expiry']],
   ['Ve1ja d0', ['expiry']],
   ['Valid untii', ['expiry']],
-  ['Velja od', ['validity', 'from']],
-  ['Valido dal', ['validity', 'from']],
+  ['Velja od', ['from']],
+  ['Valido dal', ['from']],
   ['Polisnummer', ['policy', 'number']],
 ])('reads %s without its accents, spaces or every letter', (text, expected) => {
   expect(meanings(text)).toEqual(expected);

@@ -30,6 +30,7 @@ interface Piece {
   offset: number;
 }
 
+const DATE_LABELS: Meaning[] = ['expiry', 'validity', 'from', 'issue', 'birth'];
 const WHOLE_WORD_LENGTH = 4;
 const SHORT_WORD_LENGTH = 7;
 const MISREAD_PENALTY = 2.5;
@@ -50,8 +51,7 @@ function piecesOf(phrase: Phrase): Piece[] {
   }));
 }
 
-/** The pieces of every phrase, by their first two letters. */
-function compileVocabulary(): Map<string, Piece[]> {
+function compilePhrases(): Phrase[] {
   const phrases = new Map<string, Phrase>();
   for (const language of LANGUAGES) {
     for (const [meaning, list] of Object.entries(language.phrases) as [Meaning, string][]) {
@@ -62,14 +62,20 @@ function compileVocabulary(): Map<string, Piece[]> {
       }
     }
   }
+  return [...phrases.values()];
+}
+
+/** The pieces of every phrase, by their first two letters. */
+function compileVocabulary(): Map<string, Piece[]> {
   const index = new Map<string, Piece[]>();
-  for (const piece of [...phrases.values()].flatMap(piecesOf)) {
+  for (const piece of compilePhrases().flatMap(piecesOf)) {
     const key = piece.letters.slice(0, 2);
     index.set(key, [...(index.get(key) ?? []), piece]);
   }
   return index;
 }
 
+let dateLabels: Phrase[] | undefined;
 let vocabulary: Map<string, Piece[]> | undefined;
 
 function isWordEdge(text: string, at: number): boolean {
@@ -150,6 +156,26 @@ export function findTerms(text: string): Term[] {
   }
 
   return bestCover(matches);
+}
+
+/**
+ * Takes a blurred label as a whole for the date label that it is most like, as "Vaid urel" for
+ * "valid until". Only for letters that recognition itself was unsure of.
+ */
+export function nearestLabel(text: string): Term | undefined {
+  const letters = bareLetters(text);
+  dateLabels ??= compilePhrases().filter(
+    (phrase) => phrase.letters.length > SHORT_WORD_LENGTH && DATE_LABELS.includes(phrase.meaning),
+  );
+  const [best, ...others] = dateLabels
+    .map((phrase) => ({ ...phrase, misreadLetters: distance(phrase.letters, letters) }))
+    .sort((a, b) => a.misreadLetters - b.misreadLetters);
+  if (!best || best.misreadLetters > best.letters.length / 3) return undefined;
+  const isTied = others.some(
+    ({ meaning, misreadLetters }) =>
+      meaning !== best.meaning && misreadLetters === best.misreadLetters,
+  );
+  return isTied ? undefined : { ...best, start: 0, end: text.length, isWholeWord: true };
 }
 
 /**

@@ -6,15 +6,16 @@ export const croatian: Language = {
   phrases: {
     expiry:
       'vrijedi do, važi do, valjana do, datum isteka, istek, ističe, rok važenja, rok valjanosti, prestanak, valjan do, važeća do, produženo do, produljeno do, prestaje, završava, završetak, kraj osiguranja, istječe, sposoban do, produljuje se do, produžuje se do, vrijedi zaključno',
-    validity: 'vrijedi, važi, valjanost, trajanje, razdoblje, traje, važenja, valjana, pokriće',
+    validity:
+      'vrijedi, važi, valjanost, trajanje, razdoblje, traje, važenja, valjana, pokriće, zaključno s',
     until: 'do',
-    from: 'od, početak, počinje',
+    from: 'od, početak, počinje, vrijedi od',
     filler: 'dana, zaključno, sati, u, godine',
     noExpiry:
       'trajno, neograničeno, bez roka, na neodređeno, bez vremenskog ograničenja, bez ograničenja trajanja',
     notApplicable: 'N/P, nema, nije primjenjivo',
     issue:
-      'izdavanja, izdano, izdana, izdata, položen, položeno, stečeno, upisa, sklopljeno, izdan',
+      'izdavanja, izdano, izdana, izdata, položen, položeno, stečeno, upisa, sklopljeno, izdan, upisano',
     birth: 'rođenja, rođen, rođena',
     exam: 'pregled, pregleda, provjera, provjere, ispit, ispita, tečaj',
     next: 'sljedeći, sledeći, idući, sljedeća, sljedeće, kontrolni, najkasnije',

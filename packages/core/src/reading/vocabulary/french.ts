@@ -5,18 +5,18 @@ export const french: Language = {
   numerals: { un: 1, une: 1, deux: 2, trois: 3, quatre: 4, cinq: 5, douze: 12 },
   phrases: {
     expiry:
-      "expiration, expire, valable jusqu'au, valide jusqu'au, fin de validité, date de fin, échéance, limite de validité, prend fin, terme, fin de garantie, cesse, cessera, cesseront, prendra fin, prennent fin, se termine, s'achève, expirant, à renouveler avant, péremption, caduc, caduque, date limite, fin des garanties, fin de couverture, fin du contrat, fin d'effet, apte jusqu'au, prorogé jusqu'au, prorogée jusqu'au, dernier jour de validité, valable au",
+      "expiration, expire, valable jusqu'au, valide jusqu'au, fin de validité, date de fin, échéance, limite de validité, prend fin, terme, fin de garantie, cesse, cessera, cesseront, prendra fin, prennent fin, se termine, s'achève, expirant, à renouveler avant, péremption, caduc, caduque, date limite, fin des garanties, fin de couverture, fin du contrat, fin d'effet, apte jusqu'au, prorogé jusqu'au, prorogée jusqu'au, dernier jour de validité, valable au, fin",
     validity:
       'valable, valide, validité, période, durée, garantie, en vigueur, acquise, acquises, couvert, court',
     until: "au, jusqu'au, jusqu'à",
-    from: 'du, depuis, à compter du, à partir du, effet, début, dès le',
+    from: 'du, depuis, à compter du, à partir du, effet, début, dès le, valable du, valide du',
     filler: 'le, la date du, à, minuit, midi, heures, h, inclus',
     endOfMonth: 'fin',
     noExpiry:
       "illimitée, sans limite de durée, sans limitation de durée, à vie, sans limite, sans date d'expiration, permanente, indéterminée, illimité",
     notApplicable: 'sans objet, S/O, néant, non applicable',
     issue:
-      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité, établi, réussi, imprimé, signé, souscrit, plié',
+      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité, établi, réussi, imprimé, signé, souscrit, plié, effectué',
     birth: 'naissance, né le, née le, né(e)',
     exam: 'examen, visite, contrôle, formation, stage, examiné',
     next: 'prochain, prochaine, recyclage, à refaire, au plus tard, rendez-vous, à prévoir',

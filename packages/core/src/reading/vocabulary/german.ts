@@ -10,13 +10,13 @@ export const german: Language = {
     validity:
       'gültig, Gültigkeit, Laufzeit, Dauer, Zeitraum, Versicherungsperiode, Versicherungsschutz, gilt, besteht, Geltungsdauer, Gültigkeitsdauer, Versicherungsjahr, läuft, verlängert',
     until: 'bis',
-    from: 'vom, von, ab, seit, Beginn, beginnt',
+    from: 'vom, von, ab, seit, Beginn, beginnt, gültig ab, gültig von, gültig vom, gültig seit',
     filler: 'zum, dem, am, einschließlich, einschl, Uhr, den, um, mit, des, mittags, Mitternacht',
     noExpiry:
       'unbefristet, unbegrenzt, unbeschränkt gültig, lebenslang, ohne Befristung, ohne zeitliche Begrenzung, kein Ablaufdatum, auf Lebenszeit, nicht befristet, unbeschränkt',
     notApplicable: 'entfällt, nicht zutreffend, keine',
     issue:
-      'ausgestellt, Ausstellung, Ausstellungsdatum, erteilt, Erteilung, erworben, Erstausstellung, eingetragen, bestanden, ausgefertigt, gedruckt, Druckdatum, erstellt, abgelegt, gepackt, Packdatum, teilgenommen',
+      'ausgestellt, Ausstellung, Ausstellungsdatum, erteilt, Erteilung, erworben, Erstausstellung, eingetragen, bestanden, ausgefertigt, gedruckt, Druckdatum, erstellt, abgelegt, gepackt, Packdatum, teilgenommen, besucht',
     birth: 'geboren, Geburtsdatum, Geburtstag, geb',
     exam: 'Untersuchung, untersucht, Prüfung, Checkflug, Überprüfungsflug, Kurs, Lehrgang, Kontrolle, Überprüfung, Fortbildung',
     next: 'nächste, nächstes, nächster, nächsten, fällig, Nachuntersuchung, Auffrischung, Wiedervorlage, Termin, spätestens',
@@ -47,7 +47,7 @@ export const german: Language = {
     otherPermit:
       'Führerschein, Führerausweis, Fahrerlaubnis, Aufenthaltstitel, Aufenthalt, Bewilligung, Genehmigung, Gewerbe, Reiseversicherung, Krankenversicherung, Rechtsschutz',
     certificate:
-      'Zeugnis, Bescheinigung, Bestätigung, Referenz, Zeugnisses, Nachweis, Zertifikat, Dokument, Urkunde',
+      'Zeugnis, Bescheinigung, Bestätigung, Referenz, Zeugnisses, Nachweis, Zertifikat, Urkunde',
     card: 'Karte',
     unrelated:
       'vorherigen, vorherige, vorheriges, vorangegangenen, bisherigen, letzte, letztes, letzten, Audiogramm, zahlbar, Zahlung, Beitrag, Prämie, vorigen, zuletzt, abgelaufen, Fälligkeit, zu zahlen, überweisen, abgebucht, Kündigung, kündigen, gekündigt, Vorzeugnis, Vorvertrag, Vorversicherung, früheres, früheren, altes, alten, bisherige, ersetzt, Fliegerarzt, Fliegerarztes, Arzt, Arztes, Ärztin, Sachverständiger, Sachverständigen, Prüfer, Prüfers, Anerkennung, anerkannt, Zulassung, Ermächtigung, Autorisierung, Bestellung, Akkreditierung, Zertifizierung, Praxis, Stempel, Siegel, Vermittler, Makler, Kreditkarte, Bankkarte, Zahlungskarte, Zahlungsmittel, Debitkarte, Lastschrift, Mandat, Abbuchung, Gebühr, Rate, Rechnung, Angebot, Offerte, Aktion, Rabatt, Preis, Preise, Tarif, Bedingungen, Formular, Vordruck, Fassung, Widerspruch, Widerruf, Einspruch, Beschwerde, Sehtest, Hörtest, Augen, Brille, Labor, Impfung, Sprachkenntnisse, Aufbewahrung, Einwilligung, Zugang, Passwort, Lichtbild',
@@ -59,6 +59,6 @@ export const german: Language = {
     field:
       'Vorname, Nachname, Zuname, Inhaber, Inhabers, Anschrift, Adresse, Wohnort, Staatsangehörigkeit, Einschränkungen, Auflagen, Bemerkungen, Unterschrift, Verein, Ort, Startarten, Geltungsbereich, Ergebnis, Stufe, Kategorie',
     plain:
-      'Datum, Tag, der, die, das, des, dieser, diese, dieses, diesem, ist, sind, wird, bleibt, hat, und, für, zur, Ihr, Ihre, Ihres, Ihrer, sie, vorliegende, aktuelle, aktueller, aktuelles, neue, neues, neuer, Angaben, Daten, Person, persönliche, Art, jeweils, hiermit, Halter',
+      'Datum, Tag, der, die, das, des, dieser, diese, dieses, diesem, ist, sind, wird, bleibt, hat, und, für, zur, Ihr, Ihre, Ihres, Ihrer, sie, vorliegende, aktuelle, aktueller, aktuelles, neue, neues, neuer, Angaben, Daten, Person, persönliche, Art, jeweils, hiermit, Halter, Dokument',
   },
 };

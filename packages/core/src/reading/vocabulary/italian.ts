@@ -9,13 +9,13 @@ export const italian: Language = {
     validity:
       'valido, valida, valevole, validità, durata, periodo, copertura, operante, in vigore, vale, efficacia',
     until: 'al, fino al, sino al, alle, fino alla, sino alla, a tutto, fino, sino',
-    from: 'dal, dalle, decorrenza, effetto, inizio',
+    from: 'dal, dalle, decorrenza, effetto, inizio, valido dal, valida dal',
     filler: 'il, ore, del, giorno, mezzanotte del, compreso, incluso',
     noExpiry:
       'illimitata, senza scadenza, nessuna scadenza, permanente, tempo indeterminato, illimitato, non scade, senza limiti di tempo',
     notApplicable: 'non applicabile, nessuna',
     issue:
-      'rilascio, rilasciato, rilasciata, emissione, emesso, emessa, conseguito, conseguita, ril, convalidato, convalidata, convalida, stampato, superato, stipulato, stipula, ripiegato',
+      'rilascio, rilasciato, rilasciata, emissione, emesso, emessa, conseguito, conseguita, ril, convalidato, convalidata, convalida, stampato, superato, stipulato, stipula, ripiegato, effettuata',
     birth: 'nascita, nato, nata',
     exam: 'visita, esame, controllo, corso, verifica',
     next: 'prossimo, prossima, entro, da ripetere, richiamo, aggiornamento',
@@ -39,7 +39,7 @@ export const italian: Language = {
     equipment:
       'paracadute di soccorso, paracadute di emergenza, ripiegamento, revisione, imbrago, vela, attrezzatura',
     otherPermit: 'patente, permesso di soggiorno, tessera sanitaria, permesso',
-    certificate: 'certificato, documento, attestazione, idoneità',
+    certificate: 'certificato, attestazione, idoneità',
     card: 'carta',
     unrelated:
       'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma, scaduto, scaduta, disdetta, vecchio, sostituisce, esaminatore, medico esaminatore, medico certificatore, del medico, dottore, autorizzazione, accreditamento, iscrizione, albo, ambulatorio, timbro, agente, intermediario, carta di credito, carta di pagamento, bancomat, addebito, versare, pagare, quota, fattura, offerta, preventivo, sconto, promozione, tariffa, prezzo, condizioni, modulo, ricorso, recesso, vaccinazione, occhiali, oculistica, elettrocardiogramma',
@@ -50,6 +50,6 @@ export const italian: Language = {
     field:
       'nome, cognome, titolare, indirizzo, residenza, nazionalità, cittadinanza, limitazioni, note, firma, luogo, esito, contraente',
     plain:
-      'data, di, della, dello, la, lo, le, questo, questa, presente, è, ha, resta, rimane, sua, suo, per, con, attuale, nuovo, nuova, dati, tipo, trasporto',
+      'data, di, della, dello, la, lo, le, questo, questa, presente, è, ha, resta, rimane, sua, suo, per, con, attuale, nuovo, nuova, dati, tipo, trasporto, documento',
   },
 };

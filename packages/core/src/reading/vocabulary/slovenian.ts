@@ -9,7 +9,7 @@ export const slovenian: Language = {
     validity:
       'velja, veljavnost, veljavno, trajanje, obdobje, zavarovalna doba, traja, kritje, jamstvo, veljavna, veljaven',
     until: 'do',
-    from: 'od, začetek, začne, pričetek, prične',
+    from: 'od, začetek, začne, pričetek, prične, velja od',
     filler: 'dne, vključno, ure, uri, ob, dneva',
     endOfMonth: 'konca',
     noExpiry:

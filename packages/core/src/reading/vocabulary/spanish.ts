@@ -5,10 +5,10 @@ export const spanish: Language = {
   numerals: { un: 1, uno: 1, dos: 2, tres: 3, cuatro: 4, cinco: 5, doce: 12 },
   phrases: {
     expiry:
-      'caducidad, caduca, vencimiento, vence, expiración, válido hasta, válida hasta, vàlida fins, caducitat, fin de vigencia, fecha de fin, finaliza, finalización, fin de validez, fin de cobertura, renovar antes, vto, expira, apto hasta, renovada hasta, último día de validez, fecha límite, término',
+      'caducidad, caduca, vencimiento, vence, expiración, válido hasta, válida hasta, vàlida fins, caducitat, fin de vigencia, fecha de fin, finaliza, finalización, fin de validez, fin de cobertura, renovar antes, vto, expira, apto hasta, renovada hasta, último día de validez, fecha límite, término, vigente hasta',
     validity: 'válido, válida, validez, vigencia, vigente, periodo, duración, en vigor',
     until: 'hasta, al, a, fins',
-    from: 'desde, del, efecto, inicio',
+    from: 'desde, del, efecto, inicio, válido desde, válida desde',
     filler: 'el, las, horas, día, h del, horas del, medianoche del',
     noExpiry:
       'indefinida, indefinido, sin caducidad, no caduca, sin fecha de caducidad, sin vencimiento, ilimitada',

@@ -62,16 +62,27 @@ export function placeInPicture({ angle, area, scale }: View, cell: Point): Point
   );
 }
 
-/** Draws the view as the detector wants it: blue, green and red planes from -1 to 1. */
-export async function drawView(picture: Picture, view: View): Promise<Grid> {
-  const scaled = (side: number) => Math.max(1, Math.round(side * view.scale));
-  const source = await toPicture(
-    editPicture(picture).resize(scaled(picture.width), scaled(picture.height), { fit: 'fill' }),
-  );
-  const padded = (side: number) => Math.ceil(scaled(side) / SIDE_STEP) * SIDE_STEP;
-  const [width, height] = [padded(view.area.width), padded(view.area.height)];
+/** Beyond the edge, the edge repeats. */
+function copyPlanes(source: Picture, values: Float32Array, width: number, height: number) {
+  for (let channel = 0; channel < 3; channel++) {
+    for (let row = 0; row < height; row++) {
+      const from = 3 * Math.min(row, source.height - 1) * source.width + channel;
+      const to = ((2 - channel) * height + row) * width;
+      for (let column = 0; column < width; column++) {
+        values[to + column] = source.pixels[from + 3 * Math.min(column, source.width - 1)] ?? 0;
+      }
+    }
+  }
+}
+
+function samplePlanes(
+  source: Picture,
+  view: View,
+  values: Float32Array,
+  width: number,
+  height: number,
+) {
   const plane = width * height;
-  const values = new Float32Array(3 * plane);
   const across = turned({ x: 1, y: 0 }, view.angle);
   for (let row = 0; row < height; row++) {
     const start = turned(
@@ -90,6 +101,20 @@ export async function drawView(picture: Picture, view: View): Promise<Grid> {
       );
     }
   }
+}
+
+/** Draws the view as the detector wants it: blue, green and red planes from -1 to 1. */
+export async function drawView(picture: Picture, view: View): Promise<Grid> {
+  const scaled = (side: number) => Math.max(1, Math.round(side * view.scale));
+  const source = await toPicture(
+    editPicture(picture).resize(scaled(picture.width), scaled(picture.height), { fit: 'fill' }),
+  );
+  const padded = (side: number) => Math.ceil(scaled(side) / SIDE_STEP) * SIDE_STEP;
+  const [width, height] = [padded(view.area.width), padded(view.area.height)];
+  const values = new Float32Array(3 * width * height);
+  const isWhole = view.angle === 0 && view.area.x === 0 && view.area.y === 0;
+  if (isWhole) copyPlanes(source, values, width, height);
+  else samplePlanes(source, view, values, width, height);
   for (let index = 0; index < values.length; index++)
     values[index] = (values[index] ?? 0) / 127.5 - 1;
   return { values, shape: [1, 3, height, width] };

@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { isLatin, stepDecoder, toLatin, type DecodedCharacter } from './decode-steps';
 import { fuseLayers } from './fuse-layers';
+import { POOL_SIZE, startModelPool } from './model-pool';
 import { QUICK_HEIGHT, quickRecogniser } from './quick-recogniser';
-
-const THREADS = 2;
 
 export interface Grid {
   values: Float32Array;
@@ -28,7 +27,7 @@ export function readAsset(name: string): Promise<Buffer> {
 
 export async function startModel(file: Uint8Array): Promise<Model> {
   const session = await InferenceSession.create(file, {
-    intraOpNumThreads: THREADS,
+    intraOpNumThreads: POOL_SIZE,
     interOpNumThreads: 1,
     logSeverityLevel: 3,
   });
@@ -48,8 +47,8 @@ export async function loadModels(): Promise<Models> {
   const alphabet = ['', ...characters.replace(/\n$/, '').split('\n'), ' '].map(toLatin);
   const latin = [...alphabet.keys()].filter((index) => isLatin(alphabet[index]));
   const file = fuseLayers(await readAsset('ch_PP-OCRv4_rec_infer.onnx'));
-  const careful = await startModel(file);
-  const quick = await startModel(quickRecogniser(file, latin, alphabet.length));
+  const pooled = startModelPool([file, quickRecogniser(file, latin, alphabet.length)]);
+  const [careful, quick] = [pooled(0), pooled(1)];
   const decodeAll = stepDecoder(alphabet);
   const decodeLatin = stepDecoder(alphabet.filter(isLatin));
   return {
