@@ -24,16 +24,16 @@ const POINTS = {
   blockOfAnother: -4,
   contestedLabel: -4,
 };
-export type Evidence = keyof typeof POINTS;
+type Evidence = keyof typeof POINTS;
 
 export const SURE_SCORE = 5;
 
-export const scoreOf = (evidence: readonly Evidence[]) => sum(evidence.map((one) => POINTS[one]));
+const scoreOf = (evidence: readonly Evidence[]) => sum(evidence.map((one) => POINTS[one]));
 
 export const WHOLE_DOCUMENT = 'Valid until';
 export const OTHER_RATING = 'Other rating';
 /** The parts of a document that may each have a date, the one that a tandem pilot needs first. */
-export const PARTS = [
+const PARTS = [
   'Class 2',
   'Tandem',
   WHOLE_DOCUMENT,
@@ -43,14 +43,16 @@ export const PARTS = [
   'Class 3',
   OTHER_RATING,
 ] as const;
-export type Part = (typeof PARTS)[number];
+type Part = (typeof PARTS)[number];
+
+export const rankOf = ({ part }: Candidate) => PARTS.indexOf(part);
+export const isWanted = (part: Part) => part === 'Class 2' || part === 'Tandem';
 
 export interface Candidate extends LabelledDate {
   part: Part;
   ownership: Ownership;
   /** Whether it is known to be something else's. */
   isForeign: boolean;
-  evidence: Evidence[];
   score: number;
 }
 
@@ -115,14 +117,13 @@ export function findCandidates(sheet: Sheet): Candidate[] {
 
   return dates.map((one) => {
     const { role, part, ownership, date } = one;
-    const isWanted = part === 'Class 2' || part === 'Tandem';
     const found: Record<Evidence, boolean> = {
       labelledAsEnd: role === 'end',
       labelledAsValidity: role === 'likelyEnd',
       labelUnderstood: isEnd(role) && ownership.isUnderstood,
-      namesWantedPart: isWanted,
+      namesWantedPart: isWanted(part),
       namesThisDocument:
-        !isWanted &&
+        !isWanted(part) &&
         (ownership.label === 'own' ||
           (ownership.block === 'own' && means(ownership.heading.flatMap(termsIn), sheet.kind))),
       onlyEndOnPage: mustEnd && !sheet.isBlurry && ends.every((other) => other.date === date),
@@ -137,6 +138,6 @@ export function findCandidates(sheet: Sheet): Candidate[] {
       contestedLabel: one.contested,
     };
     const evidence = (Object.keys(POINTS) as Evidence[]).filter((name) => found[name]);
-    return { ...one, evidence, score: scoreOf(evidence) };
+    return { ...one, score: scoreOf(evidence) };
   });
 }

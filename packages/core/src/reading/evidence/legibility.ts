@@ -36,7 +36,7 @@ export function touchesFrame(date: LabelledDate, { page }: Sheet): boolean {
 }
 
 /** Whether glare, the frame or a thumb touches the date where it may go on. */
-export function isObstructed(date: LabelledDate, sheet: Sheet): boolean {
+function isObstructed(date: LabelledDate, sheet: Sheet): boolean {
   const { passage, start, end, day, year } = date;
   const reach = grown(boxInPhoto(date), 0.8 * passage.lineHeight, 0);
   const mayGoOn = year.length === 2 || (passage.text.startsWith(year, start) && day?.length === 1);
@@ -56,7 +56,7 @@ const isUnpadded = ({ day, month }: LabelledDate) =>
   [day, month].some((part) => part?.length === 1);
 
 /** A lost digit leaves a shorter date that reads perfectly: 27/07/2028 becomes 7/07/2028. */
-export function isWrittenInFull(date: LabelledDate, { dates }: Sheet): boolean {
+function isWrittenInFull(date: LabelledDate, { dates }: Sheet): boolean {
   const alike = dates.filter(
     (other) => other !== date && other.day && (other.style === 'name') === (date.style === 'name'),
   );
@@ -90,6 +90,15 @@ function beginsCleanly({
     glyph.text === ' ' && gapAt(at) > 0 ? gapAt(at) : [],
   );
   return !hasStrayMark && !(isProse && gapAt(start - 1) > median(gaps) + DIGIT_WIDTH * lineHeight);
+}
+
+/** Whether a part of the date is visibly gone, so that the rest is not even worth offering. */
+export function isPartlyHidden(date: LabelledDate, sheet: Sheet): boolean {
+  const isCutShort = date.year.length === 2 && touchesFrame(date, sheet);
+  return (
+    isCutShort ||
+    (isObstructed(date, sheet) && !(isLegible(date, sheet) && isWrittenInFull(date, sheet)))
+  );
 }
 
 /** Whether all of the date was read, and it can mean only one day. */

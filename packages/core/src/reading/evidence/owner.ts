@@ -5,12 +5,9 @@ import { isBareValue, nextAbove, nextBelow } from '../labels/neighbours';
 import { countLetters } from '../text/letters';
 import type { Excerpt, Passage } from '../text/passages';
 import { means, termsMeaning, type Term } from '../text/terms';
-import type { Meaning } from '../vocabulary';
 import { isEnd, roleIn } from './role';
 import type { Sheet } from './sheet';
-
-/** Whom some words speak of. `unclear` is a subject that may or may not be this document. */
-export type Owner = 'own' | 'other' | 'unclear' | 'nobody';
+import { subjectsOn, type Owner, type Subjects } from './subjects';
 
 export interface Ownership {
   label: Owner;
@@ -21,69 +18,10 @@ export interface Ownership {
   heading: Excerpt[];
 }
 
-const MEDICAL: Meaning[] = ['medical', 'class', 'lapl'];
-const INSURANCE: Meaning[] = ['insurance', 'policy', 'cover'];
-const LICENCE: Meaning[] = ['licence', 'lifelong', 'rating', 'otherRating'];
-const PAPERS: Meaning[] = [
-  'firstAid',
-  'radio',
-  'passport',
-  'identityCard',
-  'equipment',
-  'otherPermit',
-];
-const SUBJECTS: Meaning[] = [
-  ...MEDICAL,
-  ...INSURANCE,
-  ...LICENCE,
-  ...PAPERS,
-  'unrelated',
-  'otherPaper',
-];
-/** These are the document only where its title says so. */
-const VAGUE: Meaning[] = ['member', 'card'];
 /** How many letters before a date a sentence may name what ends. */
 const SUBJECT_REACH = 60;
 /** Subjects this close together are one name, as in "the examiner's medical certificate". */
 const NAME_REACH = 14;
-
-function ownSubjects({ kind, title }: Sheet): Meaning[] {
-  const inTitle = termsMeaning(title?.terms ?? [], ...VAGUE).map(({ meaning }) => meaning);
-  if (kind === 'medical') return [...MEDICAL, 'certificate', ...inTitle];
-  if (kind === 'insurance') return [...INSURANCE, 'certificate', ...inTitle];
-  if (kind === 'licence') return [...LICENCE, 'tandem', 'certificate', ...inTitle];
-  return [
-    kind,
-    'certificate',
-    'card',
-    ...termsMeaning(title?.terms ?? [], ...SUBJECTS).map(({ meaning }) => meaning),
-  ];
-}
-
-/** Reads terms for whose they are, on one page. */
-export function subjectsOn(sheet: Sheet) {
-  const own = ownSubjects(sheet);
-  const others = SUBJECTS.filter((meaning) => !own.includes(meaning));
-  const vague = [...VAGUE, ...(sheet.kind === 'medical' ? [] : ['exam' as const])].filter(
-    (meaning) => !own.includes(meaning) && !(meaning === 'card' && sheet.kind === 'licence'),
-  );
-  const hasOwnSense = (term: Term, terms: readonly Term[]) =>
-    terms.some(
-      ({ start, meaning }) =>
-        start === term.start && meaning !== 'certificate' && [...own, 'birth'].includes(meaning),
-    );
-  return {
-    all: [...own, ...others, ...VAGUE],
-    isKnown: ({ meaning }: Term) => ![...vague, 'field', 'number', 'otherNumber'].includes(meaning),
-    ownerIn(terms: readonly Term[]): Owner {
-      if (termsMeaning(terms, ...others).some((term) => !hasOwnSense(term, terms))) return 'other';
-      if (means(terms, ...vague)) return 'unclear';
-      return means(terms, ...own) ? 'own' : 'nobody';
-    },
-  };
-}
-
-type Subjects = ReturnType<typeof subjectsOn>;
 
 /** In a sentence, the part from the last thing named up to the value. */
 function clauseBefore({ passage, start: end }: Excerpt, subjects: Subjects) {

@@ -8,9 +8,10 @@ import { countDigits } from '../text/letters';
 import type { Passage } from '../text/passages';
 import { means, termsMeaning } from '../text/terms';
 import { WHOLE_DOCUMENT, type Candidate } from './candidates';
-import { ownershipOf, subjectsOn } from './owner';
+import { ownershipOf } from './owner';
 import { chooseLabels, isEnd, roleIn } from './role';
 import type { Sheet } from './sheet';
+import { subjectsOn } from './subjects';
 
 const WITHOUT_DAY = /^[./-] ?\d\d?[./-] ?(\d\d){1,2}\.?$/;
 const LONE_YEAR = /(?<=^|[ ./-])(?<!(?:\d{3}|\p{L})[./-])20[2-4]\d(?![\w/-])/gu;

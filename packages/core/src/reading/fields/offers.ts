@@ -1,6 +1,7 @@
 import { addMonths, type IsoDate } from '../../dates';
 import { findDurations } from '../dates/durations';
 import type { Candidate } from '../evidence/candidates';
+import { FURTHEST_START_MONTHS } from '../evidence/other-dates';
 import { ownershipOf } from '../evidence/owner';
 import { chooseLabels, isEnd } from '../evidence/role';
 import type { Sheet } from '../evidence/sheet';
@@ -19,7 +20,6 @@ export interface Offer {
 
 const MOST_GUESSES = 3;
 const FURTHEST_GUESS_MONTHS = 15 * 12;
-const FURTHEST_START_MONTHS = 6;
 
 export const offerOf = (one: Candidate): Offer => ({
   date: one.date,
