@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { eslogFile, type RegisterEntry } from '@tandem/core/accounting';
 import { ApiError } from '@tandem/core/api/errors';
 import { invoicesApi, type Invoice, type Period } from '@tandem/core/api/invoices';
@@ -12,15 +13,21 @@ import { findInvoice, pageOfInvoices } from '../queries';
 import { inPages } from './export';
 import { bookedIn, summarisePeriod } from './period';
 
+/** Works on the next item while this one is used, so that database, worker and zip overlap. */
+const readAhead = <Item>(items: AsyncIterable<Item>): AsyncIterable<Item> =>
+  Readable.from(items, { highWaterMark: 1 });
+
 async function* accountantsFiles(
   pages: AsyncIterable<Invoice[]>,
   heavy: Heavy,
   { dialect, ...period }: Period & { dialect: CsvDialect },
 ): AsyncGenerator<ZipEntry> {
   const run = heavy.jobsOf<typeof jobs>('invoices');
+  async function* bookedPages() {
+    for await (const invoices of readAhead(pages)) yield run('book', { invoices, period });
+  }
   const entries: RegisterEntry[] = [];
-  for await (const invoices of pages) {
-    const booked = await run('book', { invoices, period });
+  for await (const booked of readAhead(bookedPages())) {
     entries.push(...booked.entries);
     yield* booked.files;
   }
