@@ -13,7 +13,7 @@ import { Notice } from '@/theme/feedback/Notice';
 import { showToast } from '@/theme/feedback/toast';
 import { Screen } from '@/theme/layout/Screen';
 import { List } from '@/theme/lists/List';
-import { describeWrite } from './describe-write';
+import { describeWrite, isOvertaken } from './describe-write';
 import { currentSync, mendRefused, queueWrite, syncNow, useSyncState } from './store';
 import { PENDING } from './unsent-pill';
 
@@ -72,7 +72,9 @@ function PendingCard({ write, logbook }: CardProps) {
 export function WaitingScreen() {
   const { writes, logbook, failure } = useSyncState();
   const refused = writes.filter(({ refusal }) => refusal);
-  const pending = writes.filter((write) => !write.refusal && isUnsentWork(write));
+  const pending = writes.filter(
+    (write) => !write.refusal && isUnsentWork(write) && !isOvertaken(write, logbook),
+  );
   const isHeldUp = failure !== null && pending.length > 0;
   return (
     <Screen title="Waiting to be sent" scroll={false}>

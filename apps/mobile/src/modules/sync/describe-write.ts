@@ -34,13 +34,20 @@ function subjectOf(write: QueuedWrite) {
   return write.entries[Number(/^flights\.(\d+)/.exec(path)?.[1] ?? 0)]?.id ?? '';
 }
 
-function nameOf(id: string, { flights, replaced, documents, names }: Logbook) {
-  const flight = [...flights, ...replaced].find((each) => each.id === id);
+function nameOf(write: QueuedWrite, id: string, { flights, documents, names }: Logbook) {
+  const carried = 'flight' in write ? [write.flight] : [];
+  const flight = [...flights, ...carried].find((each) => each.id === id);
   const document = documents.find((each) => each.id === id);
   if (document) return joined(documentName(document), document.number);
   if (!flight) return names.get(id);
   const when = [formatDate(flight.localDate), startTimeOf(flight)];
   return joined(names.get(flight.siteId), flight.passengerName, ...when);
+}
+
+/** A waiting delete is all there is to say about its flight. */
+export function isOvertaken(write: QueuedWrite, { deletedIds }: Logbook) {
+  const ids = write.kind === 'logFlights' ? write.entries.map(({ id }) => id) : [write.subjectId];
+  return write.kind !== 'deleteFlight' && ids.every((id) => deletedIds.has(id));
 }
 
 export function describeWrite(write: QueuedWrite, logbook: Logbook) {
@@ -50,7 +57,7 @@ export function describeWrite(write: QueuedWrite, logbook: Logbook) {
   return {
     subjectId,
     title: count > 1 ? `A day of ${count} flights` : title,
-    name: nameOf(subjectId, logbook),
+    name: nameOf(write, subjectId, logbook),
     place: logbook.deletedIds.has(subjectId) ? undefined : editedAt?.(subjectId),
   };
 }
