@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { basename, dirname, extname, join } from 'node:path';
 import { Platform } from 'react-native';
-import { phoneState } from './state';
+import { phoneState, systemSheet } from './state';
 
 const library = dirname(require.resolve('expo-file-system/package.json'));
 export const FileSystem = jest.requireActual(join(library, 'mocks/FileSystem'));
@@ -74,11 +74,14 @@ export const ExpoDocumentPicker = {
 /** What went to the share sheet, and the pages that were printed to make PDFs. */
 export const sharing = phoneState(() => ({ shared: [], printed: [] }));
 
+const showShareSheet = systemSheet('Another share request is being processed now');
+
 export const ExpoSharing = {
   async shareAsync(uri, { mimeType }) {
     if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported');
     const bytes = files.read(uri);
     const name = decodeURIComponent(basename(uri));
+    await showShareSheet(Platform.OS === 'android');
     sharing.shared.push({ name, mimeType, bytes, text: bytes.toString() });
   },
 };

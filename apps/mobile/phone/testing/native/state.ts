@@ -23,3 +23,14 @@ export function askPermission(permission) {
   if (permission.status === 'undetermined') permission.status = permission.answer;
   return permissionReply(permission);
 }
+
+/** Stands for a sheet of the system's, which stays up for a moment and refuses a second. */
+export function systemSheet(refusal) {
+  const sheet = phoneState(() => ({ open: false }));
+  return async (refusesSecond) => {
+    if (sheet.open && refusesSecond) throw new Error(refusal);
+    sheet.open = true;
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    sheet.open = false;
+  };
+}

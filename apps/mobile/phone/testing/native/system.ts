@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { server } from '../outside';
-import { phoneState } from './state';
+import { phoneState, systemSheet } from './state';
 
 /** `texts` were opened for sending, and `dialog` and `picker` are what the system is showing. */
 export const system = phoneState(() => ({
@@ -58,12 +58,16 @@ export const systemTurboModules = {
   DeviceEventManager: { invokeDefaultBackPressHandler: () => void (system.leftApp = true) },
 };
 
+const showComposer = systemSheet('SMS sending in progress, await the old request');
+
 export const systemExpoModules = {
   ExpoCrypto: { randomUUID },
   ExpoClipboard: { setStringAsync: async (text) => Boolean((system.clipboard = text)) },
   ExpoSMS: {
     isAvailableAsync: async () => system.canText,
     async sendSMSAsync([number], message) {
+      if (!system.canText) throw new Error('No messaging application available');
+      await showComposer(Platform.OS === 'ios');
       system.texts.push({ number, message });
       if (Platform.OS === 'android') return { result: 'unknown' };
       return { result: system.cancelsTexts ? 'cancelled' : 'sent' };
