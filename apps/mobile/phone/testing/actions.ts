@@ -2,17 +2,7 @@ import { act, fireEvent, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { inspectScreen } from './checks/screen';
 import { system } from './native/system';
-import {
-  control,
-  controls,
-  textOf,
-  eventually,
-  field,
-  front,
-  hostsOf,
-  matches,
-  shownLines,
-} from './reading';
+import { control, controls, textOf, eventually, field, front, hostsOf, matches } from './reading';
 import { pass, settle, tick } from './time';
 
 const android = Platform.OS === 'android';
@@ -103,12 +93,6 @@ export async function goBack() {
   if (!android) return tap(sheet ? 'Close' : 'Back');
   if (sheet) sheet.props.onRequestClose();
   else DeviceEventEmitter.emit('hardwareBackPress');
-  await settle();
-}
-
-export async function pullToRefresh() {
-  const scrolls = hostsOf('RCTScrollView', front()).filter((one) => shownLines(one).length > 0);
-  scrolls.findLast(({ props }) => props.refreshControl).props.refreshControl.props.onRefresh();
   await settle();
 }
 

@@ -13,7 +13,7 @@ import { outside } from './outside';
 export * from './actions';
 export * from './app';
 export { scanCode } from './codes';
-export { fromServer, server, weather } from './outside';
+export { fromServer, server } from './outside';
 export * from './reading';
 export { pass, setClock, settle } from './time';
 

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 /** What the system says. It is a hint: only a call can tell whether our server is reachable. */
-export const useOnline = create<boolean>(() => true);
+const useOnline = create<boolean>(() => true);
 
 const note = ({ isConnected }: NetworkState) => useOnline.setState(isConnected !== false);
 

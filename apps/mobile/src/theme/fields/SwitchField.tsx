@@ -6,8 +6,9 @@ import { type FieldProps, useField } from './use-field';
 
 export function SwitchField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
   const { value, onChange, accessibilityLabel, shell } = useField(props);
+  const { ref, hint, error } = shell;
   return (
-    <View ref={shell.ref} collapsable={false} className={props.className}>
+    <View ref={ref} collapsable={false} className={props.className}>
       <Toggle
         label={props.label}
         accessibilityLabel={accessibilityLabel}
@@ -15,7 +16,7 @@ export function SwitchField<Values extends FieldValues, Parsed>(props: FieldProp
         disabled={props.disabled}
         onChange={onChange}
       />
-      <FieldNote hint={shell.hint} error={shell.error} />
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }
