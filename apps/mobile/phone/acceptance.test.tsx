@@ -76,6 +76,7 @@ test('acceptance checks 1 and 7: a new pilot scans a medical into the calendar, 
   await tap('Scan a document');
   await tap('Take the photo');
   await tap('Read my photos');
+  await see('14 May 2028');
   expect(await valueOf('Expires on')).toBe('14 May 2028');
   await tap(/^I consent/);
   await tap('Save');
