@@ -71,9 +71,8 @@ test('a PDF and a photo each reach the calendar, and the PDF opens and is shared
   await tap(/^Insurance/);
   await tap('Show page 1');
   await tap('Page 2');
-  expect(
-    phone.files.exists(screen.getAllByLabelText('Scan of page 2').at(-1).props.source.uri),
-  ).toBe(true);
+  const [{ uri }] = [screen.getAllByLabelText('Scan of page 2').at(-1).props.source].flat();
+  expect(phone.files.exists(uri)).toBe(true);
   expect(hostsOf('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
   await tap('Share as PDF');
   const [{ bytes, mimeType }] = phone.sharing.shared;
