@@ -29,6 +29,13 @@ it('keeps the first reading when the second is unsure, or of another date or typ
   expect(betterReading(garbled, policy)).toEqual(garbled);
 });
 
+it('does not let a second look choose between two labelled dates', () => {
+  const rivals = licence('Valid until    14.03.2029\n\nValid until    01.05.2030');
+  const second = licence('Valid until    14.03.2029\n\nLocker rental\nValid until    01.05.2030');
+  expect(second.sure).toBe(true);
+  expect(betterReading(rivals, second).sure).toBe(false);
+});
+
 it('only offers a date whose digits the first look could not make out', () => {
   const faint = licence('Vld ntl        14.03.2029', { faint: '14.03.2029' });
   for (const first of [faint, licence('Valid until    14.3x.202')]) {

@@ -1,5 +1,6 @@
 import type { DateChoice } from '../api/reading';
 import { centreOf, distance, type Box } from './geometry';
+import { WHOLE_DOCUMENT } from './evidence/candidates';
 import { hasSoftPrint } from './page/photo-problems';
 import type { RecognisedPage } from './page/recognised-page';
 import type { PageReading } from './read-document';
@@ -25,7 +26,16 @@ export function betterReading(first: PageReading, second: PageReading): PageRead
   const losesRival = first.choices.some(
     ({ date }) => first.legibleDates.includes(date) && !second.legibleDates.includes(date),
   );
-  if (second.sure && !losesRival && first.legibleDates.some((date) => date === second.expiresOn)) {
+  // Two dates that both had a label stay rivals, whichever of them the second look likes better.
+  const hadRival = first.choices.some(
+    ({ date, label }) => date !== second.expiresOn && label === WHOLE_DOCUMENT,
+  );
+  if (
+    second.sure &&
+    !losesRival &&
+    !hadRival &&
+    first.legibleDates.some((date) => date === second.expiresOn)
+  ) {
     return { ...second, number };
   }
   const isSettled = ({ date }: DateChoice) => first.legibleDates.includes(date);

@@ -112,7 +112,8 @@ function ownerOfFields(rows: readonly Passage[][], sheet: Sheet, subjects: Subje
       sheet.dates.some(({ passage, role }) => row.includes(passage) && isEnd(role));
     const owner = subjects.ownerIn(terms);
     if (isClosed || owner === 'own') break;
-    if (owner === 'other') return 'unclear';
+    if (owner === 'other' || (owner === 'unclear' && means(terms, 'from', 'issue')))
+      return 'unclear';
   }
   return 'nobody';
 }

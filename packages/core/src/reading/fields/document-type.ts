@@ -40,6 +40,7 @@ function signIn({ terms }: Passage, kind: Kind): number {
     means(terms, ...kinds.slice(0, kinds.indexOf(kind)))
   )
     return 0;
+  if (kind === 'licence' && means(terms, 'rating') && means(terms, 'flying', 'tandem')) return 1;
   const weights: Partial<Record<Meaning, number>> = SIGNS[kind];
   const signs = terms.map(
     ({ meaning, misreadLetters, start, end }) =>

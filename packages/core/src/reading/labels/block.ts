@@ -47,7 +47,9 @@ function isHeading(line: Passage, value: Passage, passages: readonly Passage[]):
   ];
   const isFieldLabel = (one?: Passage) =>
     one?.terms.some(({ meaning, start }) => meaning === 'field' && start < 5) === true;
-  const hasValue = (right && right.box.x < rightOf(value.box)) || (below && isBareValue(below));
+  const hasValue =
+    (right && right.box.x < rightOf(value.box)) ||
+    (below && (isBareValue(below) || looksLikeName(below)));
   return !hasValue && !isFieldLabel(line) && !isFieldLabel(above);
 }
 

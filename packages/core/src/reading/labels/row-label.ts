@@ -1,5 +1,5 @@
 import { CLOSE, STACKED, stackFrom, whole, type Label } from './label';
-import { centreOf, rightOf, sharedWidth, type Box } from '../geometry';
+import { rightOf, sharedWidth, type Box } from '../geometry';
 import {
   isAligned,
   isBareValue,
@@ -43,8 +43,7 @@ export function rowLabel(box: Box, passages: readonly Passage[]): Label | undefi
     ...stackFrom(anchor, (line) => nextBelow(line, passages, STACKED)),
   ]);
   const isInReach = (line: Passage) =>
-    centreOf(box).y - centreOf(line.box).y < 1.1 * box.height &&
-    rightOf(line.box) < box.x + box.height;
+    riseBetween(box, line.box) < 1.1 * box.height && rightOf(line.box) < box.x + box.height;
   const lines = [...stack]
     .filter(isInReach)
     .filter(servesThisRow)

@@ -5,11 +5,11 @@ export const croatian: Language = {
   numerals: { jednu: 1, jedna: 1, dvije: 2, dve: 2, tri: 3, cetiri: 4, pet: 5 },
   phrases: {
     expiry:
-      'vrijedi do, važi do, valjana do, datum isteka, istek, ističe, rok važenja, rok valjanosti, prestanak, valjan do, važeća do, produženo do, produljeno do, prestaje, završava, završetak, kraj osiguranja, istječe, sposoban do, produljuje se do, produžuje se do, vrijedi zaključno',
+      'vrijedi do, važi do, valjana do, datum isteka, istek, ističe, rok važenja, rok valjanosti, prestanak, valjan do, važeća do, produženo do, produljeno do, prestaje, završava, završetak, kraj osiguranja, istječe, sposoban do, produljuje se do, produžuje se do, vrijedi zaključno, osigurano do',
     validity:
       'vrijedi, važi, valjanost, trajanje, razdoblje, traje, važenja, valjana, pokriće, zaključno s',
     until: 'do',
-    from: 'od, početak, počinje, vrijedi od',
+    from: 'od, početak, počinje, vrijedi od, osigurano od',
     filler: 'dana, zaključno, sati, u, godine',
     noExpiry:
       'trajno, neograničeno, bez roka, na neodređeno, bez vremenskog ograničenja, bez ograničenja trajanja',
@@ -45,7 +45,7 @@ export const croatian: Language = {
     number: 'broj, br, oznaka',
     otherNumber: 'OIB, JMBG, zamjena',
     field:
-      'prezime, imatelj, nositelj, adresa, državljanstvo, ograničenja, napomene, potpis, mjesto',
+      'prezime, imatelj, nositelj, adresa, državljanstvo, ograničenja, napomene, potpis, mjesto, vlasnik, ugovaratelj',
     plain: 'ovo, ova, ovaj, ove, ovog, ovoga, podaci, rok, vrijeme',
   },
 };

@@ -16,7 +16,7 @@ export const french: Language = {
       "illimitée, sans limite de durée, sans limitation de durée, à vie, sans limite, sans date d'expiration, permanente, indéterminée, illimité",
     notApplicable: 'sans objet, S/O, néant, non applicable',
     issue:
-      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité, établi, réussi, imprimé, signé, souscrit, plié, effectué',
+      'délivrance, délivré, délivrée, émission, émis, fait à, fait le, obtenue, obtenu, obtention, édité, établi, réussi, imprimé, signé, souscrit, plié, effectué, validé le, validées le',
     birth: 'naissance, né le, née le, né(e)',
     exam: 'examen, visite, contrôle, formation, stage, examiné',
     next: 'prochain, prochaine, recyclage, à refaire, au plus tard, rendez-vous, à prévoir',

@@ -36,7 +36,7 @@ export const german: Language = {
       'Passagier, Passagierberechtigung, Doppelsitzer, doppelsitzig, Passagierflug, Passagierflugberechtigung, Tandemberechtigung, Fluggast',
     otherRating:
       'Grundberechtigung, Überland, Fluglehrer, Lehrberechtigung, Windenschlepp, einsitzig, Schlepp, Motor, Motorschirm',
-    member: 'Mitglied, Mitglieds, Mitgliedschaft',
+    member: 'Mitglied, Mitglieds, Mitgliedschaft, Verein',
     firstAid: 'Erste Hilfe, Ersthelfer, Nothelfer, Nothilfe, Sofortmaßnahmen',
     radio: 'Sprechfunk, Sprechfunkzeugnis, Funkzeugnis, Flugfunk, Funkerzeugnis, Funk, BZF',
     passport: 'Reisepass, Pass',
@@ -57,7 +57,7 @@ export const german: Language = {
     otherNumber:
       'Kunden, Kundennummer, Telefon, Steuer, Rechnung, Postfach, Konto, HRB, Deckungssumme, Versicherungssumme, ersetzt',
     field:
-      'Vorname, Nachname, Zuname, Inhaber, Inhabers, Anschrift, Adresse, Wohnort, Staatsangehörigkeit, Einschränkungen, Auflagen, Bemerkungen, Unterschrift, Verein, Ort, Startarten, Geltungsbereich, Ergebnis, Stufe, Kategorie',
+      'Vorname, Nachname, Zuname, Inhaber, Inhabers, Anschrift, Adresse, Wohnort, Staatsangehörigkeit, Einschränkungen, Auflagen, Bemerkungen, Unterschrift, Ort, Startarten, Geltungsbereich, Ergebnis, Stufe, Kategorie',
     plain:
       'Datum, Tag, der, die, das, des, dieser, diese, dieses, diesem, ist, sind, wird, bleibt, hat, und, für, zur, Ihr, Ihre, Ihres, Ihrer, sie, vorliegende, aktuelle, aktueller, aktuelles, neue, neues, neuer, Angaben, Daten, Person, persönliche, Art, jeweils, hiermit, Halter, Dokument',
   },

@@ -5,7 +5,7 @@ export const italian: Language = {
   numerals: { un: 1, uno: 1, due: 2, tre: 3, quattro: 4, cinque: 5, dodici: 12 },
   phrases: {
     expiry:
-      'scadenza, scade, scadrà, valido fino, valida fino, valido sino, valida sino, fine validità, termine, scad, cessa, termina, data fine, fine copertura, da rinnovare entro, rinnovo entro, idoneo fino, rinnovato fino, rinnovata fino, cessazione, ultimo giorno di validità',
+      'scadenza, scade, scadrà, valido fino, valida fino, valido sino, valida sino, fine validità, termine, scad, cessa, termina, data fine, fine copertura, da rinnovare entro, rinnovo entro, idoneo fino, rinnovato fino, rinnovata fino, cessazione, ultimo giorno di validità, fine della copertura, fine della validità',
     validity:
       'valido, valida, valevole, validità, durata, periodo, copertura, operante, in vigore, vale, efficacia',
     until: 'al, fino al, sino al, alle, fino alla, sino alla, a tutto, fino, sino',

@@ -30,7 +30,7 @@ export const slovenian: Language = {
     rating: 'pooblastilo, pooblastila, rating',
     tandem: 'dvosed, potnika, potnikov, sopotnik, sopotnikom, tandemski',
     otherRating: 'učitelj, inštruktor, vleka, samostojno, motorni',
-    member: 'članska, člana, članstvo, članstva',
+    member: 'članska, člana, članstvo, članstva, društvo, društva, klub, kluba',
     firstAid: 'prva pomoč, prve pomoči, prvi pomoči',
     radio: 'radijska, radijske, radijsko, radiotelefonija, radiotelefonista',
     passport: 'potni list, potnega lista',
@@ -48,7 +48,7 @@ export const slovenian: Language = {
     number: 'številka, št',
     otherNumber: 'davčna, matična, EMŠO, DDV, račun, telefon, vsota, nadomešča',
     field:
-      'ime, priimek, imetnik, imetnika, naslov, državljanstvo, država, omejitve, opombe, podpis, društvo, klub, kraj, stopnja',
+      'ime, priimek, imetnik, imetnika, naslov, državljanstvo, država, omejitve, opombe, podpis, kraj, stopnja',
     plain:
       'datum, dan, tega, te, to, ta, je, in, za, se, vaše, vaša, novo, nova, podatki, vrsta, rok, sedanje',
   },
