@@ -45,3 +45,6 @@ async function outcomeOf(job: Job): Promise<Outcome<unknown>> {
 }
 
 process.on('message', (job: Job) => void outcomeOf(job).then((outcome) => process.send?.(outcome)));
+
+// Its own child processes would keep it alive after a server that was killed.
+process.on('disconnect', () => process.exit());
