@@ -8,6 +8,9 @@ test('the second tap of a double tap misses the control that has come under the 
 }) => {
   await addSite(pilot);
   await page.goto('/');
+  const slowPhone = await page.context().newCDPSession(page);
+  await button(page, 'Log flight').waitFor();
+  await slowPhone.send('Emulation.setCPUThrottlingRate', { rate: 6 });
   await button(page, 'Log flight').dblclick({ delay: 60 });
   await expect(title(page, 'Log flight')).toBeVisible();
   await expect(page.getByTestId('tap-shield')).toBeHidden();

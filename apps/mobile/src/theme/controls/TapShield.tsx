@@ -2,6 +2,7 @@ import { type GestureResponderEvent, useWindowDimensions, View } from 'react-nat
 import { create } from 'zustand';
 
 export const DOUBLE_TAP_MS = 400;
+const STEP_MS = 50;
 const SIZE = 96;
 
 interface Spot {
@@ -23,10 +24,14 @@ export function shield(spot: Spot | undefined) {
   if (!spot) return;
   const raised = { spot };
   useShielded.setState(raised, true);
-  setTimeout(
-    () => useShielded.getState() === raised && useShielded.setState({}, true),
-    DOUBLE_TAP_MS,
-  );
+
+  // Counted in steps, so that the time a slow phone spends drawing the next screen counts as one.
+  function lowerAfter(left: number) {
+    if (useShielded.getState() !== raised) return;
+    if (left > 0) setTimeout(() => lowerAfter(left - STEP_MS), STEP_MS);
+    else useShielded.setState({}, true);
+  }
+  lowerAfter(DOUBLE_TAP_MS);
 }
 
 /** Wraps the handler of a control that opens or moves something. */
