@@ -13,7 +13,7 @@ function chromiumOnPath() {
 export default defineConfig({
   testDir: 'e2e',
   // Each worker runs a server, a database and a browser.
-  workers: 1,
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
