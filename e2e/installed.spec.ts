@@ -98,3 +98,16 @@ test('a phone is told once how to install, and the browser finds nothing against
   await expect(button(page, 'Logbook')).toBeVisible();
   await expect(advice).toBeHidden();
 });
+
+test('Today needs only the first script, and the other screens follow when the second arrives', async ({
+  phoneOf,
+  pilot,
+}) => {
+  await seedLastFlight(pilot);
+  const page = await phoneOf(pilot, { serviceWorkers: 'block' });
+  await page.route('**/all-routes-*.js', (route) => route.abort());
+  await openToday(page);
+  await button(page, 'Log flight').click();
+  await page.unrouteAll();
+  await expect(title(page, 'Log flight')).toBeVisible();
+});

@@ -8,8 +8,20 @@ type Routes = ReturnType<typeof require.context>;
 
 const first = require.context('../../../app', true, /(_layout|sign-in|onboarding|\)\/index)\.tsx$/);
 
+const RETRY_MS = 2000;
+
+/** On a first visit the signal can go between the two scripts. */
+async function loadAll(): Promise<Routes> {
+  try {
+    return (await import('./all-routes.web')).allRoutes;
+  } catch {
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    return loadAll();
+  }
+}
+
 let all: Routes | undefined;
-const loading = import('./all-routes.web').then(({ allRoutes }) => (all = allRoutes));
+const loading = loadAll().then((routes) => (all = routes));
 
 function routeOf(file: string): unknown {
   if (first.keys().includes(file)) return first(file);
