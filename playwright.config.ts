@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-/** With none on the path, Playwright uses its own download. */
+/** The shell draws no window of its own, and so is the quickest. With none on the path, Playwright uses its own download. */
 function chromiumOnPath() {
   const folders = process.env.PATH?.split(delimiter) ?? [];
-  return ['chromium', 'chromium-browser', 'google-chrome']
+  return ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .flatMap((name) => folders.map((folder) => join(folder, name)))
     .find((file) => existsSync(file));
 }

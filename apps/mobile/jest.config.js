@@ -42,6 +42,8 @@ function phone(name, preset) {
 module.exports = {
   // The first test on a cold cache compiles React Native.
   testTimeout: 300_000,
+  // A worker runs a server too, and may start the reader's processes.
+  maxWorkers: '50%',
   projects: [
     phone('android', android),
     phone('ios', ios),
