@@ -81,5 +81,7 @@ export const address = z
   .refine(({ postcode, country }) => postcode !== '' || country !== '', {
     path: ['postcode'],
     error: 'Enter the postcode',
+    // Also beside another missing part, so that the form marks both at once.
+    when: ({ value }) => typeof value === 'object' && value !== null,
   });
 export type Address = z.output<typeof address>;
