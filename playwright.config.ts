@@ -1,14 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-/** The shell draws no window of its own, and so is the quickest. With none on the path, Playwright uses its own download. */
-function chromiumOnPath() {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  return ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => folders.map((folder) => join(folder, name)))
-    .find((file) => existsSync(file));
-}
+import { quickestChromium } from './e2e/testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -26,6 +17,6 @@ export default defineConfig({
     timezoneId: 'Europe/Ljubljana',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath() },
+    launchOptions: { executablePath: quickestChromium },
   },
 });

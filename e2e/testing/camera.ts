@@ -1,6 +1,7 @@
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { wholeChromium } from './chromium';
 import { test as base } from './fixtures';
 
 export const sample = (name: string) => resolve('samples', name);
@@ -18,6 +19,7 @@ export const test = base.extend({
       await copyFile(sample('medical.jpg'), video);
       await use({
         ...launchOptions,
+        executablePath: wholeChromium,
         args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`],
       });
       await rm(folder, { recursive: true });
