@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 const DRAWING_MS = 1500;
 
 /**
- * On Android, taking the PDF viewer away while it draws can end the app (wonday/react-native-pdf#1041).
+ * On Android, taking the PDF viewer away while it draws can end the app (github.com/wonday/react-native-pdf/issues/1041).
  * Call `noteDrawing` whenever it starts to. Leaving the screen then waits until it is done.
  */
 export function useDrawingGuard() {

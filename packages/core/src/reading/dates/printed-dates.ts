@@ -6,7 +6,7 @@ import type { Language } from '../vocabulary';
 export type DayOrder = 'dayFirst' | 'monthFirst';
 
 /** One way to understand a printed date, and what the page must be like for it to hold. */
-export interface Interpretation {
+interface Interpretation {
   date: IsoDate;
   order?: DayOrder;
   language?: Language;
