@@ -69,7 +69,7 @@ export function NightAction({ icon, label, onPress, repeatable }: ActionProps) {
       role="button"
       aria-label={label}
       aria-busy={working}
-      className="min-h-16 flex-1 items-center gap-1 py-2 active:opacity-60"
+      className="min-h-16 min-w-12 shrink grow items-center gap-1 py-2 active:opacity-60"
       {...press}
     >
       <Icon icon={icon} colour="on-lead" size={26} />

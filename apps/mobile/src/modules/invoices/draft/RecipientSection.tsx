@@ -71,6 +71,7 @@ export function RecipientSection({ control, issuerId, overview, onChoose, ...pro
   const choices = recipientChoices(issuerId ? [] : contacts, props.awaiting, overview);
   const isTyped = isOpen && JSON.stringify(details) !== untyped;
   const key = recipientKey({ recipientOperatorId, recipientName: isTyped ? '' : recipientName });
+  const isListed = choices.some(({ value }) => value === key);
   const waiting = choices.filter(({ flights }) =>
     flights?.some(({ localDate }) => monthOf(localDate) === props.month),
   );
@@ -97,8 +98,7 @@ export function RecipientSection({ control, issuerId, overview, onChoose, ...pro
         <FieldShell label="Bill to">
           <Select
             label="Bill to"
-            placeholder={recipientName}
-            options={choices}
+            options={isListed ? choices : [{ value: key, label: recipientName }, ...choices]}
             value={key}
             onChange={(value) => void choose(value)}
           />
