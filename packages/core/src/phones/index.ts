@@ -13,6 +13,8 @@ export function diallable(typed: string): string {
  * `timezone`, and stays as typed if it cannot be.
  */
 export function internationalPhone(typed: string, timezone: string): string {
+  // Parsing a number takes longer than writing the whole rest of a flight's row.
+  if (typed.startsWith('+')) return typed;
   const country = getCountryForTimezone(timezone)?.id ?? '';
   const number = parse(withPlus(typed), isSupportedCountry(country) ? country : undefined);
   return number?.isPossible() ? number.formatInternational() : typed;

@@ -18,6 +18,7 @@ test.each([
   ['041123456', 'Europe/Ljubljana', '+386 41 123 456'],
   ['0171 3920012', 'Europe/Berlin', '+49 171 3920012'],
   ['00386 41 123 456', 'Europe/Zurich', '+386 41 123 456'],
+  ['+49 171 392-0012', 'Europe/Ljubljana', '+49 171 392-0012'],
   ['041123456', 'UTC', '041123456'],
   ['0171 3920012', 'Europe/Ljubljana', '0171 3920012'],
 ])('%s in %s is written %s', (typed, timezone, written) => {
