@@ -31,7 +31,7 @@ test('a start on a full disk says so', async () => {
   await expect(openEmbedded(await temporaryFolder())).rejects.toThrow('less than 20 MB free');
 });
 
-test('the database outlasts an interrupted first start and a full disk, and erases for good', async () => {
+test('the database outlasts an interrupted first start and a full disk, notices growth, and erases for good', async () => {
   const dataDir = await temporaryFolder();
   await mkdir(join(dataDir, 'database.new'));
   await writeFile(join(dataDir, 'database.new', 'PG_VERSION'), '');
@@ -49,7 +49,11 @@ test('the database outlasts an interrupted first start and a full disk, and eras
   expect(log.mock.calls.join()).toMatch(/less than 20 MB free[^]*has room again/);
   log.mockRestore();
 
-  await run('analyze passengers');
+  await run("insert into passengers select 'Zora Zabukovec' from generate_series(1, 998)");
+  const sizeKnown = async () =>
+    (await run("select reltuples from pg_class where relname = 'passengers'")).rows[0].reltuples;
+  await expect.poll(sizeKnown, { interval: 5, timeout: 60_000 }).toBe(1000);
+
   await run('delete from passengers');
   expect(await filesHolding('Zabukovec', dataDir)).not.toEqual([]);
   database.eraseTraces();

@@ -48,7 +48,7 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
   );
 
   return {
-    transaction,
+    transaction: (work) => transaction(work).finally(upkeep.noteTransaction),
     eraseTraces: upkeep.eraseTraces,
     close: () => upkeep.stop().then(() => inTurn(shutDown)),
   };

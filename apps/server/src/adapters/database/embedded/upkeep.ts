@@ -7,9 +7,15 @@ import { HOUR_MS } from '@tandem/core/dates';
 /** Runs one statement outside any transaction. Other calls get their turn between two. */
 type Step = (statement: string) => Promise<Results>;
 
-async function forEachTable(step: Step, command: string): Promise<void> {
+const TRANSACTIONS_BETWEEN_LOOKS = 50;
+
+/** The planner goes by what a table held when it was last analysed, which at first is nothing. */
+const MUCH_CHANGED = 'n_mod_since_analyze > 100 + n_live_tup / 2';
+
+async function forEachTable(step: Step, command: string, only = 'true'): Promise<void> {
   const { rows } = await step(
-    "select format('%I', tablename) as name from pg_tables where schemaname = 'public'",
+    `select format('%I', relname) as name from pg_stat_user_tables
+      where schemaname = 'public' and ${only}`,
   );
   for (const { name } of rows) await step(`${command} ${name}`);
 }
@@ -29,6 +35,7 @@ export function startUpkeep(dataDir: string, step: Step) {
   const erasureDue = join(dataDir, 'erasure-due');
   const oneAtATime = pLimit(1);
   let erasures = 0;
+  let transactions = 0;
 
   async function tidy(): Promise<void> {
     if (!existsSync(erasureDue)) return forEachTable(step, 'vacuum analyze');
@@ -45,6 +52,12 @@ export function startUpkeep(dataDir: string, step: Step) {
   tidySoon();
 
   return {
+    noteTransaction(): void {
+      if (++transactions % TRANSACTIONS_BETWEEN_LOOKS !== 0) return;
+      // What stops this also stops the hourly round, which reports it.
+      oneAtATime(() => forEachTable(step, 'analyze', MUCH_CHANGED)).catch(() => undefined);
+    },
+
     eraseTraces(): void {
       erasures++;
       writeFileSync(erasureDue, '');
