@@ -27,12 +27,16 @@ export function findTimezone(name: string): string | undefined {
   return moment.tz.zone(name)?.name;
 }
 
-/** What clocks in `timezone` show at that moment. */
-export function wallClock(at: Instant | Date, timezone: string): WallClock {
+function zoneOf(timezone: string) {
   const zone = moment.tz.zone(timezone);
   if (!zone) throw new RangeError(`Unknown timezone ${timezone}`);
+  return zone;
+}
+
+/** What clocks in `timezone` show at that moment. */
+export function wallClock(at: Instant | Date, timezone: string): WallClock {
   const utc = new Date(at).getTime();
-  const shifted = new Date(utc - zone.utcOffset(utc) * MINUTE_MS).toISOString();
+  const shifted = new Date(utc - zoneOf(timezone).utcOffset(utc) * MINUTE_MS).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
 }
 
@@ -45,5 +49,7 @@ export function localDate(at: Instant | Date, timezone: string): IsoDate {
  * forward by the gap, and one that they show twice is the earlier of the two.
  */
 export function instantAt({ date, time }: WallClock, timezone: string): Instant {
-  return moment.tz(`${date}T${time}`, timezone).toISOString();
+  const shown = Date.parse(`${date}T${time}Z`);
+  // A form asks while a date is being typed, and `toISOString` would throw on half of one.
+  return new Date(shown + zoneOf(timezone).parse(shown) * MINUTE_MS).toJSON();
 }

@@ -1,7 +1,6 @@
 import type { ColumnMeaning, ImportChoices } from '../api/imports';
 import { median } from './cells';
 import { statedMinutes } from './flights';
-import type { ReadRow } from './row';
 import { hintsOf } from './titles';
 import type { Values } from './values';
 
@@ -13,7 +12,7 @@ const USUAL_EUROS = 100;
  * else whichever makes their flights more like the file's single ones.
  */
 function eachOrAll(
-  rows: ReadRow[],
+  rows: Values[],
   title: string,
   figureOf: (values: Values) => number,
   usual: number,
@@ -21,7 +20,7 @@ function eachOrAll(
   const { ofAll, ofEach } = hintsOf(title);
   if (ofAll || ofEach) return ofAll ? 'all' : 'each';
   const figures = rows
-    .map(({ values }) => ({ count: values.count ?? 1, figure: figureOf(values) }))
+    .map((values) => ({ count: values.count ?? 1, figure: figureOf(values) }))
     .filter(({ figure }) => figure > 0);
   const single = median(figures.filter(({ count }) => count === 1).map(({ figure }) => figure));
   const distance = (figure: number) => Math.abs(Math.log(figure / (single ?? usual)));
@@ -33,16 +32,16 @@ function eachOrAll(
 
 /** The choices that matter to these rows, as their values suggest them. */
 export function guessChoices(
-  rows: ReadRow[],
+  rows: Values[],
   titleOf: (...meanings: ColumnMeaning[]) => string | undefined,
 ): Partial<ImportChoices> {
   const choices: Partial<ImportChoices> = {};
-  const kinds = new Set(rows.map(({ values }) => values.kind));
-  if (rows.some(({ values }) => !values.kind && !values.passengerName)) {
+  const kinds = new Set(rows.map(({ kind }) => kind));
+  if (rows.some(({ kind, passengerName }) => !kind && !passengerName)) {
     // A column that only ticks the tandem flights leaves the solo ones empty.
     choices.kind = kinds.has('tandem') && !kinds.has('solo') ? 'solo' : 'tandem';
   }
-  if (!rows.some(({ values: { count = 1 } }) => count > 1)) return choices;
+  if (!rows.some(({ count = 1 }) => count > 1)) return choices;
 
   const airtime = titleOf('duration', 'hours', 'minutesSeconds');
   if (airtime !== undefined) {

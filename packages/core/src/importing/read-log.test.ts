@@ -3,7 +3,13 @@ import { describe, expect, test } from 'vitest';
 import { readLog, sheetOfText } from '.';
 
 const TODAY = '2027-07-15';
-const read = (text, options = {}) => readLog([sheetOfText(text)], options, TODAY);
+
+function readSheets(sheets, options = {}) {
+  const flights = [];
+  return { ...readLog(sheets, options, TODAY, (flight) => flights.push(flight)), flights };
+}
+
+const read = (text, options) => readSheets([sheetOfText(text)], options);
 const lines = (...rows) => rows.join('\n');
 const column = (log, name) => log.flights.map((flight) => flight[name]);
 const meanings = (log) => log.columns.map(({ meaning }) => meaning);
@@ -211,15 +217,11 @@ describe('rows', () => {
 
   test('sheets of flights are joined by their titles, and others are named', () => {
     const sheet = (name, text) => ({ ...sheetOfText(text), name });
-    const log = readLog(
-      [
-        sheet('Costs', 'Date;Description;Price\n1.7.2023;Fuel;50'),
-        sheet('2023', 'Date;Site;Minutes\n15.7.2023;Stol;20'),
-        sheet('2024', 'Minutes;Wing;DATE;Site\n30;Gin;15.7.2024;Kuk\nx;Gin;16.7.2024;Kuk'),
-      ],
-      {},
-      TODAY,
-    );
+    const log = readSheets([
+      sheet('Costs', 'Date;Description;Price\n1.7.2023;Fuel;50'),
+      sheet('2023', 'Date;Site;Minutes\n15.7.2023;Stol;20'),
+      sheet('2024', 'Minutes;Wing;DATE;Site\n30;Gin;15.7.2024;Kuk\nx;Gin;16.7.2024;Kuk'),
+    ]);
     expect(log).toMatchObject({
       flights: [
         { site: 'Stol', wing: '' },

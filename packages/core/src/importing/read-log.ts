@@ -16,12 +16,12 @@ import { canBeSwapped, dateOrderOf, splitDate } from './dates';
 import { flightsOf, type ReadFlight } from './flights';
 import { quoted, rowReader, type ReadRow } from './row';
 import { tableOf, tooManyFlights, type Table } from './table';
-import { cellReaders } from './values';
+import { cellReaders, type Values } from './values';
 
 type ReadLog = Pick<
   ImportPreview,
   'columns' | 'choices' | 'question' | 'problems' | 'passedOverRows' | 'passedOverSheets'
-> & { flights: ReadFlight[] };
+>;
 
 const USUAL: ImportChoices = {
   dateOrder: 'dayFirst',
@@ -66,8 +66,16 @@ function flightsOrProblem(read: ReadRow, choices: ImportChoices): ReadFlight[] |
   return hasOnlyADate ? 'The row has only a date' : flightsOf(read, values.date.day, choices);
 }
 
-/** The flights of a log in the order of its rows, and how its columns were understood. */
-export function readLog(sheets: Sheet[], options: ReadingOptions, today: IsoDate): ReadLog {
+/**
+ * Tells how a log's columns were understood, and hands its flights to `take` in the order of its
+ * rows. None is kept here, since a long log's would double the memory that reading needs.
+ */
+export function readLog(
+  sheets: Sheet[],
+  options: ReadingOptions,
+  today: IsoDate,
+  take: (flight: ReadFlight) => void,
+): ReadLog {
   const table = tableOf(sheets);
   const { titles, passedOverSheets } = table;
   const columns = columnsOf(table);
@@ -81,7 +89,6 @@ export function readLog(sheets: Sheet[], options: ReadingOptions, today: IsoDate
     })),
     choices: {},
     question: null,
-    flights: [],
     problems: [],
     passedOverRows: [],
     passedOverSheets,
@@ -103,15 +110,18 @@ export function readLog(sheets: Sheet[], options: ReadingOptions, today: IsoDate
 
   const readRow = rowReader(titles, meanings, cellReaders(dateOrder ?? USUAL.dateOrder, today));
   const isBetweenFlights = betweenFlights(titles, meanings);
-  const rows = table.rows.map(readRow).filter((read) => {
+  const values: Values[] = [];
+  const rows = table.rows.filter((row) => {
+    const read = readRow(row);
     const between = isBetweenFlights(read);
-    if (between) log.passedOverRows.push(read.row.number);
+    if (between) log.passedOverRows.push(row.number);
+    else values.push(read.values);
     return !between;
   });
 
   const titleOf = (...wanted: ColumnMeaning[]) =>
     titles[meanings.findIndex((each) => wanted.includes(each))];
-  const guessed = { ...(dateOrder && { dateOrder }), ...guessChoices(rows, titleOf) };
+  const guessed = { ...(dateOrder && { dateOrder }), ...guessChoices(values, titleOf) };
   log.choices = Object.fromEntries(
     Object.entries(guessed).map(([name, guess]) => [
       name,
@@ -119,12 +129,15 @@ export function readLog(sheets: Sheet[], options: ReadingOptions, today: IsoDate
     ]),
   );
   const choices = { ...USUAL, ...log.choices };
-  for (const read of rows) {
-    const result = flightsOrProblem(read, choices);
+  let count = 0;
+  for (const row of rows) {
+    const result = flightsOrProblem(readRow(row), choices);
     if (typeof result === 'string') {
-      log.problems.push({ row: read.row.number, sheet: read.row.sheet, message: result });
-    } else if (log.flights.push(...result) > MAX_IMPORT_FLIGHTS) {
+      log.problems.push({ row: row.number, sheet: row.sheet, message: result });
+    } else if ((count += result.length) > MAX_IMPORT_FLIGHTS) {
       throw tooManyFlights();
+    } else {
+      result.forEach((flight) => take(flight));
     }
   }
   return log;

@@ -9,7 +9,8 @@ import type { JobOutcome, JobRequest } from './jobs';
 const AT_ONCE = 2;
 const MAX_WAITING = 100;
 const MAX_WAITING_OF_ACCOUNT = 15;
-const IDLE_MS = 60_000;
+/** Only the end of its thread gives a large job's memory back. Starting another takes 0.3 s. */
+const IDLE_MS = 2000;
 /** Smaller than V8 would choose, which takes 35 MB off a large job for 5% more time. */
 const YOUNG_HEAP_MB = 8;
 
