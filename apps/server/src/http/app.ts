@@ -3,11 +3,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { MAX_UPLOAD_BYTES } from '@tandem/core/api/endpoint';
 import { WEB_APP_DIR } from '../paths';
 import type { Services } from '../services';
@@ -15,6 +11,7 @@ import { createApi } from './api';
 import { handleError } from './errors';
 import { FEATURES } from './features';
 import { ignoreBlankParameters, ignoreTypeOfEmptyBody } from './leniency';
+import { replySerializer } from './replies';
 import { accountOf } from './traffic';
 import { uploadTooLarge } from './upload';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './web-app';
@@ -58,7 +55,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     trustProxy: services.settings.TRUST_PROXY ?? false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replySerializer);
   app.setErrorHandler(handleError);
 
   await app.register(helmet, {

@@ -10,10 +10,10 @@ export type LineContent = Pick<
 
 export type BilledFlight = AnnexFlight & Pick<UnbilledFlight, 'siteName' | 'unitPrice'>;
 
-function earliestFirst(a: AnnexFlight, b: AnnexFlight): number {
-  const position = (flight: AnnexFlight) => flight.localDate + flight.startTime + flight.id;
-  return Number(position(a) > position(b)) - Number(position(a) < position(b));
-}
+const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+const earliestFirst = (a: AnnexFlight, b: AnnexFlight) =>
+  compare(a.localDate, b.localDate) || compare(a.startTime, b.startTime) || compare(a.id, b.id);
 
 /** Pilots name one site in their own ways, as "Vršič" and "vrsic". */
 const siteAndPrice = ({ siteName, unitPrice }: BilledFlight) =>

@@ -67,3 +67,11 @@ export function wholeList<Item>(items: Item[]) {
 export function anyOf(column: PgColumn, subquery: SQLWrapper): SQL {
   return sql`${column} = any(array${subquery})`;
 }
+
+/**
+ * For one step of many. Told how many ids there are, the planner would also read the index that a
+ * policy names, and so the caller's whole list in each step.
+ */
+export function byKeys(column: PgColumn, ids: string[]): SQL {
+  return anyOf(column, sql`(select unnest(${sql.param(ids)}::uuid[]))`);
+}

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { z } from 'zod';
 import { contact } from '@tandem/core/api/contacts';
 import { equipmentItem } from '@tandem/core/api/equipment';
 import { flight } from '@tandem/core/api/flights';
@@ -19,6 +20,8 @@ import { listClaims, pushMessages } from '../shifts';
 import { listSites } from '../sites';
 import { operatorFiles } from './export-operator';
 import { invoiceEntries, json, longJson, recipientsOf, type Exporting } from './export-parts';
+
+const flightReply = z.compile(flight);
 
 const SCAN_LOST = 'This scan could not be read on the server, or was deleted during the export.\n';
 
@@ -57,7 +60,7 @@ export async function* accountFiles(exporting: Exporting, keys: Keys): AsyncGene
   const { transact } = exporting;
   yield* await transact(smallLists);
   yield { name: 'flights.csv', content: streamLogbookCsv(transact, 'comma') };
-  yield longJson('flights', wholeLog(transact), (stored) => flight.parse(stored));
+  yield longJson('flights', wholeLog(transact), (stored) => flightReply.parse(stored));
   yield* invoiceEntries(exporting, { operatorId: null });
   yield* documentEntries(transact, keys);
 

@@ -4,6 +4,7 @@ import { operatorsApi } from '@tandem/core/api/operators';
 import { reservationsApi } from '@tandem/core/api/reservations';
 import { shiftsApi } from '@tandem/core/api/shifts';
 import { site } from '@tandem/core/api/sites';
+import { inOneCell } from '../../adapters/database/one-cell';
 import { readInIndexOrder } from '../../adapters/database/paging';
 import type { ZipEntry } from '../../adapters/zip';
 import type { Call } from '../../call';
@@ -49,14 +50,19 @@ async function listFlown(call: Call, operatorId: string, page: { limit: number; 
   const { passengerName, passengerSource, price, paymentMethod, operatorInvoiceLineId } = flights;
   const rows = await call.db
     .select({
-      ...{ id, pilotId, siteId, wingId, kind, startAt, timezone, localDate, durationMin },
-      ...{ passengerName, passengerSource, price, paymentMethod, operatorInvoiceLineId },
+      flight: inOneCell({
+        ...{ id, pilotId, siteId, wingId, kind, startAt, timezone, localDate, durationMin },
+        ...{ passengerName, passengerSource, price, paymentMethod, operatorInvoiceLineId },
+      }),
     })
     .from(flights)
     .where(and(eq(flights.operatorId, operatorId), logOrder.after(page.cursor)))
     .orderBy(...logOrder.order)
     .limit(page.limit + 1);
-  return logOrder.page(rows, page.limit);
+  return logOrder.page(
+    rows.map(({ flight }) => flight),
+    page.limit,
+  );
 }
 
 /** All that an operator's admins can see of it. */

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { MAX_PAGE_SIZE, type Page } from '@tandem/core/api/endpoint';
 import type { Heavy } from '../../adapters/heavy-work/pool';
+import { readAhead } from '../../adapters/heavy-work/read-ahead';
 import type { ZipEntry } from '../../adapters/zip';
 import type { Call, Transact } from '../../call';
 import { everyInvoice, invoiceRecipients } from '../invoices';
@@ -26,7 +27,7 @@ export function longJson<Item>(
   async function* pieces() {
     let separator = '';
     yield '[';
-    for await (const page of pages) {
+    for await (const page of readAhead(pages)) {
       if (page.length === 0) continue;
       yield separator + page.map((item) => `\n${JSON.stringify(shown(item))}`).join(',');
       separator = ',';
@@ -62,8 +63,13 @@ export async function* invoiceEntries(
   yield longJson(folder, everyInvoice(transact, whose));
 
   const run = heavy.jobsOf<typeof jobs>('account');
-  for await (const invoices of everyInvoice(transact, whose)) {
-    for (const { invoiceId, name, content } of await run('drawInvoices', invoices)) {
+  async function* drawnPages() {
+    for await (const invoices of readAhead(everyInvoice(transact, whose))) {
+      yield run('drawInvoices', invoices);
+    }
+  }
+  for await (const files of readAhead(drawnPages())) {
+    for (const { invoiceId, name, content } of files) {
       // Two pilots can use the same number.
       yield { name: `${folder}/${whose.received ? `${invoiceId}/` : ''}${name}`, content };
     }

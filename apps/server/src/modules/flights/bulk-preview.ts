@@ -18,7 +18,7 @@ export type Field = keyof BulkChanges;
 
 export const fieldsOf = (changes: BulkChanges) => Object.keys(changes) as Field[];
 export const anyOf = (conditions: (SQL | undefined)[]) => or(sql`false`, ...conditions) as SQL;
-export const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
+const among = (ids: string[]) => sql`${flights.id} = any(${sql.param(ids)}::uuid[])`;
 
 export function selected(call: Call, selection: FlightSelection) {
   if ('ids' in selection) return and(matching(call, {}), among(selection.ids));

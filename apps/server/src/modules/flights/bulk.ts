@@ -2,10 +2,9 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { ApiError } from '@tandem/core/api/errors';
 import type { BulkRequest } from '@tandem/core/api/flights-bulk';
 import { SOLO_LACKS } from '@tandem/core/flights';
-import { onlyRow } from '../../adapters/database/rows';
+import { byKeys, onlyRow } from '../../adapters/database/rows';
 import type { Call, Transact } from '../../call';
 import {
-  among,
   anyOf,
   fieldsOf,
   isLocked,
@@ -35,9 +34,11 @@ async function noteChange(
     fieldsOf(changes).map((field) => sql`${flights[field]} as ${sql.identifier(field)}`),
     sql`, `,
   );
-  const before = sql`(select coalesce(jsonb_agg(former order by former.id), '[]') from (
+  // In the log's order, each step changes the sums of a few days, and rows that are stored together.
+  const before = sql`(select coalesce(jsonb_agg(former), '[]') from (
     select ${flights.id}, ${former} from ${flights}
-    where ${selected(call, selection)} and ${verdict} = 'changed') as former)`;
+    where ${selected(call, selection)} and ${verdict} = 'changed'
+    order by ${flights.localDate}) as former)`;
   const [noted] = await db
     .insert(bulkChanges)
     .values({ pilotId: caller.id, id, changes, before })
@@ -66,19 +67,18 @@ type NotedChange = typeof bulkChanges.$inferSelect;
 async function moveFlights(transact: Transact, change: NotedChange, direction: 'forward' | 'back') {
   const { changes, before } = change;
   const fields = fieldsOf(changes);
-  const former = (field: Field) => sql`former.${sql.identifier(field)}`;
+  const former = (field: Field) =>
+    sql`(former.by_id -> ${flights.id}::text ->> ${field})::${sql.raw(flights[field].getSQLType())}`;
   const changed = (field: Field) => sql`${changes[field]}`;
   const [from, to] = direction === 'forward' ? [former, changed] : [changed, former];
   const movedOn = fields.flatMap((field) => [
     sql`${flights[field]} is distinct from ${from(field)}`,
     and(isLocked(field), sql`${flights[field]} is distinct from ${to(field)}`),
   ]);
-  const columns = sql.raw(
-    fields.map((field) => `"${field}" ${flights[field].getSQLType()}`).join(),
-  );
 
   async function moveSome({ db, now }: Call, some: NotedChange['before']) {
-    const ids = among(some.map(({ id }) => id));
+    const byId = Object.fromEntries(some.map(({ id, ...held }) => [id, held]));
+    const ids = byKeys(flights.id, Object.keys(byId));
     // Locked in the order in which invoices lock them, so that the two cannot deadlock.
     await db.select({ id: flights.id }).from(flights).where(ids).orderBy(flights.id).for('update');
     const moved = await db
@@ -87,13 +87,10 @@ async function moveFlights(transact: Transact, change: NotedChange, direction: '
         ...Object.fromEntries(fields.map((field) => [field, to(field)])),
         updatedAt: now.toISOString(),
       })
-      .from(
-        sql`jsonb_to_recordset(${JSON.stringify(some)}::text::jsonb) as former(id uuid, ${columns})`,
-      )
+      .from(sql`(select ${JSON.stringify(byId)}::text::jsonb) as former(by_id)`)
       .where(
         and(
           ids,
-          eq(flights.id, sql`former.id`),
           not(anyOf(movedOn)),
           fields.some((field) => field in SOLO_LACKS) ? eq(flights.kind, 'tandem') : undefined,
         ),

@@ -1,6 +1,7 @@
 import type { FlightFilter } from '@tandem/core/api/flights';
 import type { CsvDialect } from '@tandem/core/csv';
 import { logbookCsv } from '@tandem/core/flights-csv';
+import { readAhead } from '../../adapters/heavy-work/read-ahead';
 import type { Transact } from '../../call';
 import { wholeLog } from './queries';
 import { findNames } from './references';
@@ -14,5 +15,5 @@ export async function* streamLogbookCsv(
     logbookCsv(await findNames(call), dialect, call.caller.profile.timezone),
   );
   yield csv.header;
-  for await (const page of wholeLog(transact, filter)) yield csv.records(page);
+  for await (const page of readAhead(wholeLog(transact, filter))) yield csv.records(page);
 }

@@ -104,6 +104,18 @@ describe('logging', () => {
     });
   });
 
+  test('a long batch with one bad flight near its end names it, and saves none', async () => {
+    const { pilot, site, logbook } = await pilotAtSite();
+    const batch = Array.from({ length: 250 }, () => flightEntry(site.id));
+    batch[230].startAt = '2072-07-15T10:00:00Z';
+    await expect(
+      pilot.call(flightsApi.createBatch, { body: { flights: batch } }),
+    ).rejects.toMatchObject({
+      fields: { 'flights.230.startAt': expect.stringMatching(/future/) },
+    });
+    expect(await logbook()).toEqual([]);
+  });
+
   test('flights queued in the trial sync a day after it ends; a new one meets the paywall', async () => {
     const { pilot, site, log, logbook, remove } = await pilotAtSite();
     const queuedAt = server.clock.now().toISOString();

@@ -5,6 +5,7 @@ import type { Flight, FlightFilter } from '@tandem/core/api/flights';
 import { instant, isoDate } from '@tandem/core/dates';
 import { foldForSearch, id } from '@tandem/core/fields';
 import { addTotals } from '@tandem/core/flights';
+import { inOneCell } from '../../adapters/database/one-cell';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
 import { onlyRow } from '../../adapters/database/rows';
 import type { Call, Transact } from '../../call';
@@ -47,19 +48,17 @@ type LogRow<Wanted> = Pick<
 
 async function pageOfLog<Wanted extends Columns>(call: Call, query: LogQuery, columns: Wanted) {
   await readInIndexOrder(call.db);
-  const selected: Columns = {
-    ...columns,
-    id: flights.id,
-    localDate: flights.localDate,
-    startAt: flights.startAt,
-  };
-  const rows: unknown[] = await call.db
-    .select(selected)
+  const { id, localDate, startAt } = flights;
+  const rows = await call.db
+    .select({ flight: inOneCell({ ...columns, id, localDate, startAt }) })
     .from(flights)
     .where(and(matching(call, query), logOrder.after(query.cursor)))
     .orderBy(...logOrder.order)
     .limit(query.limit + 1);
-  return logOrder.page(rows as LogRow<Wanted>[], query.limit);
+  return logOrder.page(
+    rows.map(({ flight }) => flight as LogRow<Wanted>),
+    query.limit,
+  );
 }
 
 export function listFlights(call: Call, query: LogQuery) {

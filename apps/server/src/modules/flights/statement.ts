@@ -4,6 +4,7 @@ import { localDate, type IsoDate } from '@tandem/core/dates';
 import { currentDocuments } from '@tandem/core/documents';
 import { lastMonths } from '@tandem/core/flights';
 import { statementPage, type Experience } from '@tandem/core/statement';
+import { readAhead } from '../../adapters/heavy-work/read-ahead';
 import type { Call, Transact } from '../../call';
 import { listDocuments } from '../documents';
 import { logPages, matching, sumOfMinutes } from './queries';
@@ -60,7 +61,8 @@ export async function* streamStatement(
     const { kind, timezone, timeKnown, siteId, wingId, durationMin } = flights;
     const columns = { kind, timezone, timeKnown, siteId, wingId, durationMin };
     yield page.list.start;
-    for await (const listed of logPages(transact, filter, columns)) yield page.list.rows(listed);
+    for await (const listed of readAhead(logPages(transact, filter, columns)))
+      yield page.list.rows(listed);
     yield page.list.end;
   }
   yield page.end;

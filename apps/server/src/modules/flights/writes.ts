@@ -21,6 +21,9 @@ import type { Call } from '../../call';
 import { changedReferences, findReferences } from './references';
 import { deletedFlights, flights } from './tables';
 
+/** Other requests are served while the database takes each part of a large batch. */
+const FLIGHTS_AN_INSERT = 100;
+
 const stored = (flight: Flight) => ({
   ...flight,
   passengerSearch: foldForSearch(flight.passengerName),
@@ -63,19 +66,29 @@ export async function logFlights(
 ): Promise<Flight[]> {
   const { db, caller, now } = call;
   const references = await findReferences(call, entries);
-  const logged = entries.map((entry, index) => {
+  function flightOf(entry: NewFlight, index: number): Flight {
     references.assertVisible(entry, pathOf(index));
     const siteTimezone = references.timezoneOf(entry.siteId) ?? caller.profile.timezone;
     const flight = loggedFlight(entry, { pilotId: caller.id, siteTimezone, at: now.toISOString() });
     if (isTooFarAhead(flight, now)) throw invalidField(`${pathOf(index)}startAt`, TOO_FAR_AHEAD);
     return references.withoutLeftOperator(flight);
-  });
+  }
+
+  const logged: Flight[] = [];
+  let inserted = 0;
+  for (let start = 0; start < entries.length; start += FLIGHTS_AN_INSERT) {
+    const some = entries
+      .slice(start, start + FLIGHTS_AN_INSERT)
+      .map((entry, index) => flightOf(entry, start + index));
+    logged.push(...some);
+    const rows = JSON.stringify(some.map(stored));
+    inserted += (await insertFlights(db).execute({ rows })).length;
+  }
   const ids = logged.map(({ id }) => id);
-  const inserted = await insertFlights(db).execute({ rows: JSON.stringify(logged.map(stored)) });
 
   // Asked after the insert, which waits for a delete of the same flight that is under way.
   const deleted = await deletedAmong(call, ids);
-  if (deleted.length === 0 && inserted.length === ids.length) return logged;
+  if (deleted.length === 0 && inserted === ids.length) return logged;
 
   await db.delete(flights).where(own(call, deleted));
   const saved = new Map(

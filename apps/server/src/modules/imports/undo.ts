@@ -1,10 +1,10 @@
-import { and, count, eq, inArray, isNull, ne, notExists, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, ne, not, notExists, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { ApiError } from '@tandem/core/api/errors';
 import { countOf } from '@tandem/core/fields';
 import type { Database, Db } from '../../adapters/database/connection';
 import { asSystem } from '../../adapters/database/rights';
-import { onlyRow } from '../../adapters/database/rows';
+import { byKeys, onlyRow } from '../../adapters/database/rows';
 import type { Call } from '../../call';
 import { equipment } from '../equipment';
 import { bulkChanges, flights } from '../flights';
@@ -84,17 +84,17 @@ async function removeUnusedNames(db: Db, ids: string[]) {
 /** Marked first, so that an undo that is cut short is finished later. */
 export async function takeBack(step: Step, taken: Import): Promise<void> {
   const record = and(eq(flightImports.id, taken.id), eq(flightImports.pilotId, taken.pilotId));
-  const flightIds = await step(async (db) => {
+  const { flightIds } = await step(async (db) => {
     await db.update(flightImports).set({ state: 'undoing' }).where(record);
-    return db.select({ id: flights.id }).from(flights).where(flightsOf(taken));
+    // One cell, since a row for each flight would hold up the main thread.
+    const ids = sql<
+      string[]
+    >`coalesce(json_agg(${flights.id} order by ${flights.localDate}), '[]')`;
+    return onlyRow(await db.select({ flightIds: ids }).from(flights).where(flightsOf(taken)));
   });
   for (let from = 0; from < flightIds.length; from += BATCH_SIZE) {
-    const ids = flightIds.slice(from, from + BATCH_SIZE).map(({ id }) => id);
-    await step(async (db) =>
-      db
-        .delete(flights)
-        .where(sql`${flights.id} = any(${sql.param(ids)}::uuid[]) and not ${isBilled}`),
-    );
+    const ids = flightIds.slice(from, from + BATCH_SIZE);
+    await step(async (db) => db.delete(flights).where(and(byKeys(flights.id, ids), not(isBilled))));
   }
   await step(async (db) => {
     const [removed] = await db.delete(flightImports).where(record).returning();

@@ -1,6 +1,6 @@
-import { and, desc, eq, gt, inArray, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Invoice, InvoiceFilter } from '@tandem/core/api/invoices';
+import { MAX_INVOICE_FLIGHTS, type Invoice, type InvoiceFilter } from '@tandem/core/api/invoices';
 import { instant } from '@tandem/core/dates';
 import { id } from '@tandem/core/fields';
 import { keyset, readInIndexOrder } from '../../adapters/database/paging';
@@ -57,13 +57,23 @@ function byInvoice<Part extends { invoiceId: string }>(parts: Part[]) {
 
 const idsOf = (rows: StoredInvoice[]) => rows.map((row) => row.id);
 
+const onAnyOf = (rows: StoredInvoice[]) => inArray(invoiceLines.invoiceId, idsOf(rows));
+
 async function findLines({ db }: Call, rows: StoredInvoice[]) {
   return byInvoice(
+    await db.select().from(invoiceLines).where(onAnyOf(rows)).orderBy(invoiceLines.position),
+  );
+}
+
+/** Lines without the flights that they list, which are most of a large invoice. */
+async function findQuantities({ db }: Call, rows: StoredInvoice[]) {
+  const { invoiceId, qty, unitPrice, discount, flights } = invoiceLines;
+  const listed = sql<number>`jsonb_array_length(${flights})`;
+  return byInvoice(
     await db
-      .select()
+      .select({ invoiceId, qty, unitPrice, discount, listed })
       .from(invoiceLines)
-      .where(inArray(invoiceLines.invoiceId, idsOf(rows)))
-      .orderBy(invoiceLines.position),
+      .where(onAnyOf(rows)),
   );
 }
 
@@ -130,15 +140,27 @@ export async function listInvoices(
 ) {
   const { items, nextCursor } = await pageOfRows(call, which, filter);
   const drafts = items.filter(({ status }) => status === 'draft');
-  const linesOf = await findLines(call, drafts);
+  const linesOf = await findQuantities(call, drafts);
   return { items: items.map((row) => invoiceHead(row, linesOf(row), call.issuer)), nextCursor };
 }
 
+/** How many of the invoices list no more flights together than one may alone. */
+async function countThatFit(call: Call, rows: StoredInvoice[]): Promise<number> {
+  const linesOf = await findQuantities(call, rows);
+  let flights = 0;
+  return rows.filter((row, index) => {
+    for (const { listed } of linesOf(row)) flights += listed;
+    return index === 0 || flights <= MAX_INVOICE_FLIGHTS;
+  }).length;
+}
+
+/** Whole invoices. A page of large ones ends before its limit, so that it holds nobody up. */
 export async function pageOfInvoices(
   call: IssuerCall,
   which: SQL | undefined,
   filter: InvoiceFilter,
 ) {
-  const { items, nextCursor } = await pageOfRows(call, which, filter);
-  return { items: await completeInvoices(call, items), nextCursor };
+  const found = await pageOfRows(call, which, filter);
+  const { items, nextCursor } = listOrder.page(found.items, await countThatFit(call, found.items));
+  return { items: await completeInvoices(call, items), nextCursor: nextCursor ?? found.nextCursor };
 }

@@ -20,7 +20,11 @@ export function numberOf({ year, sequence }: Pick<StoredInvoice, 'year' | 'seque
 }
 
 /** All but the lines and history. Only a draft needs `lines`, for its totals. */
-export function invoiceHead(row: StoredInvoice, lines: StoredLine[], presentIssuer: Issuer) {
+export function invoiceHead(
+  row: StoredInvoice,
+  lines: Pick<StoredLine, 'qty' | 'unitPrice' | 'discount'>[],
+  presentIssuer: Issuer,
+) {
   const issuer = row.issuer ?? presentIssuer;
   const { vatTreatment, vatRate, pricesIncludeVat, netTotal, vatTotal, grossTotal } = row;
   const terms =

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { flightsApi } from '@tandem/core/api/flights';
 import { invoicesApi } from '@tandem/core/api/invoices';
 import { addDays } from '@tandem/core/dates';
 import { periodPages } from '@tandem/core/invoice-pages';
@@ -14,6 +15,7 @@ import {
   VAT_PAYER,
   voidInvoice,
 } from '../../../testing/invoices';
+import { addSite, flightEntry } from '../../../testing/samples';
 import { standInForSuite } from '../../../testing/suite';
 import { exportedFiles, keepBooks } from './testing/books';
 import { brokenRules, readEslog } from './testing/en-16931';
@@ -113,4 +115,24 @@ test('a cancellation is a credit note that names its invoice, and is booked on i
     '2027-0002',
     'ST-2027-0001',
   ]);
+});
+
+test('a page of large invoices ends early, and the next goes on from there', async () => {
+  const pilot = await signIn();
+  const site = await addSite(pilot);
+  const flights = Array.from({ length: 450 }, () => flightEntry(site.id));
+  await pilot.call(flightsApi.createBatch, { body: { flights } });
+  for (let count = 0; count < 5; count++) {
+    server.clock.advance(1000);
+    await voidInvoice(pilot, await addInvoice(pilot, { flightIds: flights.map(({ id }) => id) }));
+  }
+
+  const pageAt = (cursor) => pilot.call(invoicesApi.ofPeriod, { query: { cursor } });
+  const first = await pageAt(undefined);
+  expect(first.items.map(({ lines }) => lines[0].flights.length)).toEqual([450, 450, 450, 450]);
+  expect(await pageAt(first.nextCursor)).toMatchObject({
+    items: [{ number: '2027-0001' }],
+    nextCursor: null,
+  });
+  expect(Object.keys(await exportedFiles(pilot, {}))).toHaveLength(11);
 });

@@ -1,11 +1,13 @@
 import type { SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import { invoice as invoiceReply, type Invoice } from '@tandem/core/api/invoices';
 import type { Transact } from '../../../call';
 import { asNamedIssuer, type IssuerCall } from '../issuers';
 import { issuedTo, pageOfInvoices } from '../queries';
 
-/** Small, since one invoice may list 2,000 flights. */
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
+
+const asInReplies = z.compile(invoiceReply.array());
 
 /** Each page has its own transaction, so a long export holds neither memory nor a connection. */
 export async function* inPages(
@@ -19,7 +21,7 @@ export async function* inPages(
       const asIssuer = await asNamedIssuer(call, issuerId);
       return pageOfInvoices(asIssuer, which(asIssuer), { limit: PAGE_SIZE, cursor });
     });
-    if (page.items.length > 0) yield invoiceReply.array().parse(page.items);
+    if (page.items.length > 0) yield asInReplies.parse(page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 }

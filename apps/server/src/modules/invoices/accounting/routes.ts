@@ -1,10 +1,10 @@
-import { Readable } from 'node:stream';
 import { eslogFile, type RegisterEntry } from '@tandem/core/accounting';
 import { ApiError } from '@tandem/core/api/errors';
 import { invoicesApi, type Invoice, type Period } from '@tandem/core/api/invoices';
 import type { CsvDialect } from '@tandem/core/csv';
 import { findDocument } from '@tandem/core/invoices';
 import type { Heavy } from '../../../adapters/heavy-work/pool';
+import { readAhead } from '../../../adapters/heavy-work/read-ahead';
 import { streamZip, type ZipEntry } from '../../../adapters/zip';
 import type { Api } from '../../../http/api';
 import { asNamedIssuer } from '../issuers';
@@ -12,10 +12,6 @@ import type * as jobs from '../jobs';
 import { findInvoice, pageOfInvoices } from '../queries';
 import { inPages } from './export';
 import { bookedIn, summarisePeriod } from './period';
-
-/** Works on the next item while this one is used, so that database, worker and zip overlap. */
-const readAhead = <Item>(items: AsyncIterable<Item>): AsyncIterable<Item> =>
-  Readable.from(items, { highWaterMark: 1 });
 
 async function* accountantsFiles(
   pages: AsyncIterable<Invoice[]>,
