@@ -1,4 +1,4 @@
-import { accountStorageNames } from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { CACHE_PREFIX, cacheStorage } from './cache-storage';
 
 const answer = (queryHash, size, dataUpdatedAt = 1) => ({
@@ -6,7 +6,7 @@ const answer = (queryHash, size, dataUpdatedAt = 1) => ({
   state: { data: 'x'.repeat(size), dataUpdatedAt },
 });
 const nameOf = (queryHash) => `${CACHE_PREFIX}-${queryHash}`;
-const keptFor = async (accountId) => (await accountStorageNames(accountId, '')).sort();
+const keptFor = async (accountId) => (await accountStorage(accountId, '').names()).sort();
 
 test('past its limit the cache drops the oldest answers that no screen shows, after a restart too', async () => {
   const start = () => cacheStorage('ana', (queryHash) => queryHash === 'day 0');

@@ -1,5 +1,5 @@
 import type { AsyncStorage, PersistedQuery } from '@tanstack/query-persist-client-core';
-import { accountStorage, accountStorageNames } from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 
 export const CACHE_PREFIX = 'cache/query';
 
@@ -19,7 +19,7 @@ export function cacheStorage(
   const stored = (name: string) => accountStorage<PersistedQuery>(accountId, name);
 
   async function entries(): Promise<Entry[]> {
-    const names = await accountStorageNames(accountId, CACHE_PREFIX);
+    const names = (await stored(CACHE_PREFIX).names()).map((name) => CACHE_PREFIX + name);
     const queries = await Promise.all(names.map((name) => stored(name).read()));
     return names
       .flatMap((name, index): Entry[] => (queries[index] ? [[name, queries[index]]] : []))

@@ -1,5 +1,5 @@
 import { forgetSharedFiles } from '@/adapters/files/files';
-import { clearAccountStorage } from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { storedToken } from '@/adapters/storage/token';
 import { jwtDecode } from 'jwt-decode';
 import { type Ending, useAccount } from './account';
@@ -31,5 +31,5 @@ export async function endSignIn(ending: Ending) {
   const accountId = accountIdOf(token);
   const steps = [...cleanUps, forgetSharedFiles];
   await Promise.allSettled(steps.map(async (cleanUp) => cleanUp(accountId, ending, token)));
-  await clearAccountStorage(accountId, ending === 'deleted' ? '' : 'cache/');
+  await accountStorage(accountId, ending === 'deleted' ? '' : 'cache/').removeAll();
 }

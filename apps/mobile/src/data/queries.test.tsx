@@ -5,7 +5,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { z } from 'zod';
 import { sendRequest } from '@/adapters/network/http';
-import { accountStorageNames } from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { json, sampleProfile, tokenFor } from '@/testing/account';
 import { useAccount } from './account';
 import { call } from './api';
@@ -52,7 +52,7 @@ test('a list pages, and its first page opens with no signal for that account alo
   await waitFor(() => expect(online.result.current.data).toEqual([1, 2]));
   act(() => online.result.current.loadMore());
   await waitFor(() => expect(online.result.current.data).toEqual([1, 2, 3]));
-  await waitFor(async () => expect(await accountStorageNames('ana', 'cache/')).toHaveLength(1));
+  await waitFor(async () => expect(await accountStorage('ana', 'cache/').names()).toHaveLength(1));
   online.unmount();
 
   queryClient.clear();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@tandem/core/api/errors';
 import { profileApi } from '@tandem/core/api/profile';
 import { sendRequest } from '@/adapters/network/http';
-import { accountStorage, accountStorageNames } from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { storedToken } from '@/adapters/storage/token';
 import { json, sampleProfile, tokenFor } from '@/testing/account';
 import { useAccount } from './account';
@@ -48,7 +48,7 @@ test("a 401 drops the token and the cache, and keeps the account's queue", async
   await expect(callInBackground(profileApi.get)).rejects.toMatchObject({ status: 401 });
   expect(useAccount.getState()).toMatchObject({ status: 'signedOut', ending: 'expired' });
   expect(await storedToken.read()).toBeNull();
-  expect(await accountStorageNames('ana', '')).toEqual(['queue']);
+  expect(await accountStorage('ana', '').names()).toEqual(['queue']);
 });
 
 test("a captive portal's 401 signs nobody out", async () => {

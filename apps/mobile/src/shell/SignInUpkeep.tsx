@@ -5,7 +5,7 @@ import { useAccount } from '@/data/account';
 import { refresh } from '@/data/freshness';
 import { PROFILE_QUERY } from '@/data/profile';
 import { keepSignInFresh } from '@/data/sign-in';
-import { useSignOutDelivery } from '@/modules/sync';
+import { sendSignOuts } from '@/modules/sync';
 
 /** Keeps the profile and the token fresh on every screen, Onboarding included. */
 export function SignInUpkeep() {
@@ -16,9 +16,10 @@ export function SignInUpkeep() {
     enabled: Boolean(accountId),
   });
 
-  useSignOutDelivery();
-
-  // With no signal the refresh fails, and the next waking tries again.
-  useEffect(() => onReconnectOrForeground(() => void refresh()), []);
+  // With no signal these fail, and the next waking tries again.
+  useEffect(() => {
+    void Promise.allSettled([sendSignOuts()]);
+    return onReconnectOrForeground(() => void Promise.allSettled([sendSignOuts(), refresh()]));
+  }, []);
   return null;
 }

@@ -43,7 +43,7 @@ export type CallInput<E extends Endpoint, Image = never> = Parts<E> &
   (E extends { upload: string } ? Upload<E['upload'], Image> : unknown) &
   (E extends { attachments: readonly (infer Name extends string)[] }
     ? { attachments?: Partial<Record<Name, Image>> }
-    : unknown) & { queuedAt?: string };
+    : unknown) & { queuedAt?: string; token?: string };
 
 export type CallResult<E extends Endpoint> = E extends { download: unknown }
   ? Uint8Array
@@ -68,6 +68,7 @@ interface AnyInput<Image> {
   attachments?: Record<string, Image | undefined>;
   onProgress?: (sent: number) => void;
   queuedAt?: string;
+  token?: string;
 }
 
 function urlOf(path: string, params: UrlValues = {}, query: UrlValues = {}): string {
@@ -102,7 +103,7 @@ function resultOf({ reply, download }: Endpoint, { status, contentType, data }: 
 
 export function createClient<Image = never>(transport: Transport<Image>): Client<Image> {
   return async <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E, Image>) => {
-    const { params, query, body, queuedAt, onProgress, ...files } = (input ??
+    const { params, query, body, queuedAt, token, onProgress, ...files } = (input ??
       {}) as AnyInput<Image>;
     const field = endpoint.upload;
     const file = field && files[field];
@@ -112,7 +113,10 @@ export function createClient<Image = never>(transport: Transport<Image>): Client
     const answer = await transport({
       method: endpoint.method,
       url: urlOf(endpoint.path, params, query),
-      headers: queuedAt ? { [QUEUED_AT_HEADER]: queuedAt } : {},
+      headers: {
+        ...(queuedAt && { [QUEUED_AT_HEADER]: queuedAt }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
       body,
       upload: field && file ? { field, file } : undefined,
       attachments: attached.length > 0 ? Object.fromEntries(attached) : undefined,

@@ -26,7 +26,7 @@ const ALSO_CHANGES: Partial<Record<string, string[]>> = {
   sites: [...COMPANY, 'invoices'],
 };
 
-const resourceOf = (path: string) => path.split('/')[1] ?? '';
+export const resourceOf = (path: string) => path.split('/')[1] ?? '';
 
 /** Whether what was read from `path` may be out of date after this write. */
 export function isChangedBy(write: Endpoint, path: string): boolean {

@@ -106,6 +106,15 @@ export function needsPlan(error: unknown): boolean {
   return isApiError(error, 'planRequired', 'operatorReadOnly');
 }
 
+/**
+ * The server's last word on a call, by its status, so that a code from a later release counts too.
+ * No sign-in, a request that was cut short, and too many tries say nothing about the call.
+ */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!isApiError(error) || [401, 408, 429].includes(error.status)) return false;
+  return error.status >= 400 && error.status < 500;
+}
+
 export function isApiError(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
 }

@@ -4,6 +4,5 @@ export * from './framing';
 export * from './printable';
 export * from './readings';
 export * from './renewal';
-export * from './saves';
 export * from './scans';
 export * from './series';

@@ -1,5 +1,6 @@
 export * from './change-form';
 export * from './day';
+export * from './device-totals';
 export * from './form';
 export * from './labels';
 export * from './log';

@@ -1,147 +1,161 @@
+import { dequal } from 'dequal';
 import pLimit from 'p-limit';
-import type { Instant } from '../dates';
-import { createMirrorStorage } from './mirror-storage';
-import { EMPTY_MIRROR, indexById, withConfirmed, type Confirmed, type Mirror } from './mirror';
+import { logbookOf } from './logbook';
+import { EMPTY_MIRROR, findById, withinLimit, withOutcome } from './mirror';
+import type { Mirror, Outcome, StoredMirror } from './mirror';
 import { notesOn, type OutboxNote } from './notes';
 import { afterAdding, withoutSubjects } from './outbox';
 import type { SyncPorts } from './ports';
-import type { Stored } from './stored-format';
-import { WRITE_UPGRADES } from './upgrades';
-import { fileNamesOf, type QueuedWrite, type Write } from './writes';
+import { totalsAfter } from './totals';
+import { upgradedMirror, WRITE_UPGRADES } from './upgrades';
+import { isDocumentSave, type QueuedWrite, type Write, type Writes } from './writes';
 
-const WRITES = 'queue/';
-const NOTES = 'queue-notes/';
+export const NOT_LOADED = {
+  /** Whether storage has been read. */
+  loaded: false,
+  /** Why the last pass stopped short, or null when it went through. */
+  failure: null as unknown,
+  mirror: EMPTY_MIRROR,
+  writes: [] as Writes,
+  notes: [] as OutboxNote[],
+  logbook: logbookOf(EMPTY_MIRROR, [], ''),
+};
 
-type Writes = readonly QueuedWrite[];
+export type SyncState = typeof NOT_LOADED;
 
-export interface OnDevice {
-  mirror: Mirror;
-  writes: Writes;
-  notes: readonly OutboxNote[];
-}
-
-export const NOTHING_ON_DEVICE: OnDevice = { mirror: EMPTY_MIRROR, writes: [], notes: [] };
-
-/** Lets screens tell by identity that nothing has changed. */
-const unlessSame = <Value>(before: Value, after: Value) =>
-  JSON.stringify(before) === JSON.stringify(after) ? before : after;
+const filesOf = (writes: Writes) =>
+  writes.filter(isDocumentSave).flatMap(({ files }) => Object.values(files));
 
 /**
  * The outbox and the mirror, in memory and in storage. Each write has a key of its own, so adding
  * one can harm no other: not on a full device, nor from a second browser tab.
  */
-export function createDeviceStore(ports: SyncPorts, onChange: (onDevice: OnDevice) => void) {
-  const { storage, files, clock, newId } = ports;
-  const mirrorStorage = createMirrorStorage(ports);
-  const storedWrite = (id: string) => storage.entry<QueuedWrite>(WRITES + id, WRITE_UPGRADES);
-  const storedNote = (id: string) => storage.entry<OutboxNote>(NOTES + id);
+export function createDeviceStore(ports: SyncPorts, onChange: (state: SyncState) => void) {
+  const { stored, files, clock, newId, pilotId } = ports;
+  const storedWrites = stored<QueuedWrite>('queue/', WRITE_UPGRADES);
+  const storedNotes = stored<OutboxNote>('queue-notes/');
+  const storedMirror = stored<StoredMirror>('cache/mirror');
   const oneAtATime = pLimit(1);
-  let current = NOTHING_ON_DEVICE;
+  let state = NOT_LOADED;
+  let lastStored = { revision: '', mirror: EMPTY_MIRROR };
   /** Sent, and left in storage until a full device has room for their results. */
   let answered: Writes = [];
   let closed = false;
 
-  /** One change at a time. Screens see it only once storage has it. */
-  function change(work: () => Promise<Partial<OnDevice>>): Promise<void> {
+  /** One change at a time. Screens see it only once storage has it, and only if it is one. */
+  function change(work: () => Promise<Partial<SyncState>>): Promise<void> {
     if (closed) return Promise.reject(new Error('The sign-in that owned this outbox has ended'));
     return oneAtATime(async () => {
-      current = { ...current, ...(await work()) };
-      onChange(current);
+      const after = { ...state, ...(await work()) };
+      if (after.mirror !== state.mirror || after.writes !== state.writes)
+        after.logbook = logbookOf(after.mirror, after.writes, pilotId);
+      else if (dequal(after, state)) return;
+      state = after;
+      if (!closed) onChange(state);
     });
-  }
-
-  /** A damaged value is left alone, and stops nothing. */
-  async function readAll<Value>(prefix: string, stored: (id: string) => Stored<Value>) {
-    const ids = (await storage.names(prefix)).map((name) => name.slice(prefix.length));
-    const reads = await Promise.allSettled(ids.map((id) => stored(id).read()));
-    return reads.flatMap((read) => (read.status === 'fulfilled' && read.value ? [read.value] : []));
   }
 
   /** A file goes after the last write that names it. */
   async function storeChanges(before: Writes, after: Writes) {
-    const kept = indexById(after);
     // Last first, so that an interruption leaves no write without the one that it builds on.
     for (const old of [...before].reverse()) {
-      const write = kept.get(old.id);
-      if (!write) await storedWrite(old.id).remove();
+      const write = findById(after, old.id);
+      if (!write) await storedWrites.remove(old.id);
       // Should a full device keep the old form, the server is only asked once more.
-      else if (write !== old) await Promise.allSettled([storedWrite(write.id).write(write)]);
+      else if (write !== old) await Promise.allSettled([storedWrites.write(write, write.id)]);
     }
-    const named = [...after, ...answered].flatMap(fileNamesOf);
-    const unnamed = before.flatMap(fileNamesOf).filter((name) => !named.includes(name));
-    await Promise.allSettled(unnamed.map((name) => files.remove(name)));
+    const named = filesOf([...after, ...answered]);
+    const unnamed = filesOf(before).filter((name) => !named.includes(name));
+    await Promise.allSettled(unnamed.map(async (name) => files?.remove(name)));
+  }
+
+  async function writeMirror(mirror: Mirror) {
+    if (dequal(mirror, lastStored.mirror)) return;
+    const revision = newId();
+    await storedMirror.write({ revision, mirror: withinLimit(mirror) });
+    lastStored = { revision, mirror };
   }
 
   /** A write leaves storage only once its result is there. */
   async function storeMirror(mirror: Mirror, waiting: Writes) {
-    if (!(await mirrorStorage.write(mirror))) return;
-    const done = answered;
-    answered = [];
+    const [written] = await Promise.allSettled([writeMirror(mirror)]);
+    if (written.status === 'rejected') return;
     // First first, so that an interruption never repeats an edit without those that followed it.
-    await storeChanges([...waiting, ...[...done].reverse()], waiting);
+    const done = [...answered].reverse();
+    answered = [];
+    await storeChanges([...waiting, ...done], waiting);
   }
 
   /** Another browser tab may have stored a newer one, which a write from here must not undo. */
-  const newestMirror = async () => (await mirrorStorage.readIfChanged()) ?? current.mirror;
+  async function newestMirror() {
+    const found = await (
+      state.loaded ? storedMirror.read() : upgradedMirror(ports, storedMirror)
+    ).catch(() => undefined);
+    if (!found || found.revision === lastStored.revision) return state.mirror;
+    lastStored = found;
+    return found.mirror;
+  }
 
   return {
-    current: () => current,
+    state: () => state,
+    report: (failure: unknown) => change(async () => ({ failure })),
 
     /** The outbox is read first: a write that another tab has sent is by then in the mirror. */
     load: () =>
       change(async () => {
-        const sent = indexById(answered);
-        const writes = (await readAll(WRITES, storedWrite))
-          .filter(({ id }) => !sent.has(id))
+        const writes = (await storedWrites.readAll())
+          .filter(({ id }) => !findById(answered, id))
           .sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
         return {
-          writes: unlessSame(current.writes, writes),
-          notes: unlessSame(current.notes, await readAll(NOTES, storedNote)),
+          loaded: true,
+          writes: dequal(writes, state.writes) ? state.writes : writes,
+          notes: await storedNotes.readAll(),
           mirror: await newestMirror(),
         };
       }),
 
-    add: (write: Write, madeAt?: Instant) =>
+    add: (write: Write, queuedAt = clock.now().toISOString()) =>
       change(async () => {
-        const now = clock.now();
-        const last = [...answered, ...current.writes].map(({ position }) => position + 1);
-        const position = Math.max(now.getTime(), ...last);
-        const queued = { ...write, id: newId(), position, queuedAt: madeAt ?? now.toISOString() };
-        const writes = afterAdding(current.writes, queued, current.mirror);
-        await storedWrite(queued.id).write(writes.at(-1) ?? queued);
+        const last = [...answered, ...state.writes].map(({ position }) => position + 1);
+        const position = Math.max(clock.now().getTime(), ...last);
+        const queued = { ...write, id: newId(), position, queuedAt };
+        const writes = afterAdding(state.writes, queued, state.logbook);
+        await storedWrites.write(writes.at(-1) ?? queued, queued.id);
         // It is saved now, whatever becomes of the writes that it mends or replaces.
-        await Promise.allSettled([storeChanges(current.writes, writes)]);
+        await Promise.allSettled([storeChanges(state.writes, writes)]);
         return { writes };
       }),
 
     revise: (revised: (writes: Writes) => Writes) =>
       change(async () => {
-        const writes = revised(current.writes);
-        await storeChanges(current.writes, writes);
+        const writes = revised(state.writes);
+        await storeChanges(state.writes, writes);
         return { writes };
       }),
 
     /** Swaps the writes that went as `sent` for the server's answer in one step, so that no row blinks. */
-    confirm: (ids: string[], sent: QueuedWrite, confirmed: Confirmed) =>
+    confirm: (ids: string[], sent: QueuedWrite, outcome: Outcome) =>
       change(async () => {
-        const notes = notesOn(sent, confirmed, current);
-        await Promise.allSettled(notes.map((note) => storedNote(note.id).write(note)));
+        const told = notesOn(sent, outcome, state.writes, state.mirror);
+        await Promise.allSettled(told.map((note) => storedNotes.write(note, note.id)));
+        const notes = [...state.notes.filter(({ id }) => !findById(told, id)), ...told];
 
-        const isSent = ({ id }: QueuedWrite) => ids.includes(id);
-        const others = current.writes.filter((write) => !isSent(write));
-        const writes = withoutSubjects(others, confirmed.deletedIds ?? []);
-        answered = [...answered, ...current.writes.filter(isSent)];
+        const others = state.writes.filter(({ id }) => !ids.includes(id));
+        const writes = withoutSubjects(others, outcome.deletedIds);
+        answered = [...answered, ...state.writes.filter(({ id }) => ids.includes(id))];
         // A delete leaves last, or an interruption could bring a refused flight back.
         await storeChanges(others, writes);
-        const mirror = withConfirmed(await newestMirror(), confirmed, current.writes);
+        const before = await newestMirror();
+        const totals = totalsAfter(before, outcome, state.writes);
+        const mirror = { ...withOutcome(before, outcome), totals };
         await storeMirror(mirror, writes);
-        return { mirror, writes, notes: [...indexById([...current.notes, ...notes]).values()] };
+        return { mirror, writes, notes };
       }),
 
     dismissNote: (id: string) =>
       change(async () => {
-        await storedNote(id).remove();
-        return { notes: current.notes.filter((note) => note.id !== id) };
+        await storedNotes.remove(id);
+        return { notes: state.notes.filter((note) => note.id !== id) };
       }),
 
     /** Does nothing if the mirror is no longer `before`, since what changed it may be newer. */
@@ -149,7 +163,7 @@ export function createDeviceStore(ports: SyncPorts, onChange: (onDevice: OnDevic
       change(async () => {
         const newest = await newestMirror();
         if (newest !== before) return { mirror: newest };
-        await storeMirror(mirror, current.writes);
+        await storeMirror(mirror, state.writes);
         return { mirror };
       }),
 

@@ -1,50 +1,27 @@
-import { isCreation, isEdit, topicOf, viewOf } from './kinds';
-import { withLaterEdits, withoutLockedFields } from './mending';
-import type { Mirror, Topic } from './mirror';
-import type { Refusal } from './refusal';
-import { isDocumentSave, subjectsOf, type QueuedWrite } from './writes';
+import { expectedOutcome } from './expected';
+import type { Logbook } from './logbook';
+import { afterMending, type WriteTest } from './mending';
+import { findById } from './mirror';
+import { entriesOf, isCreation, isEdit, subjectsOf, topicOf, withFields } from './writes';
+import type { QueuedWrite, Writes } from './writes';
 
-type Writes = readonly QueuedWrite[];
-export type WriteTest = (write: QueuedWrite) => boolean;
-
-function viewOfTopic(topic: Topic, mirror: Mirror, writes: Writes) {
-  return viewOf(
-    mirror,
-    writes.filter((write) => topicOf(write) === topic),
-  );
-}
-
-/** A flight keeps the clocks that its start was typed on, wherever its site is put later. */
-function withTimezones(write: QueuedWrite, mirror: Mirror, writes: Writes): QueuedWrite {
-  const { sites } = viewOfTopic('sites', mirror, writes);
-  function onSiteClocks<Fields extends { siteId?: string }>(fields: Fields) {
-    const site = sites.get(fields.siteId ?? '');
-    return site ? { timezone: site.timezone, ...fields } : fields;
-  }
-  if (write.kind === 'logFlights') return { ...write, entries: write.entries.map(onSiteClocks) };
-  const moves = write.kind === 'editFlight' && write.fields.siteId !== write.flight.siteId;
-  return moves ? { ...write, fields: onSiteClocks(write.fields) } : write;
-}
-
-/** A consent that still waits goes with every medical, since the one that carries it may be discarded. */
-function withWaitingConsent(write: QueuedWrite, writes: Writes): QueuedWrite {
-  if (!isDocumentSave(write) || write.fields.type !== 'medical' || write.fields.consent)
-    return write;
-  const saves = writes.filter(isDocumentSave);
-  const consent = saves.flatMap(({ fields }) => fields.consent ?? []).at(-1);
-  return consent ? ({ ...write, fields: { ...write.fields, consent } } as QueuedWrite) : write;
-}
-
-/** The documents that a write does away with. Their waiting saves and photos are never sent. */
-function erasedBy(write: QueuedWrite, mirror: Mirror, writes: Writes): string[] {
-  if (write.kind === 'deleteDocument') return [write.subjectId];
-  if (write.kind !== 'withdrawConsent') return [];
-  const { documents } = viewOfTopic('documents', mirror, writes);
-  return documents.filter(({ type }) => type === 'medical').map(({ id }) => id);
+/** Adds what the write rests on now, and may have changed by the time that it is sent. */
+function withContext(write: QueuedWrite, writes: Writes, { sites }: Logbook) {
+  return withFields(write, (fields) => {
+    // A consent that still waits goes with every medical, since its carrier may be discarded.
+    if (fields.type === 'medical') {
+      const consents = writes.flatMap(entriesOf).filter(({ consent }) => consent);
+      return { ...fields, consent: fields.consent ?? consents.at(-1)?.consent };
+    }
+    // A flight keeps the clocks that its start was typed on, wherever its site is put later.
+    const site = findById(sites, fields.siteId);
+    const stays = 'flight' in write && write.flight.siteId === fields.siteId;
+    return site && !stays ? { timezone: site.timezone, ...fields } : fields;
+  });
 }
 
 /** What is left of the writes once these subjects are gone. */
-export function withoutSubjects(writes: Writes, ids: readonly string[]): QueuedWrite[] {
+export function withoutSubjects(writes: Writes, ids: readonly string[] = []): Writes {
   return writes.flatMap((write) => {
     if (!subjectsOf(write).some((id) => ids.includes(id))) return write;
     if (write.kind !== 'logFlights') return [];
@@ -53,33 +30,17 @@ export function withoutSubjects(writes: Writes, ids: readonly string[]): QueuedW
   });
 }
 
-export function afterAdding(writes: Writes, added: QueuedWrite, mirror: Mirror): QueuedWrite[] {
-  const write = withWaitingConsent(withTimezones(added, mirror, writes), writes);
+export function afterAdding(writes: Writes, added: QueuedWrite, logbook: Logbook): Writes {
+  // As storage will give it back, and so without the fields that are undefined.
+  const write = JSON.parse(JSON.stringify(withContext(added, writes, logbook))) as QueuedWrite;
   if (isEdit(write)) return afterMending(writes, write.subjectId, [write]);
-  return [...withoutSubjects(writes, erasedBy(write, mirror, writes)), write];
-}
-
-/** The pilot has looked at a subject as it is shown, perhaps made `edits`, and saved it. */
-export function afterMending(writes: Writes, subjectId: string, edits: Writes = []) {
-  const mended = withLaterEdits([...withoutLockedFields(writes, [subjectId]), ...edits]);
-  return afterRetrying(mended, (write) => subjectsOf(write).includes(subjectId));
-}
-
-export function afterRetrying(writes: Writes, wanted: WriteTest): QueuedWrite[] {
-  return writes.map((write) =>
-    write.refusal && wanted(write) ? { ...write, refusal: undefined } : write,
-  );
-}
-
-export function afterRefusal(writes: Writes, id: string, refusal: Refusal): QueuedWrite[] {
-  return withLaterEdits(writes.map((write) => (write.id === id ? { ...write, refusal } : write)));
+  // The waiting saves and photos of a document that this does away with are never sent.
+  const outcome = topicOf(write) === 'documents' ? expectedOutcome(write, logbook, '') : {};
+  return [...withoutSubjects(writes, outcome.deletedIds), write];
 }
 
 /** Edits of something that is now never created go with it. */
-export function afterDiscarding(writes: Writes, unwanted: WriteTest): QueuedWrite[] {
+export function afterDiscarding(writes: Writes, unwanted: WriteTest) {
   const orphans = writes.filter(unwanted).filter(isCreation).flatMap(subjectsOf);
-  return withoutSubjects(
-    writes.filter((write) => !unwanted(write)),
-    orphans,
-  );
+  return withoutSubjects(writes, orphans).filter((write) => !unwanted(write));
 }

@@ -1,41 +1,34 @@
-import type { Flight, FlightFilter } from '../api/flights';
-import type { IsoDate } from '../dates';
-import { matchesFilter } from '../flights';
-import type { Logbook } from './logbook';
-import { adjustedTotals, NO_TOTALS, type WingTotals } from './wing-totals';
+import { adjustedTotals } from '../flights';
+import type { Mirror, Outcome } from './mirror';
+import { subjectsOf, type QueuedWrite, type Writes } from './writes';
 
-const END_OF_TIME = '9999-12-31';
+// Keeps the totals of the whole log right when a write changes a flight that the mirror lacks.
 
-/** The part of a filter that only the server can answer, and undefined when there is none. */
-export function olderPart(filter: FlightFilter, partialThrough: IsoDate | null) {
-  if (partialThrough === null || (filter.from && filter.from > partialThrough)) return undefined;
-  return { ...filter, to: filter.to && filter.to < partialThrough ? filter.to : partialThrough };
+/** The server's form of each flight that the mirror has, or that one of these writes changes. */
+export function savedFlights({ flights, deletedIds }: Mirror, writes: Writes) {
+  const saved = [...flights];
+  const settled = new Set([...deletedIds, ...flights.map(({ id }) => id)]);
+  for (const write of writes) {
+    if ('flight' in write && !settled.has(write.subjectId)) saved.push(write.flight);
+    if ('flight' in write || write.kind === 'logFlights')
+      for (const id of subjectsOf(write)) settled.add(id);
+  }
+  return saved;
 }
 
-/** The device keeps the totals of a long log as a whole, which then need no signal. */
-export function knowsTotals({ savedTotals }: Logbook, filter: FlightFilter): boolean {
-  return savedTotals !== null && !Object.values(filter).some(Boolean);
+/** `writes` are those that waited, which know how older flights stood before. */
+export function totalsAfter(
+  mirror: Mirror,
+  { flights = [], deletedIds = [] }: Outcome,
+  writes: Writes,
+) {
+  const changed = new Set([...deletedIds, ...flights.map(({ id }) => id)]);
+  if (!mirror.totals || changed.size === 0) return mirror.totals;
+  const minus = savedFlights(mirror, writes).filter(({ id }) => changed.has(id));
+  return adjustedTotals(mirror.totals, { minus, plus: flights });
 }
 
-/**
- * The totals for a filter, waiting writes included. `older` is the server's answer to
- * `olderPart`. Without it, and unless it `knowsTotals`, they cover only the flights on the device.
- */
-export function logbookTotals(
-  logbook: Logbook,
-  filter: FlightFilter,
-  older?: { through: IsoDate; totals: WingTotals },
-): WingTotals {
-  const { savedTotals, unsent } = logbook;
-  const counted =
-    savedTotals && knowsTotals(logbook, filter)
-      ? { through: END_OF_TIME, totals: savedTotals }
-      : older;
-  const matches = (flight: Flight) => matchesFilter(flight, filter);
-  const isCounted = ({ localDate }: Flight) =>
-    counted !== undefined && localDate <= counted.through;
-  return adjustedTotals(counted?.totals ?? NO_TOTALS, {
-    minus: logbook.replaced.filter(matches).filter(isCounted),
-    plus: logbook.flights.filter(matches).filter((each) => unsent.has(each.id) || !isCounted(each)),
-  });
+export function touchesOlderFlights(write: QueuedWrite, outcome: Outcome, mirror: Mirror) {
+  const touched = [...(outcome.flights ?? []), ...('flight' in write ? [write.flight] : [])];
+  return touched.some(({ localDate }) => localDate <= (mirror.partialThrough ?? ''));
 }

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { accountStorage, accountStorageNames, clearAccountStorage } from './storage';
+import { accountStorage } from './storage';
 
 test("one account never reads or clears another's entries", async () => {
   await accountStorage('ana', 'queue/1').write('hers');
   await accountStorage('ana', 'cache/sites').write([]);
   await accountStorage('anabel', 'queue/1').write('theirs');
 
-  expect(await accountStorageNames('ana', 'queue/')).toEqual(['queue/1']);
-  await clearAccountStorage('ana');
-  expect(await accountStorageNames('ana', '')).toEqual([]);
+  expect(await accountStorage('ana', 'queue/').names()).toEqual(['1']);
+  await accountStorage('ana', '').removeAll();
+  expect(await accountStorage('ana', '').names()).toEqual([]);
   expect(await accountStorage('anabel', 'queue/1').read()).toBe('theirs');
 });
 
@@ -30,11 +30,11 @@ test('on a full device cached answers give way to the outbox, and never the othe
 
   fullOnce();
   await expect(accountStorage('eva', 'cache/query-invoice').write('invoice')).rejects.toThrow(
-    'full',
+    'no storage left',
   );
-  expect(await accountStorageNames('eva', '')).toEqual(['queue/1', 'cache/query-roster']);
+  expect(await accountStorage('eva', '').names()).toEqual(['queue/1', 'cache/query-roster']);
 
   fullOnce();
   await accountStorage('eva', 'queue/2').write('flight');
-  expect(await accountStorageNames('eva', '')).toEqual(['queue/1', 'queue/2']);
+  expect(await accountStorage('eva', '').names()).toEqual(['queue/1', 'queue/2']);
 });

@@ -1,55 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { storedValue, type TextStorage, type Upgrade } from '@tandem/core/sync';
-
-export type { Stored } from '@tandem/core/sync';
+import { storedAt, type TextStorage, type Upgrade } from '@tandem/core/sync';
+import { ExplainedError } from '../explained-error';
 
 const CACHED_QUERY = /^account\/[^/]+\/cache\/query/;
 
+export function deviceFull(): never {
+  throw new ExplainedError('Not saved: this device has no storage left. Free some and try again');
+}
+
 /** On a full device, cached answers make room for anything else: the server can give them again. */
 async function setItem(key: string, text: string) {
-  try {
-    await AsyncStorage.setItem(key, text);
-  } catch (error) {
+  await AsyncStorage.setItem(key, text).catch(async () => {
     const cached = (await AsyncStorage.getAllKeys()).filter((each) => CACHED_QUERY.test(each));
-    if (CACHED_QUERY.test(key) || cached.length === 0) throw error;
+    if (CACHED_QUERY.test(key) || cached.length === 0) deviceFull();
     await AsyncStorage.multiRemove(cached);
-    await AsyncStorage.setItem(key, text);
-  }
+    await AsyncStorage.setItem(key, text).catch(deviceFull);
+  });
 }
 
-const storage: TextStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  setItem,
-  removeItem: (key) => AsyncStorage.removeItem(key),
-};
+const storage: TextStorage = { ...AsyncStorage, setItem };
 
-const accountKey = (accountId: string, name: string) => `account/${accountId}/${name}`;
-
-export function deviceStorage<Value>(name: string, upgrades?: readonly Upgrade[]) {
-  return storedValue<Value>(storage, `device/${name}`, upgrades);
-}
+export const deviceStorage = <Value>(key: string) => storedAt<Value>(storage, `device/${key}`);
 
 /**
- * A name that starts with `cache/` is removed whenever the sign-in ends. Any other waits for the
+ * A key that starts with `cache/` is removed whenever the sign-in ends. Any other waits for the
  * account to return, and goes only when the account is deleted.
  */
-export function accountStorage<Value>(
-  accountId: string,
-  name: string,
-  upgrades?: readonly Upgrade[],
-) {
-  return storedValue<Value>(storage, accountKey(accountId, name), upgrades);
-}
-
-export async function accountStorageNames(accountId: string, prefix: string) {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(accountKey(accountId, prefix)))
-    .map((key) => key.slice(accountKey(accountId, '').length));
-}
-
-export async function clearAccountStorage(accountId: string, prefix = '') {
-  const names = await accountStorageNames(accountId, prefix);
-  if (names.length === 0) return;
-  await AsyncStorage.multiRemove(names.map((name) => accountKey(accountId, name)));
-}
+export const accountStorage = <Value>(accountId: string, key: string, upgrades?: Upgrade[]) =>
+  storedAt<Value>(storage, `account/${accountId}/${key}`, upgrades);

@@ -1,8 +1,7 @@
-const secret = (key: string) => ({
+export const secret = (key: string) => ({
   read: async () => localStorage.getItem(key),
   write: async (token: string) => localStorage.setItem(key, token),
   remove: async () => localStorage.removeItem(key),
 });
 
 export const storedToken = secret('token.v1');
-export const storedSignOuts = secret('sign-outs.v1');

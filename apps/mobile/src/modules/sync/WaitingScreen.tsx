@@ -1,4 +1,4 @@
-import { isCreation, isUnsentWork, type Logbook, type QueuedWrite } from '@tandem/core/sync';
+import { isUnsentWork, type Logbook, type QueuedWrite } from '@tandem/core/sync';
 import { router } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { Card } from '@/theme/content/Card';
@@ -6,7 +6,6 @@ import { ItemCard } from '@/theme/content/ItemCard';
 import { Text } from '@/theme/content/Text';
 import { Button } from '@/theme/controls/Button';
 import { ButtonBar } from '@/theme/controls/ButtonBar';
-import { confirm } from '@/theme/feedback/confirm';
 import { Empty } from '@/theme/feedback/Empty';
 import { describeFailure, isOffline } from '@/theme/feedback/failure';
 import { Notice } from '@/theme/feedback/Notice';
@@ -14,37 +13,23 @@ import { showToast } from '@/theme/feedback/toast';
 import { Screen } from '@/theme/layout/Screen';
 import { List } from '@/theme/lists/List';
 import { describeWrite, isOvertaken } from './describe-write';
-import { currentSync, mendRefused, queueWrite, syncNow, useSyncState } from './store';
+import { askAndDiscard } from './discard';
+import { currentSync, mendRefused, syncNow, useSyncState } from './store';
 import { PENDING } from './unsent-pill';
 
-interface CardProps {
-  write: QueuedWrite;
-  logbook: Logbook;
-}
-
-async function discard(write: QueuedWrite) {
-  const agreed = await confirm({
-    title: 'Discard this?',
-    message: isCreation(write)
-      ? 'It exists only on this device, and will be gone for good.'
-      : 'Only this change goes. What was saved before it stays.',
-    action: 'Discard',
-    destructive: true,
-  });
-  if (!agreed) return;
-  // An earlier try may have reached the server unanswered.
-  if (write.kind === 'addDocument')
-    await queueWrite({ kind: 'deleteDocument', subjectId: write.subjectId });
-  else await currentSync().discard(({ id }) => id === write.id);
-}
-
-function RefusedCard({ write, logbook }: CardProps) {
+function WriteCard({ write, logbook }: { write: QueuedWrite; logbook: Logbook }) {
   const { subjectId, title, name, place } = describeWrite(write, logbook);
-  const mendAt = write.refusal?.code === 'planRequired' ? '/plan' : place;
+  const { refusal } = write;
+  if (!refusal) {
+    const open = place ? () => router.push(place) : undefined;
+    return <ItemCard title={title} detail={name} pill={PENDING} onPress={open} />;
+  }
+  const mendAt = refusal.code === 'planRequired' ? '/plan' : place;
+  const discard = () => askAndDiscard([write]);
   const retry = () => currentSync().retry(({ id }) => id === write.id);
 
   async function mend() {
-    if (write.refusal?.code !== 'flightBilled') return mendAt && router.push(mendAt);
+    if (refusal?.code !== 'flightBilled') return mendAt && router.push(mendAt);
     await mendRefused(subjectId);
     showToast('What the invoice shows went back. Your other changes stay');
   }
@@ -53,20 +38,14 @@ function RefusedCard({ write, logbook }: CardProps) {
     <Card bare className="gap-1 p-4">
       <Text variant="strong">{title}</Text>
       {name ? <Text variant="detail">{name}</Text> : null}
-      <Text colour="danger">{write.refusal?.message}</Text>
+      <Text colour="danger">{refusal.message}</Text>
       <ButtonBar className="pt-2">
-        <Button compact variant="secondary" label="Discard" onPress={() => discard(write)} />
+        <Button compact variant="secondary" label="Discard" onPress={discard} />
         <Button compact variant="secondary" label="Try again" onPress={retry} />
         {mendAt && <Button compact label="Mend" onPress={mend} />}
       </ButtonBar>
     </Card>
   );
-}
-
-function PendingCard({ write, logbook }: CardProps) {
-  const { title, name, place } = describeWrite(write, logbook);
-  const open = place && (() => router.push(place));
-  return <ItemCard title={title} detail={name} pill={PENDING} onPress={open || undefined} />;
 }
 
 export function WaitingScreen() {
@@ -91,13 +70,7 @@ export function WaitingScreen() {
             />
           )
         }
-        renderItem={(write) =>
-          write.refusal ? (
-            <RefusedCard write={write} logbook={logbook} />
-          ) : (
-            <PendingCard write={write} logbook={logbook} />
-          )
-        }
+        renderItem={(write) => <WriteCard write={write} logbook={logbook} />}
         empty={
           <Empty
             icon={CheckCircleIcon}

@@ -2,30 +2,27 @@ import { formatDate } from '@tandem/core/dates';
 import { documentName } from '@tandem/core/documents';
 import { joined } from '@tandem/core/fields';
 import { startTimeOf } from '@tandem/core/flights';
-import type { Logbook, QueuedWrite, WriteKind } from '@tandem/core/sync';
+import { isCreation, isDeletion, isEdit, subjectsOf, topicOf } from '@tandem/core/sync';
+import type { Logbook, QueuedWrite, Topic } from '@tandem/core/sync';
 import type { Href } from 'expo-router';
 
-const flightAt = (id: string): Href => `/flights/${id}`;
-const documentAt = (id: string): Href => `/documents/${id}`;
-const itemAt = (id: string): Href => `/equipment/${id}`;
-
-const KINDS: Record<WriteKind, { title: string; editedAt?: (id: string) => Href }> = {
-  addSite: { title: 'New site', editedAt: () => '/sites' },
-  editSite: { title: 'Change to a site', editedAt: () => '/sites' },
-  addContact: { title: 'New operator', editedAt: () => '/contacts' },
-  editContact: { title: 'Change to an operator', editedAt: () => '/contacts' },
-  addEquipment: { title: 'New equipment', editedAt: itemAt },
-  editEquipment: { title: 'Change to equipment', editedAt: itemAt },
-  logFlights: { title: 'New flight', editedAt: flightAt },
-  editFlight: { title: 'Change to a flight', editedAt: flightAt },
-  deleteFlight: { title: 'Deleting a flight' },
-  fillWeather: { title: 'Weather of a flight' },
-  markReviewAsked: { title: 'Review ask' },
-  addDocument: { title: 'New document', editedAt: documentAt },
-  editDocument: { title: 'Change to a document', editedAt: documentAt },
-  deleteDocument: { title: 'Deleting a document' },
-  withdrawConsent: { title: 'Withdrawing consent to keep medicals' },
+const TOPICS: Record<Topic, { one: string; editedAt: (id: string) => Href }> = {
+  flights: { one: 'a flight', editedAt: (id) => `/flights/${id}` },
+  sites: { one: 'a site', editedAt: () => '/sites' },
+  contacts: { one: 'an operator', editedAt: () => '/contacts' },
+  equipment: { one: 'equipment', editedAt: (id) => `/equipment/${id}` },
+  documents: { one: 'a document', editedAt: (id) => `/documents/${id}` },
 };
+
+function titleOf(write: QueuedWrite) {
+  const { one } = TOPICS[topicOf(write)];
+  const count = subjectsOf(write).length;
+  if (write.kind === 'markReviewAsked') return 'Review ask';
+  if (write.kind === 'withdrawConsent') return 'Withdrawing consent to keep medicals';
+  if (isCreation(write))
+    return count > 1 ? `A day of ${count} flights` : `New ${one.split(' ').at(-1)}`;
+  return `${isDeletion(write) ? 'Deleting' : 'Change to'} ${one}`;
+}
 
 /** Of a whole day, the row that the server named. */
 function subjectOf(write: QueuedWrite) {
@@ -44,20 +41,14 @@ function nameOf(write: QueuedWrite, id: string, { flights, documents, names }: L
   return joined(names.get(flight.siteId), flight.passengerName, ...when);
 }
 
-/** A waiting delete is all there is to say about its flight. */
-export function isOvertaken(write: QueuedWrite, { deletedIds }: Logbook) {
-  const ids = write.kind === 'logFlights' ? write.entries.map(({ id }) => id) : [write.subjectId];
-  return write.kind !== 'deleteFlight' && ids.every((id) => deletedIds.has(id));
-}
+/** A waiting delete is all there is to say about its subject. */
+export const isOvertaken = (write: QueuedWrite, { deletedIds }: Logbook) =>
+  !isDeletion(write) && subjectsOf(write).every((id) => deletedIds.has(id));
 
 export function describeWrite(write: QueuedWrite, logbook: Logbook) {
   const subjectId = subjectOf(write);
-  const { title, editedAt } = KINDS[write.kind];
-  const count = write.kind === 'logFlights' ? write.entries.length : 1;
-  return {
-    subjectId,
-    title: count > 1 ? `A day of ${count} flights` : title,
-    name: nameOf(write, subjectId, logbook),
-    place: logbook.deletedIds.has(subjectId) ? undefined : editedAt?.(subjectId),
-  };
+  const { editedAt } = TOPICS[topicOf(write)];
+  const hasForm = (isCreation(write) || isEdit(write)) && !logbook.deletedIds.has(subjectId);
+  const place = hasForm ? editedAt(subjectId) : undefined;
+  return { subjectId, title: titleOf(write), name: nameOf(write, subjectId, logbook), place };
 }

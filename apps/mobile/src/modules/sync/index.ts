@@ -1,9 +1,9 @@
 export { ArchiveButton, archivedLast, archivePill, optionsInUse } from './archive';
+export { askAndDiscard } from './discard';
 export { OutboxNotice } from './OutboxNotice';
-export { useSignOutDelivery } from './sign-outs';
+export { sendSignOuts } from './sign-outs';
 export {
   currentLogbook,
-  discardEdits,
   mendRefused,
   pendingFlights,
   queueWrite,
@@ -14,6 +14,5 @@ export {
   useSyncState,
 } from './store';
 export { unsentPill } from './unsent-pill';
-export { useLogbookQuery } from './use-logbook-query';
-export { useLogbookSync } from './use-logbook-sync';
+export { useLogbookQuery, useLogbookSync } from './use-logbook-sync';
 export { useQueuedForm } from './use-queued-form';

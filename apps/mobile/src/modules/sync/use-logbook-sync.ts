@@ -1,11 +1,12 @@
-import { TOPICS } from '@tandem/core/sync';
+import { type Topic, TOPICS } from '@tandem/core/sync';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onReconnectOrForeground } from '@/adapters/network/network';
 import { onStoredByAnotherTab } from '@/adapters/storage/tabs';
 import { useProfile } from '@/data/account';
+import { useRefreshOnFocus } from '@/data/freshness';
 import { usePlanState } from '@/data/plan';
-import { currentSync, mirrorKey, syncNow, useSyncState } from './store';
+import { currentSync, mirrorKey, refreshLogbook, syncNow, useSyncState } from './store';
 
 const inBackground = (work: () => Promise<unknown>) => void Promise.allSettled([work()]);
 
@@ -15,13 +16,11 @@ export function useLogbookSync() {
   const entitled = usePlanState() !== 'readOnly';
   const loaded = useSyncState((state) => state.loaded);
 
+  const refresh = (topic: Topic) => currentSync().refresh([topic]);
   useQueries({
     queries: TOPICS.map((topic) => ({
       queryKey: [...mirrorKey(topic), id],
-      queryFn: () =>
-        currentSync()
-          .refresh([topic])
-          .then(() => null),
+      queryFn: () => refresh(topic).then(() => null),
     })),
   });
 
@@ -39,4 +38,15 @@ export function useLogbookSync() {
       currentSync().retry(({ refusal }) => refusal?.code === 'planRequired'),
     );
   }, [entitled, loaded]);
+}
+
+/**
+ * The logbook in the shape that `Loaded` takes, with no data while nothing at all is known.
+ * The topic that the screen shows is fetched again whenever it gains focus.
+ */
+export function useLogbookQuery(topic: Topic = 'flights') {
+  const { logbook, writes, failure } = useSyncState();
+  useRefreshOnFocus(mirrorKey(topic));
+  const known = logbook.fetched || writes.length > 0 || logbook.flights.length > 0;
+  return { data: known ? logbook : undefined, error: failure, refetch: refreshLogbook };
 }

@@ -1,11 +1,10 @@
-import type { Write } from '@tandem/core/sync';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { newId } from '@/adapters/system/ids';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { useEditForm } from '@/theme/forms/use-edit-form';
-import { mendRefused, queueWrite } from './store';
+import { type AccountWrite, mendRefused, queueWrite } from './store';
 
 interface Options<Values, Schema extends z.ZodType> extends AddingProps {
   schema: Schema;
@@ -13,7 +12,11 @@ interface Options<Values, Schema extends z.ZodType> extends AddingProps {
   defaultValues: Values;
   /** Of what is being edited. Left out, the form adds something new. */
   id?: string;
-  writeOf: (subjectId: string, all: z.output<Schema>, changes: Partial<z.output<Schema>>) => Write;
+  writeOf: (
+    subjectId: string,
+    all: z.output<Schema>,
+    changes: Partial<z.output<Schema>>,
+  ) => AccountWrite;
 }
 
 /** The form of a sheet that saves through the outbox, and so with no signal too. */

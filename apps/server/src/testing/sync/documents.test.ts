@@ -116,6 +116,18 @@ describe('a saved document', () => {
     ]);
   });
 
+  test('joins a series before it is sent only if the server will let it', async () => {
+    const { phone, scan, seed, reconnect, onServer } = await offlineScanner();
+    const renewsId = await seed();
+    await scan({ ...LICENCE, renewsId });
+    const other = await scan({ ...LICENCE, type: 'insurance', renewsId });
+    const seriesOf = (documents) => documents.map(({ seriesId }) => seriesId).sort();
+    const series = [renewsId, renewsId, other].sort();
+    expect(seriesOf(phone.logbook().documents)).toEqual(series);
+    await reconnect();
+    expect(seriesOf(await onServer())).toEqual(series);
+  });
+
   test('with a damaged photo is refused whole, and a retake mends it', async () => {
     const { phone, edit, reconnect, onServer } = await offlineScanner();
     const subjectId = randomUUID();
@@ -172,7 +184,7 @@ describe('consent', () => {
   test('given with a medical that is then discarded still covers the next', async () => {
     const { phone, scan, reconnect, onServer } = await offlineScanner();
     const discarded = await scan(FIRST_MEDICAL);
-    const id = await scan({ ...LICENCE, type: 'medical' });
+    const id = await scan({ ...LICENCE, type: 'medical', consent: undefined });
     await phone.sync.add({ kind: 'deleteDocument', subjectId: discarded });
     await reconnect();
     expect(await onServer()).toMatchObject([{ id }]);

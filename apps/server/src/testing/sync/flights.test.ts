@@ -8,7 +8,7 @@ import { profileApi } from '@tandem/core/api/profile';
 import { sitesApi } from '@tandem/core/api/sites';
 import { weatherApi } from '@tandem/core/api/weather';
 import { DAY_MS, wallClock } from '@tandem/core/dates';
-import { logbookTotals, olderPart } from '@tandem/core/sync';
+import { logbookTotals, olderPart } from '@tandem/core/flights';
 import { addInvoice, VAT_PAYER } from '../invoices';
 import { removeMember } from '../operators';
 import { addFlight, seedOperator } from '../samples';

@@ -2,13 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Endpoint } from '@tandem/core/api/endpoint';
 import { ApiError } from '@tandem/core/api/errors';
 import { newFlight } from '@tandem/core/api/flights';
-import {
-  logbookOf,
-  startSync,
-  storedValue,
-  type SyncPorts,
-  type TextStorage,
-} from '@tandem/core/sync';
+import { startSync, storedAt, type SyncPorts, type TextStorage } from '@tandem/core/sync';
 import { flightEntry } from '../samples';
 import type { Pilot, StandIn } from '../stand-in';
 
@@ -50,6 +44,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
       return (await device.network(pass, endpoint)) as Awaited<ReturnType<typeof pass>>;
     };
     const texts: TextStorage = {
+      getAllKeys: async () => [...stored.keys()],
       getItem: async (name) => stored.get(name) ?? null,
       async setItem(name, text) {
         changing(name);
@@ -61,6 +56,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
       },
     };
     const ports: SyncPorts = {
+      pilotId: pilot.id,
       client,
       newId: randomUUID,
       exclusively: (work) => work(),
@@ -72,10 +68,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
           return () => void timers.delete(timer);
         },
       },
-      storage: {
-        names: async (prefix) => [...stored.keys()].filter((name) => name.startsWith(prefix)),
-        entry: (name, upgrades) => storedValue(texts, name, upgrades),
-      },
+      stored: (key, upgrades) => storedAt(texts, key, upgrades),
       files: {
         find: async (name) => files.waiting.get(name),
         async keepAs(_name, imageRef) {
@@ -95,7 +88,7 @@ export function createPhone(server: StandIn, pilot: Pilot, stored = new Map<stri
     stored,
     files,
     sync: launch(),
-    logbook: () => logbookOf(phone.sync.state(), pilot.id),
+    logbook: () => phone.sync.state().logbook,
     waits: () => [...timers].map(({ milliseconds }) => milliseconds),
     isKilled: () => life.dead,
 

@@ -6,16 +6,10 @@ import { ExplainedError } from '@/adapters/explained-error';
 import type { PickedFile } from '@/adapters/files/pick';
 import type { LocalImage } from '@/adapters/network/http';
 import { discardPhoto } from '@/adapters/storage/photo-store';
+import { deviceFull } from '@/adapters/storage/storage';
 import { newId } from '@/adapters/system/ids';
 import { type Draft, type DraftPhoto, type DraftScan, newScanOf, scanOf } from './draft';
-import {
-  changeDraft,
-  deviceFull,
-  findDraft,
-  keepDraft,
-  removeFilesOf,
-  waitingPhotos,
-} from './store';
+import { changeDraft, findDraft, keepDraft, removeFilesOf, waitingPhotos } from './store';
 
 /** Undefined leaves the side as it is saved. */
 async function replaceScan(draft: Draft, side: Side, scan: DraftScan | 'removed' | undefined) {

@@ -1,17 +1,10 @@
 import { SIDES } from '@tandem/core/api/documents';
 import { create } from 'zustand';
-import { ExplainedError } from '@/adapters/explained-error';
 import { photoStore } from '@/adapters/storage/photo-store';
-import {
-  accountStorage,
-  accountStorageNames,
-  clearAccountStorage,
-} from '@/adapters/storage/storage';
+import { accountStorage } from '@/adapters/storage/storage';
 import { currentProfile } from '@/data/account';
 import { type Draft, type DraftScan, hasWork, scanOf } from './draft';
 import { DRAFT_UPGRADES } from './upgrades';
-
-const PREFIX = 'document-drafts/';
 
 /** Null until the device's drafts have been read. */
 export const useDrafts = create<{ drafts: Draft[] | null }>(() => ({ drafts: null }));
@@ -22,18 +15,14 @@ export const useDraftCount = () => useDrafts(({ drafts }) => drafts?.filter(hasW
 
 export const waitingPhotos = (accountId = currentProfile().id) => photoStore(accountId, 'waiting');
 
-const stored = (id: string, accountId = currentProfile().id) =>
-  accountStorage<Draft>(accountId, PREFIX + id, DRAFT_UPGRADES);
-
-export function deviceFull(): never {
-  throw new ExplainedError('There is no room left on this device. Free some, and try again');
-}
+const stored = (accountId = currentProfile().id) =>
+  accountStorage<Draft>(accountId, 'document-drafts/', DRAFT_UPGRADES);
 
 const others = (id: string) => allDrafts().filter((draft) => draft.id !== id);
 
 export async function keepDraft(draft: Draft) {
   useDrafts.setState({ drafts: [...others(draft.id), draft] });
-  await stored(draft.id).write(draft).catch(deviceFull);
+  await stored().write(draft, draft.id);
 }
 
 /** Does nothing when the draft has been saved or discarded meanwhile. */
@@ -50,19 +39,15 @@ export async function dropDraft(id: string) {
   const draft = findDraft(id);
   if (!draft) return;
   useDrafts.setState({ drafts: others(id) });
-  await stored(id).remove();
+  await stored().remove(id);
   for (const side of SIDES) await removeFilesOf(scanOf(draft, side));
 }
 
 export async function restoreDrafts(accountId: string) {
-  const names = await accountStorageNames(accountId, PREFIX);
-  const drafts = await Promise.all(
-    names.map((name) => stored(name.slice(PREFIX.length), accountId).read()),
-  );
-  useDrafts.setState({ drafts: drafts.filter((draft) => draft !== undefined) });
+  useDrafts.setState({ drafts: await stored(accountId).readAll() });
 }
 
 export async function eraseDrafts(accountId: string) {
-  await clearAccountStorage(accountId, PREFIX);
+  await stored(accountId).removeAll();
   await waitingPhotos(accountId).removeWhere(() => true);
 }

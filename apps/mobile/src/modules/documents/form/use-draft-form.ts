@@ -14,7 +14,7 @@ import { showFailure } from '@/theme/feedback/toast';
 import { useEditForm } from '@/theme/forms/use-edit-form';
 import { goBack } from '@/theme/layout/navigation';
 import { type Draft, hasWork } from '../drafts/draft';
-import { saveDraft } from '../drafts/saving';
+import { queueDraft } from '../drafts/saving';
 import { changeDraft, dropDraft, findDraft } from '../drafts/store';
 import { documentPath } from '../navigation';
 import { askBeforeSaving, type RenewalCheck } from './renewal';
@@ -43,7 +43,8 @@ export function useDraftForm(draft: Draft, reader: DraftReading, check: RenewalC
     if (!answer) return;
     const { renewed } = answer;
     const title = all.title || (renewed === check.candidate ? renewed?.title : '');
-    await saveDraft({ ...draft, renewsId: renewed?.id ?? null }, { ...all, title }, changes);
+    await queueDraft({ ...draft, renewsId: renewed?.id ?? null }, { ...all, title }, changes);
+    await dropDraft(id);
     // The new document takes the place of this screen, and of the one that it renewed.
     if (isEdit) goBack('/documents');
     else router.dismissTo(documentPath(id));

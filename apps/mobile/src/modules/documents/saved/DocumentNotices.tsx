@@ -1,14 +1,14 @@
 import type { PilotDocument } from '@tandem/core/api/documents';
 import { documentName, findSuccessor } from '@tandem/core/documents';
+import { isCreation, isDocumentSave } from '@tandem/core/sync';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { newId } from '@/adapters/system/ids';
 import { useToday } from '@/data/clock';
 import { withPlan } from '@/data/plan';
-import { discardEdits, queueWrite, useLogbook, useSyncState } from '@/modules/sync';
+import { askAndDiscard, queueWrite, useLogbook, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
-import { confirm } from '@/theme/feedback/confirm';
 import { Notice } from '@/theme/feedback/Notice';
 import { goBack } from '@/theme/layout/navigation';
 import { editDocument, openDocument } from '../navigation';
@@ -23,33 +23,16 @@ const moveToSeries = withPlan(({ id }: PilotDocument, seriesId: string) =>
   queueWrite({ kind: 'editDocument', subjectId: id, fields: { seriesId }, files: {} }),
 );
 
-async function askAndDiscard({ id }: PilotDocument, isNew: boolean) {
-  const agreed = await confirm({
-    title: isNew ? 'Discard this document?' : 'Discard your changes?',
-    message: 'The scans and details that are not saved yet are deleted.',
-    action: 'Discard',
-    cancel: 'Keep',
-    destructive: true,
-  });
-  if (!agreed) return;
-  if (!isNew) return discardEdits(id);
-  await queueWrite({ kind: 'deleteDocument', subjectId: id });
-  goBack('/documents');
-}
-
 /** Says that a save waits or was refused. With a signal it waits too briefly to be worth a word. */
 export function UnsentNotice({ document }: Props) {
-  const unsent = useLogbook().unsent.get(document.id);
-  const isHeldUp = useSyncState(({ failure }) => failure !== null);
-  // The server may have a new document whose reply was lost, and Discard must still delete it.
-  const isNew = useSyncState(({ writes }) =>
-    writes.some((write) => write.kind === 'addDocument' && write.subjectId === document.id),
-  );
-  const refusal = unsent?.refused?.refusal;
-  if (!unsent || !(refusal || isHeldUp)) return null;
+  const { writes, failure } = useSyncState();
+  const saves = writes.filter((write) => isDocumentSave(write) && write.subjectId === document.id);
+  const refusal = saves.find((save) => save.refusal)?.refusal;
+  if (saves.length === 0 || (!refusal && failure === null)) return null;
+  const isNew = saves.some(isCreation);
   const discard = {
     label: isNew ? 'Discard' : 'Discard changes',
-    onPress: () => askAndDiscard(document, isNew),
+    onPress: async () => (await askAndDiscard(saves)) && isNew && goBack('/documents'),
   };
   if (!refusal) {
     const message = 'It is safe on this device, and is saved as soon as the server can be reached.';

@@ -1,6 +1,7 @@
 import type { NewFlight } from '@tandem/core/api/flights';
 import { BLANK_FLIGHT, keptAsTheyAre, type TypedDay, type TypedFlight } from '@tandem/core/flights';
-import { accountStorage, type Stored } from '@/adapters/storage/storage';
+import type { Stored } from '@tandem/core/sync';
+import { accountStorage } from '@/adapters/storage/storage';
 import { newId } from '@/adapters/system/ids';
 import { currentProfile, useAccount } from '@/data/account';
 import { currentLogbook, queueWrite } from '@/modules/sync';

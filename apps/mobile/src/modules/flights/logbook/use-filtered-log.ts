@@ -1,6 +1,6 @@
 import { type FlightFilter, flightsApi } from '@tandem/core/api/flights';
-import { matchesFilter } from '@tandem/core/flights';
-import { knowsTotals, logbookTotals, olderPart, withServerFlights } from '@tandem/core/sync';
+import { knowsTotals, logbookTotals, matchesFilter, olderPart } from '@tandem/core/flights';
+import { withServerFlights } from '@tandem/core/sync';
 import { useMemo, useState } from 'react';
 import { useApi, usePagedApi } from '@/data/queries';
 import { useLogbook, useSyncState } from '@/modules/sync';

@@ -15,7 +15,7 @@ export function flightWork({ below, pick, tally, phones, observer }: Run) {
   function someFlight(phone: Phone) {
     const shown = phone
       .logbook()
-      .flights.sort((a, b) => Number(a.durationMin) - Number(b.durationMin));
+      .flights.toSorted((a, b) => Number(a.durationMin) - Number(b.durationMin));
     const flight = pick(shown);
     return flight && phone.about(flight.id);
   }

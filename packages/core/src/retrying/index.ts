@@ -1,4 +1,8 @@
-import type { Clock } from './ports';
+export interface Clock {
+  now(): Date;
+  /** Returns what cancels it. */
+  after(milliseconds: number, work: () => void): () => void;
+}
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;

@@ -1,19 +1,20 @@
-import { isApiError } from '../api/errors';
-import { weatherApi, type WeatherRequest } from '../api/weather';
+import type { Client } from '../api/client';
+import { isApiError, isRefusal } from '../api/errors';
+import type { Flight } from '../api/flights';
+import type { Site } from '../api/sites';
+import { weatherApi, type Weather, type WeatherRequest } from '../api/weather';
 import { DAY_MS } from '../dates';
-import { awaitsWeather, weatherRequestFor } from '../flights';
-import { indexById, type Mirror } from './mirror';
-import { retryingJob } from './retrying-job';
-import type { SyncPorts } from './ports';
-import { isRefusal } from './refusal';
-import type { Write } from './writes';
+import { retryingJob, type Clock } from '../retrying';
+import { awaitsWeather, weatherRequestFor } from './weather';
 
 /** A source holds only recent days, so asking ends this long after a flight was last saved. */
 const ASK_FOR_MS = 7 * DAY_MS;
 
 /** Finds weather for flights saved without it, apart from the outbox, which it never holds up. */
-export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promise<void>) {
-  const { client, clock } = ports;
+export function createLateWeather(
+  { client, clock }: { client: Client; clock: Clock },
+  save: (flightId: string, weather: Weather) => Promise<void>,
+) {
   const wanted = new Map<string, WeatherRequest>();
   const answered = new Set<string>();
   const question = (flightId: string, request: WeatherRequest) =>
@@ -30,7 +31,7 @@ export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promi
         const fields = await client(weatherApi.estimate, { body: request });
         const moved = JSON.stringify(wanted.get(flightId)) !== JSON.stringify(request);
         if (moved) continue;
-        await add({ kind: 'fillWeather', subjectId: flightId, fields });
+        await save(flightId, fields);
         settle(flightId, request);
       } catch (error) {
         if (isApiError(error, 'weatherNotSetUp')) wanted.forEach((each, id) => settle(id, each));
@@ -41,8 +42,16 @@ export function createLateWeather(ports: SyncPorts, add: (write: Write) => Promi
   }, clock);
 
   return {
-    notice({ flights, sites, deletedIds }: Mirror) {
-      const siteById = indexById(sites);
+    notice({
+      flights,
+      sites,
+      deletedIds,
+    }: {
+      flights: Flight[];
+      sites: Site[];
+      deletedIds: string[];
+    }) {
+      const siteById = new Map(sites.map((site) => [site.id, site]));
       const savedSince = new Date(clock.now().getTime() - ASK_FOR_MS).toISOString();
       for (const id of deletedIds) wanted.delete(id);
       for (const flight of flights) {
