@@ -3,6 +3,7 @@ import { contactsApi } from '@tandem/core/api/contacts';
 import { documentsApi } from '@tandem/core/api/documents';
 import { flightsApi } from '@tandem/core/api/flights';
 import { profileApi } from '@tandem/core/api/profile';
+import { signInApi } from '@tandem/core/api/sign-in';
 import { sitesApi } from '@tandem/core/api/sites';
 import {
   answer,
@@ -16,6 +17,7 @@ import {
   leaveAndReturn,
   openApp,
   openSignedIn,
+  pass,
   phone,
   sample,
   see,
@@ -117,7 +119,8 @@ test('signing out with no signal erases waiting scans, and later ends the token'
   await goTo('/settings');
   await tap('Sign out');
   expect((await answer('Sign out')).message).toContain('1 document not saved yet');
-  expect([...phone.storage.items.values()].join()).not.toContain('SI-1042');
+  const stored = [...phone.storage.items].join();
+  for (const secret of ['SI-1042', pilot.jwt, pilot.email]) expect(stored).not.toContain(secret);
   expect(phone.files.list().filter((uri) => uri.includes('photos-v1'))).toEqual([]);
 
   await openApp();
@@ -125,6 +128,26 @@ test('signing out with no signal erases waiting scans, and later ends the token'
   await goOnline();
   await expect(pilot.call(profileApi.get)).rejects.toMatchObject({ code: 'signedOut' });
   expect(phone.storage.keychain.size).toBe(0);
+});
+
+test('sign-outs wait out a failing server, and end no sign-in but their own', async () => {
+  const ofEarlierRelease = await server.signIn();
+  server.faults.failNext(signInApi.signOut, 'unavailable', 100);
+  phone.storage.keychain.set('sign-outs.v1', ofEarlierRelease.jwt);
+  const pilot = await openSignedIn('/settings');
+  await tap('Sign out');
+  await answer('Sign out');
+  const returned = await openSignedIn('/', await server.signIn({ email: pilot.email }));
+  const works = (user) => user.call(profileApi.get).then(Boolean, () => false);
+  const signedIn = () => Promise.all([ofEarlierRelease, pilot, returned].map(works));
+  expect(await signedIn()).toEqual([true, true, true]);
+
+  server.faults.clear();
+  server.faults.failNext(signInApi.signOut, 'lostReply');
+  await pass(120_000);
+  expect(await signedIn()).toEqual([false, false, true]);
+  expect([...phone.storage.keychain.keys()]).toEqual(['token.v1']);
+  await see('Log flight');
 });
 
 test('an account deleted elsewhere takes its waiting writes and photos off the phone', async () => {

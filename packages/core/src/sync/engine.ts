@@ -10,7 +10,14 @@ import { afterDiscarding } from './outbox';
 import type { SyncPorts } from './ports';
 import { send } from './send';
 import { touchesOlderFlights } from './totals';
-import { endpointOf, isUnsentWork, topicOf, type QueuedWrite, type Write } from './writes';
+import {
+  changesNothing,
+  endpointOf,
+  isUnsentWork,
+  topicOf,
+  type QueuedWrite,
+  type Write,
+} from './writes';
 
 interface Listeners {
   onChange?: (state: SyncState) => void;
@@ -107,8 +114,12 @@ export function startSync(ports: SyncPorts, { onChange, onSent }: Listeners = {}
 
   const thenSend = (change: Promise<void>) => change.then(() => void job.run());
 
+  /** Sends a refused subject again as it is shown, and so without what an invoice has locked. */
+  const mend = (subjectId: string) => thenSend(store.revise((all) => afterMending(all, subjectId)));
+
   /** Resolves once the write is safely stored, and rejects when it could not be. */
-  const add = (write: Write, madeAt?: string): Promise<void> => thenSend(store.add(write, madeAt));
+  const add = (write: Write, madeAt?: string): Promise<void> =>
+    changesNothing(write) ? mend(write.subjectId) : thenSend(store.add(write, madeAt));
 
   // Not left to the first pass, which may wait long for another tab's.
   void Promise.allSettled([store.load().catch(store.report)]);
@@ -117,8 +128,7 @@ export function startSync(ports: SyncPorts, { onChange, onSent }: Listeners = {}
     state: store.state,
     add,
     retry: (wanted: WriteTest) => thenSend(store.revise((all) => afterRetrying(all, wanted))),
-    /** Sends a refused subject again as it is shown, and so without what an invoice has locked. */
-    mend: (subjectId: string) => thenSend(store.revise((all) => afterMending(all, subjectId))),
+    mend,
     discard: (these: WriteTest) => thenSend(store.revise((all) => afterDiscarding(all, these))),
     dismissNote: store.dismissNote,
 

@@ -73,6 +73,10 @@ export const isDeletion = (write: Write) => endpointOf(write).method === 'DELETE
 export const isEdit = (write: Write): write is Edit => endpointOf(write).method === 'PATCH';
 export const isDocumentSave = (write: Write): write is DocumentSave => 'files' in write;
 
+export const changesNothing = (write: Write): write is Edit =>
+  isEdit(write) &&
+  Object.keys({ ...write.fields, ...('files' in write && write.files) }).length === 0;
+
 /** Nothing of the pilot's is lost with these two, so they are neither shown nor given back to mend. */
 export const isUnsentWork = ({ kind }: Write) => kind !== 'fillWeather' && kind !== 'signOut';
 

@@ -1,3 +1,4 @@
+import { type IDBPDatabase, openDB } from 'idb';
 import type { LocalImage } from '../network/http';
 import { isPdfName, type PhotoStore, type PhotoStoreKind } from './photo-store-types';
 
@@ -6,26 +7,10 @@ export const keepsScansOffline = window.matchMedia('(display-mode: standalone)')
 
 const STORE = 'photos';
 const addresses = new Map<string, string>();
-let opening: Promise<IDBDatabase> | undefined;
+let opening: Promise<IDBPDatabase<{ [STORE]: { key: string; value: Blob } }>> | undefined;
 
-function openDatabase() {
-  return new Promise<IDBDatabase>((resolve, reject) => {
-    const request = indexedDB.open('waiting-photos', 1);
-    request.onupgradeneeded = () => request.result.createObjectStore(STORE);
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-}
-
-async function inStore<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result>) {
-  opening ??= openDatabase();
-  const transaction = (await opening).transaction(STORE, 'readwrite');
-  const request = ask(transaction.objectStore(STORE));
-  return new Promise<Result>((resolve, reject) => {
-    transaction.oncomplete = () => resolve(request.result);
-    transaction.onabort = () => reject(transaction.error);
-  });
-}
+const database = () =>
+  (opening ??= openDB('waiting-photos', 1, { upgrade: (empty) => empty.createObjectStore(STORE) }));
 
 const blobAt = async ({ uri }: LocalImage) => (await fetch(uri)).blob();
 
@@ -49,26 +34,24 @@ export function photoStore(accountId: string, kind: PhotoStoreKind): PhotoStore 
     async put(name, photo) {
       const blob = await takeOver(name, photo);
       if (kind === 'waiting' || keepsScansOffline)
-        await inStore((store) => store.put(blob, prefix + name));
+        await (await database()).put(STORE, blob, prefix + name);
       return addressFor(prefix + name, blob);
     },
 
     async find(name) {
       const uri = addresses.get(prefix + name);
       if (uri) return { uri };
-      const blob = await inStore(
-        (store) => store.get(prefix + name) as IDBRequest<Blob | undefined>,
-      );
+      const blob = await (await database()).get(STORE, prefix + name);
       return blob && addressFor(prefix + name, blob);
     },
 
     async removeWhere(unwanted) {
-      const stored = (await inStore((store) => store.getAllKeys())).map(String);
+      const stored = await (await database()).getAllKeys(STORE);
       for (const key of new Set([...stored, ...addresses.keys()])) {
         if (!key.startsWith(prefix) || !unwanted(key.slice(prefix.length))) continue;
         URL.revokeObjectURL(addresses.get(key) ?? '');
         addresses.delete(key);
-        await inStore((store) => store.delete(key));
+        await (await database()).delete(STORE, key);
       }
     },
   };

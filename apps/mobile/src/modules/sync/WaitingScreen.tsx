@@ -14,7 +14,7 @@ import { Screen } from '@/theme/layout/Screen';
 import { List } from '@/theme/lists/List';
 import { describeWrite, isOvertaken } from './describe-write';
 import { askAndDiscard } from './discard';
-import { currentSync, mendRefused, syncNow, useSyncState } from './store';
+import { currentSync, syncNow, useSyncState } from './store';
 import { PENDING } from './unsent-pill';
 
 function WriteCard({ write, logbook }: { write: QueuedWrite; logbook: Logbook }) {
@@ -30,7 +30,7 @@ function WriteCard({ write, logbook }: { write: QueuedWrite; logbook: Logbook })
 
   async function mend() {
     if (refusal?.code !== 'flightBilled') return mendAt && router.push(mendAt);
-    await mendRefused(subjectId);
+    await currentSync().mend(subjectId);
     showToast('What the invoice shows went back. Your other changes stay');
   }
 

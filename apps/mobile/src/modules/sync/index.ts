@@ -4,7 +4,6 @@ export { OutboxNotice } from './OutboxNotice';
 export { sendSignOuts } from './sign-outs';
 export {
   currentLogbook,
-  mendRefused,
   pendingFlights,
   queueWrite,
   refreshLogbook,

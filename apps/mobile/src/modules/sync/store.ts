@@ -46,9 +46,6 @@ export type AccountWrite = Exclude<Write, { token: string }>;
 export const queueWrite = async (write: AccountWrite, madeAt?: string) =>
   currentSync().add(write, madeAt);
 
-/** Sends a refused flight, site or document again, as it is shown. */
-export const mendRefused = async (subjectId: string) => currentSync().mend(subjectId);
-
 /** Sends what waits and fetches what is new. A failure shows in the state, and is retried. */
 export const refreshLogbook = async () => currentSync().refresh();
 

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { newId } from '@/adapters/system/ids';
 import type { AddingProps } from '@/theme/fields/AddablePickerField';
 import { useEditForm } from '@/theme/forms/use-edit-form';
-import { type AccountWrite, mendRefused, queueWrite } from './store';
+import { type AccountWrite, queueWrite } from './store';
 
 interface Options<Values, Schema extends z.ZodType> extends AddingProps {
   schema: Schema;
@@ -33,8 +33,7 @@ export function useQueuedForm<Values extends FieldValues, Schema extends z.ZodTy
     schema,
     saved: defaultValues,
     async onSubmit(changes, all) {
-      if (id && Object.keys(changes).length === 0) await mendRefused(id);
-      else await queueWrite(writeOf(subjectId, all, changes));
+      await queueWrite(writeOf(subjectId, all, changes));
       onSaved?.(subjectId);
       onClose();
     },

@@ -317,6 +317,30 @@ describe('storage', () => {
     expect([...phone.stored.keys()].filter((name) => name.startsWith('queue/'))).toHaveLength(2);
   });
 
+  test('a mirror that was stored in parts opens whole with no signal, and the parts go', async () => {
+    const { phone, pilot, site, catchUp } = await offlinePhone(server);
+    await addFlight(pilot, site.id);
+    await catchUp();
+    await phone.log(site.id);
+    const { mirror, logbook } = phone.sync.state();
+    const { flights, ...lists } = mirror;
+    const month = 'cache/logbook/month/2027-07';
+    const inVersion2 = (value) => JSON.stringify({ version: 2, value });
+    await phone.sync.stop();
+    phone.stored.delete('cache/mirror');
+    phone.stored.set(month, inVersion2(flights));
+    phone.stored.set(
+      'cache/logbook/index',
+      inVersion2({ ...lists, revision: '1', months: [month] }),
+    );
+
+    for (let start = 0; start < 2; start++) {
+      await phone.restart();
+      expect(phone.logbook()).toEqual(logbook);
+      expect([...phone.stored.keys()].join()).not.toContain('cache/logbook');
+    }
+  });
+
   test("the longest notes stay within Android's limits, and totals still cover the whole log", async () => {
     const { phone, pilot, site } = await offlinePhone(server);
     const flights = entries(320, site.id, { notes: '空'.repeat(2000) }).map((entry, index) => ({

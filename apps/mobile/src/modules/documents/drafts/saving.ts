@@ -57,7 +57,6 @@ export async function queueDraft(
     ...options,
     ...(removeScans[0] && { removeScans }),
   };
-  if (Object.keys(fields).length === 0) return;
   await queueWrite({ kind: 'editDocument', subjectId, fields, files }, savedAt);
 }
 

@@ -15,7 +15,7 @@ import { useWatch } from 'react-hook-form';
 import { useProfile } from '@/data/account';
 import { withPlan } from '@/data/plan';
 import { useApi } from '@/data/queries';
-import { mendRefused, queueWrite, useLogbook, useLogbookQuery, useSyncState } from '@/modules/sync';
+import { queueWrite, useLogbook, useLogbookQuery, useSyncState } from '@/modules/sync';
 import { Button } from '@/theme/controls/Button';
 import { confirm } from '@/theme/feedback/confirm';
 import { Loaded } from '@/theme/feedback/Loaded';
@@ -86,9 +86,7 @@ function EditFlightForm({ flight }: { flight: Flight }) {
       const timezone = timezoneAt(all.siteId);
       if (changes.date) assertNotAhead(changes.date, timezone);
       const fields = enteredChanges(flight, changes, all, timezone);
-      if (Object.keys(fields).length > 0)
-        await queueWrite({ kind: 'editFlight', ...about, fields });
-      else if (refusal) await mendRefused(flight.id);
+      await queueWrite({ kind: 'editFlight', ...about, fields });
       showToast('Flight saved');
       goBack('/logbook');
     },
