@@ -15,6 +15,8 @@ export function centreOf(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+export const riseBetween = (a: Box, b: Box) => Math.abs(centreOf(a).y - centreOf(b).y);
+
 export function boxAround(points: readonly Point[]): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points) {

@@ -1,4 +1,4 @@
-export { boxAround, distance, grown, turned, type Box, type Point } from './geometry';
+export { boxAround, distance, grown, intersects, turned, type Box, type Point } from './geometry';
 export { minBy, clamp, mean, median, quantile, sum } from './numbers';
 export type { RecognisedCharacter, RecognisedLine, RecognisedPage } from './page/recognised-page';
 export { bestPage } from './best-page';

@@ -1,34 +1,12 @@
-import { minBy, sum } from '../numbers';
-import type { Passage } from '../text/passages';
+import { termsOf, type Passage } from '../text/passages';
 import { means } from '../text/terms';
-import { english, LANGUAGES, type Language } from '../vocabulary';
+import { english, type Language } from '../vocabulary';
 import type { DayOrder, PrintedDate } from './printed-dates';
 
 const US_ADDRESS = /, ?[A-Z]{2},? ?\d{5}(-\d{4})?$/;
-const TELLING_LETTERS = 14;
-
-/** The language with the most letters in phrases that English does not share. */
-function nationalLanguage(passages: readonly Passage[]): Language | undefined {
-  const telling = passages
-    .flatMap(({ terms }) => terms)
-    .filter(
-      (term) =>
-        term.misreadLetters === 0 && term.end - term.start > 4 && !term.languages.includes(english),
-    );
-  const letters = (language: Language) =>
-    sum(
-      telling
-        .filter((term) => term.languages.includes(language))
-        .map((term) => term.end - term.start),
-    );
-  const best = minBy(LANGUAGES, (language) => -letters(language));
-  return best && letters(best) >= TELLING_LETTERS ? best : undefined;
-}
 
 function dayOrderOf(passages: readonly Passage[], language?: Language): DayOrder | undefined {
-  const terms = passages
-    .flatMap((passage) => passage.terms)
-    .filter((term) => term.misreadLetters === 0 || term.end - term.start > 7);
+  const terms = termsOf(passages).filter((term) => term.isFirm || term.misreadLetters === 0);
   const shows = (pattern: RegExp) => passages.some(({ text }) => pattern.test(text));
   const count = (order: DayOrder) =>
     passages
@@ -36,16 +14,14 @@ function dayOrderOf(passages: readonly Passage[], language?: Language): DayOrder
       .filter(({ interpretations: [only, other] }) => !other && only?.order === order).length;
   const lead =
     2 * (count('dayFirst') - count('monthFirst')) +
-    (language ? 3 : 0) +
+    (language ? 2 : 0) +
     Number(means(terms, 'dayFirst', 'lapl') || shows(/licence|£|€/i)) -
     Number(means(terms, 'monthFirst') || shows(US_ADDRESS));
-  if (lead === 0) return undefined;
-  return lead > 0 ? 'dayFirst' : 'monthFirst';
+  return lead > 0 ? 'dayFirst' : lead < 0 ? 'monthFirst' : undefined;
 }
 
 /** Makes the function that says which day a printed date is, by the page's language and country. */
-export function dateSettler(passages: readonly Passage[]) {
-  const language = nationalLanguage(passages);
+export function dateSettler(passages: readonly Passage[], language: Language | undefined) {
   const order = dayOrderOf(passages, language);
   return ({ interpretations: all }: PrintedDate) => {
     const inOrder = all.filter((one) => !order || !one.order || one.order === order);

@@ -1,5 +1,5 @@
 import { bareLetters } from '../text/letters';
-import type { Excerpt, Passage } from '../text/passages';
+import { excerpt, type Excerpt, type Passage } from '../text/passages';
 import { LANGUAGES } from '../vocabulary';
 
 /** A length of time, as in "valid for 24 months". */
@@ -40,9 +40,8 @@ export function findDurations(passage: Passage): Duration[] {
       // As in "Monaten" and "Jahres".
       const length = units.get(word) ?? (word.length > 4 ? (units.get(word.slice(0, -1)) ?? 0) : 0);
       const months = length * (Number(count) || (numerals.get(bareLetters(count)) ?? 0));
-      return months > 0
-        ? { passage, start, end: passage.text.indexOf(unit, start + 1) + unit.length, months }
-        : [];
+      const end = passage.text.indexOf(unit, start + 1) + unit.length;
+      return months > 0 ? { ...excerpt(passage, start, end), months } : [];
     },
   );
 }

@@ -51,6 +51,7 @@ export function monthsNamed(word: string, options: { misread: boolean }): NamedM
   const exact = monthNames.get(letters);
   if (exact || !options.misread || letters.length < SHORTEST_MISREAD_NAME - 1) return exact ?? [];
   return [...monthNames]
-    .filter(([name]) => name.length >= SHORTEST_MISREAD_NAME && distance(name, letters) === 1)
+    .filter(([{ length }]) => length >= SHORTEST_MISREAD_NAME)
+    .filter(([name]) => distance(name, letters) <= name.length / 4)
     .flatMap(([, months]) => months);
 }

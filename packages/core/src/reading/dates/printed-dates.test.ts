@@ -8,9 +8,9 @@ const TODAY = '2027-01-06';
 const SEEDED = { seed: 3, numRuns: 2000 };
 
 const meanings = (text) =>
-  findPrintedDates(text, TODAY).map(({ interpretations }) => [
-    ...new Set(interpretations.map(({ date }) => date)),
-  ]);
+  findPrintedDates(text, TODAY)
+    .filter(({ isFragment }) => !isFragment)
+    .map(({ interpretations }) => [...new Set(interpretations.map(({ date }) => date))]);
 
 describe('printed dates', () => {
   it.each([
@@ -81,6 +81,13 @@ describe('printed dates', () => {
     '1178/2011',
     '/07/2028',
   ])('finds no date in %s', (text) => expect(meanings(text)).toEqual([]));
+
+  it.each(['31.02.2028', '/07/2028', '31.0x2028', '9 Dcmr 2028', '.10.28'])(
+    'sees what is left of a date in %s',
+    (text) => {
+      expect(findPrintedDates(text, TODAY)).toMatchObject([{ isFragment: true }]);
+    },
+  );
 
   it('keeps both meanings where the text alone cannot tell', () => {
     expect(meanings('03/04/2028')).toEqual([['2028-04-03', '2028-03-04']]);

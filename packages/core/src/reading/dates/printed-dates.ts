@@ -22,6 +22,8 @@ export interface PrintedDate extends Span {
   style: string;
   /** Whether it is a date only once impossible characters are taken for what they resemble. */
   repaired: boolean;
+  /** What is left of a date, such as 11/99/2027. It stands for its year's end, and is never offered. */
+  isFragment: boolean;
 }
 
 /** A two-digit year further ahead than this belongs to the last century. */
@@ -45,8 +47,8 @@ const PATTERNS = [
   String.raw`${START}${DAY}(?:${GAP}| )(?<roman>[VX][IVXl1]{0,3}|[Il][IVXl]{0,2}|1[VX])(?:${GAP}| )${YEAR}`,
   String.raw`(?<!\d)(?<year>${LONG_YEAR})(?<gap>${GAP})(?<month>\d\d?)\k<gap>${DAY}(?!\d|[./]\d)`,
   String.raw`(?<![\d./\-])(?<year>${LONG_YEAR})(?<gap>\. ?| )(?<month>\d\d)(?:\. ?| )(?<day>\d\d)(?![ ./\-]?\d)`,
-  String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP}| )(?<second>\d\d?)(?:${GAP}| )(?<year>${LONG_YEAR})`,
+  String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
   String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,
   String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-']{0,3}${OF}${YEAR}`,
   String.raw`${START}${DAY} ?de(?<name>\p{L}{4,10}?) ?de ?(?<year>${LONG_YEAR})`,
@@ -56,6 +58,8 @@ const PATTERNS = [
   String.raw`(?<!\p{L})${NAME}[ .,/\-]{0,2}${OF}(?<year>${LONG_YEAR})`,
   String.raw`(?<![\d/\-]|(?<!\p{L}{3})\.|\d[./\-] )(?<month>\d\d?)(?<gap> ?[./\-] ?)(?<year>${LONG_YEAR})(?![/\-]\d)`,
   String.raw`(?<![\d./\-])(?<month>\d\d)(?<gap> ?/ ?)(?<year>\d\d)(?![\d./\-])`,
+  String.raw`(?<![\w./\-])(?<fragment>[./\-]?\d\d?(?:[./\-][\w./\- ]{0,4}|\.? \p{L}{1,10} ))(?<!\d{3}/)(?<year>20[2-4]\d)(?![\w/\-])`,
+  String.raw`(?<![\w./\-])(?<fragment>[./]\d\d[./])(?<year>\d\d)(?![\w/\-])`,
 ].map((pattern) => new RegExp(pattern, 'giu'));
 
 /** Puts back a 0 or a 1 that was read as a letter in the midst of digits. Keeps every place. */
@@ -94,6 +98,7 @@ function dateOf(year: number, month: number | string, day: string | undefined): 
 
 function interpret(parts: Partial<Record<string, string>>, year: number): Interpretation[] {
   const { first, second, day, month = '', name, roman, gap = '' } = parts;
+  if (parts.fragment) return [{ date: `${year}-12-31` }];
   if (roman) return dateOf(year, romanMonth(roman), day).map((date) => ({ date }));
   if (name) {
     const word = name.replace(GLUED_ORDINAL, '');
@@ -134,8 +139,9 @@ export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
         day,
         month,
         year,
-        style: parts.gap?.trim() ?? 'name',
+        style: (parts.gap ?? parts.fragment)?.trim() ?? 'name',
         repaired: match[0] !== asRead.slice(span.start, span.end) || parts.raised !== undefined,
+        isFragment: parts.fragment !== undefined,
       });
     }
   }

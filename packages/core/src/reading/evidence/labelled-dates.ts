@@ -2,24 +2,26 @@ import { addDays, type IsoDate } from '../../dates';
 import { dateSettler } from '../dates/day-order';
 import type { PrintedDate } from '../dates/printed-dates';
 import { classOf } from '../fields/medical-class';
-import { findLabels } from '../labels/find-labels';
-import { termsIn, textOf, type Label } from '../labels/label';
-import { nextBelow, nextRight } from '../labels/neighbours';
-import type { Excerpt, Passage } from '../text/passages';
-import { termsMeaning } from '../text/terms';
-import { withPeriods } from './periods';
-import { chooseLabels, isEnd, type Labelling } from './role';
+import { labelOf } from '../labels/find-labels';
+import { leftOf, nextBelow, nextRight } from '../labels/neighbours';
+import { countLetters } from '../text/letters';
+import { excerpt, termsOf } from '../text/passages';
+import { means, termsMeaning } from '../text/terms';
+import { isEnd, labelled, type Labelled } from './role';
+import type { Sheet } from './sheet';
 
 /** A printed date with the day that it means and the words that label it. */
-export interface LabelledDate extends PrintedDate, Excerpt, Labelling {
+export interface LabelledDate extends PrintedDate, Labelled {
   date: IsoDate;
   /** What else it may be, when nothing on the page settles it. */
   alternatives: IsoDate[];
   isAmbiguous: boolean;
-  endsPeriod: boolean;
+  endsPeriod?: boolean;
 }
 
-const TRAILING_REACH = 20;
+/** In letters, as in "1 May, 00:00 Uhr bis einschließlich …". */
+const LONGEST_LINK = 24;
+const LETTERS_BEFORE_LINK = 10;
 const MIDNIGHT = String.raw`(?<![\d:.,])(?:[0oO]{1,2}[:.h] ?[0oO][01oO](?![\d.]\d)|00? ?(?:h\b|Uhr|ur[ei]|hor|heure|sati|uur|hod)|(?<=ore )00?\b|12[:.]0[01] ?[aA]\.?[mM]|0001 ?h)`;
 const MIDNIGHT_AFTER = new RegExp(
   String.raw`^[\s.,(]*(?:\p{L}{1,5}[., ]{0,2}){0,2}${MIDNIGHT}`,
@@ -27,64 +29,89 @@ const MIDNIGHT_AFTER = new RegExp(
 );
 const MIDNIGHT_BEFORE = new RegExp(MIDNIGHT, 'u');
 
+/** The text between a date and the next of its passage. */
+function linkAfter({ passage, end }: LabelledDate) {
+  return excerpt(passage, end, passage.dates.find(({ start }) => start >= end)?.start);
+}
+
 /** A sentence may name the class after its date: "on 5 May for Class 2 and on 6 June for LAPL". */
 function withTrailingClasses(dates: LabelledDate[]): LabelledDate[] {
-  const marked = dates.map((date, index) => {
-    const { passage, end: start } = date;
-    const end = Math.min(start + TRAILING_REACH, dates[index + 1]?.start ?? passage.text.length);
-    const after: Label = {
-      side: 'inline',
-      lines: [{ passage, start, end }],
-      adjacent: true,
-      close: true,
-    };
-    const before = date.labels.filter(({ side }) => side === 'inline');
-    return { date, after, leads: Boolean(classOf(before)), trails: Boolean(classOf([after])) };
-  });
-  const first = marked.find(({ leads, trails }) => leads || trails);
-  const classesTrail = marked.at(-1)?.trails || (first && !first.leads && isEnd(first.date.role));
-  return classesTrail
-    ? marked.map(({ date, after }) => ({ ...date, labels: [after, ...date.labels] }))
-    : dates;
+  const after = (date: LabelledDate) =>
+    labelOf('inline', [
+      excerpt(date.passage, date.end, Math.min(linkAfter(date).end, date.end + 20)),
+    ]);
+  const last = dates.at(-1);
+  if (!last || !classOf([after(last)])) return dates;
+  return dates.map((date) => ({ ...date, labels: [after(date), ...date.labels] }));
 }
 
-/** Cover that ends at 00:00 has its last day the day before. */
-function endsAtMidnight(
-  { passage, end, role, labels: [label] }: LabelledDate,
-  passages: readonly Passage[],
-) {
-  if (!isEnd(role)) return false;
-  const rest = passage.text.slice(end);
-  const cells = /^\W*$/.test(rest)
-    ? [nextRight(passage.box, passages), nextBelow(passage.box, passages, 0.5)]
-    : [];
-  const after = [rest, ...cells.flatMap((cell) => (cell?.dates.length === 0 ? cell.text : []))];
-  // In "from 1 May, 00:00, until 30 April", the time is the first day's.
-  const before = (label?.lines ?? []).map((line) => {
-    const [word] = termsMeaning(termsIn(line), 'until', 'expiry');
-    const followsDate = line.passage.dates.some((date) => date.end === line.start);
-    return textOf({ ...line, start: word?.start ?? (followsDate ? line.end : line.start) });
-  });
+/** Whether a date is followed by the dash or the "to" of "from … to …". */
+function leadsOn(date: LabelledDate): boolean {
+  const { text, start, terms } = linkAfter(date);
+  const [until] = termsMeaning(terms, 'until');
+  const isNear = until && countLetters(text.slice(0, until.start - start)) <= LETTERS_BEFORE_LINK;
+  return /^[ .]*[-~][ .]*$/.test(text) || (isNear === true && countLetters(text) <= LONGEST_LINK);
+}
+
+function isPeriod(first: LabelledDate, second: LabelledDate, { passages }: Sheet): boolean {
+  if (first.role === 'birth' || first.date >= second.date) return false;
+  const link = linkAfter(first);
+  const isNext = first.passage === second.passage && link.end === second.start;
+  if (isNext && leadsOn(first)) return true;
+  // Recognition often loses the dash. Two dates side by side under one label are a period too.
+  const says = termsOf(first.labels.slice(0, 1));
+  const [label, other] = [first, second].map(({ labels }) => labels[0]?.lines[0]?.passage);
   return (
-    after.some((text) => MIDNIGHT_AFTER.test(text)) ||
-    before.some((text) => MIDNIGHT_BEFORE.test(text))
+    (first.role === 'likelyEnd' || means(says, 'from') || (first.contested && isEnd(first.role))) &&
+    countLetters(link.text) < 3 &&
+    (isNext || (label === other && leftOf(second.passage.box, passages)[0] === first.passage))
   );
 }
 
-export function findLabelledDates(passages: readonly Passage[]): LabelledDate[] {
-  const settle = dateSettler(passages);
-  const datesIn = (passage: Passage) =>
-    passage.dates.map((printed) => ({
-      ...printed,
-      ...settle(printed),
-      ...chooseLabels(findLabels({ ...printed, passage }, passages)),
-      passage,
-      endsPeriod: false,
-    }));
-  const dayBefore = (date: IsoDate) => addDays(date, -1);
-  return withPeriods(passages.map(datesIn).flatMap(withTrailingClasses)).map((one) =>
-    endsAtMidnight(one, passages)
-      ? { ...one, date: dayBefore(one.date), alternatives: one.alternatives.map(dayBefore) }
-      : one,
+/** Of two dates that form a period the second is the end, and the label before them is its own. */
+function inPeriod(date: LabelledDate, dates: readonly LabelledDate[], sheet: Sheet): LabelledDate {
+  const first = dates.find((other) => isPeriod(other, date, sheet));
+  if (first) {
+    const labels = [...date.labels.filter(({ side }) => side === 'inline'), ...first.labels];
+    return { ...date, role: 'end', contested: false, endsPeriod: true, labels };
+  }
+  // The second date may be hidden or misread.
+  const isLeftOpen = date.role !== 'end' && leadsOn(date);
+  const begins = isLeftOpen || dates.some((other) => isPeriod(date, other, sheet));
+  return begins ? { ...date, role: 'start' } : date;
+}
+
+/** Cover that ends at 00:00 has its last day the day before. At 00:01, either may be meant. */
+function toLastDay(date: LabelledDate, { passages }: Sheet): LabelledDate {
+  const { box, text } = date.passage;
+  const rest = text.slice(date.end);
+  const cells = /^\W*$/.test(rest) ? [nextRight(box, passages), nextBelow(box, passages, 0.5)] : [];
+  const after = [rest, ...cells.map((cell) => (cell?.dates.length === 0 ? cell.text : ''))];
+  // In "from 1 May, 00:00, until 30 April", the time is the first day's.
+  const before = (date.labels[0]?.lines ?? []).map(({ passage, terms, start, end }) => {
+    const word = termsMeaning(terms, 'until', 'expiry').at(-1)?.start;
+    return passage.text.slice(word ?? (date.endsPeriod ? end : start), end);
+  });
+  const [time] = [
+    ...after.flatMap((words) => MIDNIGHT_AFTER.exec(words) ?? []),
+    ...before.flatMap((words) => MIDNIGHT_BEFORE.exec(words) ?? []),
+  ];
+  if (!time || !isEnd(date.role)) return date;
+  const [day = '', ...others] = [date.date, ...date.alternatives].map((one) => addDays(one, -1));
+  const alternatives = time.includes('01') ? [...others, date.date] : others;
+  return { ...date, date: day, alternatives, isAmbiguous: date.isAmbiguous || !!alternatives[0] };
+}
+
+export function findLabelledDates(sheet: Sheet): LabelledDate[] {
+  const settle = dateSettler(sheet.passages, sheet.language);
+  const dates = sheet.passages.flatMap((passage) =>
+    withTrailingClasses(
+      passage.dates.map((printed) => ({
+        ...printed,
+        ...settle(printed),
+        ...labelled(excerpt(passage, printed.start, printed.end), sheet.passages),
+      })),
+    ),
   );
+  return dates.map((date) => toLastDay(inPeriod(date, dates, sheet), sheet));
 }

@@ -1,158 +1,139 @@
-import { findBlock, looksLikeName } from '../labels/block';
-import { findLabels, sentenceStart } from '../labels/find-labels';
-import { CLOSE, termsIn, termsOf, textOf, unknownWords, whole, type Label } from '../labels/label';
-import { isBareValue, nextAbove, nextBelow } from '../labels/neighbours';
+import { findBlock } from '../labels/block';
+import { sentenceBefore, type Label } from '../labels/find-labels';
+import { CLOSE, isBareValue, looksLikeName, nextAbove, nextBelow } from '../labels/neighbours';
 import { countLetters } from '../text/letters';
-import type { Excerpt, Passage } from '../text/passages';
-import { means, termsMeaning, type Term } from '../text/terms';
-import { isEnd, roleIn } from './role';
+import { excerpt, hasUnknownWords, termsOf, type Excerpt, type Passage } from '../text/passages';
+import { means, sensesOf, termsMeaning, type Term } from '../text/terms';
+import { SUBJECTS, type Meaning } from '../vocabulary';
+import { isEnd, roleIn, type Labelled } from './role';
 import type { Sheet } from './sheet';
-import { subjectsOn, type Owner, type Subjects } from './subjects';
 
-export interface Ownership {
-  label: Owner;
-  /** Whether every word of the label is known. */
-  isUnderstood: boolean;
-  /** Of the block's heading, or else of the field before. */
-  block: Owner;
-  heading: Excerpt[];
+/** Whom some words speak of. `unclear` is a subject that may or may not be this document. */
+type Owner = 'own' | 'other' | 'unclear' | 'nobody';
+
+const OWN: Partial<Record<Sheet['kind'], Meaning[]>> = {
+  medical: ['medical', 'class', 'lapl'],
+  insurance: ['insurance', 'policy', 'cover'],
+  licence: ['licence', 'lifelong', 'rating', 'otherRating', 'tandem'],
+};
+/** These may be anything's, unless the title says that they are the document. */
+const VAGUE: Meaning[] = ['member', 'card', 'exam'];
+/** Subjects this many letters apart are one name, as in "the examiner's medical certificate". */
+const NAME_REACH = 14;
+/** How many fields back a subject such as "Passport no." may be carried on by "Valid until". */
+const FIELDS_BACK = 5;
+
+export function ownerIn(terms: readonly Term[], { kind, title }: Sheet): Owner {
+  const inTitle = termsMeaning(title?.terms ?? [], ...VAGUE, ...(OWN[kind] ? [] : SUBJECTS));
+  const own = [...(OWN[kind] ?? [kind, 'card' as const]), ...inTitle.map(({ meaning }) => meaning)];
+  const foreign = terms.filter((term) => !means(sensesOf(term, terms), ...own, 'birth'));
+  if (termsMeaning(foreign, ...SUBJECTS).some((t) => t.isFirm || !t.misreadLetters)) return 'other';
+  if (means(foreign, ...SUBJECTS, ...VAGUE.filter((one) => one !== 'exam' || kind !== 'medical')))
+    return 'unclear';
+  return means(terms, ...own, 'certificate') ? 'own' : 'nobody';
 }
 
-/** How many letters before a date a sentence may name what ends. */
-const SUBJECT_REACH = 60;
-/** Subjects this close together are one name, as in "the examiner's medical certificate". */
-const NAME_REACH = 14;
-
-/** In a sentence, the part from the last thing named up to the value. */
-function clauseBefore({ passage, start: end }: Excerpt, subjects: Subjects) {
-  const { text } = passage;
-  const sentence = { passage, start: sentenceStart(text, end), end };
-  const isAside = (term: Term) => /^[^(]*\)/.test(text.slice(term.end, end));
-  const named = termsMeaning(termsIn(sentence), ...subjects.all).filter((term) => !isAside(term));
-  const lettersBetween = (term: Term, at: number) =>
-    countLetters(text.slice(term.end, Math.max(at, term.end)));
+/** In a sentence, the last thing named, and the words from there to the value. */
+function clauseOf(value: Excerpt, sheet: Sheet): { owner: Owner; clause: Excerpt[] } {
+  const sentence = sentenceBefore(value);
+  const { passage, start, end, terms } = sentence;
+  const between = (term: Term, to: number) => passage.text.slice(term.end, Math.max(to, term.end));
+  const named = terms
+    .filter((term) => ownerIn(sensesOf(term, terms), sheet) !== 'nobody')
+    .filter((term) => !/^[^(]*\)/.test(between(term, end)));
   const last = named.at(-1);
-  if (!last) return { owner: 'nobody' as const, clause: sentence };
-  const name = named.filter((term) => lettersBetween(term, last.start) <= NAME_REACH);
-  const owner = subjects.ownerIn(name);
-  const wordBefore =
-    /\p{L}*\P{L}*\p{L}*$/u.exec(text.slice(sentence.start, name[0]?.start))?.index ?? 0;
+  if (!last) return { owner: 'nobody', clause: [sentence] };
+  const name = named.filter((term) => countLetters(between(term, last.start)) <= NAME_REACH);
+  const owner = ownerIn(name, sheet);
   // "Cover holds for those with a licence until…" names both, and either may be what ends.
   const namesBoth =
-    subjects.ownerIn(named) === 'other' &&
-    named.some((term) => !name.includes(term) && subjects.ownerIn([term]) !== owner);
-  const hasOwnVerb = termsMeaning(termsIn(sentence), 'expiry', 'validity').some(
-    ({ start, meaning }) =>
-      start >= last.end || (meaning === 'expiry' && start > last.start - SUBJECT_REACH),
-  );
-  const isClear = lettersBetween(last, end) <= SUBJECT_REACH && (hasOwnVerb || !namesBoth);
-  return {
-    owner: isClear || (owner === 'own' && !namesBoth) ? owner : 'unclear',
-    clause: { ...sentence, start: sentence.start + wordBefore },
-  } as const;
+    ownerIn(named, sheet) === 'other' &&
+    named.some((t) => !name.includes(t) && ownerIn([t], sheet) !== owner);
+  const hasVerb = means(excerpt(passage, last.end, end).terms, 'expiry', 'validity');
+  const wordBefore = /\p{L}*\P{L}*\p{L}*$/u.exec(passage.text.slice(start, name[0]?.start));
+  const lastDate = passage.dates.findLast((date) => date.end <= end)?.end ?? 0;
+  const clause = [
+    excerpt(passage, start + (wordBefore?.index ?? 0), last.end),
+    excerpt(passage, Math.max(last.end, lastDate), end),
+  ];
+  return { owner: namesBoth && !hasVerb ? 'unclear' : owner, clause };
+}
+
+/** Whether every word is known, and none is another field's label, as in "Name, No., valid until". */
+function isPlain(words: Excerpt, sheet: Sheet): boolean {
+  const isKnown = (term: Term) =>
+    !means([term], 'field', 'otherNumber') && ownerIn([term], sheet) !== 'unclear';
+  return !hasUnknownWords(words, words.passage.terms.filter(isKnown));
 }
 
 /** A label in two languages is understood if one of them is. */
-function isUnderstood({ lines }: Label, { isKnown }: Subjects): boolean {
-  const isClear = (part: Excerpt) => unknownWords(part, isKnown).length === 0;
-  const parts = lines.flatMap((line) =>
-    [...textOf(line).matchAll(/(?:[^/]|\/(?! ?\p{Lu}))+/gu)].map(({ 0: text, index }) => ({
-      ...line,
-      start: line.start + index,
-      end: line.start + index + text.length,
-    })),
+function isUnderstood({ lines }: Label, sheet: Sheet): boolean {
+  const parts = lines.flatMap(({ passage, text, start }) =>
+    [...text.matchAll(/(?:[^/]|\/(?! ?\p{Lu}))+/gu)].map(({ 0: { length }, index }) =>
+      excerpt(passage, start + index, start + index + length),
+    ),
   );
-  const says = (part: Excerpt) =>
-    roleIn([part]) !== undefined || means(termsIn(part), 'class', 'lapl', 'tandem');
-  const isWholeLabel = (part: Excerpt) => says(part) && /^\P{L}*\p{Lu}/u.test(textOf(part));
-  const isTranslation = (part: Excerpt) =>
-    says(part) || lines.every((line) => textOf(line) !== textOf(part));
+  const says = (part: Excerpt) => roleIn([part]) || means(part.terms, 'class', 'lapl', 'tandem');
+  const isTranslated = parts.length > lines.length || parts.every(says);
   return (
-    parts.every(isClear) ||
-    (parts.some((part) => isClear(part) && isWholeLabel(part)) &&
-      parts.every((part) => isClear(part) || isTranslation(part)))
+    parts.every((part) => isPlain(part, sheet)) ||
+    (isTranslated && parts.some((part) => says(part) && isPlain(part, sheet)))
   );
 }
 
 /** The words to a value's left may name its row in a table, or be only another field's value. */
-function ownLabels({ passage }: Excerpt, [first, ...rest]: readonly Label[], { passages }: Sheet) {
+function ownLabels({ passage, labels }: Labelled, { passages }: Sheet): Label[] {
   const below = nextBelow(passage.box, passages, 2);
-  const isInTable = first?.side !== 'column' || !first.adjacent || (below && isBareValue(below));
-  function isOtherValue({ lines: [line] }: Label) {
-    const above = line && nextAbove(line.passage.box, passages, CLOSE);
-    return (
-      line &&
-      (looksLikeName(line.passage) ||
-        means(above?.terms ?? [], 'field', 'rating', 'number', 'issue'))
-    );
-  }
-  const isOwn = (label: Label) =>
-    label.side === 'inline' || (label.side === 'row' && (isInTable || !isOtherValue(label)));
-  return first ? [first, ...rest.filter(isOwn)] : [];
+  const isInTable =
+    labels[0]?.side !== 'column' || !labels[0].adjacent || (below && isBareValue(below));
+  const isValue = ({ passage: left }: Excerpt) =>
+    looksLikeName(left) ||
+    means(nextAbove(left.box, passages, CLOSE)?.terms, 'field', 'rating', 'number', 'issue');
+  return labels.filter(
+    ({ side, lines }, index) =>
+      index === 0 ||
+      (side === 'column'
+        ? !labels[0]?.adjacent
+        : side === 'inline' || isInTable || !lines.some(isValue)),
+  );
 }
 
-/** "Fishing licence" has a word of ours in it, and is not ours. */
-function ownerOfHeading(heading: readonly Excerpt[], subjects: Subjects): Owner {
-  const terms = heading.flatMap(termsIn);
-  const owner = subjects.ownerIn(terms);
-  const isAboutFlying = means(terms, 'flying', 'tandem', 'rating', 'class');
-  const isClear =
-    isAboutFlying ||
-    heading.length === 0 ||
-    heading.some((line) => unknownWords(line).length === 0);
-  return isClear || owner === 'other' ? owner : 'unclear';
-}
-
-/** A field without an end date of its own, such as "Passport no.", may be carried on by the next. */
-function ownerOfFields(rows: readonly Passage[][], sheet: Sheet, subjects: Subjects): Owner {
-  for (const row of rows.slice(0, 3)) {
-    const terms = row.filter(({ isProse }) => !isProse).flatMap((passage) => passage.terms);
-    const isClosed =
-      means(terms, 'expiry', 'field', 'birth', 'exam', 'next') ||
-      sheet.dates.some(({ passage, role }) => row.includes(passage) && isEnd(role));
-    const owner = subjects.ownerIn(terms);
-    if (isClosed || owner === 'own') break;
-    if (owner === 'other' || (owner === 'unclear' && means(terms, 'from', 'issue')))
-      return 'unclear';
-  }
-  return 'nobody';
+function ownerOfBlock(heading: Excerpt[], before: Passage[], sheet: Sheet): Owner {
+  const owner = ownerIn(termsOf(heading), sheet);
+  // "Fishing licence" has a word of ours in it, and is not ours.
+  const isOdd =
+    heading.length > 0 &&
+    heading.every((line) => hasUnknownWords(line)) &&
+    !means(termsOf(heading), 'flying', 'tandem', 'rating', 'class');
+  // A field without an end date of its own, such as "Passport no.", may be carried on by the next.
+  const fields = before.slice(0, FIELDS_BACK).filter(({ isProse }) => !isProse);
+  const closes = (field: Passage) =>
+    isEnd(roleIn([excerpt(field)])) || means(field.terms, 'field', 'birth', 'exam', 'next');
+  const field = fields.find(
+    (one) => closes(one) || means(one.terms, ...SUBJECTS, 'certificate', 'from'),
+  );
+  const carriesOn =
+    field && !closes(field) && ['other', 'unclear'].includes(ownerIn(field.terms, sheet));
+  return owner !== 'other' && (isOdd || carriesOn) ? 'unclear' : owner;
 }
 
 /** Whose a value is, by its whole label and by the heading of its block. */
-export function ownershipOf(value: Excerpt, labels: readonly Label[], sheet: Sheet): Ownership {
-  const subjects = subjectsOn(sheet);
-  const { passages, title } = sheet;
-  const own = ownLabels(value, labels, sheet);
-  const sentence = value.passage.isProse ? clauseBefore(value, subjects) : undefined;
-  // "Passport issued 1 May, valid until…" names its subject before the earlier date.
-  const inLine = termsIn({ ...value, start: 0, end: value.start });
-  const named = subjects.ownerIn(labels.flatMap(termsOf));
-  const before = sentence?.owner ?? (named === 'nobody' ? subjects.ownerIn(inLine) : named);
-  const { trailing } = findLabels(value, passages);
-  const after = textOf(trailing).startsWith(',') ? 'nobody' : subjects.ownerIn(termsIn(trailing));
-  const hasOddBracket =
-    textOf(trailing).includes('(') && unknownWords(trailing, subjects.isKnown).length > 0;
-
-  const fieldLabels = sheet.dates.flatMap(({ labels: [label] }) =>
-    label?.close && label.side === 'column' ? label.lines.slice(0, 1) : [],
-  );
-  const block = findBlock(
-    value.passage,
-    own,
-    passages,
-    title,
-    fieldLabels.map(({ passage }) => passage),
-  );
-  const heading = block.heading.map(whole);
-  const headed = ownerOfHeading(heading, subjects);
-  const fields = sentence ? 'nobody' : ownerOfFields(block.before, sheet, subjects);
-  const isClear = sentence
-    ? unknownWords(sentence.clause, subjects.isKnown).length === 0
-    : own.length > 0 && own.every((label) => isUnderstood(label, subjects));
+export function ownershipOf(value: Labelled, sheet: Sheet) {
+  const { passage, labels, trailing } = value;
+  const own = ownLabels(value, sheet);
+  const { owner, clause } = clauseOf(value, sheet);
+  const named = passage.isProse ? 'nobody' : ownerIn(termsOf(labels), sheet);
+  const ownLines = own.flatMap(({ lines }) => lines.map((line) => line.passage));
+  const block = findBlock([passage, ...ownLines], sheet.passages, sheet.title);
+  const heading = block.heading.map((line) => excerpt(line));
+  const isClear = passage.isProse
+    ? owner !== 'unclear' && clause.every((words) => isPlain(words, sheet))
+    : own.length > 0 && own.every((label) => isUnderstood(label, sheet));
   return {
-    label: after === 'other' ? after : before,
-    isUnderstood: isClear && !hasOddBracket,
-    block: headed === 'other' || fields === 'nobody' ? headed : fields,
+    owner:
+      ownerIn(trailing.terms, sheet) === 'other' ? 'other' : named === 'nobody' ? owner : named,
+    isUnderstood: isClear && (!trailing.text.includes('(') || isPlain(trailing, sheet)),
+    blockOwner: ownerOfBlock(heading, passage.isProse ? [] : block.before, sheet),
     heading,
   };
 }

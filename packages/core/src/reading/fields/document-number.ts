@@ -1,10 +1,16 @@
 import type { DocumentType } from '../../api/documents';
-import { termsIn, termsOf, hasUnknownWords, type Label } from '../labels/label';
-import { findLabels, type LabelsAround } from '../labels/find-labels';
-import { means, type Term } from '../text/terms';
+import { findLabels, type Label } from '../labels/find-labels';
+import { means, termsMeaning, type Term } from '../text/terms';
 import { countDigits, countLetters, overlap } from '../text/letters';
 import { minBy, mean } from '../numbers';
-import { glyphsOf, type Excerpt, type Passage } from '../text/passages';
+import {
+  excerpt,
+  glyphsOf,
+  hasUnknownWords,
+  termsOf,
+  type Excerpt,
+  type Passage,
+} from '../text/passages';
 import type { Meaning } from '../vocabulary';
 
 /** The words that name each type's own number, the best first, and those that name another's. */
@@ -63,7 +69,7 @@ function withoutLabels({ text, terms, dates }: Passage): string {
     end: end + (/^\.?[09] /.exec(text.slice(end))?.[0].length ?? 0),
   });
   const blanked = [
-    ...dates.filter((date) => date.day !== undefined),
+    ...dates.filter((date) => date.day !== undefined || date.isFragment),
     ...terms.filter(isLabelWord).map(withRaisedO),
   ];
   return Array.from(text, (character, at) =>
@@ -74,37 +80,33 @@ function withoutLabels({ text, terms, dates }: Passage): string {
 function identifiersIn(passage: Passage): Excerpt[] {
   return [...withoutLabels(passage).matchAll(IDENTIFIER)]
     .filter(([text]) => countDigits(text) >= LEAST_DIGITS && text.length <= LONGEST)
-    .map((match) => ({ passage, start: match.index, end: match.index + match[0].length }))
+    .map((match) => excerpt(passage, match.index, match.index + match[0].length))
     .filter(
       ({ start, end }) => !AMOUNT.test(passage.text.slice(end)) && passage.text[start - 1] !== '+',
     );
 }
 
-function labelTerms(value: Excerpt, { inline, row, column }: LabelsAround): Term[] {
-  if (inline) {
-    const reach = value.passage.isProse ? 28 : 60;
-    return termsOf(inline).filter((term) => value.start - term.end < reach);
-  }
-  const sides = (column?.close ? [column, row] : [row, column]).filter((side) => side?.adjacent);
+function labelTerms({ passage, start }: Excerpt, labels: readonly Label[]): Term[] {
+  if (labels[0]?.side === 'inline')
+    return labels[0].terms.filter(({ end }) => start - end < (passage.isProse ? 28 : 60));
   // The nearest line of a label is enough when it says whose number this is.
-  const lists = sides.map((side) => {
-    const nearest = side?.lines.slice(0, 1).flatMap(termsIn) ?? [];
-    return means(nearest, 'number') && nearest.length > 1 ? nearest : termsOf(side);
+  const lists = labels.map(({ lines, terms }) => {
+    const nearest = termsOf(lines.slice(0, 1));
+    return means(nearest, 'number') && nearest.some((t) => t.meaning !== 'number')
+      ? nearest
+      : terms;
   });
   return lists.find((terms) => means(terms, 'number', 'otherNumber')) ?? lists.flat();
 }
 
 /** A label that says only "No." can mean nothing but the document's own. */
-function saysOnlyNumber(label: Label | undefined): boolean {
-  const terms = termsOf(label);
-  const isNumber = terms.length > 0 && terms.every(({ meaning }) => meaning === 'number');
-  return label?.adjacent === true && isNumber && !hasUnknownWords(label);
-}
+const saysOnlyNumber = ({ lines, terms }: Label) =>
+  means(terms, 'number') &&
+  !lines.some((line) => hasUnknownWords(line, termsMeaning(terms, 'number')));
 
-function score(value: Excerpt, labels: LabelsAround, type: DocumentType): number {
-  const { passage, start, end } = value;
+function score(value: Excerpt, labels: readonly Label[], type: DocumentType): number {
+  const { passage, start, text } = value;
   const terms = labelTerms(value, labels);
-  const text = passage.text.slice(start, end);
   const saysNumber = means(terms, 'number') || /# ?:? ?$/.test(passage.text.slice(0, start));
   const { own, foreign } = OWNERS[type];
   const owner = terms.findLast((term) => means([term], ...own, ...foreign));
@@ -120,7 +122,7 @@ function score(value: Excerpt, labels: LabelsAround, type: DocumentType): number
     (means(terms, 'otherNumber') && !(type === 'other' && rank >= 0))
   )
     return 0;
-  const unnamed = saysOnlyNumber(labels.inline ?? labels.row) ? 1.9 : 0;
+  const unnamed = labels.some(saysOnlyNumber) ? 1.9 : 0;
   const label = (rank < 0 ? unnamed : 3 - 0.6 * Math.min(rank, 3)) + (saysNumber ? 2.5 : 0);
   const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
   const isYear = /^(19|20)\d\d$/.test(text);
@@ -130,17 +132,18 @@ function score(value: Excerpt, labels: LabelsAround, type: DocumentType): number
 /** The document's own number, among those of phones, customers and other documents. */
 export function findNumber(passages: readonly Passage[], type: DocumentType) {
   const candidates = passages.flatMap((passage) =>
-    identifiersIn(passage).map((excerpt, index, all) => {
-      const number = tidyNumber(passage.text.slice(excerpt.start, excerpt.end));
-      const labels = findLabels(excerpt, passages, all[index - 1]?.end);
-      const standsAlone = excerpt.end - excerpt.start >= passage.text.length - 1;
-      const points = score(excerpt, labels, type);
-      return { excerpt, number, points: points > 1 || standsAlone ? points : 0 };
+    identifiersIn(passage).map((value, index, all) => {
+      const labels = findLabels(value, passages, all[index - 1]?.end);
+      const points = score(
+        value,
+        labels.filter(({ adjacent }) => adjacent),
+        type,
+      );
+      const confidence = mean(glyphsOf(value).map((glyph) => glyph.confidence));
+      const counts = points > (value.text.length >= passage.text.length - 1 ? 0 : 1);
+      return { text: value.text, cost: counts ? -points - confidence : Infinity };
     }),
   );
-  const best = minBy(
-    candidates.filter(({ points }) => points > 0),
-    ({ points, excerpt }) => -points - mean(glyphsOf(excerpt).map(({ confidence }) => confidence)),
-  );
-  return best?.number ?? null;
+  const best = minBy(candidates, ({ cost }) => cost);
+  return best ? tidyNumber(best.text) : null;
 }

@@ -78,7 +78,9 @@ export function findKind(
   const scores = (Object.keys(SIGNS) as Kind[]).map((kind) => {
     // Further down, a passport or a first aid course is only something that the paper mentions.
     const isInReach = (line: Passage) =>
-      typeOf(kind) !== 'other' || kind === 'otherPaper' || lines.indexOf(line) < TITLE_LINES;
+      typeOf(kind) !== 'other' ||
+      kind === 'otherPaper' ||
+      lines.indexOf(line) < Math.min(TITLE_LINES, lines.length / 2);
     const weight = (line: Passage) => (isInReach(line) ? signIn(line, kind) * prominence(line) : 0);
     const title = minBy(upperLines, (line) => -weight(line));
     return {
@@ -88,7 +90,7 @@ export function findKind(
     };
   });
   const best = minBy(scores, ({ score }) => -score);
-  return best && best.kind !== 'otherPaper' && best.score >= LEAST_SCORE ? best : undefined;
+  return best && best.score >= LEAST_SCORE ? best : undefined;
 }
 
 export const typeOf = (kind: Kind): DocumentType =>

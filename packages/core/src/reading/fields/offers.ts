@@ -1,102 +1,91 @@
 import { addMonths, type IsoDate } from '../../dates';
 import { findDurations } from '../dates/durations';
 import type { Candidate } from '../evidence/candidates';
-import { FURTHEST_START_MONTHS } from '../evidence/other-dates';
 import { ownershipOf } from '../evidence/owner';
-import { chooseLabels, isEnd } from '../evidence/role';
-import type { Sheet } from '../evidence/sheet';
-import { findLabels } from '../labels/find-labels';
-import { termsIn, termsOf } from '../labels/label';
-import type { Excerpt } from '../text/passages';
+import { isEnd, labelled } from '../evidence/role';
+import { mustEnd, type Sheet } from '../evidence/sheet';
+import { excerpt, termsOf, type Excerpt } from '../text/passages';
 import { means, termsMeaning } from '../text/terms';
 
 /** A date for the pilot to tap, and the place on the page that it comes from. */
 export interface Offer {
   date: IsoDate;
-  alternatives: IsoDate[];
   label: string;
   source: Excerpt;
 }
 
-const MOST_GUESSES = 3;
-const FURTHEST_GUESS_MONTHS = 15 * 12;
+/** Nothing is issued or begins further ahead than this. */
+export const FURTHEST_START_MONTHS = 6;
+export const LONGEST_TERM_MONTHS = 15 * 12 + 3;
+const MOST_GUESSES = 4;
 
-export const offerOf = (one: Candidate): Offer => ({
-  date: one.date,
-  alternatives: one.alternatives,
-  label: one.part,
-  source: one,
-});
+export const offersOf = (source: Candidate, label: string = source.part): Offer[] =>
+  source.isFragment
+    ? []
+    : [source.date, ...source.alternatives].map((date) => ({ date, label, source }));
 
-/** The dates that may be the expiry though no label says so, the latest first. */
-export function guesses(candidates: readonly Candidate[], { kind, today }: Sheet): Offer[] {
-  const mustEnd = kind === 'medical' || kind === 'insurance';
-  const hasOwnEnd = candidates.some(({ role, isForeign }) => isEnd(role) && !isForeign);
-  const endsAYear = ({ date }: Candidate) =>
-    candidates.some(
-      (other) => addMonths(other.date, 11) < date && date < addMonths(other.date, 13),
-    );
-  const isLatest = ({ date }: Candidate) =>
-    candidates.every((other) => other.isForeign || other.date <= date);
-  function isWorthOffering(one: Candidate) {
-    const { role, date, ownership } = one;
-    if (one.isForeign) return mustEnd && isEnd(role) && (ownership.label !== 'other' || !hasOwnEnd);
-    if (role === 'start' || role === 'birth')
-      return (
-        date > addMonths(today, FURTHEST_START_MONTHS) ||
-        (kind === 'insurance' && isLatest(one) && endsAYear(one))
-      );
-    return date > today || (isLatest(one) && endsAYear(one));
+/** Every date that may be the expiry though no label says so, the latest first. */
+export function guesses(candidates: readonly Candidate[], sheet: Sheet): Offer[] {
+  const from = (months: number) => addMonths(sheet.today, months);
+  const dates = candidates.filter(
+    ({ isFragment, date }) => !isFragment && date < from(LONGEST_TERM_MONTHS),
+  );
+  const hasOwnEnd = dates.some(({ role, isForeign }) => isEnd(role) && !isForeign);
+  function mayBeTheEnd({ role, date, isForeign, owner }: Candidate) {
+    if (isForeign) return mustEnd(sheet) && isEnd(role) && (owner !== 'other' || !hasOwnEnd);
+    // A date that has passed may be the end of a paper that has run out.
+    const isLatest = dates.every((other) => other.isForeign || other.date <= date);
+    const endsATerm = isLatest && dates.some((other) => addMonths(other.date, 11) < date);
+    if (role === 'start' || role === 'birth') return date > from(FURTHEST_START_MONTHS);
+    return date > sheet.today || (mustEnd(sheet) ? isLatest : endsATerm && sheet.isBlurry);
   }
-  return candidates
-    .filter((one) => isWorthOffering(one) && one.date < addMonths(today, FURTHEST_GUESS_MONTHS))
+  return dates
+    .filter(mayBeTheEnd)
     .sort((a, b) => Number(a.isForeign) - Number(b.isForeign) || b.date.localeCompare(a.date))
     .slice(0, MOST_GUESSES)
-    .map((one) => ({ ...offerOf(one), label: 'Date on the page' }));
+    .flatMap((one) => offersOf(one, 'Date on the page'));
 }
 
-/** The labels of words that stand in place of a date, unless they are something else's. */
-function ownLabelsOf(value: Excerpt, sheet: Sheet) {
-  const around = findLabels(value, sheet.passages);
-  const { labels } = chooseLabels(around);
-  const { label, block } = ownershipOf(value, labels, sheet);
-  return label === 'other' || block === 'other'
-    ? undefined
-    : [...labels.flatMap(termsOf), ...termsIn(around.trailing)];
+/** For words in place of a date: whether they are this document's, and whether of its validity. */
+function standIn(words: Excerpt, sheet: Sheet) {
+  const value = labelled(words, sheet.passages);
+  const { owner, blockOwner } = ownershipOf(value, sheet);
+  const isOwn = owner !== 'other' && blockOwner !== 'other';
+  const terms = termsOf([...value.labels, value.trailing]);
+  return { isOwn, isValidity: isOwn && means(terms, 'validity', 'expiry') };
 }
 
 /** "Valid for 24 months", counted from the latest days of issue or examination. */
 export function computedOffers(candidates: readonly Candidate[], sheet: Sheet): Offer[] {
-  const starts = candidates
-    .filter(
-      ({ role, isForeign, date }) =>
-        !isForeign && (role === 'start' || (!role && date <= sheet.today)),
-    )
-    .sort((a, b) => b.date.localeCompare(a.date));
-  const duration = sheet.passages
+  const source = sheet.passages
     .flatMap(findDurations)
-    .find((one) => means(ownLabelsOf(one, sheet) ?? [], 'validity', 'expiry'));
-  if (!duration) return [];
+    .find((one) => standIn(one, sheet).isValidity);
+  if (!source) return [];
+  const starts = candidates
+    .filter(({ role, date }) => role === 'start' || (!role && date <= sheet.today))
+    .filter(({ isForeign, isFragment }) => !isForeign && !isFragment)
+    .sort((a, b) => b.date.localeCompare(a.date));
   return starts
     .filter(({ date }) => date > addMonths(starts[0]?.date ?? date, -FURTHEST_START_MONTHS))
-    .map((start) => ({
-      date: addMonths(start.date, duration.months),
-      alternatives: [],
-      label: `${duration.months} months from ${means(start.labels.flatMap(termsOf), 'exam') ? 'the examination' : 'issue'}`,
-      source: duration,
-    }));
+    .map(({ date, labels }) => {
+      const event = means(termsOf(labels), 'exam') ? 'the examination' : 'issue';
+      const label = `${source.months} months from ${event}`;
+      return { date: addMonths(date, source.months), label, source };
+    });
 }
 
 /** Whether the document says that it does not expire. Silence alone is no proof: it has a back. */
 export function statesNoExpiry(sheet: Sheet): boolean {
   const { passages, kind } = sheet;
-  if (kind === 'medical') return false;
-  return passages.some((passage) => {
-    const isStated = termsMeaning(passage.terms, 'noExpiry').some((term) => {
-      const labels = ownLabelsOf({ ...term, passage }, sheet);
-      // "Unlimited" on an insurance letter is usually a sum.
-      return labels && (kind !== 'insurance' || means(labels, 'expiry', 'validity'));
-    });
-    return isStated || (kind === 'licence' && means(passage.terms, 'lifelong'));
-  });
+  const statements = passages.flatMap((passage) =>
+    termsMeaning(passage.terms, 'noExpiry').map(({ start, end }) =>
+      standIn(excerpt(passage, start, end), sheet),
+    ),
+  );
+  // "Unlimited" on an insurance letter is usually a sum.
+  if (mustEnd(sheet)) return kind === 'insurance' && statements.some((one) => one.isValidity);
+  return (
+    statements.some((one) => one.isOwn) ||
+    (kind === 'licence' && means(termsOf(passages), 'lifelong'))
+  );
 }

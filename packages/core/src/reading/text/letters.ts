@@ -20,3 +20,10 @@ export interface Span {
 }
 
 export const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
+export const covers = ({ start, end }: Span, at: number) => start <= at && at < end;
+
+/** The text with a mark in place of each character of the spans. */
+export const masked = (text: string, spans: readonly Span[], mark: string) =>
+  text.replace(/./g, (character, at: number) =>
+    spans.some((span) => covers(span, at)) ? mark : character,
+  );

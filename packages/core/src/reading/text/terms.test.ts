@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { findTerms } from './terms';
 import { LANGUAGES } from '../vocabulary';
 
-const meanings = (text) => findTerms(text).map(({ meaning }) => meaning);
+const meanings = (text) => [...new Set(findTerms(text).map(({ meaning }) => meaning))];
 
 it('finds every phrase of every language', () => {
   for (const { phrases } of LANGUAGES) {

@@ -1,206 +1,160 @@
 import { distance } from 'fastest-levenshtein';
 import { sum } from '../numbers';
-import { countDigits, isLetter, bareLetters, type Span } from './letters';
 import { english, LANGUAGES, type Language, type Meaning } from '../vocabulary';
+import { bareLetters, countDigits, isLetter, type Span } from './letters';
 
-/** A phrase of the vocabulary, found in a text. */
-export interface Term extends Span {
+interface Sense {
   meaning: Meaning;
-  /** The languages that have this phrase. */
-  languages: Language[];
+  language: Language;
+}
+
+/** One sense of a phrase of the vocabulary, found in a text. */
+export interface Term extends Span, Sense {
+  phrase: string;
   misreadLetters: number;
-  isWholeWord: boolean;
+  /** Whether it is too long and too well read to be a chance likeness. */
+  isFirm: boolean;
 }
 
-interface Match extends Term {
-  score: number;
-}
+type Piece = { phrase: string; tolerance: number; offset: number; letters: string };
 
-interface Phrase {
-  letters: string;
-  meaning: Meaning;
-  languages: Language[];
-  tolerance: number;
-}
-
-/** A phrase is cut into one more piece than it may have faults, so one is always read right. */
-interface Piece {
-  phrase: Phrase;
-  letters: string;
-  offset: number;
-}
-
-const DATE_LABELS: Meaning[] = ['expiry', 'validity', 'from', 'issue', 'birth'];
-const WHOLE_WORD_LENGTH = 4;
-const SHORT_WORD_LENGTH = 7;
-const MISREAD_PENALTY = 2.5;
+const SHORT_WORD = 4;
+const LONG_WORD = 8;
+/** The lengths from which a phrase may have one more letter misread. */
+const TOLERANCES = { crisp: [5, 11, 18], soft: [5, 7, 10, 13, 17], strict: [8, 14] };
+type Print = 'crisp' | 'soft';
+/** One of these words rules a date out, so a loose likeness to it is only an unknown word. */
+const STRICT: Meaning[] = ['unrelated', 'equipment', 'otherPermit', 'otherPaper', 'noExpiry'];
+const MISREAD_PENALTY = 2.2;
 /** Makes "valid until" one phrase and not two. */
 const PHRASE_PENALTY = 0.75;
 
-function toleranceFor(length: number): number {
-  return [5, 11, 18].filter((least) => length >= least).length;
-}
+const LINK_WORDS: Meaning[] = ['from', 'until', 'filler', 'number', 'otherNumber'];
 
-function piecesOf(phrase: Phrase): Piece[] {
-  const count = phrase.tolerance + 1;
-  const offsetOf = (piece: number) => Math.floor((piece * phrase.letters.length) / count);
-  return Array.from({ length: count }, (_, piece) => ({
-    phrase,
-    letters: phrase.letters.slice(offsetOf(piece), offsetOf(piece + 1)),
-    offset: offsetOf(piece),
-  }));
-}
+const senses = new Map<string, Sense[]>();
+const indexes: Partial<Record<Print, Map<string, Piece[]>>> = {};
 
-function compilePhrases(): Phrase[] {
-  const phrases = new Map<string, Phrase>();
-  for (const language of LANGUAGES) {
-    for (const [meaning, list] of Object.entries(language.phrases) as [Meaning, string][]) {
-      for (const letters of list.split(',').map(bareLetters)) {
-        const key = `${meaning} ${letters}`;
-        const languages = [...(phrases.get(key)?.languages ?? []), language];
-        phrases.set(key, { letters, meaning, languages, tolerance: toleranceFor(letters.length) });
-      }
-    }
-  }
-  return [...phrases.values()];
-}
-
-/** The pieces of every phrase, by their first two letters. */
-function compileVocabulary(): Map<string, Piece[]> {
+/** A phrase is cut into one more piece than it may have faults, so one piece is always read right. */
+function indexPieces(print: Print) {
+  for (const language of senses.size === 0 ? LANGUAGES : [])
+    for (const [meaning, list] of Object.entries(language.phrases) as [Meaning, string][])
+      for (const phrase of list.split(',').map(bareLetters))
+        senses.set(phrase, [...(senses.get(phrase) ?? []), { meaning, language }]);
   const index = new Map<string, Piece[]>();
-  for (const piece of compilePhrases().flatMap(piecesOf)) {
-    const key = piece.letters.slice(0, 2);
-    index.set(key, [...(index.get(key) ?? []), piece]);
+  for (const [phrase, all] of senses) {
+    const isStrict = all.some(({ meaning }) => STRICT.includes(meaning));
+    const tolerance = TOLERANCES[isStrict ? 'strict' : print].filter(
+      (least) => phrase.length >= least,
+    ).length;
+    const offsetOf = (piece: number) => Math.floor((piece * phrase.length) / (tolerance + 1));
+    for (let piece = 0; piece <= tolerance; piece++) {
+      const [offset, letters] = [
+        offsetOf(piece),
+        phrase.slice(offsetOf(piece), offsetOf(piece + 1)),
+      ];
+      const key = letters.slice(0, 2);
+      index.set(key, [...(index.get(key) ?? []), { phrase, tolerance, offset, letters }]);
+    }
   }
   return index;
 }
 
-let dateLabels: Phrase[] | undefined;
-let vocabulary: Map<string, Piece[]> | undefined;
-
-function isWordEdge(text: string, at: number): boolean {
-  const [before, after] = [text[at - 1], text[at]];
-  return !isLetter(before) || !isLetter(after) || /\p{Ll}\p{Lu}/u.test(`${before}${after}`);
-}
-
 /** The shorter or the more misread a phrase is, the more it has to look like a word of its own. */
-function standsOutEnough(text: string, span: Span, length: number, misreadLetters: number) {
-  const [starts, ends] = [isWordEdge(text, span.start), isWordEdge(text, span.end)];
-  if (length <= WHOLE_WORD_LENGTH) return starts && ends;
-  if (misreadLetters > 0 && length <= SHORT_WORD_LENGTH) return starts && ends;
-  if (misreadLetters > 1 || length === WHOLE_WORD_LENGTH + 1) return starts;
-  return starts || ends || (misreadLetters === 0 && length > SHORT_WORD_LENGTH);
+function mostFaults(length: number, starts: boolean, ends: boolean): number {
+  if (starts && ends) return Infinity;
+  if (length >= LONG_WORD) return starts || ends ? 1 + Number(length > 1.5 * LONG_WORD) : 0;
+  return length > SHORT_WORD + Number(ends) && (starts || ends) ? 0 : -1;
 }
 
-/** Every stretch of `letters` that might be a phrase. */
-function* likelyStretches(letters: string): Generator<Span & { phrase: Phrase }> {
-  vocabulary ??= compileVocabulary();
-  for (let at = 0; at < letters.length; at++) {
-    for (const key of new Set([letters.slice(at, at + 1), letters.slice(at, at + 2)])) {
-      for (const { phrase, letters: piece, offset } of vocabulary.get(key) ?? []) {
-        if (!letters.startsWith(piece, at)) continue;
-        const [start, end] = [at - offset, at - offset + phrase.letters.length];
-        const slack = phrase.tolerance > 0 ? [-1, 0, 1] : [0];
-        for (const early of slack)
-          for (const late of slack) yield { phrase, start: start + early, end: end + late };
-      }
-    }
-  }
-}
-
-/** The matches that explain most of the text without overlapping, with every sense of each. */
-function bestCover(matches: readonly Match[]): Term[] {
-  interface Cover {
-    matches: Match[];
-    end: number;
-    score: number;
-  }
-  let best: Cover = { matches: [], end: 0, score: 0 };
+/** The matches that explain most of the text without overlapping, with any that tie. */
+function bestCover<T extends Span & { score: number }>(matches: T[]): T[] {
+  let best = { chosen: [] as T[], end: 0, score: 0 };
   const covers = [best];
-  for (const match of [...matches].sort((a, b) => a.end - b.end)) {
+  for (const match of matches.sort((a, b) => a.end - b.end)) {
     const before = covers.findLast(({ end }) => end <= match.start) ?? best;
     const score = before.score + match.score;
-    if (score <= best.score) continue;
-    best = { matches: [...before.matches, match], end: match.end, score };
-    covers.push(best);
+    if (score > best.score)
+      covers.push((best = { chosen: [...before.chosen, match], end: match.end, score }));
   }
-  return best.matches.flatMap(({ start, end, score }) => {
-    const senses = matches.filter(
-      (one) => one.start === start && one.end === end && one.score === score,
-    );
-    return [...new Map(senses.map((sense) => [sense.meaning, sense])).values()];
-  });
+  return best.chosen.flatMap(({ start, end, score }) =>
+    matches.filter((one) => one.start === start && one.end === end && one.score === score),
+  );
 }
 
-/** Finds the vocabulary in a text, in reading order. */
-export function findTerms(text: string): Term[] {
+/** Finds the vocabulary in a text, in reading order. Soft print is matched more tolerantly. */
+export function findTerms(text: string, print: Print = 'crisp'): Term[] {
+  const index = (indexes[print] ??= indexPieces(print));
   const parts = text.split('').map(bareLetters);
   const letters = parts.join('');
   const placeOf = parts.flatMap((part, place) => Array.from(part, () => place));
+  const isEdge = Array.from({ length: text.length + 1 }, (_, at) => {
+    const [before, after] = [text[at - 1], text[at]];
+    return !isLetter(before) || !isLetter(after) || /\p{Ll}\p{Lu}/u.test(`${before}${after}`);
+  });
+  const matches = new Map<string, Omit<Term, keyof Sense> & { score: number }>();
 
-  const matches: Match[] = [];
-  for (const { phrase, ...stretch } of likelyStretches(letters)) {
-    const [start, last] = [placeOf[stretch.start], placeOf[stretch.end - 1]];
-    if (start === undefined || last === undefined) continue;
-    const end = last + 1;
-    const { length } = phrase.letters;
-    const misreadLetters = distance(phrase.letters, letters.slice(stretch.start, stretch.end));
-    if (misreadLetters > phrase.tolerance) continue;
-    if (!standsOutEnough(text, { start, end }, length, misreadLetters)) continue;
+  function compare(phrase: string, tolerance: number, from: number, to: number) {
+    const [start, end] = [placeOf[from] ?? NaN, (placeOf[to - 1] ?? NaN) + 1];
+    const [starts = false, ends = false, { length }] = [isEdge[start], isEdge[end], phrase];
+    const allowed = Math.min(tolerance, mostFaults(length, starts, ends));
+    if (allowed < 0 || !(start < end)) return;
+    const faults = distance(phrase, letters.slice(from, to));
     // Digits stand in for the odd letter, but "el 02/0" is not the Hungarian "előző".
-    if (countDigits(text.slice(start, end)) > Math.min(length - 1, Math.ceil(length / 4))) continue;
-    const { meaning, languages } = phrase;
-    const score = length - PHRASE_PENALTY - MISREAD_PENALTY * misreadLetters;
-    const isWholeWord = isWordEdge(text, start) && isWordEdge(text, end);
-    matches.push({ start, end, meaning, languages, misreadLetters, isWholeWord, score });
+    if (faults > allowed || countDigits(text.slice(start, end)) > (length + 2) / 4) return;
+    const score = length - PHRASE_PENALTY - MISREAD_PENALTY * faults;
+    const isFirm =
+      length >= LONG_WORD ? faults < length / 5 : length > SHORT_WORD && !faults && starts && ends;
+    const match = { phrase, start, end, misreadLetters: faults, isFirm, score };
+    matches.set(`${phrase} ${start} ${end}`, match);
   }
 
-  return bestCover(matches);
-}
-
-/**
- * Takes a blurred label as a whole for the date label that it is most like, as "Vaid urel" for
- * "valid until". Only for letters that recognition itself was unsure of.
- */
-export function nearestLabel(text: string): Term | undefined {
-  const letters = bareLetters(text);
-  dateLabels ??= compilePhrases().filter(
-    (phrase) => phrase.letters.length > SHORT_WORD_LENGTH && DATE_LABELS.includes(phrase.meaning),
+  for (let at = 0; at < letters.length; at++)
+    for (const key of [letters.slice(at, at + 1), letters.slice(at, at + 2)])
+      for (const { phrase, tolerance, offset, letters: piece } of index.get(key) ?? []) {
+        if (!letters.startsWith(piece, at)) continue;
+        for (let early = offset && -tolerance; early <= (offset && tolerance); early++)
+          for (let late = -tolerance; late <= tolerance; late++)
+            compare(phrase, tolerance, at - offset + early, at - offset + phrase.length + late);
+      }
+  return bestCover([...matches.values()]).flatMap((match) =>
+    (senses.get(match.phrase) ?? []).map((sense) => ({ ...match, ...sense })),
   );
-  const [best, ...others] = dateLabels
-    .map((phrase) => ({ ...phrase, misreadLetters: distance(phrase.letters, letters) }))
-    .sort((a, b) => a.misreadLetters - b.misreadLetters);
-  if (!best || best.misreadLetters > best.letters.length / 3) return undefined;
-  const isTied = others.some(
-    ({ meaning, misreadLetters }) =>
-      meaning !== best.meaning && misreadLetters === best.misreadLetters,
-  );
-  return isTied ? undefined : { ...best, start: 0, end: text.length, isWholeWord: true };
-}
-
-/**
- * With so many languages, a short word is often one letter away from another's phrase: the
- * Croatian "prema" from the Spanish "prima". Makes the test that such a term must pass on a page.
- */
-export function believableAmong(pageTerms: readonly Term[]): (term: Term) => boolean {
-  const isExact = (term: Term) => term.misreadLetters === 0 && term.isWholeWord;
-  const lengthOf = (term: Term) => term.end - term.start;
-  const firm = pageTerms.filter(
-    (term) => lengthOf(term) > (isExact(term) ? WHOLE_WORD_LENGTH : SHORT_WORD_LENGTH),
-  );
-  const share = (language: Language) =>
-    sum(firm.filter(({ languages }) => languages.includes(language)).map(lengthOf));
-  const most = Math.max(...LANGUAGES.filter((one) => one !== english).map(share));
-  const spoken = LANGUAGES.filter((one) => one === english || share(one) > most / 2);
-  const isLinkWord = (term: Term) =>
-    isExact(term) && means([term], 'from', 'until', 'filler', 'number', 'otherNumber');
-  return (term) =>
-    firm.includes(term) || isLinkWord(term) || term.languages.some((one) => spoken.includes(one));
-}
-
-export function means(terms: readonly Term[], ...meanings: readonly Meaning[]): boolean {
-  return terms.some((term) => meanings.includes(term.meaning));
 }
 
 export const termsMeaning = (terms: readonly Term[], ...meanings: readonly Meaning[]) =>
   terms.filter((term) => meanings.includes(term.meaning));
+
+export const means = (terms: readonly Term[] = [], ...meanings: readonly Meaning[]) =>
+  terms.some((term) => meanings.includes(term.meaning));
+
+const isEnglish = ({ language }: Term) => language === english;
+
+export const sensesOf = (term: Term, terms: readonly Term[]) =>
+  terms.filter(({ phrase }) => phrase === term.phrase);
+
+/** The languages of a page's texts besides English, the likeliest first, with the letters that show each. */
+export function nationalLanguages(texts: readonly Term[][]) {
+  const telling = texts.flatMap((terms) =>
+    terms.filter(
+      (one) => one.isFirm && !one.misreadLetters && !sensesOf(one, terms).some(isEnglish),
+    ),
+  );
+  const shares = LANGUAGES.map((language) => ({
+    language,
+    letters: sum(telling.map((term) => (term.language === language ? term.phrase.length : 0))),
+  })).sort((a, b) => b.letters - a.letters);
+  return shares.filter(({ letters }) => letters > (shares[0]?.letters ?? 0) / 2);
+}
+
+/**
+ * With so many languages, a short word is often another's too, or one letter from it: the Croatian
+ * "prema" from the Spanish "prima". A sense in one of the page's own languages comes first.
+ */
+export function believable(terms: readonly Term[], national: readonly Language[]): Term[] {
+  const isSpoken = (term: Term) => isEnglish(term) || national.includes(term.language);
+  const standsAlone = (term: Term) =>
+    term.isFirm || (term.misreadLetters === 0 && LINK_WORDS.includes(term.meaning));
+  return terms.filter(
+    (term) => isSpoken(term) || (standsAlone(term) && !sensesOf(term, terms).some(isSpoken)),
+  );
+}

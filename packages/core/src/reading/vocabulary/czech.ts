@@ -5,7 +5,7 @@ export const czech: Language = {
   numerals: { jeden: 1, dva: 2, tri: 3, pet: 5, pat: 5 },
   phrases: {
     expiry:
-      'platnost do, platnosť do, platí do, platný do, platné do, konec platnosti, koniec platnosti, skončení platnosti, skončenia platnosti, konec pojištění, koniec poistenia, platná do, končí, vyprší, prodlouženo do, zaniká, uplynutia platnosti',
+      'platnost do, platnosť do, platí do, platný do, platné do, konec platnosti, koniec platnosti, skončení platnosti, skončenia platnosti, konec pojištění, koniec poistenia, platná do, končí, vyprší, prodlouženo do, zaniká, uplynutia platnosti, platnost končí, datum ukončení, datum expirace, pozbývá platnosti, způsobilý do, sjednáno do, konec, koniec',
     validity:
       'platnost, platí, pojistná doba, poistná doba, období, platný, platná, platné, trvá, doba pojištění, doba poistenia',
     until: 'do',
@@ -25,7 +25,7 @@ export const czech: Language = {
     cover: 'krytí, krytie, pojistná ochrana',
     licence: 'průkaz, průkazu, preukaz, preukazu',
     rating: 'kvalifikace, kvalifikácia, oprávnění',
-    tandem: 'dvoumístný, tandemový, tandemová',
+    tandem: 'dvoumístný, tandemový, tandemová, tandemu, dvojmiestny',
     member: 'členství, členstvo',
     firstAid: 'první pomoc, první pomoci, prvá pomoc, prvej pomoci',
     radio: 'radiotelefonisty, rádiotelefonistu',
@@ -42,6 +42,7 @@ export const czech: Language = {
     number: 'číslo, č',
     otherNumber: 'rodné, IČO, DIČ',
     field: 'jméno, příjmení, meno, priezvisko, držitel, bydliště, omezení, obmedzenia, poznámky',
-    plain: 'tento, toto, tohoto, tato, pro, pre, údaje',
+    plain:
+      'tento, toto, tohoto, tato, pro, pre, údaje, datum, dátum, je, jsou, a, na, se, vaše, tohto, táto',
   },
 };

@@ -5,10 +5,11 @@ export const dutch: Language = {
   numerals: { een: 1, twee: 2, drie: 3, vijf: 5 },
   phrases: {
     expiry:
-      'geldig tot, geldig t/m, vervaldatum, verloopt, einddatum, afloopdatum, eindigt, vervalt, loopt af, loopt tot, verlengd tot, verloopdatum, einde',
-    validity: 'geldig, geldigheid, looptijd, loopt, verzekeringsperiode, geldt, van kracht',
+      'geldig tot, geldig t/m, vervaldatum, verloopt, einddatum, afloopdatum, eindigt, vervalt, loopt af, loopt tot, verlengd tot, verloopdatum, einde, geldigheid tot, eindigt op, expiratiedatum, verlengen voor, verstrijkt, verzekerd tot, laatste dag',
+    validity:
+      'geldig, geldigheid, looptijd, loopt, verzekeringsperiode, geldt, van kracht, periode, geldigheidsduur, verzekeringstermijn, contractduur',
     until: 'tot, t/m, tot en met',
-    from: 'van, vanaf, sinds, ingangsdatum',
+    from: 'van, vanaf, sinds, ingangsdatum, gaat in, begindatum, startdatum, ingang',
     filler: 'op, om, uur',
     noExpiry: 'onbeperkt, onbepaalde tijd',
     notApplicable: 'n.v.t.',
@@ -20,7 +21,7 @@ export const dutch: Language = {
     insurance: 'verzekering, verzekerde, aansprakelijkheid',
     policy: 'polis',
     cover: 'dekking, verzekerd',
-    licence: 'licentie, vliegbewijs',
+    licence: 'licentie, vliegbewijs, brevet',
     rating: 'bevoegdheid, aantekening',
     tandem: 'duo',
     otherRating: 'lieren, instructeur',
@@ -37,6 +38,9 @@ export const dutch: Language = {
     flying: 'schermvliegen, piloot',
     otherNumber: 'klantnummer, KvK, BSN',
     field: 'naam, houder, adres, beperkingen, handtekening, woonplaats',
-    plain: 'deze, dit, het, uw, blijft, voor, gegevens, huidige, nieuwe',
+    plain:
+      'deze, dit, het, uw, blijft, voor, gegevens, huidige, nieuwe, datum, de, een, is, en, zijn, wordt, nog',
+    class: 'klasse',
+    number: 'nummer',
   },
 };

@@ -4,8 +4,8 @@ export const hungarian: Language = {
   locales: ['hu'],
   phrases: {
     expiry:
-      'lejárat, lejár, érvényesség vége, érvényességi idő, vége, érvényes eddig, érvényesség lejárta, megszűnik',
-    validity: 'érvényes, időszak, tartam',
+      'lejárat, lejár, érvényesség vége, érvényességi idő, vége, érvényes eddig, érvényesség lejárta, megszűnik, lejárati, érvényessége lejár',
+    validity: 'érvényes, időszak, tartam, érvényesség, érvényessége, hatályos',
     from: 'kezdete',
     noExpiry: 'határozatlan, visszavonásig',
     issue: 'kiállítás, kiállítva, kiadás, kelt',
@@ -35,5 +35,6 @@ export const hungarian: Language = {
     otherNumber: 'adószám, ügyfélszám',
     field: 'név, neve, lakcím, korlátozások, aláírás',
     plain: 'dátuma, napja, ideje, idő, jelen, adatok',
+    until: 'eddig',
   },
 };

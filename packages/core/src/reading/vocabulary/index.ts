@@ -15,7 +15,7 @@ import { slovenian } from './slovenian';
 import { spanish } from './spanish';
 import { turkish } from './turkish';
 
-export type { Language, Meaning } from './language';
+export { SUBJECTS, type Language, type Meaning } from './language';
 export { english };
 
 export const LANGUAGES = [

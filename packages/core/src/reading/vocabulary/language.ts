@@ -18,40 +18,41 @@ type DateWord =
   /** "Next" or "due". */
   | 'next';
 
-/** Words that say whose a date or a number is. */
-type Subject =
-  | 'medical'
-  | 'class'
-  | 'lapl'
-  | 'singlePilot'
-  | 'insurance'
-  | 'policy'
-  | 'cover'
-  | 'licence'
-  /** Licences that do not expire unless they say so. */
-  | 'lifelong'
-  | 'rating'
-  | 'tandem'
-  | 'otherRating'
-  | 'member'
-  | 'firstAid'
-  | 'radio'
-  | 'passport'
-  | 'identityCard'
-  /** A reserve's repack or a wing's inspection. */
-  | 'equipment'
-  /** Any other permit that a person holds: to drive, to reside, to guide. */
-  | 'otherPermit'
-  | 'certificate'
-  | 'card'
-  /** Never the document itself: an earlier certificate, an ECG, the examiner, a payment, an offer. */
-  | 'unrelated'
-  /** Dated papers that nobody keeps: a voucher, a ticket. */
-  | 'otherPaper';
+/** Words that name one kind of thing, and so say whose a date or a number is. */
+export const SUBJECTS = [
+  'medical',
+  'class',
+  'lapl',
+  'insurance',
+  'policy',
+  'cover',
+  'licence',
+  // Licences that do not expire unless they say so.
+  'lifelong',
+  'rating',
+  'otherRating',
+  'firstAid',
+  'radio',
+  'passport',
+  'identityCard',
+  // A reserve's repack or a wing's inspection.
+  'equipment',
+  // Any other permit that a person holds: to drive, to reside, to guide.
+  'otherPermit',
+  // Never the document itself: an earlier certificate, an ECG, the examiner, a payment, an offer.
+  'unrelated',
+  // Dated papers that nobody keeps: a voucher, a ticket.
+  'otherPaper',
+] as const;
 
 export type Meaning =
   | DateWord
-  | Subject
+  | (typeof SUBJECTS)[number]
+  | 'singlePilot'
+  | 'tandem'
+  | 'member'
+  | 'certificate'
+  | 'card'
   /** The sport and its pilots, which hint at a licence when nothing says otherwise. */
   | 'flying'
   | 'number'

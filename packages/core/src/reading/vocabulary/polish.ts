@@ -5,7 +5,7 @@ export const polish: Language = {
   numerals: { jeden: 1, dwa: 2, trzy: 3, piec: 5 },
   phrases: {
     expiry:
-      'ważne do, ważna do, ważny do, data ważności, termin ważności, wygasa, koniec, upływa, traci ważność, obowiązuje do, przedłużone do, data zakończenia, kończy się',
+      'ważne do, ważna do, ważny do, data ważności, termin ważności, wygasa, koniec, upływa, traci ważność, obowiązuje do, przedłużone do, data zakończenia, kończy się, data wygaśnięcia, data upływu, koniec ochrony, zachowuje ważność do, ważność do',
     validity: 'ważne, ważność, okres, ważna, ważny, obowiązuje, trwa',
     until: 'do',
     from: 'od, początek',
@@ -39,6 +39,7 @@ export const polish: Language = {
     number: 'numer',
     otherNumber: 'PESEL, NIP, REGON',
     field: 'imię, nazwisko, posiadacz, obywatelstwo, ograniczenia, uwagi',
-    plain: 'niniejsze, niniejszy, niniejsza, niniejszego, jest, dla, dane',
+    plain:
+      'niniejsze, niniejszy, niniejsza, niniejszego, jest, dla, dane, data, i, w, na, się, pozostaje',
   },
 };
