@@ -11,7 +11,7 @@ import { onlyRow } from '../../adapters/database/rows';
 import type { Call, Transact } from '../../call';
 import { flights } from './tables';
 
-const STREAMED_PAGE_SIZE = 500;
+const STREAMED_PAGE_SIZE = 250;
 
 export const logOrder = keyset<Pick<Flight, 'localDate' | 'startAt' | 'id'>>({
   columns: [flights.localDate, flights.startAt, flights.id],
