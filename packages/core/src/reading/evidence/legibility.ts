@@ -1,7 +1,7 @@
 import type { PrintedDate } from '../dates/printed-dates';
 import { bottomOf, grown, intersects, rightOf } from '../geometry';
-import { median } from '../numbers';
-import { isLetter } from '../text/letters';
+import { mean, median } from '../numbers';
+
 import { boxInPhoto, glyphsOf, termsOf } from '../text/passages';
 import { means } from '../text/terms';
 import type { LabelledDate } from './labelled-dates';
@@ -16,16 +16,13 @@ const DIGIT_WIDTH = 0.3;
 /** Whether the characters that were read are beyond doubt. */
 export function isLegible(date: LabelledDate, { isBlurry }: Sheet): boolean {
   const confident = isBlurry ? CONFIDENT_IN_BLUR : CONFIDENT;
-  const letters = glyphsOf(date).filter(({ text }) => isLetter(text));
-  const digits = glyphsOf(date).filter(({ text }) => /\d/.test(text));
-  // One wrong letter turns JUN into JUL, but a long name into no month at all.
-  const forName = letters.length <= SHORT_NAME ? CONFIDENT_LETTER : 0;
-  return (
-    !date.repaired &&
-    !date.isFragment &&
-    digits.every(({ confidence }) => confidence >= confident) &&
-    letters.every(({ confidence }) => confidence >= (date.style === 'name' ? forName : confident))
+  const [digits = [], letters = []] = [/\d/, /\p{L}/u].map((kind) =>
+    glyphsOf(date).flatMap(({ text, confidence }) => (kind.test(text) ? confidence : [])),
   );
+  // One wrong letter turns JUN into JUL, but a long name into no month at all.
+  const ofName = letters.length > SHORT_NAME ? mean(letters) : Math.min(...letters);
+  const isNameClear = ofName >= (date.style === 'name' ? CONFIDENT_LETTER : confident);
+  return !date.repaired && !date.isFragment && Math.min(...digits) >= confident && isNameClear;
 }
 
 export function touchesFrame(date: LabelledDate, { page }: Sheet): boolean {
