@@ -10,6 +10,8 @@ const GRACE_MS = 15_000;
 
 async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<void> {
   await app.ready();
+  // Made once and kept. At its first request, every other would wait a quarter of a second for it.
+  app.swagger();
   await app.listen({ host: HOST, port: PORT }).catch(({ code }: NodeJS.ErrnoException) => {
     throw new StartError(
       code === 'EADDRINUSE'

@@ -194,7 +194,7 @@ export const invoicesApi = {
   ofPeriod: endpoint({
     method: 'GET',
     path: '/invoices/period',
-    summary: 'The invoices that were issued or voided in a period, whole',
+    summary: 'The invoices that were issued or voided in a period, whole, and at most 50 a page',
     access: 'signedIn',
     query: periodQuery.safeExtend(pageQuery.shape),
     reply: pageOf(invoice),

@@ -10,6 +10,8 @@ import { asIssuer, type IssuerCall } from './issuers';
 import { invoiceHead, numberOf, wholeInvoice } from './reply';
 import { invoiceEvents, invoiceLines, invoices, type StoredInvoice } from './tables';
 
+export const WHOLE_INVOICES_A_PAGE = 50;
+
 const listOrder = keyset<StoredInvoice>({
   columns: [invoices.listedAt, invoices.id],
   positionOf: (invoice) => [invoice.listedAt, invoice.id],
@@ -154,13 +156,14 @@ async function countThatFit(call: Call, rows: StoredInvoice[]): Promise<number> 
   }).length;
 }
 
-/** Whole invoices. A page of large ones ends before its limit, so that it holds nobody up. */
+/** Whole invoices. A page may end before its limit, so that it holds nobody up. */
 export async function pageOfInvoices(
   call: IssuerCall,
   which: SQL | undefined,
   filter: InvoiceFilter,
 ) {
-  const found = await pageOfRows(call, which, filter);
+  const limit = Math.min(filter.limit, WHOLE_INVOICES_A_PAGE);
+  const found = await pageOfRows(call, which, { ...filter, limit });
   const { items, nextCursor } = listOrder.page(found.items, await countThatFit(call, found.items));
   return { items: await completeInvoices(call, items), nextCursor: nextCursor ?? found.nextCursor };
 }

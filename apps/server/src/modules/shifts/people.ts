@@ -3,6 +3,7 @@ import type { Booking, Claim } from '@tandem/core/api/shifts';
 import { shownName } from '@tandem/core/operators';
 import { holdsPlace } from '@tandem/core/shifts';
 import type { Db } from '../../adapters/database/connection';
+import { inOneCell } from '../../adapters/database/one-cell';
 import { inIds, statement } from '../../adapters/database/prepared';
 import { withSystemRights } from '../../adapters/database/rights';
 import type { Call } from '../../call';
@@ -11,7 +12,7 @@ import { reservations, shiftClaims } from './tables';
 
 const claimsOn = statement((db) =>
   db
-    .select({ ...getTableColumns(shiftClaims), name: profiles.name })
+    .select({ row: inOneCell({ ...getTableColumns(shiftClaims), name: profiles.name }) })
     .from(shiftClaims)
     .innerJoin(profiles, eq(profiles.id, shiftClaims.pilotId))
     .where(inIds(shiftClaims.shiftId))
@@ -22,7 +23,7 @@ const claimsOn = statement((db) =>
 const bookingsOn = statement((db) => {
   const { id, shiftId, slot, groupSize, name } = reservations;
   return db
-    .select({ id, shiftId, slot, groupSize, name })
+    .select({ row: inOneCell({ id, shiftId, slot, groupSize, name }) })
     .from(reservations)
     .where(inIds(shiftId))
     .orderBy(slot, id)
@@ -36,10 +37,12 @@ export async function peopleOn(db: Db, shiftIds: string[]) {
   );
   if (shiftIds.length === 0) return byShift;
   await withSystemRights(db, async () => {
-    for (const { shiftId, name, ...claim } of await claimsOn(db).execute({ ids: shiftIds })) {
-      byShift.get(shiftId)?.claims.push({ ...claim, name: shownName(name) });
+    for (const { row } of await claimsOn(db).execute({ ids: shiftIds })) {
+      const { shiftId, pilotId, claimedAt, name } = row;
+      byShift.get(shiftId)?.claims.push({ pilotId, claimedAt, name: shownName(name) });
     }
-    for (const { shiftId, ...booking } of await bookingsOn(db).execute({ ids: shiftIds })) {
+    for (const { row } of await bookingsOn(db).execute({ ids: shiftIds })) {
+      const { shiftId, ...booking } = row;
       byShift.get(shiftId ?? '')?.bookings.push(booking);
     }
   });

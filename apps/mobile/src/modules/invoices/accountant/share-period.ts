@@ -11,14 +11,12 @@ import { readFonts } from '../sharing';
 
 type Period = DateRange & { issuerId: IssuerId };
 
-const PAGE_SIZE = 200;
-
 export async function sharePeriodPdf(period: Period) {
   const invoices: Invoice[] = [];
   let cursor: string | undefined;
   do {
     const page = await call(invoicesApi.ofPeriod, {
-      query: { ...period, cursor, limit: PAGE_SIZE },
+      query: { ...period, cursor },
     });
     invoices.push(...page.items);
     cursor = page.nextCursor ?? undefined;

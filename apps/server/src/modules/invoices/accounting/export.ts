@@ -3,9 +3,7 @@ import { z } from 'zod';
 import { invoice as invoiceReply, type Invoice } from '@tandem/core/api/invoices';
 import type { Transact } from '../../../call';
 import { asNamedIssuer, type IssuerCall } from '../issuers';
-import { issuedTo, pageOfInvoices } from '../queries';
-
-const PAGE_SIZE = 50;
+import { issuedTo, pageOfInvoices, WHOLE_INVOICES_A_PAGE } from '../queries';
 
 const asInReplies = z.compile(invoiceReply.array());
 
@@ -19,7 +17,7 @@ export async function* inPages(
   do {
     const page = await transact(async (call) => {
       const asIssuer = await asNamedIssuer(call, issuerId);
-      return pageOfInvoices(asIssuer, which(asIssuer), { limit: PAGE_SIZE, cursor });
+      return pageOfInvoices(asIssuer, which(asIssuer), { limit: WHOLE_INVOICES_A_PAGE, cursor });
     });
     if (page.items.length > 0) yield asInReplies.parse(page.items);
     cursor = page.nextCursor ?? undefined;
