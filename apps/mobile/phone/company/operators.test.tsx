@@ -62,13 +62,13 @@ test("an admin sees the company's day, edits a shift and takes a reservation off
   await see('Bor Leban No passengers booked', '11:00 · Müller family');
 });
 
-test("a stale screen undoes nothing of another admin's work", async () => {
-  const { id, admin, addShift, addReservation } = await companyOf();
+test('a stale Confirm does not bring back a reservation that was cancelled', async () => {
+  const { admin, addShift, addReservation } = await companyOf();
   const params = await addReservation();
-  const stored = () => admin.call(reservationsApi.get, { params });
   await openSignedIn(`/reservations/${params.id}`, admin);
   await admin.call(reservationsApi.cancel, { params });
   await tap('Confirm');
+  expect((await admin.call(reservationsApi.get, { params })).status).toBe('cancelled');
   await see('This reservation is cancelled', 'Bring back');
   await tap('Bring back');
 
@@ -76,8 +76,13 @@ test("a stale screen undoes nothing of another admin's work", async () => {
   await tap('Assign to a shift');
   await tap(/^14:00–17:00/);
   await see(/^The 10:00 slot is outside this shift/);
-  await goBack();
+});
 
+test("a stale reservation form undoes nothing of another admin's work", async () => {
+  const { admin, addShift, addReservation } = await companyOf();
+  const params = await addReservation();
+  const stored = () => admin.call(reservationsApi.get, { params });
+  await openSignedIn(`/reservations/${params.id}`, admin);
   await tap('Edit');
   const shift = await addShift({ date: '2027-11-05' });
   const body = { date: shift.date, groupSize: 5, phone: '+39 340 1234567' };
@@ -86,8 +91,8 @@ test("a stale screen undoes nothing of another admin's work", async () => {
   await fill('Name', 'Novak');
   await fill('Note', 'Two children');
   await tap('Save reservation');
-  await see('Two children');
   expect(await stored()).toMatchObject({ ...body, name: 'Novak', shiftId: shift.id });
+  await see('Two children');
 
   await tap('Edit');
   await setMoment('Date', '2026-11-05');
@@ -95,8 +100,11 @@ test("a stale screen undoes nothing of another admin's work", async () => {
   await see('That day is over. Check the date and the year');
   await goBack();
   await answer('Discard');
+});
 
-  await goTo(`/operators/${id}/edit`);
+test('renaming the company keeps the IBAN that another admin saved', async () => {
+  const { id, admin } = await companyOf();
+  await openSignedIn(`/operators/${id}/edit`, admin);
   await admin.call(operatorsApi.update, { params: { id }, body: { iban: IBAN } });
   await fill('Company name', 'Soča Tandem');
   await tap('Save');
@@ -145,7 +153,7 @@ test('Today moves on to the second shift as the first ends, with no signal', asy
   await see('Next shift', '14:00');
 });
 
-test("an admin's second company keeps its own shifts, members and fleet up to date", async () => {
+test("an admin's second company has its own invitations, shifts and fleet", async () => {
   const { admin, seedOperator, addEquipment } = await companyOf();
   const id = await seedOperator(server, { name: 'Vogel Air', admins: [admin] });
   const pilot = await server.signIn({ name: 'Bor Leban' });
@@ -170,13 +178,34 @@ test("an admin's second company keeps its own shifts, members and fleet up to da
   await addEquipment(pilot, { operatorId: id, serial: 'MG-7', nextInspection: '2027-11-10' });
   await goBack();
   await goBack();
-  await see('Bor Leban');
-  expect(shows('Invited')).toBe(false);
-
   await tap('Fleet');
   await see('Wing · MG-7 Bor Leban Due 10 Nov 2027');
   await goTo('/');
   await see('Bor Leban · MG-7');
+});
+
+test('an open app shows a wing that was shared meanwhile', async () => {
+  const { id, admin, pilots, addEquipment } = await companyOf('Bor Leban');
+  await openSignedIn(`/operators/${id}`, admin);
+  await addEquipment(pilots[0], { operatorId: id, serial: 'MG-7' });
+  await tap('Fleet');
+  await see(/MG-7/);
+});
+
+test('an open app shows an invitation that was accepted meanwhile', async () => {
+  const { id, admin } = await companyOf();
+  const pilot = await server.signIn({ name: 'Bor Leban' });
+  await admin.call(operatorsApi.invite, {
+    params: { id },
+    body: { email: pilot.email, role: 'pilot' },
+  });
+  await openSignedIn(`/operators/${id}`, admin);
+  await see('Invited');
+  await tap('Fleet');
+  await pilot.call(operatorsApi.accept, { params: { id } });
+  await goBack();
+  expect(shows('Invited')).toBe(false);
+  await see('Bor Leban');
 });
 
 test("nothing of the company stays on a removed admin's phone", async () => {
@@ -194,8 +223,8 @@ test("nothing of the company stays on a removed admin's phone", async () => {
   await goOffline();
   await openApp(`/reservations/${reservation.id}`);
 
-  await see('No connection');
   expect(stored()).not.toMatch(/Müller|1234567/);
+  await see('No connection');
 });
 
 test('a sole admin exports and closes the operator, and can then delete the account', async () => {

@@ -53,61 +53,89 @@ test('an edit follows another device in what it leaves alone, and sends only wha
   ]);
 });
 
-test('a pending renewal is saved as typed though it is open, and one that is discarded leaves nothing', async () => {
-  const { pilot, held, saved } = await pilotWith(MEDICAL);
+test("a title changed offline keeps another device's new date", async () => {
+  const { pilot, held, saved } = await pilotWith(LICENCE);
   await openSignedIn(`/documents/${held[0].id}`, pilot);
-  async function renewOffline() {
-    await goOffline();
-    await tap('Renew');
-    await photograph('medical-renewed.jpg');
-    await fill('Number', 'TYPED-1');
-    await setMoment('Expires on', '2030-11-21');
-    await tap('Save');
-    await see('Pending');
-  }
-
-  await renewOffline();
-  server.faults.failNext(documentsApi.create, 'lostReply');
-  await goOnline();
   await goOffline();
-  await tap('Discard');
-  await answer('Discard');
+  await pilot.call(documentsApi.update, {
+    params: held[0],
+    body: { ...LICENCE, expiresOn: '2031-03-31' },
+  });
+  await tap('Edit');
+  await fill('Title', 'Tandem');
+  await tap('Save');
   await goOnline();
-  expect([await saved(), waitingFiles()]).toEqual([held, []]);
+  expect(await saved()).toMatchObject([{ title: 'Tandem', expiresOn: '2031-03-31' }]);
+});
 
-  await tap(/^Medical/);
-  await renewOffline();
+async function renewOffline() {
+  const scene = await pilotWith(MEDICAL);
+  await openSignedIn(`/documents/${scene.held[0].id}`, scene.pilot);
+  await goOffline();
+  await tap('Renew');
+  await photograph('medical-renewed.jpg');
+  await setMoment('Expires on', '2030-11-21');
+  await tap('Save');
+  await see('Pending');
+  return scene;
+}
+
+test('a pending renewal is saved as typed, though it is open as the signal returns', async () => {
+  const { held, saved } = await renewOffline();
   await tap('Edit');
   await goOnline();
   await goBack();
   await goBack();
-  expect(shows(/Not saved|Pending/)).toBe(false);
   expect(await saved()).toMatchObject([
     {},
-    { number: 'TYPED-1', seriesId: held[0].id, imageRef: expect.any(String) },
+    { number: MEDICAL.number, seriesId: held[0].id, imageRef: expect.any(String) },
   ]);
+  expect(shows(/Not saved|Pending/)).toBe(false);
 });
 
-test('a save waits out a database that is down, and then outlives a lost signal and a restart', async () => {
-  const { pilot, saved } = await pilotWith();
-  await openSignedIn('/documents', pilot);
+test('a renewal that is discarded half sent leaves nothing', async () => {
+  const { held, saved } = await renewOffline();
+  server.faults.failNext(documentsApi.create, 'lostReply');
+  await goOnline();
+  await goOffline();
+  expect(await saved()).toHaveLength(2);
+  await tap('Discard');
+  await answer('Discard');
+  await goOnline();
+  expect([await saved(), waitingFiles()]).toEqual([held, []]);
+});
+
+async function typeInsurance() {
+  const scene = await pilotWith();
+  await openSignedIn('/documents', scene.pilot);
   await tap('Scan a document');
   await typeDocument('Insurance', '2028-01-31');
+  return scene;
+}
+
+test('a save waits out a database that is down', async () => {
+  const { saved } = await typeInsurance();
   server.faults.failNext(documentsApi.create, 'unavailable', 50);
   await tap('Save');
   await see('Pending');
-  await tap('Add to calendar');
-
   server.faults.clear();
-  server.faults.failNext(documentsApi.list, 'captivePortal', 50);
   await pass(60_000);
+  expect([(await saved()).length, shows('Pending')]).toEqual([1, false]);
+});
+
+test('a saved document and its event outlive a restart, though the list was never fetched again', async () => {
+  const { saved } = await typeInsurance();
+  server.faults.failNext(documentsApi.list, 'captivePortal', 50);
+  await tap('Save');
+  await tap('Add to calendar');
   await goOffline();
   server.faults.clear();
-  expect(await saved()).toHaveLength(1);
+  expect([(await saved()).length, calendarDays()]).toEqual([1, ['2028-01-31']]);
   await openApp('/documents');
 
+  expect(calendarDays()).toEqual(['2028-01-31']);
   await see('31 Jan 2028 · in calendar');
-  expect([shows('Pending'), calendarDays()]).toEqual([false, ['2028-01-31']]);
+  expect(shows('Pending')).toBe(false);
 });
 
 test('a consent that waited does not undo a withdrawal, and withdrawing asks about an unread photo', async () => {
@@ -121,8 +149,8 @@ test('a consent that waited does not undo a withdrawal, and withdrawing asks abo
   await pilot.call(documentsApi.giveConsent);
   await pilot.call(documentsApi.withdrawConsent, { query: {} });
   await goOnline();
-  await see(/^You have withdrawn your consent since/);
   expect(await saved()).toEqual([]);
+  await see(/^You have withdrawn your consent since/);
 
   await tap('Mend');
   await tap(/^I consent/);

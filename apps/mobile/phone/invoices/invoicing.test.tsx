@@ -186,13 +186,19 @@ test('a corrected copy takes the mended address, leaves out a moved flight, and 
   expect(await lastPrinted()).toMatch(/2027-0001.*2027-0002.*ST-2027-0001/);
 });
 
-test("an edit keeps another device's, a changed draft is reviewed again, and a lost reply is checked", async () => {
+async function openDraft() {
   const { addDraft, freeLine } = await helpers();
   const { pilot } = await pilotWith();
-  const draft = await addDraft(pilot, { lines: [freeLine('0')] });
-  const editElsewhere = (body) => pilot.call(invoicesApi.update, { params: draft, body });
-  await openSignedIn(`/invoices/${draft.id}`, pilot);
+  const params = await addDraft(pilot, { lines: [freeLine('0')] });
+  await openSignedIn(`/invoices/${params.id}`, pilot);
+  return {
+    editElsewhere: (body) => pilot.call(invoicesApi.update, { params, body }),
+    saved: () => pilot.call(invoicesApi.get, { params }),
+  };
+}
 
+test("an edit keeps another device's, and a draft that changed since is reviewed again", async () => {
+  const { editElsewhere, saved } = await openDraft();
   await tap('Edit');
   await editElsewhere({ note: 'Order 118' });
   await fill('Days to pay', '30');
@@ -202,16 +208,22 @@ test("an edit keeps another device's, a changed draft is reviewed again, and a l
   await tap('Issue invoice');
   await editElsewhere({ recipientName: 'Hotel Krn' });
   await tapAll('Issue', 'Issue');
+  expect((await saved()).status).toBe('draft');
   await see(/Review it again/);
-  await tapAll('Not yet', 'Issue invoice');
+  await tapAll('Not yet', 'Issue invoice', 'Issue');
+  await see('2027-0001', 'Hotel Krn', 'Nothing to pay');
+});
 
+test('when the reply to Issue is lost, the app finds out that it was issued', async () => {
+  await openDraft();
+  await tap('Issue invoice');
   server.faults.failNext(invoicesApi.issue, 'lostReply');
   const release = phone.network.holdNext(invoicesApi.get, 'reply');
   await tapAll('Issue', 'Not yet');
   await see('This may have been issued');
   release();
   await pass(3000);
-  await see('2027-0001', 'Hotel Krn', 'Nothing to pay');
+  await see('2027-0001');
 });
 
 test("an admin picks a hotel's flights by pilot and origin, and reads what a pilot billed", async () => {

@@ -87,29 +87,36 @@ test('all that version 1 left on a phone opens with no signal, and is then sent 
   await see('Nothing is waiting');
 });
 
-test('edits that meet an invoice or a deletion are shown, and Mend keeps the note', async () => {
+test('an edit that meets an invoice is shown as refused, and Mend keeps its note', async () => {
   const { addInvoice, VAT_PAYER } = await fromServer('testing/invoices');
-  const { pilot, flights } = await pilotWithFlights('Mia', 'Tom');
-  const [billed, deleted] = flights;
+  const { pilot, flights } = await pilotWithFlights('Mia');
   await openSignedIn('/', pilot);
   await goOffline();
-  await editFlight(billed, { 'Price, €': '120', Notes: 'Windy' });
-  await editFlight(deleted, { Notes: 'Too late' });
+  await editFlight(flights[0], { 'Price, €': '120', Notes: 'Windy' });
+  await pilot.call(profileApi.update, { body: VAT_PAYER });
+  await addInvoice(pilot, { flightIds: [flights[0].id] });
+  await goOnline();
+  await see('The server refused 1 change');
+  await tap('See why');
+  await tap('Mend');
+  expect(await listOf(pilot, flightsApi)).toMatchObject([{ price: '100.00', notes: 'Windy' }]);
+  await see('Nothing is waiting');
+});
+
+test('edits show while they wait, and the pilot is told of one whose flight was deleted', async () => {
+  const { pilot, flights } = await pilotWithFlights('Mia', 'Tom');
+  await openSignedIn('/', pilot);
+  await goOffline();
+  for (const flight of flights) await editFlight(flight, { Notes: 'Windy' });
   await tap('2 changes waiting');
   await see('No connection', /Kobala · Mia/, /Kobala · Tom/);
   await goBack();
 
-  await pilot.call(profileApi.update, { body: VAT_PAYER });
-  await addInvoice(pilot, { flightIds: [billed.id] });
-  await pilot.call(flightsApi.remove, { params: { id: deleted.id } });
+  await pilot.call(flightsApi.remove, { params: flights[1] });
   await goOnline();
-  await see('The server refused 1 change', /had been deleted on another device/);
+  await see(/had been deleted on another device/);
   await tap('Got it');
   expect(shows(/had been deleted/)).toBe(false);
-  await tap('See why');
-  await tap('Mend');
-  await see('Nothing is waiting');
-  expect(await listOf(pilot, flightsApi)).toMatchObject([{ price: '100.00', notes: 'Windy' }]);
 });
 
 test('signing out with no signal erases waiting scans, and later ends the token', async () => {

@@ -28,13 +28,15 @@ const DETAILS = {
 
 const change = (pilot, body) => pilot.call(profileApi.update, { body });
 
-test('Onboarding finished on another device opens Today here, and a stale Start erases nothing', async () => {
+test('Onboarding finished on another device opens Today here', async () => {
   const pilot = await openSignedIn('/', await server.signIn({ name: '' }));
   expect(currentPath()).toBe('/onboarding');
   await change(pilot, { name: 'Ana', ...DETAILS });
   await openApp();
   expect(currentPath()).toBe('/');
+});
 
+test('a stale Onboarding erases nothing with its Start', async () => {
   const other = await openSignedIn('/', await server.signIn({ name: '' }));
   await change(other, { name: 'Bor', ...DETAILS });
   await fill('Name', 'Bor Kos');
@@ -42,7 +44,7 @@ test('Onboarding finished on another device opens Today here, and a stale Start 
   expect(await other.call(profileApi.get)).toMatchObject({ name: 'Bor Kos', ...DETAILS });
 });
 
-test("an open Profile follows another device's edits, and undoes none that it has not seen", async () => {
+test("an open Profile follows another device's edits in what is untouched", async () => {
   const pilot = await openSignedIn('/settings');
   await change(pilot, { openingFlights: 700 });
   await tap(/^Profile/);
@@ -52,8 +54,12 @@ test("an open Profile follows another device's edits, and undoes none that it ha
   await change(pilot, { name: 'A. K.', defaultPrice: '90' });
   await leaveAndReturn();
   expect([await valueOf('Name'), await valueOf('Default price, €')]).toEqual(['Ana Kos', '90.00']);
+});
 
+test('a new name in Profile undoes no edit that it has not seen', async () => {
+  const pilot = await openSignedIn('/settings/profile');
   await change(pilot, { defaultPrice: '95', openingMinutes: 600 });
+  await fill('Name', 'Ana Kos');
   await tap('Save');
   expect(await pilot.call(profileApi.get)).toMatchObject({
     name: 'Ana Kos',
@@ -68,6 +74,10 @@ test('Invoice details keep a pasted town as plain text, and refuse tax numbers t
   await fill('Street and number', 'Trg 1');
   await fill('Postcode', '5220');
   await fill('Town or city', '\u202eTolmin');
+  await tap('Save');
+  expect((await pilot.call(profileApi.get)).address.city).toBe('Tolmin');
+
+  await goTo('/settings/invoice-details');
   await fill('VAT ID', 'SI50223054');
   await fill('Tax number', '15012557');
   await tap('Save');
@@ -77,7 +87,7 @@ test('Invoice details keep a pasted town as plain text, and refuse tax numbers t
   await tap('Save');
   expect(await pilot.call(profileApi.get)).toMatchObject({
     businessName: 'Ana Kos s.p.',
-    address: { city: 'Tolmin' },
+    taxNumber: '50223054',
   });
 });
 
