@@ -1,55 +1,52 @@
 import type { DateChoice } from '../api/reading';
-import { centreOf, distance, type Box } from './geometry';
 import { WHOLE_DOCUMENT } from './evidence/candidates';
-import { hasSoftPrint } from './page/photo-problems';
+import { centreOf, distance } from './geometry';
+import { hasSoftPrint, photoProblems } from './page/photo-problems';
 import type { RecognisedPage } from './page/recognised-page';
 import type { PageReading } from './read-document';
 
-const isSamePlace = (a: Box, b: Box) => distance(centreOf(a), centreOf(b)) < a.height / 2;
+const isSamePlace = ({ box: a }: DateChoice, { box: b }: DateChoice) =>
+  distance(centreOf(a), centreOf(b)) < a.height / 2;
 
-/** Only soft print is worth it. A page that was read well and leaves the date open would get a second throw. */
+const clearChoices = ({ choices, legibleDates }: PageReading) =>
+  choices.filter(({ date }) => legibleDates.includes(date));
+
+/** Blur can hide a heading or change a digit, so it is undone even when the date seems sure. */
 export function deservesSecondLook(
   { sure, noExpiry, problems }: PageReading,
   page: RecognisedPage,
 ): boolean {
-  const isHidden = problems.includes('glare') || problems.includes('cutOff');
-  return !sure && !noExpiry && !isHidden && hasSoftPrint(page);
+  if (problems.includes('glare') || problems.includes('cutOff')) return false;
+  return photoProblems(page).includes('blurry') || (!sure && !noExpiry && hasSoftPrint(page));
 }
 
-/**
- * A second look may find the label of a date that the first read clearly. Any other date from it
- * is only offered: a doubtful digit must not get a second chance to look certain.
- */
+/** Whether `other` clearly read a rival: one labelled as the expiry, or one that `reading` lacks. */
+function isContradicted(reading: PageReading, other: PageReading): boolean {
+  return clearChoices(other).some(
+    (rival) =>
+      rival.date !== reading.expiresOn &&
+      (rival.date === other.expiresOn ||
+        !reading.legibleDates.includes(rival.date) ||
+        rival.label === WHOLE_DOCUMENT),
+  );
+}
+
+/** The choices of both, without the other's doubtful readings of what `best` read clearly. */
+function joinedChoices(best: PageReading, other: PageReading): DateChoice[] {
+  const isMisread = (choice: DateChoice) =>
+    !other.legibleDates.includes(choice.date) &&
+    clearChoices(best).some((clear) => isSamePlace(clear, choice));
+  const isNew = ({ date }: DateChoice) => best.choices.every((old) => old.date !== date);
+  return [...best.choices, ...other.choices.filter((one) => isNew(one) && !isMisread(one))];
+}
+
+/** Joins the readings of a photo as it is and with its blur undone. Either can veto a sure date. */
 export function betterReading(first: PageReading, second: PageReading): PageReading {
-  if (first.type !== null && second.type !== first.type) return first;
-  const number = first.number ?? second.number;
-  const losesRival = first.choices.some(
-    ({ date }) => first.legibleDates.includes(date) && !second.legibleDates.includes(date),
-  );
-  // Two dates that both had a label stay rivals, whichever of them the second look likes better.
-  const hadRival = first.choices.some(
-    ({ date, label }) => date !== second.expiresOn && label === WHOLE_DOCUMENT,
-  );
-  if (
-    second.sure &&
-    !losesRival &&
-    !hadRival &&
-    first.legibleDates.some((date) => date === second.expiresOn)
-  ) {
-    return { ...second, number };
-  }
-  const isSettled = ({ date }: DateChoice) => first.legibleDates.includes(date);
-  const isNew = ({ date, box }: DateChoice) =>
-    !first.choices.some(
-      (old) => old.date === date || (isSettled(old) && isSamePlace(old.box, box)),
-    );
-  const more = first.expiresOn === null ? second.choices.filter(isNew) : [];
-  return {
-    ...first,
-    type: second.type,
-    title: second.title,
-    problems: first.type === second.type ? first.problems : second.problems,
-    number,
-    choices: [...first.choices, ...more],
-  };
+  const isFirstPoor = first.type === null || first.problems.includes('blurry');
+  const [best, other] =
+    second.sure || (second.type !== null && isFirstPoor) ? [second, first] : [first, second];
+  const number = best.number ?? other.number;
+  if (best.sure && !isContradicted(best, other)) return { ...best, number };
+  const problems = first.problems.filter((one) => one !== 'notADocument' || best.type === null);
+  return { ...best, number, problems, sure: false, choices: joinedChoices(best, other) };
 }

@@ -23,12 +23,6 @@ export function decodePicture(image: Uint8Array): Promise<Picture> {
   return toPicture(openPhoto(image).toColourspace('srgb')).catch(damagedPhoto);
 }
 
-/** Evens out the grain, then darkens strokes more than it lightens: a halo reads as a gap in a letter. */
-export async function sharpened(picture: Picture): Promise<Picture> {
-  const smooth = await toPicture(editPicture(picture).blur(0.7));
-  return toPicture(editPicture(smooth).sharpen({ sigma: 2, m1: 3, m2: 3, y2: 40, y3: 80 }));
-}
-
 /**
  * Writes the colour at a place between pixels into `colour`: red at `at`, and green and blue each
  * a `step` further. Beyond the edge, the edge repeats.

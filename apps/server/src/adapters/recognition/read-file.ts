@@ -5,25 +5,32 @@ import { isPdf } from '../images';
 import { drawPage } from '../pdf/draw-page';
 import { withPdf, type Pdf } from '../pdf/open-pdf';
 import { pageText } from '../pdf/page-text';
+import { deblur } from './blur/deblur';
 import { loadModels, type Models } from './models/models';
-import { decodePicture, sharpened, toPicture, type Picture } from './picture';
+import { decodePicture, toPicture, type Picture } from './picture';
 import { recognisePhoto } from './recognise-photo';
 
 /** More would not be read within the time that the app waits. */
 const MOST_SCANNED_PAGES = 4;
 
-let models: Promise<Models> | undefined;
+let loading: Promise<Models> | undefined;
 
 async function readPicture(picture: Picture, today: IsoDate) {
-  models ??= loadModels();
-  const { page, ...framing } = await recognisePhoto(picture, await models);
-  let reading = readDocument(page, today);
-  if (deservesSecondLook(reading, page)) {
-    // Only the text is taken, since sharpening would hide blur and invent glare.
-    const again = await recognisePhoto(await sharpened(picture), await models, { withCare: true });
-    reading = betterReading(reading, readDocument({ ...page, lines: again.page.lines }, today));
+  const models = await (loading ??= loadModels());
+  async function look(print: Picture) {
+    const recognition = await recognisePhoto(picture, models, print);
+    return { ...recognition, reading: readDocument(recognition.page, today) };
   }
-  return { ...reading, ...framing, size: { width: page.width, height: page.height } };
+  let best = await look(picture);
+  if (deservesSecondLook(best.reading, best.page)) {
+    const second = await look(await deblur(picture, best.strips, models));
+    // Under blur, the first look can even take the page for upside down.
+    if (second.rotation === best.rotation)
+      best.reading = betterReading(best.reading, second.reading);
+    else if (best.reading.type === null && second.reading.type !== null) best = second;
+  }
+  const { reading, rotation, corners, page } = best;
+  return { ...reading, rotation, corners, size: { width: page.width, height: page.height } };
 }
 
 /** Pages with text cost next to nothing and are all read. Scanned ones only while the expiry is open. */

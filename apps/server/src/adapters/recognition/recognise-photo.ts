@@ -29,6 +29,7 @@ const LINE_SHARE = 0.9;
 
 export interface Recognition {
   page: RecognisedPage;
+  strips: Strip[];
   rotation: Rotation;
   corners: PageCorners | null;
 }
@@ -40,14 +41,14 @@ function uprightAngle(angle: number, rotation: Rotation): number {
 
 async function readLines(
   picture: Picture,
+  print: Picture,
   strips: Strip[],
   rotation: Rotation,
   models: Models,
-  withCare: boolean,
 ) {
   // Twice as many as the pool reads at once, so that the next is always cut and waiting.
   const lines = await pLimit(2 * POOL_SIZE).map(strips, async (strip): Promise<RecognisedLine> => {
-    const read = await readStrip(picture, fitToInk(picture, strip), models, withCare);
+    const read = await readStrip(print, fitToInk(print, strip), models, print !== picture);
     return {
       characters: read.map(({ position, ...character }) => ({
         ...character,
@@ -90,13 +91,14 @@ async function judgeLight(picture: Picture, strips: readonly Strip[], rotation: 
   };
 }
 
+/** Reads the text from `print`, a deblurred copy if there is one, and all else from the photo itself. */
 export async function recognisePhoto(
   picture: Picture,
   models: Models,
-  { withCare = false } = {},
+  print = picture,
 ): Promise<Recognition> {
-  const found = await findStrips(picture, models.detector);
-  const upsideDown = await isUpsideDown(picture, found.strips, models);
+  const found = await findStrips(print, models.detector);
+  const upsideDown = await isUpsideDown(print, found.strips, models);
   const angle = found.angle + (upsideDown ? Math.PI : 0);
   const strips = (upsideDown ? found.strips.map(reversed) : found.strips)
     .toSorted((a, b) => b.height - a.height)
@@ -105,7 +107,7 @@ export async function recognisePhoto(
   // The light is judged here while the pool reads the lines.
   const [{ preview, patches, light }, lines] = await Promise.all([
     judgeLight(picture, strips, rotation),
-    readLines(picture, strips, rotation, models, withCare),
+    readLines(picture, print, strips, rotation, models),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;
@@ -119,6 +121,7 @@ export async function recognisePhoto(
   const page = { ...turnedSize(picture, rotation), lines, glare, ...light };
   return {
     page,
+    strips,
     rotation,
     corners: findOutline(preview, text, uprightAngle(angle, rotation)),
   };

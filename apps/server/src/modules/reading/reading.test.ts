@@ -48,6 +48,16 @@ describe('reading a photo', () => {
 
   const medical = () => sharp(sample('medical.jpg'));
   it.each([
+    ['sideways', (x, y) => y === 0],
+    ['at a slant', (x, y) => y === Math.round(x / 2)],
+  ])('reads a photo that was shaken %s', async (_, isOnStreak) => {
+    const places = [-3, -2, -1, 0, 1, 2, 3];
+    const kernel = places.flatMap((y) => places.map((x) => Number(isOnStreak(x, y))));
+    const shaken = await medical().convolve({ width: 7, height: 7, kernel }).toBuffer();
+    expect(await read(shaken)).toMatchObject({ expiresOn: '2028-05-14', sure: true });
+  });
+
+  it.each([
     ['blurry', async () => sample('blurry.jpg')],
     ['glare', async () => sample('licence-glare.jpg')],
     ['dark', () => medical().linear(0.04, 0).blur(3).toBuffer()],

@@ -32,6 +32,18 @@ export function pointOn(strip: Strip, along: number, across = 0): Point {
   return { x: strip.centre.x + offset.x, y: strip.centre.y + offset.y };
 }
 
+/** The strip as it lies once the picture is resized by `factor`. */
+export function resized({ centre, angle, length, height, bend }: Strip, factor: number): Strip {
+  const moved = ({ x, y }: Point) => ({ x: x * factor, y: y * factor });
+  return {
+    centre: moved(centre),
+    angle,
+    length: length * factor,
+    height: height * factor,
+    bend: bend.map(moved),
+  };
+}
+
 /** The part of a strip between two positions, each from 0 to 1. */
 export function partOf(strip: Strip, from: number, to: number): Strip {
   const along = ((from + to) / 2 - 0.5) * strip.length;

@@ -7,6 +7,7 @@ import { pointOn, type Strip } from './strip';
 const PIXEL_BUDGET = 960 * 720;
 const LONGEST_SIDE = 1600;
 const SIDE_STEP = 32;
+const DARKEST_WHITE = 60;
 /** The detector breaks lines apart when they slope more than this, or are lower than this. */
 const STEEP = 0.14;
 const LOW_LINE = 13;
@@ -103,6 +104,13 @@ function samplePlanes(
   }
 }
 
+/** The detector overlooks the print of a dark photo, so its lightest part is shown as white. */
+function whiteOf({ pixels }: Picture): number {
+  let lightest = DARKEST_WHITE;
+  for (let at = 0; at < pixels.length; at += 101) lightest = Math.max(lightest, pixels[at] ?? 0);
+  return lightest;
+}
+
 /** Draws the view as the detector wants it: blue, green and red planes from -1 to 1. */
 export async function drawView(picture: Picture, view: View): Promise<Grid> {
   const scaled = (side: number) => Math.max(1, Math.round(side * view.scale));
@@ -115,7 +123,8 @@ export async function drawView(picture: Picture, view: View): Promise<Grid> {
   const isWhole = view.angle === 0 && view.area.x === 0 && view.area.y === 0;
   if (isWhole) copyPlanes(source, values, width, height);
   else samplePlanes(source, view, values, width, height);
+  const gain = 2 / whiteOf(source);
   for (let index = 0; index < values.length; index++)
-    values[index] = (values[index] ?? 0) / 127.5 - 1;
+    values[index] = Math.min(1, (values[index] ?? 0) * gain - 1);
   return { values, shape: [1, 3, height, width] };
 }

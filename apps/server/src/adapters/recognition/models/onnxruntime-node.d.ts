@@ -9,12 +9,14 @@ declare module 'onnxruntime-node' {
   interface SessionOptions {
     intraOpNumThreads: number;
     interOpNumThreads: number;
+    enableMemPattern: boolean;
     logSeverityLevel: 0 | 1 | 2 | 3 | 4;
   }
 
   interface Session {
     readonly inputNames: readonly string[];
     run(inputs: Record<string, Tensor>): Promise<Record<string, Tensor>>;
+    release(): Promise<void>;
   }
 
   export const InferenceSession: {

@@ -1,0 +1,56 @@
+import { boxAround, grown, intersects, minBy, sum, type Box } from '@tandem/core/reading';
+import { legibility } from '../lines/read-strip';
+import { partOf, pointOn, resized, type Strip } from '../lines/strip';
+import type { Models } from '../models/models';
+import { editPicture, toPicture, type Picture } from '../picture';
+import type { Blur } from './blur';
+import { inkTiles, type InkTile } from './ink-tiles';
+import { restore } from './restore';
+import { likelyStreaks } from './streaks';
+
+/** A blurred photo holds no more detail than this, and the time grows with the pixels. */
+const LONGEST_SIDE = 1600;
+const OUT_OF_FOCUS: [Blur, ...Blur[]] = [{ spread: 1.55 }, { spread: 1.2 }, { spread: 1.9 }];
+/** What a blur's score is worth when it is not the likeliest of its kind. */
+const LESS_LIKELY = 0.95;
+const SAMPLES = 4;
+/** In heights of its line. */
+const SAMPLE_LENGTH = 7;
+/** Text that the first look missed may lie this share of the picture beyond the rest. */
+const SURROUNDINGS = 0.12;
+
+const endsOf = (strip: Strip) => [-0.5, 0.5].map((end) => pointOn(strip, end * strip.length));
+const areaOf = (strip: Strip) =>
+  grown(boxAround(endsOf(strip)), strip.height / 2, strip.height / 2);
+
+const tilesIn = (tiles: readonly InkTile[], areas: readonly Box[]) =>
+  tiles.filter((tile) => areas.some((area) => intersects(area, tile)));
+
+/** Of the likely blurs, the one whose undoing lets the recogniser read most of a few lines. */
+async function findBlur(picture: Picture, tiles: InkTile[], strips: Strip[], models: Models) {
+  const longest = strips.toSorted((a, b) => b.length / b.height - a.length / a.height);
+  const samples = longest
+    .slice(0, SAMPLES)
+    .map((strip) => partOf(strip, 0, Math.min(1, (SAMPLE_LENGTH * strip.height) / strip.length)));
+  const sampleTiles = tilesIn(tiles, samples.map(areaOf));
+  async function trial(blur: Blur, place: number) {
+    const restored = await restore(picture, sampleTiles, blur);
+    const scores = await Promise.all(samples.map((sample) => legibility(restored, sample, models)));
+    return { blur, score: sum(scores) * (place === 0 ? 1 : LESS_LIKELY) };
+  }
+  const kinds = [OUT_OF_FOCUS, likelyStreaks(picture, longest)];
+  const trials = await Promise.all(kinds.flatMap((blurs) => blurs.map(trial)));
+  return minBy(trials, ({ score }) => -score)?.blur ?? OUT_OF_FOCUS[0];
+}
+
+/** The print in and around these strips, black on white, with the photo's blur undone. */
+export async function deblur(photo: Picture, found: readonly Strip[], models: Models) {
+  if (found.length === 0) return photo;
+  const side = Math.min(LONGEST_SIDE, Math.max(photo.width, photo.height));
+  const picture = await toPicture(editPicture(photo).resize(side, side, { fit: 'inside' }));
+  const strips = found.map((strip) => resized(strip, picture.width / photo.width));
+  const text = grown(boxAround(strips.flatMap(endsOf)), SURROUNDINGS * side, SURROUNDINGS * side);
+  const tiles = tilesIn(await inkTiles(picture), [text]);
+  const restored = await restore(picture, tiles, await findBlur(picture, tiles, strips, models));
+  return toPicture(editPicture(restored).resize(photo.width, photo.height, { fit: 'fill' }));
+}
