@@ -108,11 +108,14 @@ export function createApi(app: FastifyInstance, services: Services) {
         const transact: Transact = async (work) => {
           if (pace === 'heavy') await traffic.giveWay();
           return traffic.withConnection(request, () =>
-            services.database.transaction(async (db) => {
-              const call = { db, caller: await identifyCaller(db, request.claims), now };
-              assertPlanAllows(endpoint, request, call);
-              return work(call);
-            }),
+            services.database.transaction(
+              async (db) => {
+                const call = { db, caller: await identifyCaller(db, request.claims), now };
+                assertPlanAllows(endpoint, request, call);
+                return work(call);
+              },
+              pace === 'heavy' ? 'heavy' : 'usual',
+            ),
           );
         };
         const input = { params, query, body, ...files, now } as unknown as Input<E>;

@@ -5,7 +5,7 @@ import { accountQueues } from '../adapters/heavy-work/account-queues';
 
 /** A request that waits has not been read yet, so it holds no memory. */
 const HEAVY_REQUESTS = { atOnce: 4, waiting: 28 };
-/** Half of PostgreSQL's connections, so that no account's slow queries can take them all. */
+/** Fewer than PostgreSQL's connections, so that no account's slow queries can take them all. */
 const TRANSACTIONS = { atOnce: 5, waiting: 1000 };
 /** Bounded, so that heavy work gets on however busy the server is. */
 const MAX_GIVE_WAY_MS = 25;

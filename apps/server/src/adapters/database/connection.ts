@@ -4,8 +4,11 @@ import type { Settings } from '../../settings';
 /** An open transaction. Every query runs in one, under one of the roles in `rights.ts`. */
 export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
 
+/** Heavy work has connections of its own, so that a save never waits for a new one because of it. */
+export type Lane = 'usual' | 'heavy';
+
 export interface Database {
-  transaction: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  transaction: <Result>(work: (db: Db) => Promise<Result>, lane?: Lane) => Promise<Result>;
   /** Starts to clear deleted rows out of the database's files, where they are ours to rewrite. */
   eraseTraces: () => void;
   close: () => Promise<void>;

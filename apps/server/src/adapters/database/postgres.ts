@@ -9,6 +9,8 @@ import { bringUpToDate } from './migrations';
 import { oncePer } from './prepared';
 import { inTransaction, unavailable } from './transaction';
 
+/** Both are more than one account may use at once. */
+const CONNECTIONS = { usual: 10, heavy: 6 };
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 20_000;
 /** For a statement that has no work to do, so that a connection gone silent is soon found out. */
@@ -39,20 +41,29 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   }
 }
 
+const ignore = () => undefined;
+
+function poolOf(config: pg.ClientConfig, max: number): pg.Pool {
+  const pool = new pg.Pool({ ...config, max, query_timeout: QUERY_TIMEOUT_MS + 1000 });
+  // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
 export async function openPostgres(connectionString: string): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   await migrateAlone(config);
-  const pool = new pg.Pool({ ...config, query_timeout: QUERY_TIMEOUT_MS + 1000 });
-
-  // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
-  const ignore = () => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pools = {
+    usual: poolOf(config, CONNECTIONS.usual),
+    heavy: poolOf(config, CONNECTIONS.heavy),
+  };
 
   // Drizzle's own checkout leaks the connection when BEGIN fails, and forgets prepared statements.
   const dbOf = oncePer((client: pg.PoolClient) => drizzle(client, { casing: 'snake_case' }));
   return {
-    async transaction(work) {
-      const client = await pool.connect().catch((cause) => Promise.reject(unavailable(cause)));
+    async transaction(work, lane = 'usual') {
+      const client = await pools[lane]
+        .connect()
+        .catch((cause) => Promise.reject(unavailable(cause)));
       const steps = {
         begin: () => client.query(promptly(BEGIN)),
         commit: () => client.query('commit'),
@@ -73,6 +84,9 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     eraseTraces: ignore,
 
     // A silent connection never confirms that it has closed.
-    close: () => Promise.race([pool.end(), sleep(ECHO_TIMEOUT_MS, undefined, { ref: false })]),
+    async close() {
+      const ended = Promise.all(Object.values(pools).map((pool) => pool.end()));
+      await Promise.race([ended, sleep(ECHO_TIMEOUT_MS, undefined, { ref: false })]);
+    },
   };
 }
