@@ -5,7 +5,7 @@ import type { Settings } from '../../settings';
 export type Db = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
 
 /** Heavy work has connections of its own, so that a save never waits for a new one because of it. */
-export type Lane = 'usual' | 'heavy';
+type Lane = 'usual' | 'heavy';
 
 export interface Database {
   transaction: <Result>(work: (db: Db) => Promise<Result>, lane?: Lane) => Promise<Result>;
