@@ -22,7 +22,7 @@ export default {
         'src/{main,worker,database-thread}.ts',
         'src/modules/*/jobs.ts',
         'src/adapters/threads/from-source.js',
-        'src/adapters/recognition/recognition-process.ts',
+        'src/adapters/recognition/{model,recognition}-process.ts',
         'src/testing/{trial-worker.ts,version-1/record.js}',
       ],
     },

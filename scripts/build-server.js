@@ -12,6 +12,7 @@ export async function buildServer() {
       'database-thread': 'apps/server/src/database-thread.ts',
       worker: 'apps/server/src/worker.ts',
       'recognition-process': 'apps/server/src/adapters/recognition/recognition-process.ts',
+      'model-process': 'apps/server/src/adapters/recognition/model-process.ts',
     },
     outdir: 'apps/server/dist',
     bundle: true,

@@ -1,35 +1,21 @@
-import { fork } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import { ApiError } from '@tandem/core/api/errors';
 import type { IsoDate } from '@tandem/core/dates';
 import type { Framing } from '@tandem/core/documents';
 import type { InputOf, Jobs, Outcome, ResultOf } from './process/jobs';
 import { processQueue } from './process/process-queue';
+import { startProcess } from './start-process';
 
 /** The last in line is still answered within the 15 seconds that the app waits. */
 const CAPACITY = 8;
 const CAPACITY_PER_ACCOUNT = 4;
 const TIME_LIMIT_MS = 30_000;
 
-function startRecognitionProcess() {
-  const isSource = import.meta.url.endsWith('.ts');
-  const entry = new URL(`recognition-process.${isSource ? 'ts' : 'js'}`, import.meta.url);
-  const typeScriptLoader = () => pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-  return fork(entry, {
-    execArgv: isSource ? ['--import', typeScriptLoader()] : [],
-    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
-}
-
 export type DocumentReader = ReturnType<typeof createDocumentReader>;
 
 /** Works on photos and PDFs in another process, so that no other request waits for one. */
 export function createDocumentReader() {
   const queue = processQueue({
-    start: startRecognitionProcess,
+    start: () => startProcess('recognition-process'),
     capacity: CAPACITY,
     capacityPerAccount: CAPACITY_PER_ACCOUNT,
     timeLimitMs: TIME_LIMIT_MS,

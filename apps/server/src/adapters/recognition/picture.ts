@@ -23,17 +23,13 @@ export function decodePicture(image: Uint8Array): Promise<Picture> {
   return toPicture(openPhoto(image).toColourspace('srgb')).catch(damagedPhoto);
 }
 
-/**
- * Writes the colour at a place between pixels into `colour`: red at `at`, and green and blue each
- * a `step` further. Beyond the edge, the edge repeats.
- */
+/** Writes the colour at a place between pixels into `colour`, from `at` on. Beyond the edge, the edge repeats. */
 export function sampleColour(
   picture: Picture,
   x: number,
   y: number,
   colour: Float32Array,
   at = 0,
-  step = 1,
 ): void {
   const { pixels, width, height } = picture;
   // In 256ths of a pixel, which keeps the arithmetic whole.
@@ -48,7 +44,7 @@ export function sampleColour(
       (pixels[upper + channel] ?? 0) * (256 - across) + (pixels[upper + 3 + channel] ?? 0) * across;
     const bottom =
       (pixels[lower + channel] ?? 0) * (256 - across) + (pixels[lower + 3 + channel] ?? 0) * across;
-    colour[at + channel * step] = (top * (256 - down) + bottom * down) / 65_536;
+    colour[at + channel] = (top * (256 - down) + bottom * down) / 65_536;
   }
 }
 

@@ -1,36 +1,32 @@
 import type { Reading } from '@tandem/core/api/reading';
 import type { IsoDate } from '@tandem/core/dates';
-import { bestPage, betterReading, deservesSecondLook, readDocument } from '@tandem/core/reading';
+import { bestPage, betterReading, readDocument } from '@tandem/core/reading';
 import { isPdf } from '../images';
 import { drawPage } from '../pdf/draw-page';
 import { withPdf, type Pdf } from '../pdf/open-pdf';
 import { pageText } from '../pdf/page-text';
-import { deblur } from './blur/deblur';
+import { lookAt } from './looks';
 import { loadModels, type Models } from './models/models';
 import { decodePicture, toPicture, type Picture } from './picture';
-import { recognisePhoto } from './recognise-photo';
 
 /** More would not be read within the time that the app waits. */
 const MOST_SCANNED_PAGES = 4;
 
-let loading: Promise<Models> | undefined;
+let models: Promise<Models> | undefined;
 
 async function readPicture(picture: Picture, today: IsoDate) {
-  const models = await (loading ??= loadModels());
-  async function look(print: Picture) {
-    const recognition = await recognisePhoto(picture, models, print);
-    return { ...recognition, reading: readDocument(recognition.page, today) };
-  }
-  let best = await look(picture);
-  if (deservesSecondLook(best.reading, best.page)) {
-    const second = await look(await deblur(picture, best.strips, models));
-    // Under blur, the first look can even take the page for upside down.
-    if (second.rotation === best.rotation)
-      best.reading = betterReading(best.reading, second.reading);
-    else if (best.reading.type === null && second.reading.type !== null) best = second;
-  }
-  const { reading, rotation, corners, page } = best;
-  return { ...reading, rotation, corners, size: { width: page.width, height: page.height } };
+  const { first, second } = await lookAt(picture, today, await (models ??= loadModels()));
+  // Under blur, the first look can even take the page for upside down.
+  const { page, rotation, corners, reading } =
+    first.reading.type === null && second?.reading.type ? second : first;
+  return {
+    ...(second?.rotation === first.rotation
+      ? betterReading(first.reading, second.reading)
+      : reading),
+    rotation,
+    corners,
+    size: { width: page.width, height: page.height },
+  };
 }
 
 /** Pages with text cost next to nothing and are all read. Scanned ones only while the expiry is open. */

@@ -10,11 +10,12 @@ import {
 } from '@tandem/core/reading';
 import { findStrips } from './lines/find-strips';
 import { fitToInk } from './lines/fit-to-ink';
-import { POOL_SIZE } from './models/model-pool';
 import type { Models } from './models/models';
+import { CORES } from './models/runtime';
 import { isUpsideDown, uprightRotation } from './lines/orientation';
 import { findOutline } from './page/page-outline';
 import { editPicture, rotatePoint, toPicture, type Picture } from './picture';
+import type { Print } from './print';
 import { findGlare, isEndCovered, measureLight, paperLevel } from './page/quality';
 import { readStrip } from './lines/read-strip';
 import { pointOn, reversed, type Strip } from './lines/strip';
@@ -26,6 +27,14 @@ const MOST_LINES = 160;
 const LEGIBLE = 0.8;
 /** A strip is cut a little taller than the line that it holds. */
 const LINE_SHARE = 0.9;
+
+/** The text is read from `print`, and all else from the picture itself. */
+export interface Photo {
+  picture: Picture;
+  print: Print;
+  /** Whether the print was blurred, and so needs a slower reading. */
+  isSoft?: boolean;
+}
 
 export interface Recognition {
   page: RecognisedPage;
@@ -40,15 +49,14 @@ function uprightAngle(angle: number, rotation: Rotation): number {
 }
 
 async function readLines(
-  picture: Picture,
-  print: Picture,
+  { picture, print, isSoft = false }: Photo,
   strips: Strip[],
   rotation: Rotation,
   models: Models,
 ) {
   // Twice as many as the pool reads at once, so that the next is always cut and waiting.
-  const lines = await pLimit(2 * POOL_SIZE).map(strips, async (strip): Promise<RecognisedLine> => {
-    const read = await readStrip(print, fitToInk(print, strip), models, print !== picture);
+  const lines = await pLimit(2 * CORES).map(strips, async (strip): Promise<RecognisedLine> => {
+    const read = await readStrip(print, fitToInk(print, strip), models, isSoft);
     return {
       characters: read.map(({ position, ...character }) => ({
         ...character,
@@ -91,12 +99,8 @@ async function judgeLight(picture: Picture, strips: readonly Strip[], rotation: 
   };
 }
 
-/** Reads the text from `print`, a deblurred copy if there is one, and all else from the photo itself. */
-export async function recognisePhoto(
-  picture: Picture,
-  models: Models,
-  print = picture,
-): Promise<Recognition> {
+export async function recognisePhoto(photo: Photo, models: Models): Promise<Recognition> {
+  const { picture, print } = photo;
   const found = await findStrips(print, models.detector);
   const upsideDown = await isUpsideDown(print, found.strips, models);
   const angle = found.angle + (upsideDown ? Math.PI : 0);
@@ -107,7 +111,7 @@ export async function recognisePhoto(
   // The light is judged here while the pool reads the lines.
   const [{ preview, patches, light }, lines] = await Promise.all([
     judgeLight(picture, strips, rotation),
-    readLines(picture, print, strips, rotation, models),
+    readLines(photo, strips, rotation, models),
   ]);
 
   const scale = Math.max(picture.width, picture.height) / PREVIEW_SIDE;

@@ -2,7 +2,7 @@ import { boxAround, grown, intersects, minBy, sum, type Box } from '@tandem/core
 import { legibility } from '../lines/read-strip';
 import { partOf, pointOn, resized, type Strip } from '../lines/strip';
 import type { Models } from '../models/models';
-import { editPicture, toPicture, type Picture } from '../picture';
+import { resizePrint, type Print } from '../print';
 import type { Blur } from './blur';
 import { inkTiles, type InkTile } from './ink-tiles';
 import { restore } from './restore';
@@ -27,30 +27,35 @@ const tilesIn = (tiles: readonly InkTile[], areas: readonly Box[]) =>
   tiles.filter((tile) => areas.some((area) => intersects(area, tile)));
 
 /** Of the likely blurs, the one whose undoing lets the recogniser read most of a few lines. */
-async function findBlur(picture: Picture, tiles: InkTile[], strips: Strip[], models: Models) {
+async function findBlur(print: Print, tiles: InkTile[], strips: Strip[], models: Models) {
   const longest = strips.toSorted((a, b) => b.length / b.height - a.length / a.height);
   const samples = longest
     .slice(0, SAMPLES)
     .map((strip) => partOf(strip, 0, Math.min(1, (SAMPLE_LENGTH * strip.height) / strip.length)));
   const sampleTiles = tilesIn(tiles, samples.map(areaOf));
   async function trial(blur: Blur, place: number) {
-    const restored = await restore(picture, sampleTiles, blur);
+    const restored = await restore(print, sampleTiles, blur);
     const scores = await Promise.all(samples.map((sample) => legibility(restored, sample, models)));
     return { blur, score: sum(scores) * (place === 0 ? 1 : LESS_LIKELY) };
   }
-  const kinds = [OUT_OF_FOCUS, likelyStreaks(picture, longest)];
+  const kinds = [OUT_OF_FOCUS, likelyStreaks(print, longest)];
   const trials = await Promise.all(kinds.flatMap((blurs) => blurs.map(trial)));
   return minBy(trials, ({ score }) => -score)?.blur ?? OUT_OF_FOCUS[0];
 }
 
 /** The print in and around these strips, black on white, with the photo's blur undone. */
-export async function deblur(photo: Picture, found: readonly Strip[], models: Models) {
+export async function deblur(photo: Print, found: readonly Strip[], models: Models) {
   if (found.length === 0) return photo;
-  const side = Math.min(LONGEST_SIDE, Math.max(photo.width, photo.height));
-  const picture = await toPicture(editPicture(photo).resize(side, side, { fit: 'inside' }));
-  const strips = found.map((strip) => resized(strip, picture.width / photo.width));
-  const text = grown(boxAround(strips.flatMap(endsOf)), SURROUNDINGS * side, SURROUNDINGS * side);
-  const tiles = tilesIn(await inkTiles(picture), [text]);
-  const restored = await restore(picture, tiles, await findBlur(picture, tiles, strips, models));
-  return toPicture(editPicture(restored).resize(photo.width, photo.height, { fit: 'fill' }));
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(photo.width, photo.height));
+  const print = await resizePrint(
+    photo,
+    Math.ceil(photo.width * scale),
+    Math.ceil(photo.height * scale),
+  );
+  const strips = found.map((strip) => resized(strip, scale));
+  const margin = SURROUNDINGS * Math.max(print.width, print.height);
+  const text = grown(boxAround(strips.flatMap(endsOf)), margin, margin);
+  const tiles = tilesIn(await inkTiles(print), [text]);
+  const restored = await restore(print, tiles, await findBlur(print, tiles, strips, models));
+  return resizePrint(restored, photo.width, photo.height);
 }

@@ -1,6 +1,5 @@
 import { clamp, type Box } from '@tandem/core/reading';
-import sharp, { type Sharp } from 'sharp';
-import { editPicture, type Picture } from '../picture';
+import { editPrint, resizePrint, toPrint, type Print } from '../print';
 
 /** Only the squares of a photo that hold print are restored. They overlap, to hide their edges. */
 export const TILE = 66;
@@ -22,19 +21,13 @@ const FADE = Float32Array.from({ length: SIDE }, (_, place) =>
   Math.min(1, (Math.min(place, SIDE - 1 - place) + 0.5) / (OVERLAP - 4)),
 );
 
-const levelsOf = (edit: Sharp) => edit.toColourspace('b-w').raw().toBuffer();
-const editLevels = (levels: Uint8Array, width: number, height: number) =>
-  sharp(levels, { raw: { width, height, channels: 1 } });
-
 /** Lifts the print off the paper, whatever the light, and whether it is dark on light or light on dark. */
-export async function inkTiles(picture: Picture): Promise<InkTile[]> {
-  const { width, height } = picture;
+export async function inkTiles(print: Print): Promise<InkTile[]> {
+  const { levels, width, height } = print;
   const [columns, rows] = [Math.ceil(width / COARSE), Math.ceil(height / COARSE)];
-  const levels = await levelsOf(editPicture(picture));
-  const coarse = await levelsOf(
-    editLevels(levels, width, height).resize(columns, rows, { fit: 'fill' }),
-  );
-  const paper = await levelsOf(editLevels(coarse, columns, rows).median(PAPER_WINDOW));
+  const small = await resizePrint(print, columns, rows);
+  const coarse = small.levels;
+  const { levels: paper } = await toPrint(editPrint(small).median(PAPER_WINDOW));
   const white = paper.reduce((most, level) => Math.max(most, level));
   const paperAt = (x: number, y: number) =>
     paper[((y / COARSE) | 0) * columns + ((x / COARSE) | 0)] ?? 0;

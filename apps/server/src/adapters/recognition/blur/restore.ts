@@ -1,5 +1,5 @@
-import { startModel } from '../models/models';
-import type { Picture } from '../picture';
+import { startModel } from '../models/runtime';
+import type { Print } from '../print';
 import type { Blur } from './blur';
 import { BATCH, deconvolver } from './deconvolver';
 import { OVERLAP, SIDE, type InkTile } from './ink-tiles';
@@ -7,19 +7,18 @@ import { OVERLAP, SIDE, type InkTile } from './ink-tiles';
 const PAPER = 235;
 const INK = 282;
 
-function paint({ pixels, width }: Picture, tile: InkTile, ink: Float32Array): void {
+function paint({ levels, width }: Print, tile: InkTile, ink: Float32Array): void {
   for (let row = 0; row < tile.height; row++) {
     for (let column = 0; column < tile.width; column++) {
       const level = PAPER - INK * (ink[(row + OVERLAP) * SIDE + column + OVERLAP] ?? 0);
-      const red = 3 * ((tile.y + row) * width + tile.x + column);
-      pixels[red] = pixels[red + 1] = pixels[red + 2] = Math.max(0, level);
+      levels[(tile.y + row) * width + tile.x + column] = Math.max(0, level);
     }
   }
 }
 
 /** A blank picture of this size, with the tiles' print on it in black and its blur undone. */
-export async function restore({ width, height }: Picture, tiles: readonly InkTile[], blur: Blur) {
-  const restored = { pixels: new Uint8Array(3 * width * height).fill(PAPER), width, height };
+export async function restore({ width, height }: Print, tiles: readonly InkTile[], blur: Blur) {
+  const restored = { levels: new Uint8Array(width * height).fill(PAPER), width, height };
   const deconvolve = await startModel(deconvolver(blur, SIDE));
   for (let first = 0; first < tiles.length; first += BATCH) {
     const batch = tiles.slice(first, first + BATCH);

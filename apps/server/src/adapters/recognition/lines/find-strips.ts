@@ -1,6 +1,6 @@
 import { mean, sum, turned, type Point } from '@tandem/core/reading';
-import type { Grid, Model } from '../models/models';
-import type { Picture } from '../picture';
+import type { Grid, Model } from '../models/runtime';
+import type { Print } from '../print';
 import { connectedRegions } from '../regions';
 import { reversed, type Strip } from './strip';
 import { closerView, drawView, placeInPicture, wholeView, type View } from './view';
@@ -74,9 +74,9 @@ function textRegions({ values: chances, shape: [, , , width = 1] }: Grid): Point
   );
 }
 
-async function stripsInView(picture: Picture, view: View, detector: Model) {
+async function stripsInView(print: Print, view: View, detector: Model) {
   const pixelSize = 1 / view.scale;
-  const found = textRegions(await detector(await drawView(picture, view)))
+  const found = textRegions(await detector(await drawView(print, view)))
     .map((cells) => cells.map((cell) => placeInPicture(view, cell)))
     .map((points) => ({ points, strip: stripThrough(points, mainAxis(points), pixelSize) }));
   const angle = commonAngle(found.map(({ strip }) => strip));
@@ -89,8 +89,8 @@ async function stripsInView(picture: Picture, view: View, detector: Model) {
 }
 
 /** Finds the lines of text, all pointing the same way along `angle`. */
-export async function findStrips(picture: Picture, detector: Model) {
-  const firstLook = await stripsInView(picture, wholeView(picture), detector);
-  const closer = closerView(picture, firstLook.strips, firstLook.angle);
-  return closer ? stripsInView(picture, closer, detector) : firstLook;
+export async function findStrips(print: Print, detector: Model) {
+  const firstLook = await stripsInView(print, wholeView(print), detector);
+  const closer = closerView(print, firstLook.strips, firstLook.angle);
+  return closer ? stripsInView(print, closer, detector) : firstLook;
 }

@@ -6,11 +6,11 @@ const strip = { centre: { x: 150, y: 50 }, angle: 0, length: 280, height: 40, be
 
 /** Upright strokes between two rows, over a ruled line. */
 function strokesBetween(top, bottom) {
-  const pixels = new Uint8Array(WIDTH * HEIGHT * 3).map((_, byte) => {
-    const [x, y] = [Math.floor(byte / 3) % WIDTH, Math.floor(byte / 3 / WIDTH)];
+  const levels = new Uint8Array(WIDTH * HEIGHT).map((_, byte) => {
+    const [x, y] = [byte % WIDTH, Math.floor(byte / WIDTH)];
     return (y >= top && y < bottom && x % 7 < 2) || y === 66 ? 20 : 230;
   });
-  return { pixels, width: WIDTH, height: HEIGHT };
+  return { levels, width: WIDTH, height: HEIGHT };
 }
 
 it('narrows a strip to small print, centres it, and takes no ruled line for print', () => {

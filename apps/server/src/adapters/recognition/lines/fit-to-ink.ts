@@ -1,5 +1,5 @@
 import { minBy, clamp } from '@tandem/core/reading';
-import { sampleColour, type Picture } from '../picture';
+import { levelAt, type Print } from '../print';
 import { pointOn, type Strip } from './strip';
 
 const ROWS = 32;
@@ -11,23 +11,19 @@ const BODY_SHARE = 0.52;
 const TIGHTEST = 0.55;
 
 /** How much each row of the strip changes along its length. A ruled line does not, and letters do. */
-function strokesByRow(picture: Picture, strip: Strip): number[] {
+function strokesByRow(print: Print, strip: Strip): number[] {
   const columns = Math.min(MOST_COLUMNS, Math.ceil((8 * strip.length) / strip.height));
   const [cos, sin] = [Math.cos(strip.angle), Math.sin(strip.angle)];
   const [rowStep, strokeWidth] = [strip.height / ROWS, strip.height / 12];
   const strokes = Array.from({ length: ROWS }, () => 0);
-  const colour = new Float32Array(3);
-  const greenAt = (x: number, y: number) => {
-    sampleColour(picture, x, y, colour);
-    return colour[1] ?? 0;
-  };
   for (let column = 0; column < columns; column++) {
     const along = ((column + 0.5) / columns - 0.5) * strip.length;
     const top = pointOn(strip, along, (rowStep - strip.height) / 2);
     for (let row = 0; row < ROWS; row++) {
       const x = top.x - sin * rowStep * row;
       const y = top.y + cos * rowStep * row;
-      const change = greenAt(x, y) - greenAt(x + cos * strokeWidth, y + sin * strokeWidth);
+      const change =
+        levelAt(print, x, y) - levelAt(print, x + cos * strokeWidth, y + sin * strokeWidth);
       strokes[row] = (strokes[row] ?? 0) + Math.abs(change);
     }
   }
@@ -38,8 +34,8 @@ function strokesByRow(picture: Picture, strip: Strip): number[] {
  * The detector marks small print as thickly as any other, so its strip is mostly paper, and the
  * recogniser then skips letters. Gives the strip that hugs them.
  */
-export function fitToInk(picture: Picture, strip: Strip): Strip {
-  const strokes = strokesByRow(picture, strip);
+export function fitToInk(print: Print, strip: Strip): Strip {
+  const strokes = strokesByRow(print, strip);
   const strokesAt = (row: number) => strokes[row] ?? 0;
   const middleRows = [...strokes.keys()].slice(0.3 * ROWS, 0.7 * ROWS);
   const busiest = minBy(middleRows, (row) => -strokesAt(row)) ?? 0;

@@ -2,8 +2,8 @@ import { clamp, sum } from '@tandem/core/reading';
 import { consensus, isDigit } from './consensus';
 import type { DecodedCharacter } from '../models/decode-steps';
 import type { Models, Recogniser } from '../models/models';
-import { QUICK_HEIGHT } from '../models/quick-recogniser';
-import type { Picture } from '../picture';
+import { QUICK_HEIGHT } from '../models/model-edits';
+import type { Print } from '../print';
 import { cutStrip, partOf, STRIP_HEIGHT, type Strip } from './strip';
 
 /** How a strip is shown to the recogniser. Time grows with the stretch, so it starts narrow. */
@@ -46,25 +46,25 @@ function figuresIn(characters: DecodedCharacter[]) {
 const digitsReach = (characters: DecodedCharacter[], least: number) =>
   characters.filter(isDigit).every(({ confidence }) => confidence >= least);
 
-function readCut(picture: Picture, whole: Strip, cut: Cut, recogniser: Recogniser) {
+function readCut(print: Print, whole: Strip, cut: Cut, recogniser: Recogniser) {
   const strip = { ...whole, height: whole.height * cut.heightShare };
   const steps = Math.round((STRIP_HEIGHT * cut.stretch * strip.length) / strip.height / WIDTH_STEP);
   const width = clamp(steps * WIDTH_STEP, STRIP_HEIGHT, WIDEST);
-  return recogniser(cutStrip(picture, strip, width, cut.rows));
+  return recogniser(cutStrip(print, strip, width, cut.rows));
 }
 
 /** Grows with the number of characters that are read with confidence. */
-export async function legibility(picture: Picture, strip: Strip, models: Models) {
-  const characters = await readCut(picture, strip, QUICK, models.recogniser);
+export async function legibility(print: Print, strip: Strip, models: Models) {
+  const characters = await readCut(print, strip, QUICK, models.recogniser);
   return sum(
     characters.filter(({ text }) => text !== ' ').map(({ confidence }) => confidence ** 3),
   );
 }
 
 /** Reads a strip once, then its figures again in other ways until the readings agree. */
-export async function readStrip(picture: Picture, strip: Strip, models: Models, isSoft: boolean) {
+export async function readStrip(print: Print, strip: Strip, models: Models, isSoft: boolean) {
   const recogniser = isSoft ? models.speller : models.recogniser;
-  const characters = await readCut(picture, strip, isSoft ? CAREFUL : QUICK, recogniser);
+  const characters = await readCut(print, strip, isSoft ? CAREFUL : QUICK, recogniser);
   const reach = (0.3 * strip.height) / strip.length;
   // Last first, so that putting one in leaves the others in their places.
   for (const { text, start, end, from, to } of figuresIn(characters).reverse()) {
@@ -72,7 +72,7 @@ export async function readStrip(picture: Picture, strip: Strip, models: Models, 
     if (FULL_DATE.test(text) && digitsReach(quick, BEYOND_DOUBT)) continue;
     const readings = [quick];
     for (const cut of FURTHER_CUTS) {
-      const again = await readCut(picture, partOf(strip, from, to), cut, recogniser);
+      const again = await readCut(print, partOf(strip, from, to), cut, recogniser);
       readings.push(again.map((one) => ({ ...one, position: from + one.position * (to - from) })));
       if (digitsReach(consensus(readings, reach), isSoft ? BEYOND_DOUBT : SETTLED)) break;
     }

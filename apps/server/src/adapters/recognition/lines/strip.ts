@@ -1,6 +1,6 @@
 import { clamp, turned, type Point } from '@tandem/core/reading';
-import type { Grid } from '../models/models';
-import { sampleColour, type Picture } from '../picture';
+import type { Grid } from '../models/runtime';
+import { levelAt, type Print } from '../print';
 
 export const STRIP_HEIGHT = 48;
 
@@ -66,29 +66,15 @@ function levelRange(levels: Float32Array): [darkest: number, lightest: number] {
   return [darkest, Math.max(lightest, darkest + 30)];
 }
 
-/** Lays a strip out straight, as the models want it: blue, green and red planes from -1 to 1. */
-export function cutStrip(
-  picture: Picture,
-  strip: Strip,
-  width: number,
-  height = STRIP_HEIGHT,
-): Grid {
-  const plane = height * width;
-  const values = new Float32Array(3 * plane);
+/** Lays a strip out straight, as the models want it: from -1 for ink to 1 for paper. */
+export function cutStrip(print: Print, strip: Strip, width: number, height = STRIP_HEIGHT): Grid {
+  const values = new Float32Array(height * width);
   const down = turned({ x: 0, y: strip.height / height }, strip.angle);
   for (let column = 0; column < width; column++) {
-    const middle = pointOn(strip, ((column + 0.5) / width - 0.5) * strip.length);
+    const { x, y } = pointOn(strip, ((column + 0.5) / width - 0.5) * strip.length);
     for (let row = 0; row < height; row++) {
       const steps = row + 0.5 - height / 2;
-      const red = 2 * plane + row * width + column;
-      sampleColour(
-        picture,
-        middle.x + down.x * steps,
-        middle.y + down.y * steps,
-        values,
-        red,
-        -plane,
-      );
+      values[row * width + column] = levelAt(print, x + down.x * steps, y + down.y * steps);
     }
   }
   const [darkest, lightest] = levelRange(values);
@@ -96,5 +82,5 @@ export function cutStrip(
   for (let index = 0; index < values.length; index++) {
     values[index] = clamp(((values[index] ?? 0) - darkest) * scale - 1, -1, 1);
   }
-  return { values, shape: [1, 3, height, width] };
+  return { values, shape: [1, 1, height, width] };
 }

@@ -1,5 +1,5 @@
 import { sum } from '@tandem/core/reading';
-import type { Grid } from './models';
+import type { Grid } from './runtime';
 
 /** The model rarely dares to write a space, but gives it some chance wherever there is one. */
 const SPACE_CHANCE = 0.03;

@@ -2,7 +2,9 @@ import { fromBinary } from '@bufbuild/protobuf';
 import { ModelProtoSchema } from 'onnx-buf';
 import { expect, it } from 'vitest';
 import { fuseLayers } from './fuse-layers';
-import { readAsset, startModel } from './models';
+import { edited } from './model-edits';
+import { readAsset } from './models';
+import { startModel } from './runtime';
 
 const operationsOf = (file) =>
   fromBinary(ModelProtoSchema, file).graph.node.map((one) => one.opType);
@@ -20,7 +22,7 @@ it.each([
   const resultOf = async (file) => (await (await startModel(file))({ values, shape })).values;
   const original = await readAsset(name);
 
-  const fused = fuseLayers(original);
+  const fused = edited(original, fuseLayers);
 
   expect(operationsOf(original)).toContain('Clip');
   expect(operationsOf(fused)).not.toContain('Clip');

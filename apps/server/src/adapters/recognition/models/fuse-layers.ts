@@ -1,7 +1,6 @@
-import { create, fromBinary, toBinary, type MessageInitShape } from '@bufbuild/protobuf';
+import { create, type MessageInitShape } from '@bufbuild/protobuf';
 import {
   AttributeProto_AttributeType as AttributeType,
-  ModelProtoSchema,
   NodeProtoSchema,
   TensorProto_DataType as DataType,
   TensorProtoSchema,
@@ -94,13 +93,10 @@ function fuseLayer(
 }
 
 /**
- * Gives an ONNX model that computes the same in about three quarters of the time. As exported, each
+ * Makes a model compute the same in about three quarters of the time. As exported, each
  * layer goes over its values eight more times after the convolution, and here two or three.
  */
-export function fuseLayers(file: Uint8Array): Uint8Array {
-  const model = fromBinary(ModelProtoSchema, file);
-  const { graph } = model;
-  if (!graph) return file;
+export function fuseLayers(graph: GraphProto): void {
   const constantNodes = graph.node.filter(({ opType }) => opType === 'Constant');
   const constants = new Map(
     constantNodes.flatMap(({ output: [name], attribute: [value] }) =>
@@ -114,5 +110,4 @@ export function fuseLayers(file: Uint8Array): Uint8Array {
     const steps = waiting.splice(0, isLayer ? LAYER.length : 1);
     graph.node.push(...(isLayer ? fuseLayer(graph, steps, constants, waiting) : steps));
   }
-  return toBinary(ModelProtoSchema, model);
 }

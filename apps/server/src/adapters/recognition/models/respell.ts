@@ -1,6 +1,6 @@
 import type { DecodedCharacter } from './decode-steps';
 import { knownWordFinder, lettersOf, NO_LETTER } from './known-words';
-import type { Grid } from './models';
+import type { Grid } from './runtime';
 
 const CLEAR = 0.9;
 const LEAST_CHANCE = 0.4;

@@ -26,10 +26,11 @@ interface PageSide {
 /** How much the colour changes at each step down a column of the turned picture. */
 function edgeProfile(picture: Picture, angle: number, x: number, top: number, depth: number) {
   const colours = new Float32Array(3 * (depth + 2 * REACH)).fill(NaN);
+  const [start, down] = [turned({ x, y: top - REACH }, angle), turned({ x: 0, y: 1 }, angle)];
   for (let step = 0; step < depth + 2 * REACH; step++) {
-    const at = turned({ x, y: top + step - REACH }, angle);
+    const at = { x: start.x + down.x * step, y: start.y + down.y * step };
     const isInside = at.x >= 0 && at.y >= 0 && at.x < picture.width && at.y < picture.height;
-    if (isInside) sampleColour(picture, at.x, at.y, colours.subarray(3 * step));
+    if (isInside) sampleColour(picture, at.x, at.y, colours, 3 * step);
   }
   const change = (from: number, to: number) =>
     Math.abs((colours[3 * from] ?? 0) - (colours[3 * to] ?? 0)) +
@@ -65,9 +66,10 @@ function findSide(picture: Picture, angle: number, text: Point[], between: Point
         strengths[step] = (strengths[step] ?? 0) + (weights[first + step] ?? 0);
       }
     }
-    strengths.forEach((strength, step) => {
+    for (let step = 0; step < depth; step++) {
+      const strength = strengths[step] ?? 0;
       if (strength > best.strength) best = { offset: nearest + step, slope, strength };
-    });
+    }
   }
   const shows = probes.map(({ x, profile }) => {
     const step = Math.round(best.offset + best.slope * x - top);
