@@ -27,7 +27,7 @@ export function OnboardingScreen() {
 }
 
 function OnboardingForm() {
-  const { email } = useProfile();
+  const { email, timezone: storedTimezone } = useProfile();
   const { control, problem, submit } = useEditForm({
     schema: onboarding,
     saved: {
@@ -38,8 +38,9 @@ function OnboardingForm() {
       vatId: '',
       reviewUrl: '',
     },
-    // The timezone is a guess, which Start confirms.
-    onSubmit: (changes, { timezone }) => updateProfile({ ...changes, timezone }),
+    // The timezone is a guess, which Start confirms, and so a change unless it is already stored.
+    onSubmit: (changes, { timezone }) =>
+      updateProfile(timezone === storedTimezone ? changes : { ...changes, timezone }),
   });
 
   return (
