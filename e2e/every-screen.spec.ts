@@ -71,6 +71,23 @@ function textPastTheEdge() {
   return past;
 }
 
+/** Runs in the page. A long name or number may have to break, and an everyday word never. */
+function brokenWords() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const broken = [];
+  while (walker.nextNode()) {
+    const text = walker.currentNode;
+    for (const word of text.textContent?.matchAll(/(?<!\S)\p{L}{2,12}(?!\S)/gu) ?? []) {
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1) broken.push(word[0]);
+    }
+  }
+  return broken;
+}
+
 test('every screen passes axe in both skins', async ({ phoneOf }) => {
   // Tall, since axe judges the contrast only of what it can see.
   const tallPhone = (user: Pilot) => phoneOf(user, { viewport: { width: 390, height: 1200 } });
@@ -93,6 +110,7 @@ test('every screen fits a small phone with large text', async ({ phoneOf }) => {
   for await (const { page, name } of everyScreen(smallPhone)) {
     await expect(page.locator('html')).toHaveCSS('font-size', '21px');
     expect.soft(await page.evaluate(textPastTheEdge), name).toEqual([]);
+    expect.soft(await page.evaluate(brokenWords), name).toEqual([]);
     await snap(page, `small-${name}`);
   }
 });

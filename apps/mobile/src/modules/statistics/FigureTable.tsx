@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Text } from '@/theme/content/Text';
+import { useRoom } from '@/theme/layout/use-room';
 
 type Cells = readonly [name: string, middle: string, last: string];
 
@@ -14,11 +15,16 @@ interface Props {
 }
 
 export function FigureTable({ label, heads, lines, wide = 2 }: Props) {
+  const { cramped } = useRoom();
+  // With large text three columns would break words, so the name takes a line of its own.
+  const [row, name] = cramped
+    ? ['flex-row flex-wrap gap-x-2', 'w-full']
+    : ['flex-row gap-x-2', 'flex-[3]'];
   const columnOf = (index: number) =>
-    clsx(index > 0 && 'text-right', index === 0 || index === wide ? 'flex-[3]' : 'flex-[2]');
+    index === 0 ? name : clsx('text-right', index === wide ? 'flex-[3]' : 'flex-[2]');
   return (
     <View role="table" aria-label={label}>
-      <View role="row" className="flex-row gap-2 pb-2">
+      <View role="row" className={clsx(row, 'pb-2')}>
         {heads.map((head, index) => (
           <Text key={head} role="columnheader" variant="detail" className={columnOf(index)}>
             {head}
@@ -26,7 +32,7 @@ export function FigureTable({ label, heads, lines, wide = 2 }: Props) {
         ))}
       </View>
       {lines.map(({ key, cells }) => (
-        <View key={key} role="row" accessible className="flex-row gap-2 border-t border-line py-2">
+        <View key={key} role="row" accessible className={clsx(row, 'border-t border-line py-2')}>
           {cells.map((cell, index) => (
             <Text
               key={heads[index]}
