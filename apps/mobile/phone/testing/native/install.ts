@@ -1,7 +1,7 @@
 // Puts the fakes under the libraries, whose own JavaScript then runs as it does on a phone.
 import 'react-native-gesture-handler/jestSetup';
 import './views';
-import { Alert, NativeModules } from 'react-native';
+import { Alert, Linking, NativeModules } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { outside } from '../outside';
 import { ExpoCalendar } from './calendar';
@@ -12,7 +12,7 @@ import { notificationModules } from './notifications';
 import { Pdf } from './pdf-viewer';
 import { ExpoImageManipulator, ExponentImagePicker } from './photos';
 import { ExpoSecureStore, RNCAsyncStorage } from './storage';
-import { AppState, showDialog, systemExpoModules, systemTurboModules } from './system';
+import { AppState, showDialog, system, systemExpoModules, systemTurboModules } from './system';
 
 const expoModules = {
   ...notificationModules,
@@ -77,6 +77,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 Alert.alert = showDialog;
+
+const linking = Object.assign(Linking, {
+  openSettings: async () => void (system.openedSettings = true),
+});
+jest.doMock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: linking,
+}));
 
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
 const fromNetwork = (name) => jest.requireActual(`react-native/Libraries/Network/${name}`).default;

@@ -15,6 +15,7 @@ export const system = phoneState(() => ({
   picker: null,
   /** Android's Back found nothing to close, and left the app. */
   leftApp: false,
+  openedSettings: false,
   endingApp: false,
 }));
 
