@@ -283,7 +283,7 @@ describe('a doubtful date is not sure', () => {
     ['glare beside it', '27.07.2028░░', {}],
     ['a lost digit', '7.07.2028', {}],
     ['a lost day', '07.2028', {}],
-    ['a lost century', '27.07.29', {}],
+    ['a year cut short', '27.07.20', {}],
     ['a thumb beside it', '7.11.2028', { covered: '7.11.2028' }],
     ['a day before the issue', '27.07.2025', {}],
     ['a repaired digit', '27.07.2928', {}],

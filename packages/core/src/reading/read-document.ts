@@ -49,7 +49,7 @@ export function readDocument(page: RecognisedPage, today: IsoDate): PageReading 
   // Without a known title, only poor print keeps a page with several dates from being a receipt.
   const isPoor = isBlurry || problems.includes('dark');
   const isDocument = found || (!title && dates.length > 1 && (isPoor || hasSoftPrint(page)));
-  const isNamed = found && (kind !== 'licence' || callsItselfALicence(passages));
+  const isNamed = found && (kind !== 'licence' || passages.some(callsItselfALicence));
   const chosen = isNamed ? expiry.chosen : undefined;
   const sure = expiry.sure && chosen !== undefined;
   const number = found ? findNumber(passages, typeOf(kind)) : null;

@@ -31,13 +31,14 @@ const YEARS_AHEAD = 20;
 
 // A label's last digit or a number may be joined to a date: "Class227/07/2028", "417/13.06.2028".
 const START = String.raw`(?:(?<!\d|\d[./])|(?<=\p{L}\d)(?=\d\d)|(?<=\d/)(?=\d\d?\.)|(?<=\d{3}/)(?=\d\d/\d\d/\d{4}))`;
+const ALONE = String.raw`(?<![\w./\-])`;
 const GAP = String.raw` ?[./\-,:·] ?`;
 // A time of day may be glued to the year.
 const LONG_YEAR = String.raw`(?:19|2 ?0) ?\d ?\d(?:(?!\d)|(?=\d\d:\d\d))`;
 const YEAR = String.raw`(?<year>${LONG_YEAR}|\d\d(?![\d]|[:./]\d))`;
 const DAY = String.raw`(?<day>\d\d?)`;
 // Raised, the letters of "9th" come back as almost anything.
-const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°ºo])(?!\p{L})|(?<raised>[\p{L}"'*^%]{1,2})(?=[ ,]))?`;
+const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th|er|[°ºo])(?!\p{L})|(?<doubtful>[\p{L}"'*^%]{1,2})(?=[ ,]))?`;
 const NAME = String.raw`(?<name>[\p{L}01][\p{L}01]{1,11}(?:\p{L}|[01](?= )))`;
 const OF = String.raw`(?:(?:del?|of) |d['’])?`;
 /** As in "3rdApril" and "1erjanvier", but not in the Polish "1 stycznia". */
@@ -50,16 +51,20 @@ const PATTERNS = [
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP}| )(?<second>\d\d?)(?:${GAP}| )(?<year>${LONG_YEAR})`,
   String.raw`${START}(?<first>\d\d?)(?<gap>${GAP})(?<second>\d\d?)${GAP}${YEAR}`,
   String.raw`${START}(?<first>\d\d)(?<gap>[./])(?<second>\d\d)(?<year>${LONG_YEAR})`,
+  String.raw`${ALONE}(?<year>20[23]\d)(?<gap>)(?<month>\d\d)(?<day>\d\d)(?![\w/\-]|\.\d)`,
+  String.raw`${ALONE}(?<first>\d\d)(?<doubtful>)(?<second>\d\d)(?<gap>[./]?)(?<year>20[23]\d)(?!\w)`,
   String.raw`${START}${DAY}${ORDINAL}[ .,/\-]{0,3}${OF}${NAME}(?: ?/ ?\p{L}{3,5})?[ .,/\-']{0,3}${OF}${YEAR}`,
   String.raw`${START}${DAY} ?de(?<name>\p{L}{4,10}?) ?de ?(?<year>${LONG_YEAR})`,
   // "Apr11 2029" is a misread "April 2029".
-  String.raw`(?<!\p{L})${NAME}(?!1+ )[ .]{0,2}${DAY}${ORDINAL}[ ,.]{1,3}(?<year>${LONG_YEAR})`,
+  String.raw`(?<!\p{L})${NAME}(?!1+ )[ ./\-]{0,2}${DAY}${ORDINAL}[ ,./\-]{1,3}(?<year>${LONG_YEAR})`,
   String.raw`(?<!\d)(?<year>${LONG_YEAR})[ .\-]{1,2}${NAME}[ .\-]{1,2}${DAY}(?!\d)`,
   String.raw`(?<!\p{L})${NAME}[ .,/\-]{0,2}${OF}(?<year>${LONG_YEAR})`,
   String.raw`(?<![\d/\-]|(?<!\p{L}{3})\.|\d[./\-] )(?<month>\d\d?)(?<gap> ?[./\-] ?)(?<year>${LONG_YEAR})(?![/\-]\d)`,
   String.raw`(?<![\d./\-])(?<month>\d\d)(?<gap> ?/ ?)(?<year>\d\d)(?![\d./\-])`,
-  String.raw`(?<![\w./\-])(?<fragment>[./\-]?\d\d?(?:[./\-][\w./\- ]{0,4}|\.? \p{L}{1,10} ))(?<!\d{3}/)(?<year>20[2-4]\d)(?![\w/\-])`,
-  String.raw`(?<![\w./\-])(?<fragment>[./]\d\d[./])(?<year>\d\d)(?![\w/\-])`,
+  String.raw`${ALONE}(?<year>20[23]\d)(?<gap>-)(?<month>\d\d)(?![\w./\-])`,
+  String.raw`(?<![\p{L}\d])(?<doubtful>)(?<name>\p{L}{3,10})\.?[ /\-]'?(?<year>[23]\d)\.?$`,
+  String.raw`${ALONE}(?<fragment>[./\-]?\d\d?(?:[./\-][\w./\- ]{0,4}|\.? \p{L}{1,10} ))(?<!\d{3}/)(?<year>20[2-4]\d)(?![\w/\-])`,
+  String.raw`${ALONE}(?<fragment>[./]\d\d[./])(?<year>\d\d)(?![\w/\-])`,
 ].map((pattern) => new RegExp(pattern, 'giu'));
 
 /** Puts back a 0 or a 1 that was read as a letter in the midst of digits. Keeps every place. */
@@ -76,8 +81,11 @@ function withDigitsRestored(text: string): string {
 function withDigitsRepaired(text: string): string {
   return text
     .replace(/(?<![\d./-])([0-3]\d)[1/]([0-3]\d)[1/](20\d\d)(?!\d)/g, '$1/$2/$3')
-    .replace(/(?<![\d./-])[689](?=\d[./-]\d\d[./-]\d{4}(?!\d))/g, '0')
-    .replace(/(?<=\d\d[./-])[689](?=\d[./-]\d{4}(?!\d))/g, '0')
+    .replace(
+      /(?<![\d./-])[689](?=\d[./-]\d\d[./-]\d{4}\b)|(?<=\d\d[./-])[689](?=\d[./-]\d{4}\b)/g,
+      '0',
+    )
+    .replace(/^([1-3]) (\d)(?=[./-]\d\d[./-])/, ' $1$2')
     .replace(/(?<=\d\d[./-]\d\d[./-]2)[689](?=[23]\d(?!\d))/g, '0');
 }
 
@@ -140,7 +148,7 @@ export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
         month,
         year,
         style: (parts.gap ?? parts.fragment)?.trim() ?? 'name',
-        repaired: match[0] !== asRead.slice(span.start, span.end) || parts.raised !== undefined,
+        repaired: match[0] !== asRead.slice(span.start, span.end) || parts.doubtful !== undefined,
         isFragment: parts.fragment !== undefined,
       });
     }

@@ -5,9 +5,9 @@ import { classOf } from '../fields/medical-class';
 import { labelOf } from '../labels/find-labels';
 import { leftOf, nextBelow, nextRight } from '../labels/neighbours';
 import { countLetters } from '../text/letters';
-import { excerpt, termsOf } from '../text/passages';
+import { excerpt, type Passage } from '../text/passages';
 import { means, termsMeaning } from '../text/terms';
-import { isEnd, labelled, type Labelled } from './role';
+import { isEnd, labelled, labelLineOf, type Labelled } from './role';
 import type { Sheet } from './sheet';
 
 /** A printed date with the day that it means and the words that label it. */
@@ -19,15 +19,10 @@ export interface LabelledDate extends PrintedDate, Labelled {
   endsPeriod?: boolean;
 }
 
-/** In letters, as in "1 May, 00:00 Uhr bis einschließlich …". */
-const LONGEST_LINK = 24;
+/** As in "1 May, 00:00 Uhr bis …". */
 const LETTERS_BEFORE_LINK = 10;
 const MIDNIGHT = String.raw`(?<![\d:.,])(?:[0oO]{1,2}[:.h] ?[0oO][01oO](?![\d.]\d)|00? ?(?:h\b|Uhr|ur[ei]|hor|heure|sati|uur|hod)|(?<=ore )00?\b|12[:.]0[01] ?[aA]\.?[mM]|0001 ?h)`;
-const MIDNIGHT_AFTER = new RegExp(
-  String.raw`^[\s.,(]*(?:\p{L}{1,5}[., ]{0,2}){0,2}${MIDNIGHT}`,
-  'u',
-);
-const MIDNIGHT_BEFORE = new RegExp(MIDNIGHT, 'u');
+const MIDNIGHT_AFTER = RegExp(String.raw`^[\s.,(]*(?:\p{L}{1,5}[., ]{0,2}){0,2}${MIDNIGHT}`, 'u');
 
 /** The text between a date and the next of its passage. */
 function linkAfter({ passage, end }: LabelledDate) {
@@ -36,21 +31,17 @@ function linkAfter({ passage, end }: LabelledDate) {
 
 /** A sentence may name the class after its date: "on 5 May for Class 2 and on 6 June for LAPL". */
 function withTrailingClasses(dates: LabelledDate[]): LabelledDate[] {
-  const after = (date: LabelledDate) =>
-    labelOf('inline', [
-      excerpt(date.passage, date.end, Math.min(linkAfter(date).end, date.end + 20)),
-    ]);
-  const last = dates.at(-1);
-  if (!last || !classOf([after(last)])) return dates;
+  const after = (date: LabelledDate) => labelOf('inline', [linkAfter(date)]);
+  if (!classOf(dates.slice(-1).map(after))) return dates;
   return dates.map((date) => ({ ...date, labels: [after(date), ...date.labels] }));
 }
 
 /** Whether a date is followed by the dash or the "to" of "from … to …". */
 function leadsOn(date: LabelledDate): boolean {
-  const { text, start, terms } = linkAfter(date);
-  const [until] = termsMeaning(terms, 'until');
+  const { text, terms, start } = linkAfter(date);
+  const until = date.role === 'end' ? undefined : termsMeaning(terms, 'until')[0];
   const isNear = until && countLetters(text.slice(0, until.start - start)) <= LETTERS_BEFORE_LINK;
-  return /^[ .]*[-~][ .]*$/.test(text) || (isNear === true && countLetters(text) <= LONGEST_LINK);
+  return isNear ?? /^[ .]*[-~][ .]*$/.test(text);
 }
 
 function isPeriod(first: LabelledDate, second: LabelledDate, { passages }: Sheet): boolean {
@@ -59,13 +50,12 @@ function isPeriod(first: LabelledDate, second: LabelledDate, { passages }: Sheet
   const isNext = first.passage === second.passage && link.end === second.start;
   if (isNext && leadsOn(first)) return true;
   // Recognition often loses the dash. Two dates side by side under one label are a period too.
-  const says = termsOf(first.labels.slice(0, 1));
-  const [label, other] = [first, second].map(({ labels }) => labels[0]?.lines[0]?.passage);
-  return (
-    (first.role === 'likelyEnd' || means(says, 'from') || (first.contested && isEnd(first.role))) &&
-    countLetters(link.text) < 3 &&
-    (isNext || (label === other && leftOf(second.passage.box, passages)[0] === first.passage))
-  );
+  const isPair =
+    first.role === 'likelyEnd' || first.contested || means(first.labels[0]?.terms, 'from');
+  const isBeside =
+    labelLineOf(first) === labelLineOf(second) &&
+    leftOf(second.passage.box, passages)[0] === first.passage;
+  return isPair && countLetters(link.text) < 3 && (isNext || isBeside);
 }
 
 /** Of two dates that form a period the second is the end, and the label before them is its own. */
@@ -76,8 +66,7 @@ function inPeriod(date: LabelledDate, dates: readonly LabelledDate[], sheet: She
     return { ...date, role: 'end', contested: false, endsPeriod: true, labels };
   }
   // The second date may be hidden or misread.
-  const isLeftOpen = date.role !== 'end' && leadsOn(date);
-  const begins = isLeftOpen || dates.some((other) => isPeriod(date, other, sheet));
+  const begins = leadsOn(date) || dates.some((other) => isPeriod(date, other, sheet));
   return begins ? { ...date, role: 'start' } : date;
 }
 
@@ -92,10 +81,9 @@ function toLastDay(date: LabelledDate, { passages }: Sheet): LabelledDate {
     const word = termsMeaning(terms, 'until', 'expiry').at(-1)?.start;
     return passage.text.slice(word ?? (date.endsPeriod ? end : start), end);
   });
-  const [time] = [
-    ...after.flatMap((words) => MIDNIGHT_AFTER.exec(words) ?? []),
-    ...before.flatMap((words) => MIDNIGHT_BEFORE.exec(words) ?? []),
-  ];
+  const time =
+    after.map((words) => MIDNIGHT_AFTER.exec(words)?.[0]).find(Boolean) ??
+    RegExp(MIDNIGHT, 'u').exec(before.join(' '))?.[0];
   if (!time || !isEnd(date.role)) return date;
   const [day = '', ...others] = [date.date, ...date.alternatives].map((one) => addDays(one, -1));
   const alternatives = time.includes('01') ? [...others, date.date] : others;
@@ -104,14 +92,11 @@ function toLastDay(date: LabelledDate, { passages }: Sheet): LabelledDate {
 
 export function findLabelledDates(sheet: Sheet): LabelledDate[] {
   const settle = dateSettler(sheet.passages, sheet.language);
-  const dates = sheet.passages.flatMap((passage) =>
-    withTrailingClasses(
-      passage.dates.map((printed) => ({
-        ...printed,
-        ...settle(printed),
-        ...labelled(excerpt(passage, printed.start, printed.end), sheet.passages),
-      })),
-    ),
-  );
+  const datesIn = (passage: Passage) =>
+    passage.dates.map((printed) => {
+      const value = labelled(excerpt(passage, printed.start, printed.end), sheet.passages);
+      return { ...printed, ...settle(printed), ...value };
+    });
+  const dates = sheet.passages.map(datesIn).flatMap(withTrailingClasses);
   return dates.map((date) => toLastDay(inPeriod(date, dates, sheet), sheet));
 }

@@ -50,15 +50,16 @@ const isPadded = ({ day, month }: PrintedDate) => day?.[0] === '0' || month?.[0]
 const isUnpadded = ({ day, month }: PrintedDate) => day?.length === 1 || month?.length === 1;
 
 /** A lost digit leaves a shorter date that reads perfectly: 27/07/2028 becomes 7/07/2028. */
-function isWrittenInFull(date: LabelledDate, { passages }: Sheet): boolean {
+function isWrittenInFull(date: LabelledDate, { passages, today }: Sheet): boolean {
   const alike = passages
     .flatMap(({ dates }) => dates)
     .filter(({ day, style }) => day && (style === 'name') === (date.style === 'name'));
   if (date.day === undefined)
     return means(termsOf(date.labels), 'endOfMonth') || alike.every((d) => d.style !== date.style);
   const pads = isPadded(date) || alike.filter(isPadded).length >= alike.filter(isUnpadded).length;
-  const lacksCentury = date.year.length === 2 && alike.some(({ year }) => year.length === 4);
-  return !(pads && isUnpadded(date)) && !lacksCentury;
+  // Two digits lost from a year leave it right, or in the past.
+  const isCut = date.date < today && alike.some(({ year }) => year.length > date.year.length);
+  return !(pads && isUnpadded(date)) && !isCut;
 }
 
 /** Before a short day or a month alone, a stray mark or too wide a space may be the rest of the day. */

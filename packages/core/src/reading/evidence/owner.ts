@@ -123,16 +123,18 @@ export function ownershipOf(value: Labelled, sheet: Sheet) {
   const own = ownLabels(value, sheet);
   const { owner, clause } = clauseOf(value, sheet);
   const named = passage.isProse ? 'nobody' : ownerIn(termsOf(labels), sheet);
-  const ownLines = own.flatMap(({ lines }) => lines.map((line) => line.passage));
+  const ownLines = own
+    .filter((label, index) => index === 0 || label.adjacent)
+    .flatMap(({ lines }) => lines.map((line) => line.passage));
   const block = findBlock([passage, ...ownLines], sheet.passages, sheet.title);
   const heading = block.heading.map((line) => excerpt(line));
   const isClear = passage.isProse
-    ? owner !== 'unclear' && clause.every((words) => isPlain(words, sheet))
+    ? owner !== 'unclear' && [...clause, trailing].every((words) => isPlain(words, sheet))
     : own.length > 0 && own.every((label) => isUnderstood(label, sheet));
+  const before = named === 'nobody' ? owner : named;
   return {
-    owner:
-      ownerIn(trailing.terms, sheet) === 'other' ? 'other' : named === 'nobody' ? owner : named,
-    isUnderstood: isClear && (!trailing.text.includes('(') || isPlain(trailing, sheet)),
+    owner: ownerIn(trailing.terms, sheet) === 'other' ? 'other' : before,
+    isUnderstood: isClear,
     blockOwner: ownerOfBlock(heading, passage.isProse ? [] : block.before, sheet),
     heading,
   };

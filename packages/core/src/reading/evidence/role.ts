@@ -1,4 +1,4 @@
-import { findLabels, type Label } from '../labels/find-labels';
+import { findLabels, labelOf, type Label } from '../labels/find-labels';
 import { excerpt, hasUnknownWords, type Excerpt, type Passage } from '../text/passages';
 import { means, termsMeaning, type Term } from '../text/terms';
 
@@ -22,13 +22,13 @@ const TRAILING_WORDS = /^ ?\([^)]*|^ *(?:\p{Ll}{1,3} )?\p{Ll}+/u;
 
 export const isEnd = (role: Role | undefined) => role === 'end' || role === 'likelyEnd';
 
-/** "From" and "until" are short words that count only next to the date, or right after "valid". */
+export const labelLineOf = ({ labels }: Labelled) => labels[0]?.lines[0]?.passage;
+
+/** "From" and "until" are short words, which in a sentence count only next to the date. */
 function directionIn({ passage, terms, end }: Excerpt) {
   const fillers = termsMeaning(terms, 'filler', 'endOfMonth');
   const leadsToDate = (term: Term) => !hasUnknownWords(excerpt(passage, term.end, end), fillers);
-  const standsOut = (term: Term) =>
-    (!passage.isProse && term.end - term.start > 3) ||
-    termsMeaning(terms, 'validity').some((valid) => Math.abs(term.start - valid.end) <= 2);
+  const standsOut = (term: Term) => !passage.isProse && term.end - term.start > 3;
   const words = termsMeaning(terms, 'from', 'until').filter((term) => term.end - term.start > 1);
   // The first of those that lead to the date: in "alle ore 24 del", "del" is no "from".
   return (words.find(leadsToDate) ?? words.findLast(standsOut))?.meaning;
@@ -38,8 +38,9 @@ export function roleIn(lines: readonly Excerpt[] = []): Role | undefined {
   const terms = lines.flatMap((line) => [...line.terms].reverse());
   const direction = lines.map(directionIn).find(Boolean);
   const nearest = termsMeaning(terms, 'expiry', 'issue', 'birth', 'next')[0]?.meaning;
-  if (means(terms, 'next') && (nearest !== 'expiry' || means(terms, 'exam'))) return 'due';
-  if (nearest === 'expiry' || (direction === 'until' && means(terms, 'validity'))) return 'end';
+  const saysEnd = nearest === 'expiry' || (direction === 'until' && means(terms, 'validity'));
+  if (means(terms, 'next') && (!saysEnd || means(terms, 'exam'))) return 'due';
+  if (saysEnd) return 'end';
   if (direction === 'until') return 'likelyEnd';
   if (nearest) return nearest === 'birth' ? 'birth' : 'start';
   if (!direction && means(terms, 'validity')) return 'likelyEnd';
@@ -57,27 +58,27 @@ export function labelled(value: Excerpt, passages: readonly Passage[]): Labelled
   const { passage, end } = value;
   const after = TRAILING_WORDS.exec(passage.text.slice(end))?.[0] ?? '';
   const trailing = excerpt(passage, end, end + after.length);
+  const bracket = after.includes('(') ? [labelOf('inline', [trailing])] : [];
   const around = findLabels(value, passages);
   const inline = around.find(speaksForItself);
   // A cell that says "until 1 May" takes its subject from the cell's own label.
-  const isCell = inline && /^[\p{Ll}\d]/u.test(passage.text) && !passage.text.includes(':');
-  const outer = around.find(({ side }) => side === 'row' || (isCell && side === 'column'));
-  const [first, second] = inline ? [inline] : around.filter(({ lines }) => roleIn(lines));
-  const labels = [...new Set(inline ? [inline, outer] : [first, ...around])].filter((one) => !!one);
+  const outer = around.find(({ side }) => side === 'row');
+  const [first, second] = inline
+    ? [inline]
+    : [...around, ...bracket].filter(({ lines }) => roleIn(lines));
+  const labels = [...new Set([first, ...(inline ? [outer] : around), ...bracket])].filter(
+    (one) => !!one,
+  );
 
   const role = roleIn(first?.lines);
-  const verb = means(trailing.terms, 'next')
-    ? 'due'
-    : means(trailing.terms, 'validity', 'expiry') && 'end';
   const disagrees = second?.adjacent === true && isEnd(roleIn(second.lines)) !== isEnd(role);
-  // A heading speaks for a cell further down or along only in a table, which has both headings.
-  const isStray = first?.adjacent === false && around.length < 2;
-  const isTwoLabels =
-    !passage.isProse && means(first?.terms, 'expiry') && means(first?.terms, 'issue', 'birth');
+  const isTwoLabels = means(first?.terms, 'expiry') && means(first?.terms, 'issue', 'birth');
+  const contested = disagrees || (isTwoLabels && !passage.isProse);
+  const verb = roleIn([{ ...trailing, terms: termsMeaning(trailing.terms, 'next', 'expiry') }]);
   return {
     ...value,
-    role: (role === 'likelyEnd' && verb) || role,
-    contested: disagrees || isStray || isTwoLabels,
+    role: role === 'likelyEnd' && verb ? verb : role,
+    contested,
     labels,
     trailing,
   };

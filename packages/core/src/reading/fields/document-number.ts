@@ -1,45 +1,27 @@
 import type { DocumentType } from '../../api/documents';
-import { findLabels, type Label } from '../labels/find-labels';
+import { findLabels } from '../labels/find-labels';
+import { mean, minBy } from '../numbers';
+import { countDigits, countLetters, masked } from '../text/letters';
+import { excerpt, glyphsOf, hasUnknownWords, type Excerpt, type Passage } from '../text/passages';
 import { means, termsMeaning, type Term } from '../text/terms';
-import { countDigits, countLetters, overlap } from '../text/letters';
-import { minBy, mean } from '../numbers';
-import {
-  excerpt,
-  glyphsOf,
-  hasUnknownWords,
-  termsOf,
-  type Excerpt,
-  type Passage,
-} from '../text/passages';
 import type { Meaning } from '../vocabulary';
 
-/** The words that name each type's own number, the best first, and those that name another's. */
-const OWNERS: Record<DocumentType, { own: Meaning[]; foreign: Meaning[] }> = {
-  other: {
-    own: ['certificate', 'passport', 'identityCard', 'licence', 'card'],
-    foreign: ['member', 'policy'],
-  },
-  medical: { own: ['certificate', 'medical'], foreign: ['licence', 'member', 'policy'] },
-  insurance: {
-    own: ['policy', 'certificate', 'insurance'],
-    foreign: ['licence', 'member', 'flying'],
-  },
-  licence: {
-    own: ['licence', 'certificate', 'card', 'member', 'flying', 'rating'],
-    foreign: ['policy', 'insurance', 'medical'],
-  },
+/** The words that name each type's own number, the best first. */
+const OWN: Record<DocumentType, Meaning[]> = {
+  licence: ['licence', 'certificate', 'card', 'member', 'flying', 'rating'],
+  medical: ['certificate', 'medical'],
+  insurance: ['policy', 'certificate', 'insurance'],
+  other: ['certificate', 'passport', 'identityCard', 'licence', 'card', 'otherNumber'],
 };
+const OWNERS: Meaning[] = ['licence', 'member', 'policy', 'insurance', 'medical'];
+const OTHERS: Meaning[] = ['otherNumber', 'unrelated', 'identityCard', 'firstAid', 'radio'];
+/** How many letters before a number its label may end. */
+const LABEL_REACH = 30;
 
 // Capitals and digits, in groups. The small letters are those that look like a capital or a digit.
 const GROUP = String.raw`[A-Z\d](?:[A-Z\d]|(?:[ol](?![a-km-np-z])|[cksuvxz](?![a-z])))*`;
-const JOINT = String.raw`(?: ?[./\-] ?|(?<=\d|\b[A-Z]{1,4}) (?=\d)|(?<=\b[A-Z]{1,3}) (?=[A-Z]{1,3}[ .\-]?\d))`;
-const IDENTIFIER = new RegExp(
-  String.raw`${GROUP}(?:${JOINT}${GROUP})*(?:(?![a-z])|(?<=\d|[A-Z]{2}))`,
-  'g',
-);
-const LEAST_DIGITS = 3;
-const LONGEST = 40;
-const AMOUNT = /^ ?(,\d\d|EUR|CHF|GBP|USD|€|kg)/i;
+const JOINT = String.raw`(?: ?[./\-] ?|(?<=\d)['’](?=\d)|(?<=\d|\b[A-Z]{1,4}) (?=\d)|(?<=\b[A-Z]{1,3}) (?=[A-Z]{1,3}[ .\-]?\d))`;
+const CODE = RegExp(String.raw`${GROUP}(?:${JOINT}${GROUP})*(?:(?![a-z])|(?<=\d|[A-Z]{2}))`, 'g');
 
 /** Tells apart 0 and O, and 1 and I, by the company they keep. */
 function tidyNumber(text: string): string {
@@ -52,98 +34,57 @@ function tidyNumber(text: string): string {
     .toUpperCase();
 }
 
-/** The passage's text with its dates and number labels blanked out, such as the "N." of "N.123". */
-function withoutLabels({ text, terms, dates }: Passage): string {
-  // As in "Br./No." and "CERT.NUM."
-  const followsLabel = ({ start }: Term) =>
-    terms.some(({ end }) => /^\.?\/?$/.test(text.slice(end, start)) && end < start);
-  const isLabelWord = (term: Term) =>
-    term.misreadLetters === 0 &&
-    (term.meaning === 'number'
-      ? !/^[-\d/]/.test(text.slice(term.end)) &&
-        (followsLabel(term) || !/[-./]$/.test(text.slice(0, term.start).replace(/\p{L}{4}.$/u, '')))
-      : term.end - term.start > 4 || (term.meaning === 'otherNumber' && text[term.end] === ' '));
+/** The codes in a passage, apart from its dates and from labels such as the "N." of "N.123". */
+function codesIn(passage: Passage): Excerpt[] {
+  const { text, terms, dates } = passage;
+  const isLabel = ({ meaning, start, end }: Term) =>
+    meaning === 'number'
+      ? !/^[-\d/]/.test(text.slice(end)) && !/\b[A-Z\d]{1,3}[-./]$/.test(text.slice(0, start))
+      : end - start > 4 || (meaning === 'otherNumber' && text[end] === ' ');
+  const labels = terms.filter((term) => term.misreadLetters === 0 && isLabel(term));
   // The raised "o" of "n.º" is read as a 9 or a 0.
-  const withRaisedO = ({ start, end }: Term) => ({
-    start,
-    end: end + (/^\.?[09] /.exec(text.slice(end))?.[0].length ?? 0),
-  });
-  const blanked = [
-    ...dates.filter((date) => date.day !== undefined || date.isFragment),
-    ...terms.filter(isLabelWord).map(withRaisedO),
-  ];
-  return Array.from(text, (character, at) =>
-    blanked.some((span) => overlap(span, { start: at, end: at + 1 })) ? '\t' : character,
-  ).join('');
+  const rest = masked(
+    text,
+    [...dates.filter(({ day, style }) => day && style), ...labels],
+    '\t',
+  ).replace(/(?<=\t\.?)[09] /g, '\t ');
+  return [...rest.matchAll(CODE)]
+    .map(({ 0: { length }, index }) => excerpt(passage, index, index + length))
+    .filter((code) => countDigits(code.text) >= 3 && code.text.length <= 40)
+    .filter(({ start, end }) => text[start - 1] !== '+' && !/^(,\d\d| ?€)/.test(text.slice(end)));
 }
 
-function identifiersIn(passage: Passage): Excerpt[] {
-  return [...withoutLabels(passage).matchAll(IDENTIFIER)]
-    .filter(([text]) => countDigits(text) >= LEAST_DIGITS && text.length <= LONGEST)
-    .map((match) => excerpt(passage, match.index, match.index + match[0].length))
-    .filter(
-      ({ start, end }) => !AMOUNT.test(passage.text.slice(end)) && passage.text[start - 1] !== '+',
-    );
-}
-
-function labelTerms({ passage, start }: Excerpt, labels: readonly Label[]): Term[] {
-  if (labels[0]?.side === 'inline')
-    return labels[0].terms.filter(({ end }) => start - end < (passage.isProse ? 28 : 60));
-  // The nearest line of a label is enough when it says whose number this is.
-  const lists = labels.map(({ lines, terms }) => {
-    const nearest = termsOf(lines.slice(0, 1));
-    return means(nearest, 'number') && nearest.some((t) => t.meaning !== 'number')
-      ? nearest
-      : terms;
-  });
-  return lists.find((terms) => means(terms, 'number', 'otherNumber')) ?? lists.flat();
-}
-
-/** A label that says only "No." can mean nothing but the document's own. */
-const saysOnlyNumber = ({ lines, terms }: Label) =>
-  means(terms, 'number') &&
-  !lines.some((line) => hasUnknownWords(line, termsMeaning(terms, 'number')));
-
-function score(value: Excerpt, labels: readonly Label[], type: DocumentType): number {
-  const { passage, start, text } = value;
-  const terms = labelTerms(value, labels);
-  const saysNumber = means(terms, 'number') || /# ?:? ?$/.test(passage.text.slice(0, start));
-  const { own, foreign } = OWNERS[type];
-  const owner = terms.findLast((term) => means([term], ...own, ...foreign));
+function scoreOf(code: Excerpt, lines: readonly Excerpt[], own: Meaning[]): number {
+  const isNear = (line: Excerpt, { end }: Term) =>
+    line.passage !== code.passage || code.start - end < LABEL_REACH;
+  const terms = lines.flatMap((line) => line.terms.filter((term) => isNear(line, term)));
   const rank = own.findIndex((meaning) => means(terms, meaning));
-  const isForeign = owner && foreign.includes(owner.meaning) && rank !== 0;
-  const others: Meaning[] =
-    type === 'other'
-      ? []
-      : ['unrelated', 'identityCard', 'passport', 'firstAid', 'radio', 'otherPermit'];
-  if (
-    isForeign ||
-    means(terms, 'expiry', ...others) ||
-    (means(terms, 'otherNumber') && !(type === 'other' && rank >= 0))
-  )
-    return 0;
-  const unnamed = labels.some(saysOnlyNumber) ? 1.9 : 0;
-  const label = (rank < 0 ? unnamed : 3 - 0.6 * Math.min(rank, 3)) + (saysNumber ? 2.5 : 0);
-  const looksLikeCode = countLetters(text) > 0 && countDigits(text) >= 4;
-  const isYear = /^(19|20)\d\d$/.test(text);
-  return (isYear ? label - 3 : label) + (looksLikeCode ? 1 : 0.5);
+  const owner = termsMeaning(terms, ...own, ...OWNERS).at(-1);
+  const isAnothers = owner && !own.includes(owner.meaning) && rank !== 0;
+  if (isAnothers || means(terms, 'expiry', ...OTHERS.filter((one) => !own.includes(one)))) return 0;
+  const saysNumber = termsMeaning(terms, 'number');
+  // A label that says only "No." can mean nothing but the document's own.
+  const saysNoMore = saysNumber[0] && !lines.some((line) => hasUnknownWords(line, saysNumber));
+  const forOwner = rank >= 0 ? 3 - 0.6 * Math.min(rank, 3) : saysNoMore ? 1.9 : 0;
+  const forShape = countLetters(code.text) > 0 ? 1 : /^(19|20)\d\d$/.test(code.text) ? -2.5 : 0.5;
+  return forOwner + forShape + (saysNumber[0] ? 2.5 : 0);
 }
 
 /** The document's own number, among those of phones, customers and other documents. */
-export function findNumber(passages: readonly Passage[], type: DocumentType) {
+export function findNumber(passages: readonly Passage[], type: DocumentType): string | null {
   const candidates = passages.flatMap((passage) =>
-    identifiersIn(passage).map((value, index, all) => {
-      const labels = findLabels(value, passages, all[index - 1]?.end);
-      const points = score(
-        value,
-        labels.filter(({ adjacent }) => adjacent),
-        type,
+    codesIn(passage).map((code, index, all) => {
+      const labels = findLabels(code, passages, all[index - 1]?.end).filter((one) => one.adjacent);
+      const label = labels.find(
+        ({ side, terms }) => side === 'inline' || means(terms, 'number', 'otherNumber'),
       );
-      const confidence = mean(glyphsOf(value).map((glyph) => glyph.confidence));
-      const counts = points > (value.text.length >= passage.text.length - 1 ? 0 : 1);
-      return { text: value.text, cost: counts ? -points - confidence : Infinity };
+      const lines = label?.lines.slice(0, 2) ?? labels.flatMap((one) => one.lines);
+      const score = scoreOf(code, lines, OWN[type]);
+      const counts = score > (code.text.length >= passage.text.length - 1 ? 0 : 1);
+      const confidence = mean(glyphsOf(code).map((glyph) => glyph.confidence));
+      return { code, cost: counts ? -score - confidence : Infinity };
     }),
   );
   const best = minBy(candidates, ({ cost }) => cost);
-  return best ? tidyNumber(best.text) : null;
+  return best ? tidyNumber(best.code.text) : null;
 }

@@ -1,20 +1,14 @@
 import { addMonths, daysBetween, type IsoDate } from '../../dates';
-import {
-  isWanted,
-  rankOf,
-  SURE_SCORE,
-  WHOLE_DOCUMENT,
-  type Candidate,
-} from '../evidence/candidates';
+import { isWanted, PARTS, WHOLE_DOCUMENT, type Candidate } from '../evidence/candidates';
 import { isFullyRead, isNearGlare, isPartlyHidden } from '../evidence/legibility';
-import { isEnd } from '../evidence/role';
+import { isEnd, labelLineOf } from '../evidence/role';
 import type { Sheet } from '../evidence/sheet';
 import { lacksAnEnd, lacksWantedPart } from '../evidence/unread';
-import * as offer from './offers';
+import { computedOffers, guesses, mayBegin, offersOf, statesNoExpiry, type Offer } from './offers';
 
 interface Expiry {
   /** The best first. */
-  offers: offer.Offer[];
+  offers: Offer[];
   /** The first offer, when its label says that it is the expiry. */
   chosen?: Candidate;
   sure: boolean;
@@ -22,36 +16,23 @@ interface Expiry {
 }
 
 const NOTHING: Expiry = { offers: [], sure: false, noExpiry: false };
+const SURE_SCORE = 5;
 /** A date whose label was not understood is explained only beside one that scores this much more. */
 const CLEAR_LEAD = 2;
 /** Whatever its label, a date this near the issue is the letter's own, the start or a day to pay. */
 const AROUND_START_DAYS = 50;
 const LONGEST_TERM_MONTHS: Partial<Record<Sheet['kind'], number>> = { medical: 63, insurance: 40 };
+const LONGEST_TERM_OF_ANY = 183;
 
-const mayBegin = (date: IsoDate, { today }: Sheet) =>
-  date < addMonths(today, offer.FURTHEST_START_MONTHS);
+const rankOf = ({ part }: Candidate) => PARTS.indexOf(part);
 
-/** The latest issue, examination or first day of the document itself. */
-const startOf = (candidates: readonly Candidate[], sheet: Sheet) =>
-  candidates
-    .filter(
-      ({ role, day, repaired, isForeign }) => role === 'start' && day && !repaired && !isForeign,
-    )
-    .map(({ date }) => date)
-    .sort()
-    .findLast((date) => mayBegin(date, sheet));
+const isTooLate = ({ date }: Candidate, { today, kind }: Sheet) =>
+  date > addMonths(today, LONGEST_TERM_MONTHS[kind] ?? LONGEST_TERM_OF_ANY);
 
-function isPlausible(
-  { date, role }: Candidate,
-  start: IsoDate | undefined,
-  { kind, today }: Sheet,
-) {
-  const latest = addMonths(today, LONGEST_TERM_MONTHS[kind] ?? offer.LONGEST_TERM_MONTHS);
+function isLateEnough({ date, role }: Candidate, start: IsoDate | undefined, sheet: Sheet) {
+  if (start) return daysBetween(start, date) >= AROUND_START_DAYS;
   // A past date that says only "valid" may well be the first day.
-  const isAfterStart = start
-    ? daysBetween(start, date) >= AROUND_START_DAYS
-    : role === 'end' || date >= today;
-  return isAfterStart && date <= latest && date > addMonths(today, -offer.LONGEST_TERM_MONTHS);
+  return date >= addMonths(sheet.today, role === 'end' ? -LONGEST_TERM_OF_ANY : 0);
 }
 
 /** Whether we know enough of another date to say that it is not the expiry. */
@@ -61,86 +42,59 @@ function isExplained(other: Candidate, best: Candidate, start: IsoDate | undefin
   if (date === best.date || other.isForeign || role === 'due') return true;
   if (start && daysBetween(start, date) < AROUND_START_DAYS) return true;
   // A start that lies far ahead has been given another date's label.
-  if (!isEnd(role)) return role ? mayBegin(date, sheet) || other.isFragment : isPast;
+  if (!isEnd(role))
+    return role ? mayBegin(date, sheet) || other.isFragment : isPast || isTooLate(other, sheet);
   // Class 1 never outlasts Class 2, nor Class 2 LAPL: if one seems to, rows have slipped.
-  if (best.part === 'Class 2' && !other.isFragment && /^(LAPL|Class 1)/.test(part))
-    return date > best.date === (part === 'LAPL');
-  if (part !== WHOLE_DOCUMENT && rankOf(part) > rankOf(best.part)) return true;
-  const [heading, ours] = [other, best].map(({ labels }) => labels[0]?.lines[0]?.passage);
-  const isEarlierRenewal = isPast && heading === ours && part === best.part;
+  const hasSlipped = best.part === 'Class 2' && date > best.date !== (part === 'LAPL');
+  if (part !== WHOLE_DOCUMENT && rankOf(other) > rankOf(best)) return !hasSlipped;
+  const isEarlierRenewal = isPast && labelLineOf(other) === labelLineOf(best);
   const isOutscored = score < SURE_SCORE && score <= best.score - CLEAR_LEAD;
-  return isEarlierRenewal || (isOutscored && !other.contested && !other.isFragment);
-}
-
-/** Beside "unlimited" or "valid for 24 months", a date has to say that it is the document's. */
-function isContradicted(best: Candidate, computed: readonly offer.Offer[], sheet: Sheet) {
-  const agrees = ({ date }: offer.Offer) =>
-    Math.abs(daysBetween(date, best.date)) < AROUND_START_DAYS;
-  const differs = computed.length > 0 && !computed.some(agrees);
-  return (best.owner !== 'own' && offer.statesNoExpiry(sheet)) || (differs && !best.isUnderstood);
+  return isEarlierRenewal || (isOutscored && !other.isFragment);
 }
 
 /** The expiry is sure if it is this document's, the rest is explained, and all of it was read. */
 export function findExpiry(candidates: Candidate[], sheet: Sheet): Expiry {
-  const start = startOf(candidates, sheet);
-  const isBelievable = (one: Candidate) =>
-    isPlausible(one, start, sheet) && one.blockOwner !== 'other';
-  const ends = candidates
-    .filter(({ role, isForeign }) => isEnd(role) && !isForeign)
-    .sort((a, b) => b.score - a.score || b.date.localeCompare(a.date))
-    .sort(
-      (a, b) =>
-        Number(isBelievable(b)) - Number(isBelievable(a)) || rankOf(a.part) - rankOf(b.part),
-    );
+  const own = candidates.filter(({ isForeign }) => !isForeign);
+  own.sort((a, b) => b.date.localeCompare(a.date));
+  const start = own.find(
+    (one) => one.role === 'start' && one.day && mayBegin(one.date, sheet),
+  )?.date;
+  const ends = own.filter(({ role }) => isEnd(role));
+  ends.sort((a, b) => rankOf(a) - rankOf(b) || b.score - a.score);
+  const [computed, guessed] = [computedOffers(own, sheet), guesses(candidates, sheet)];
   const [best] = ends;
-  const [computed, guesses] = [
-    offer.computedOffers(candidates, sheet),
-    offer.guesses(candidates, sheet),
-  ];
-  const isWantedPart = best !== undefined && isWanted(best.part);
-  const lacksPart = !isWantedPart && lacksWantedPart(candidates, sheet);
-  const lacksEnd = !isWantedPart && lacksAnEnd(candidates, sheet);
+  const isBest = best !== undefined && isWanted(best.part);
+  const lacksPart = !isBest && lacksWantedPart(candidates, sheet);
+  const isUnread = lacksPart || (!isBest && lacksAnEnd(candidates, sheet));
   // When the expiry's own place cannot be read, the next date along must not be offered for it.
-  if (sheet.hasGlare && (!best || lacksPart || lacksEnd)) return NOTHING;
+  if (sheet.hasGlare && (!best || isUnread)) return NOTHING;
   if (!best) {
-    const offers = [...computed, ...guesses];
-    const isUnread =
-      lacksPart || lacksEnd || candidates.some((one) => one.repaired || one.isFragment);
-    return {
-      offers,
-      sure: false,
-      noExpiry: !offers[0] && !isUnread && offer.statesNoExpiry(sheet),
-    };
+    const isSilent = isUnread || guessed[0] || own.some((one) => one.isFragment || one.repaired);
+    const noExpiry = !isSilent && !computed[0] && statesNoExpiry(sheet);
+    return { offers: [...computed, ...guessed], sure: false, noExpiry };
   }
-  if (isPartlyHidden(best, sheet) || (best.isFragment && isWantedPart)) return NOTHING;
 
-  const isOwn =
-    best.score >= SURE_SCORE &&
-    best.part !== 'Other rating' &&
-    isBelievable(best) &&
-    !best.isFragment &&
-    !lacksPart &&
-    (isWantedPart || !isContradicted(best, computed, sheet));
-  // Glare may hide the date that another class or a past renewal would be standing in for.
-  const standsIn =
-    !isWantedPart &&
-    (best.part !== WHOLE_DOCUMENT ||
-      (best.date < sheet.today && best.labels[0]?.side === 'column'));
-  if ((standsIn || !isOwn) && isNearGlare(best, sheet, 3)) return NOTHING;
+  // Beside "unlimited", "valid for 24 months" or an empty label, a date must say whose it is.
+  const isNamed = isBest || best.owner === 'own';
+  const isContradicted = !isNamed && (statesNoExpiry(sheet) || (computed[0] && !best.isUnderstood));
+  const isRuledOut = isContradicted || lacksPart || best.isFragment || best.part === 'Other rating';
+  const isPlausible = isLateEnough(best, start, sheet) && !isTooLate(best, sheet);
+  const isOwn = best.score >= SURE_SCORE && !isRuledOut && isPlausible;
+  // Another class or a past renewal may be standing in for a date that cannot be seen.
+  const isRenewal = best.date < sheet.today && best.labels[0]?.side === 'column';
+  const standsIn = !isBest && (best.part !== WHOLE_DOCUMENT || isRenewal);
+  const isHidden = isPartlyHidden(best, sheet) || (isBest && best.isFragment);
+  if (isHidden || ((standsIn || !isOwn) && isNearGlare(best, sheet, 3))) return NOTHING;
+
   const isRestExplained =
+    !(isUnread && !(isNamed && best.isUnderstood)) &&
     !(standsIn && (sheet.hasGlare || sheet.isBlurry)) &&
-    !(lacksEnd && (!best.isUnderstood || best.owner !== 'own')) &&
     candidates.every((other) => isExplained(other, best, start, sheet));
   const sure = isOwn && isRestExplained && isFullyRead(best, sheet);
-  const isAnotherPart = (one: Candidate) => one.part !== WHOLE_DOCUMENT && isBelievable(one);
-  const labelled = ends
-    .filter((one) => !sure || one === best || isAnotherPart(one))
-    .flatMap((one) => offer.offersOf(one));
-  const unsure = isOwn ? [...labelled, ...computed] : [...computed, ...labelled];
-  return {
-    offers: sure ? labelled : [...unsure, ...guesses],
-    chosen: isOwn ? best : undefined,
-    sure,
-    noExpiry: false,
-  };
+  const shown = ends.filter((one) => !sure || one === best || one.part !== WHOLE_DOCUMENT);
+  const offers = [
+    ...shown.flatMap((one) => offersOf(one)),
+    ...(sure ? [] : [...computed, ...guessed]),
+  ];
+  return { offers, chosen: isOwn ? best : undefined, sure, noExpiry: false };
 }

@@ -1,8 +1,9 @@
 import { bottomOf, centreOf, rightOf, sharedWidth, type Box } from '../geometry';
 import { minBy } from '../numbers';
 import { countDigits } from '../text/letters';
-import type { Passage } from '../text/passages';
+import { termsOf, type Passage } from '../text/passages';
 import { means } from '../text/terms';
+import { SUBJECTS } from '../vocabulary';
 import * as page from './neighbours';
 
 /** A wider gap than this ends a block. Its heading may stand further above the first row. */
@@ -12,17 +13,15 @@ const HEADING_GAP = 2;
 /** A line on its own that is neither a field's label nor its value. */
 function isHeading(line: Passage, strip: readonly Passage[], passages: readonly Passage[]) {
   const { text, box, terms } = line;
-  const isField = (one?: Passage) => one?.terms.some((t) => t.meaning === 'field' && t.start < 5);
+  const isField = (one?: Passage) => means(one?.terms, 'field') && !means(one?.terms, ...SUBJECTS);
   // The holder's name comes before the expiry. After it, "Locker Rental" only looks like a name.
-  const followsEnd = passages.some(
-    (one) => one.box.y < box.y && sharedWidth(one.box, box) > 0 && means(one.terms, 'expiry'),
-  );
+  const earlier = passages.filter((one) => one.box.y < box.y && sharedWidth(one.box, box) > 0);
   const above = page.nextAbove(box, passages, page.STACKED);
   const around = [above, page.nextBelow(box, passages, page.CLOSE), page.nextRight(box, passages)];
   return !(
     !page.isWording(line) ||
     line.isProse ||
-    (page.looksLikeName(line) && !followsEnd) ||
+    (page.looksLikeName(line) && !means(termsOf(earlier), 'expiry', 'validity')) ||
     countDigits(text) > 2 ||
     means(terms, 'number') ||
     /[:,] ?\S|\p{L}{4}\.$/u.test(text) ||
@@ -72,7 +71,6 @@ export function findBlock(own: [Passage, ...Passage[]], passages: Passage[], tit
     const before = [...beside.slice(0, 1), ...(line ? lines.slice(0, at) : lines)];
     return { heading: isSubtitle ? [] : heading, before };
   });
-  return (
-    minBy(blocks, ({ heading }) => -(heading[0]?.box.y ?? -1e9)) ?? { heading: [], before: [] }
-  );
+  const lowest = ({ heading }: (typeof blocks)[number]) => heading[0]?.box.y ?? -Infinity;
+  return blocks.reduce((best, block) => (lowest(block) > lowest(best) ? block : best));
 }

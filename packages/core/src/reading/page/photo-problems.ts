@@ -6,7 +6,7 @@ import type { RecognisedLine, RecognisedPage } from './recognised-page';
 const DARK = 0.36;
 const BLURRED = 0.12;
 const SOFT = 0.26;
-const CLEAR_TEXT = 0.93;
+export const CLEAR_TEXT = 0.93;
 const CUT_LINES = 2;
 /** A value may lie this many line heights beyond the last text that was read. */
 const BEYOND_TEXT = { x: 6, y: 1.5 };
@@ -19,29 +19,18 @@ function hasGlareOnText({ lines, glare }: RecognisedPage): boolean {
   return glare.some((patch) => intersects(patch, area));
 }
 
-function runsOffFrame({ characters, height }: RecognisedLine, page: RecognisedPage): boolean {
-  const margin = 0.5 * height;
-  return (
-    characters.length > 3 &&
-    characters.some(({ x, y }) => Math.min(x, y, page.width - x, page.height - y) < margin)
-  );
-}
+const runsOffFrame = ({ characters, height }: RecognisedLine, page: RecognisedPage) =>
+  characters.length > 3 &&
+  characters.some(({ x, y }) => Math.min(x, y, page.width - x, page.height - y) < height / 2);
+
+const isSoft = (characters: RecognisedLine['characters']) =>
+  characters.length > 4 && mean(characters.map(({ confidence }) => confidence)) < CLEAR_TEXT;
 
 /** Whether a line of some length was hard to make out. */
-export const hasSoftPrint = ({ lines }: RecognisedPage) =>
-  lines.some(
-    ({ characters }) =>
-      characters.length > 4 && mean(characters.map(({ confidence }) => confidence)) < CLEAR_TEXT,
-  );
+export const hasSoftPrint = ({ lines }: RecognisedPage) => lines.some((l) => isSoft(l.characters));
 
-function isBlurred({ lines, sharpness }: RecognisedPage): boolean {
-  const confidences = lines.flatMap(({ characters }) =>
-    characters.map(({ confidence }) => confidence),
-  );
-  return (
-    sharpness < BLURRED || (sharpness < SOFT && lines.length > 0 && mean(confidences) < CLEAR_TEXT)
-  );
-}
+const isBlurred = ({ lines, sharpness }: RecognisedPage) =>
+  sharpness < BLURRED || (sharpness < SOFT && isSoft(lines.flatMap((line) => line.characters)));
 
 /** What is wrong with the photo itself, the likeliest cause of a failed reading first. */
 export function photoProblems(page: RecognisedPage): PhotoProblem[] {

@@ -8,8 +8,6 @@ export function bareLetters(text: string): string {
     .replaceAll('0', 'o');
 }
 
-export const isLetter = (character = '') => /\p{L}/u.test(character);
-
 export const countLetters = (text: string) => text.match(/\p{L}/gu)?.length ?? 0;
 export const countDigits = (text: string) => text.match(/\d/g)?.length ?? 0;
 

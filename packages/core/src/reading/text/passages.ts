@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../dates';
 import { findPrintedDates, type PrintedDate } from '../dates/printed-dates';
 import { boxAround, grown, type Box } from '../geometry';
+import { CLEAR_TEXT } from '../page/photo-problems';
 import type { RecognisedLine } from '../page/recognised-page';
 import { countLetters, covers, masked, type Span } from './letters';
 import { HALF_LETTER, joinLines, readsAsProse, writingOf, type Writing } from './lines';
@@ -20,7 +21,6 @@ export interface Excerpt extends Span {
   terms: Term[];
 }
 
-const SOFT_PRINT = 0.93;
 const TELLING_LETTERS = 14;
 /** The numeral of an official form's field, a hint such as "(dd/mm/yyyy)", and a code. */
 const NO_WORDS =
@@ -54,14 +54,12 @@ export function readText(lines: readonly RecognisedLine[], today: IsoDate) {
     const { text, confidence } = writing;
     const dates = findPrintedDates(text, today);
     const words = masked(text, dates, '9');
-    const terms = findTerms(words, confidence < SOFT_PRINT ? 'soft' : 'crisp');
+    const terms = findTerms(words, confidence < CLEAR_TEXT ? 'soft' : 'crisp');
     return { ...writing, isProse: readsAsProse(text), terms, dates };
   });
   const national = nationalLanguages(found.map(({ terms }) => terms));
   const spoken = national.map(({ language }) => language);
   const passages = found.map((one) => ({ ...one, terms: believable(one.terms, spoken) }));
-  return {
-    passages,
-    language: national.find(({ letters }) => letters >= TELLING_LETTERS)?.language,
-  };
+  const main = national.find(({ letters }) => letters >= TELLING_LETTERS);
+  return { passages, language: main?.language };
 }

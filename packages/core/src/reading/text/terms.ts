@@ -1,66 +1,59 @@
 import { distance } from 'fastest-levenshtein';
 import { sum } from '../numbers';
 import { english, LANGUAGES, type Language, type Meaning } from '../vocabulary';
-import { bareLetters, countDigits, isLetter, type Span } from './letters';
-
-interface Sense {
-  meaning: Meaning;
-  language: Language;
-}
+import { bareLetters, countDigits, type Span } from './letters';
 
 /** One sense of a phrase of the vocabulary, found in a text. */
-export interface Term extends Span, Sense {
+export interface Term extends Span {
   phrase: string;
+  meaning: Meaning;
+  language: Language;
   misreadLetters: number;
   /** Whether it is too long and too well read to be a chance likeness. */
   isFirm: boolean;
 }
 
-type Piece = { phrase: string; tolerance: number; offset: number; letters: string };
+type Print = 'crisp' | 'soft';
+type Sense = Pick<Term, 'meaning' | 'language'>;
+type Piece = { phrase: string; senses: Sense[]; tolerance: number; offset: number; text: string };
 
 const SHORT_WORD = 4;
 const LONG_WORD = 8;
 /** The lengths from which a phrase may have one more letter misread. */
 const TOLERANCES = { crisp: [5, 11, 18], soft: [5, 7, 10, 13, 17], strict: [8, 14] };
-type Print = 'crisp' | 'soft';
 /** One of these words rules a date out, so a loose likeness to it is only an unknown word. */
 const STRICT: Meaning[] = ['unrelated', 'equipment', 'otherPermit', 'otherPaper', 'noExpiry'];
+const LINK_WORDS: Meaning[] = ['from', 'until', 'filler', 'number', 'otherNumber'];
+/** Recognition may drop the space before a capital. */
+const IN_WORD = /(?!\p{Ll}\p{Lu})\p{L}{2}/u;
 const MISREAD_PENALTY = 2.2;
 /** Makes "valid until" one phrase and not two. */
 const PHRASE_PENALTY = 0.75;
 
-const LINK_WORDS: Meaning[] = ['from', 'until', 'filler', 'number', 'otherNumber'];
-
-const senses = new Map<string, Sense[]>();
 const indexes: Partial<Record<Print, Map<string, Piece[]>>> = {};
 
 /** A phrase is cut into one more piece than it may have faults, so one piece is always read right. */
 function indexPieces(print: Print) {
-  for (const language of senses.size === 0 ? LANGUAGES : [])
+  const [phrases, index] = [new Map<string, Sense[]>(), new Map<string, Piece[]>()];
+  for (const language of LANGUAGES)
     for (const [meaning, list] of Object.entries(language.phrases) as [Meaning, string][])
       for (const phrase of list.split(',').map(bareLetters))
-        senses.set(phrase, [...(senses.get(phrase) ?? []), { meaning, language }]);
-  const index = new Map<string, Piece[]>();
-  for (const [phrase, all] of senses) {
-    const isStrict = all.some(({ meaning }) => STRICT.includes(meaning));
-    const tolerance = TOLERANCES[isStrict ? 'strict' : print].filter(
-      (least) => phrase.length >= least,
-    ).length;
+        phrases.set(phrase, [...(phrases.get(phrase) ?? []), { meaning, language }]);
+  for (const [phrase, senses] of phrases) {
+    const kind = senses.some(({ meaning }) => STRICT.includes(meaning)) ? 'strict' : print;
+    const tolerance = TOLERANCES[kind].filter((least) => phrase.length >= least).length;
     const offsetOf = (piece: number) => Math.floor((piece * phrase.length) / (tolerance + 1));
     for (let piece = 0; piece <= tolerance; piece++) {
-      const [offset, letters] = [
-        offsetOf(piece),
-        phrase.slice(offsetOf(piece), offsetOf(piece + 1)),
-      ];
-      const key = letters.slice(0, 2);
-      index.set(key, [...(index.get(key) ?? []), { phrase, tolerance, offset, letters }]);
+      const [offset, text] = [offsetOf(piece), phrase.slice(offsetOf(piece), offsetOf(piece + 1))];
+      const alike = index.get(text.slice(0, 3)) ?? [];
+      index.set(text.slice(0, 3), [...alike, { phrase, senses, tolerance, offset, text }]);
     }
   }
   return index;
 }
 
 /** The shorter or the more misread a phrase is, the more it has to look like a word of its own. */
-function mostFaults(length: number, starts: boolean, ends: boolean): number {
+function mostFaults(length: number, starts = false, ends = false): number {
   if (starts && ends) return Infinity;
   if (length >= LONG_WORD) return starts || ends ? 1 + Number(length > 1.5 * LONG_WORD) : 0;
   return length > SHORT_WORD + Number(ends) && (starts || ends) ? 0 : -1;
@@ -87,38 +80,39 @@ export function findTerms(text: string, print: Print = 'crisp'): Term[] {
   const parts = text.split('').map(bareLetters);
   const letters = parts.join('');
   const placeOf = parts.flatMap((part, place) => Array.from(part, () => place));
-  const isEdge = Array.from({ length: text.length + 1 }, (_, at) => {
-    const [before, after] = [text[at - 1], text[at]];
-    return !isLetter(before) || !isLetter(after) || /\p{Ll}\p{Lu}/u.test(`${before}${after}`);
-  });
-  const matches = new Map<string, Omit<Term, keyof Sense> & { score: number }>();
+  const isEdge = `${text} `.split('').map((next, at) => !IN_WORD.test(text.charAt(at - 1) + next));
+  const matches = new Map<string, Omit<Term, keyof Sense> & { senses: Sense[]; score: number }>();
 
-  function compare(phrase: string, tolerance: number, from: number, to: number) {
-    const [start, end] = [placeOf[from] ?? NaN, (placeOf[to - 1] ?? NaN) + 1];
-    const [starts = false, ends = false, { length }] = [isEdge[start], isEdge[end], phrase];
-    const allowed = Math.min(tolerance, mostFaults(length, starts, ends));
-    if (allowed < 0 || !(start < end)) return;
+  function compare({ phrase, senses, tolerance }: Piece, from: number, to: number) {
+    const start = placeOf[from] ?? NaN;
+    const end = (placeOf[to - 1] ?? NaN) + 1;
+    const { length } = phrase;
+    const allowed = Math.min(tolerance, mostFaults(length, isEdge[start], isEdge[end]));
+    if (!(start < end) || Math.abs(to - from - length) > allowed) return;
     const faults = distance(phrase, letters.slice(from, to));
-    // Digits stand in for the odd letter, but "el 02/0" is not the Hungarian "előző".
-    if (faults > allowed || countDigits(text.slice(start, end)) > (length + 2) / 4) return;
+    const printed = text.slice(start, end);
+    // Digits stand in for the odd letter, but "el 02/0" is not "előző", nor "N. 1" the word "ni".
+    if (faults > allowed || countDigits(printed) > (length + 2) / 4) return;
+    if (length <= 2 && printed.includes(' ')) return;
     const score = length - PHRASE_PENALTY - MISREAD_PENALTY * faults;
-    const isFirm =
-      length >= LONG_WORD ? faults < length / 5 : length > SHORT_WORD && !faults && starts && ends;
-    const match = { phrase, start, end, misreadLetters: faults, isFirm, score };
+    const isExactWord = faults === 0 && length > SHORT_WORD && !!isEdge[start] && !!isEdge[end];
+    const isFirm = length >= LONG_WORD ? faults < length / 5 : isExactWord;
+    const match = { phrase, senses, start, end, misreadLetters: faults, isFirm, score };
     matches.set(`${phrase} ${start} ${end}`, match);
   }
 
   for (let at = 0; at < letters.length; at++)
-    for (const key of [letters.slice(at, at + 1), letters.slice(at, at + 2)])
-      for (const { phrase, tolerance, offset, letters: piece } of index.get(key) ?? []) {
-        if (!letters.startsWith(piece, at)) continue;
-        for (let early = offset && -tolerance; early <= (offset && tolerance); early++)
-          for (let late = -tolerance; late <= tolerance; late++)
-            compare(phrase, tolerance, at - offset + early, at - offset + phrase.length + late);
+    for (const size of [1, 2, 3])
+      for (const piece of index.get(letters.slice(at, at + size)) ?? []) {
+        if (!letters.startsWith(piece.text, at)) continue;
+        const [from, slack] = [at - piece.offset, Math.min(piece.tolerance, 2)];
+        for (let early = -slack; early <= slack; early++)
+          for (let late = -slack; late <= slack; late++)
+            if (piece.offset || !early)
+              compare(piece, from + early, from + piece.phrase.length + late);
       }
-  return bestCover([...matches.values()]).flatMap((match) =>
-    (senses.get(match.phrase) ?? []).map((sense) => ({ ...match, ...sense })),
-  );
+  const best = bestCover([...matches.values()]);
+  return best.flatMap(({ senses, ...match }) => senses.map((sense) => ({ ...match, ...sense })));
 }
 
 export const termsMeaning = (terms: readonly Term[], ...meanings: readonly Meaning[]) =>

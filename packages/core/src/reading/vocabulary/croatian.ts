@@ -53,8 +53,10 @@ export const croatian: Language = {
     field:
       'prezime, imatelj, nositelj, adresa, državljanstvo, ograničenja, napomene, potpis, mjesto, vlasnik, ugovaratelj, ime, kandidat, osoba, osigurana osoba, kategorija letjelice',
     plain:
-      'ovo, ova, ovaj, ove, ovog, ovoga, podaci, rok, vrijeme, je, su, će, biti, bio, ima, ostaje, se, još, samo, također, te, i, ili, za, na, po, pri, iz, o, koja, koji, koje, da, vaša, vaše, vaš, vam, navedeno, datum, dan, mjesec, godina, osnovni, opći, nova, novo, predmetna, ovu, ovom, dvije, tri, pet, mjeseci, smije',
+      'ovo, ova, ovaj, ove, ovog, ovoga, podaci, rok, vrijeme, je, su, će, biti, bio, ima, ostaje, se, još, samo, također, te, i, ili, za, na, po, pri, iz, o, koja, koji, koje, da, vaša, vaše, vaš, vam, navedeno, datum, dan, osnovni, opći, nova, novo, predmetna, ovu, ovom, dvije, tri, pet, smije, kojeg, kada, može, mora, rokom, izdaje se, imenovani, prevoziti, upravljati',
     endOfMonth: 'kraja, konca',
     card: 'kartica, kartice',
+    months: 'mjesec, mjeseca, mjeseci, meseca, meseci',
+    years: 'godinu, godine, godina',
   },
 };

@@ -44,5 +44,7 @@ export const czech: Language = {
     field: 'jméno, příjmení, meno, priezvisko, držitel, bydliště, omezení, obmedzenia, poznámky',
     plain:
       'tento, toto, tohoto, tato, pro, pre, údaje, datum, dátum, je, jsou, a, na, se, vaše, tohto, táto',
+    months: 'měsíce, měsíců, mesiace, mesiacov',
+    years: 'rok, roky, roků, let, rokov',
   },
 };

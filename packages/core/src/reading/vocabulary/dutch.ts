@@ -42,5 +42,7 @@ export const dutch: Language = {
       'deze, dit, het, uw, blijft, voor, gegevens, huidige, nieuwe, datum, de, een, is, en, zijn, wordt, nog',
     class: 'klasse',
     number: 'nummer',
+    months: 'maand, maanden',
+    years: 'jaar, jaren',
   },
 };

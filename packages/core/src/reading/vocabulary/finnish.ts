@@ -29,5 +29,7 @@ export const finnish: Language = {
     number: 'nro',
     field: 'nimi, rajoitukset, allekirjoitus',
     plain: 'tämä, tämän, päivä, päivämäärä',
+    months: 'kuukautta',
+    years: 'vuosi, vuotta',
   },
 };

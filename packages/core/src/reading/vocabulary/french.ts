@@ -30,7 +30,7 @@ export const french: Language = {
     policy: 'contrat, police, conditions particulières',
     cover: 'garantie, garanties, couverture, couvert',
     licence: 'brevet, licence, carte de pilote, titre de pilote, licencié',
-    rating: 'qualification, qualif, emport, qualifications, habilitation, mention',
+    rating: 'qualification, qualif, emport, qualifications, habilitation, mention, privilèges',
     tandem: 'biplace, passager, biplaceur, passagers',
     otherRating: 'moniteur, monoplace, treuil, instructeur, paramoteur',
     member: 'adhérent, membre, adhésion, club, sociétariat, carte de membre',
@@ -46,7 +46,7 @@ export const french: Language = {
     certificate: 'certificat, attestation',
     card: 'carte',
     unrelated:
-      "précédent, dernier, dernière, paiement, cotisation, prime, à régler, exigible, audiogramme, ancien, résiliation, résilier, préavis, prélevé, précédente, ancienne, antérieur, remplace, médecin, docteur, examinateur, praticien, agrément, agréé, cabinet, cachet, courtier, intermédiaire, carte bancaire, carte de crédit, carte de paiement, CB, prélèvement, mandat, règlement, payer, facture, offre, devis, remise, réduction, tarif, prix, conditions générales, formulaire, recours, rétractation, vaccination, ordonnance, lunettes, ophtalmologique, linguistique, bon de, parrainage, Dr, ordre des médecins, centre, école, évaluateur, formateur, vue, vision, audition, auditif, bilan sanguin, analyse, électrocardiogramme, payée, réglée, acquittée, appel de, quittance, promotion, promotionnel, code, fidélité, abonnement, location, accord-cadre, contrat cadre, convention, réassurance, déclaration de sinistre, sinistre, réclamation, casier judiciaire, notaire, mot de passe, signature électronique, offert, avantage, bon d'achat, précédents, IBAN, conservées, conservation, modèle",
+      "précédent, dernier, dernière, paiement, cotisation, prime, à régler, exigible, audiogramme, ancien, résiliation, résilier, préavis, prélevé, précédente, ancienne, antérieur, remplace, médecin, docteur, examinateur, praticien, agrément, agréé, cabinet, cachet, courtier, intermédiaire, carte bancaire, carte de crédit, carte de paiement, CB, prélèvement, mandat, règlement, payer, facture, offre, devis, remise, réduction, tarif, prix, conditions générales, formulaire, recours, rétractation, vaccination, ordonnance, lunettes, ophtalmologique, linguistique, bon de, parrainage, Dr, ordre des médecins, centre, école, évaluateur, formateur, vue, vision, audition, auditif, bilan sanguin, analyse, électrocardiogramme, payée, réglée, acquittée, appel de, quittance, promotion, promotionnel, code, fidélité, abonnement, location, accord-cadre, contrat cadre, convention, réassurance, déclaration de sinistre, sinistre, réclamation, casier judiciaire, notaire, mot de passe, signature électronique, offert, avantage, bon d'achat, précédents, IBAN, conservées, conservation, modèle, traitement, dérogation",
     otherPaper: 'bon cadeau, forfait, télécabine',
     flying: 'parapente, vol libre, pilote, vol, vols',
     number: 'numéro, n',
@@ -54,6 +54,8 @@ export const french: Language = {
     field:
       'nom, prénom, titulaire, adresse, nationalité, état, pays, observations, lieu, niveau, catégorie, intitulé, patient, bénéficiaire, candidat, activité, discipline, restrictions, limitations, domicile',
     plain:
-      'ce, cet, cette, ces, la, les, des, de, est, sont, reste, demeure, sera, elle, il, votre, vos, présent, présente, actuel, actuelle, nouveau, nouvelle, pour, et, jour, informations, renseignements, particulières, aérienne, a, ont, été, être, seront, restent, demeurent, celle-ci, celui-ci, qui, que, se, en, dans, par, sur, ou, un, une, son, sa, ses, nous, vous, notre, lui, y, l, d, ainsi, donc, alors, toujours, encore, ensuite, seulement, uniquement, automatiquement, de plein droit, ci-dessus, ci-dessous, suivante, mois, année, an, jj, aaaa, données, détails, type, présentes, elles, ils, tout, toute, deux, trois, cinq, ans',
+      'ce, cet, cette, ces, la, les, des, de, est, sont, reste, demeure, sera, elle, il, votre, vos, présent, présente, actuel, actuelle, nouveau, nouvelle, pour, et, jour, informations, renseignements, particulières, aérienne, a, ont, été, être, seront, restent, demeurent, celle-ci, celui-ci, qui, que, se, en, dans, par, sur, ou, un, une, son, sa, ses, nous, vous, notre, lui, y, l, d, ainsi, donc, alors, toujours, encore, ensuite, seulement, uniquement, automatiquement, de plein droit, ci-dessus, ci-dessous, suivante, an, jj, aaaa, données, détails, type, présentes, elles, ils, tout, toute, deux, trois, cinq, peut, peuvent, pourra, doit, autorisé, autorisée, emporter, exercer, exercés, reconnue, courant, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',
+    months: 'mois',
+    years: 'an, ans, année, années',
   },
 };

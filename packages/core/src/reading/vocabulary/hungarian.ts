@@ -36,5 +36,7 @@ export const hungarian: Language = {
     field: 'név, neve, lakcím, korlátozások, aláírás',
     plain: 'dátuma, napja, ideje, idő, jelen, adatok',
     until: 'eddig',
+    months: 'hónap, hónapig',
+    years: 'év, évig',
   },
 };

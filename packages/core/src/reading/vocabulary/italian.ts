@@ -5,7 +5,7 @@ export const italian: Language = {
   numerals: { un: 1, uno: 1, due: 2, tre: 3, quattro: 4, cinque: 5, dodici: 12 },
   phrases: {
     expiry:
-      'scadenza, scade, scadrà, valido fino, valida fino, valido sino, valida sino, fine validità, termine, scad, cessa, termina, data fine, fine copertura, da rinnovare entro, rinnovo entro, idoneo fino, rinnovato fino, rinnovata fino, cessazione, ultimo giorno di validità, fine della copertura, fine della validità, data di scadenza, scadono, scadente, in scadenza, validità fino, validi fino, valide fino, valevole fino, valevole sino, vale fino, in vigore fino, efficace fino, operante fino, coperto fino, assicurato fino, prorogato fino, prorogata fino, convalidato fino, convalidata fino, cessano, cesserà, terminerà, terminano, decade, si conclude, ha termine, fine, fine garanzia, fine periodo, ultimo giorno, ultimo giorno di copertura, da convalidare entro, rinnovare entro',
+      'scadenza, scade, scadrà, valido fino, valida fino, valido sino, valida sino, fine validità, termine, scad, cessa, termina, data fine, fine copertura, da rinnovare entro, rinnovo entro, idoneo fino, rinnovato fino, rinnovata fino, cessazione, ultimo giorno di validità, fine della copertura, fine della validità, data di scadenza, scadono, scadente, in scadenza, validità fino, validi fino, valide fino, valevole fino, valevole sino, vale fino, in vigore fino, efficace fino, operante fino, coperto fino, assicurato fino, prorogato fino, prorogata fino, convalidato fino, convalidata fino, cessano, cesserà, terminerà, terminano, decade, si conclude, ha termine, fine, fine garanzia, fine periodo, ultimo giorno, ultimo giorno di copertura, da convalidare entro, rinnovare entro, limite di validità, data limite',
     validity:
       'valido, valida, valevole, validità, durata, periodo, copertura, operante, in vigore, vale, efficacia, validi, valide, efficace, vigore, vigenza, operanti, prestata, opera, dura, decorre, stagione, annualità, rinnovata, rinnovato, prorogata',
     until: 'al, fino al, sino al, alle, fino alla, sino alla, a tutto, fino, sino',
@@ -29,7 +29,7 @@ export const italian: Language = {
     policy: 'polizza, contratto, condizioni particolari',
     cover: 'copertura, garanzia, garanzie',
     licence: 'licenza, attestato, brevetto, tessera, VDS/VL n, patentino, tesserino, libretto',
-    rating: 'abilitazione, abilitazioni, abilitato, abilitata, qualifica',
+    rating: 'abilitazione, abilitazioni, abilitato, abilitata, qualifica, privilegi',
     tandem: 'biposto, passeggero, passeggeri',
     otherRating: 'istruttore, monoposto, traino, paramotore',
     member:
@@ -45,7 +45,7 @@ export const italian: Language = {
     certificate: 'certificato, attestazione, idoneità',
     card: 'carta',
     unrelated:
-      'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma, scaduto, scaduta, disdetta, vecchio, sostituisce, esaminatore, medico esaminatore, medico certificatore, del medico, dottore, autorizzazione, accreditamento, iscrizione, albo, ambulatorio, timbro, agente, intermediario, carta di credito, carta di pagamento, bancomat, addebito, versare, pagare, quota, fattura, offerta, preventivo, sconto, promozione, tariffa, prezzo, condizioni, modulo, ricorso, recesso, vaccinazione, occhiali, oculistica, elettrocardiogramma, dott, dott.ssa, specialista, struttura, centro, scuola, vista, udito, visus, audiometria, analisi, cardiologico, pagata, pagato, versamento, quietanza, frazionamento, codice sconto, buono, fedeltà, noleggio, accordo quadro, convenzione, riassicurazione, sinistro, sinistri, denuncia, reclamo, casellario, notaio, firma digitale, mora, precedenti, conservati, conservazione',
+      'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma, scaduto, scaduta, disdetta, vecchio, sostituisce, esaminatore, medico esaminatore, medico certificatore, del medico, dottore, autorizzazione, accreditamento, iscrizione, albo, ambulatorio, timbro, agente, intermediario, carta di credito, carta di pagamento, bancomat, addebito, versare, pagare, quota, fattura, offerta, preventivo, sconto, promozione, tariffa, prezzo, condizioni, modulo, ricorso, recesso, vaccinazione, occhiali, oculistica, elettrocardiogramma, dott, dott.ssa, specialista, struttura, centro, scuola, vista, udito, visus, audiometria, analisi, cardiologico, pagata, pagato, versamento, quietanza, frazionamento, codice sconto, buono, fedeltà, noleggio, accordo quadro, convenzione, riassicurazione, sinistro, sinistri, denuncia, reclamo, casellario, notaio, firma digitale, mora, precedenti, conservati, conservazione, esenzione, terapia',
     otherPaper: 'buono regalo, biglietto, abbonamento, funivia, scontrino',
     flying: 'parapendio, volo libero, volo da diporto, VDS, pilota, volo',
     number: 'numero, n',
@@ -53,7 +53,9 @@ export const italian: Language = {
     field:
       'nome, cognome, titolare, indirizzo, residenza, nazionalità, cittadinanza, limitazioni, note, firma, luogo, esito, contraente, intestatario, nominativo, atleta, paziente, categoria, specialità, attività, prescrizioni',
     plain:
-      'data, di, della, dello, la, lo, le, questo, questa, presente, è, ha, resta, rimane, sua, suo, per, con, attuale, nuovo, nuova, dati, tipo, trasporto, documento, del, dei, delle, degli, dell, il, i, gli, un, una, uno, e, ed, o, in, su, da, che, si, sono, sarà, saranno, avrà, hanno, essere, viene, stato, stata, intende, risulta, restano, mantiene, conserva, vostra, vostro, tua, tuo, esso, essa, stesso, stessa, suddetto, sopra, pertanto, quindi, ancora, solo, comunque, automaticamente, mese, anno, gg, aaaa, dettagli, generali, estremi, prestazioni, due, tre, cinque, anni, mesi',
+      'data, di, della, dello, la, lo, le, questo, questa, presente, è, ha, resta, rimane, sua, suo, per, con, attuale, nuovo, nuova, dati, tipo, trasporto, documento, del, dei, delle, degli, dell, il, i, gli, un, una, uno, e, ed, o, in, su, da, che, si, sono, sarà, saranno, avrà, hanno, essere, viene, stato, stata, intende, risulta, restano, mantiene, conserva, vostra, vostro, tua, tuo, esso, essa, stesso, stessa, suddetto, sopra, pertanto, quindi, ancora, solo, comunque, automaticamente, gg, aaaa, dettagli, generali, estremi, prestazioni, due, tre, cinque, può, possono, potrà, deve, autorizzato, esercitare, esercitata',
     endOfMonth: 'fine, fine mese, fine del mese, tutto',
+    months: 'mese, mesi',
+    years: 'anno, anni',
   },
 };

@@ -9,6 +9,8 @@ type DateWord =
   /** May stand between "until" or "from" and the date. */
   | 'filler'
   | 'endOfMonth'
+  | 'months'
+  | 'years'
   | 'noExpiry'
   /** Stands in a table's cell in place of a date. */
   | 'notApplicable'
@@ -67,7 +69,7 @@ export type Meaning =
   | 'dayFirst';
 
 export interface Language {
-  /** The names of the months, and the words for "months" and "years", come from these locales. */
+  /** The names of the months come from these locales. */
   locales: string[];
   /** Months as forms print them and the locales do not. */
   moreMonths?: Record<string, number>;

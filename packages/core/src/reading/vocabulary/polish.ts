@@ -41,5 +41,7 @@ export const polish: Language = {
     field: 'imię, nazwisko, posiadacz, obywatelstwo, ograniczenia, uwagi',
     plain:
       'niniejsze, niniejszy, niniejsza, niniejszego, jest, dla, dane, data, i, w, na, się, pozostaje',
+    months: 'miesiące, miesięcy',
+    years: 'rok, lata, lat',
   },
 };

@@ -39,5 +39,7 @@ export const portuguese: Language = {
     cover: 'cobertura',
     member: 'sócio, clube',
     number: 'número, n',
+    months: 'mês, meses',
+    years: 'ano, anos',
   },
 };

@@ -29,5 +29,7 @@ export const romanian: Language = {
     otherNumber: 'CNP',
     field: 'numele, prenume, semnătura',
     plain: 'acest, acestui, prezentul, prezenta, este',
+    months: 'luni',
+    years: 'an, ani',
   },
 };

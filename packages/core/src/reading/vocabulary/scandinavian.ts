@@ -34,5 +34,7 @@ export const scandinavian: Language = {
     otherNumber: 'personnummer, CPR',
     field: 'namn, navn, innehavare, begränsningar, underskrift',
     plain: 'dato, detta, denna, dette, denne, är, er, för',
+    months: 'månader, måneder',
+    years: 'år',
   },
 };

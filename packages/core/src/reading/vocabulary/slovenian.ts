@@ -48,7 +48,7 @@ export const slovenian: Language = {
     certificate: 'spričevalo, spričevala, potrdilo, potrdila, listina, ocena, dokazilo',
     card: 'kartica, kartice',
     unrelated:
-      'prejšnjega, predhodnega, zadnji, zadnjega, plačilo, plačila, premija, zapade, avdiogram, prejšnje, obrok, zapadlost, odpoved, prejšnji, prejšnja, predhodno, staro, stara, nadomešča, zdravnik, zdravnika, zdravnice, izpraševalec, izpraševalca, ocenjevalec, ocenjevalca, imenovanje, akreditacija, koncesija, ambulante, žig, zastopnik, zastopnika, posrednik, plačilna kartica, plačilne kartice, kreditna, kreditne, bančna, bančne, trajnik, obremenitev, plačati, poravnajte, članarina, taksa, ponudba, ponudbe, popust, akcija, cenik, cena, pogoji, obrazec, obrazca, pritožba, pritožbo, cepljenje, očala, soglasje, ugodnost, pooblaščeni zdravnik, pooblastilo zdravnika, licenca zdravnika, dr. med, zdravnica, izvajalec, izvajalca, vida, sluha, okulist, krvi, laboratorij, izvid, plačano, plačana, plačljivo, položnica, točke, zvestobe, naročnina, garancija, najem, krovna pogodba, okvirna pogodba, prijava škode, ugovor, šole, digitalno potrdilo, elektronski podpis, geslo, promocija, koda, hranimo, hramba, recept',
+      'prejšnjega, predhodnega, zadnji, zadnjega, plačilo, plačila, premija, zapade, avdiogram, prejšnje, obrok, zapadlost, odpoved, prejšnji, prejšnja, predhodno, staro, stara, nadomešča, zdravnik, zdravnika, zdravnice, izpraševalec, izpraševalca, ocenjevalec, ocenjevalca, imenovanje, akreditacija, koncesija, ambulante, žig, zastopnik, zastopnika, posrednik, plačilna kartica, plačilne kartice, kreditna, kreditne, bančna, bančne, trajnik, obremenitev, plačati, poravnajte, članarina, taksa, ponudba, ponudbe, popust, akcija, cenik, cena, pogoji, obrazec, obrazca, pritožba, pritožbo, cepljenje, očala, soglasje, ugodnost, pooblaščeni zdravnik, pooblastilo zdravnika, licenca zdravnika, dr. med, zdravnica, izvajalec, izvajalca, vida, sluha, okulist, krvi, laboratorij, izvid, plačano, plačana, plačljivo, položnica, točke, zvestobe, naročnina, garancija, najem, krovna pogodba, okvirna pogodba, prijava škode, ugovor, šole, digitalno potrdilo, elektronski podpis, geslo, promocija, koda, hranimo, hramba, recept, asistenca, varnostno',
     otherPaper: 'darilni bon, vstopnica, vozovnica, sezonska karta, žičnica, kupon, bon',
     flying: 'pilota, jadralnega padala, jadralno padalstvo, letenje, jadralnim padalom, padalca',
     number: 'številka, št',
@@ -56,6 +56,8 @@ export const slovenian: Language = {
     field:
       'ime, priimek, imetnik, imetnika, naslov, državljanstvo, država, omejitve, opombe, podpis, kraj, stopnja, zavarovana oseba, oseba, imetnica, kandidat, preiskovanec, kategorija, prebivališče',
     plain:
-      'datum, dan, tega, te, to, ta, je, in, za, se, vaše, vaša, novo, nova, podatki, vrsta, rok, sedanje, bo, so, bil, bila, bilo, ima, ostane, ostaja, še, le, samo, tudi, ter, ali, pa, na, po, pri, iz, s, z, v, o, ki, da, tem, tej, tisto, vaš, vašega, vam, vas, njegovo, navedeno, zgoraj, mesec, leto, osnovni, splošni, sklenjeno za, predmetno, dve, tri, pet, leti, let, mesecev',
+      'datum, dan, tega, te, to, ta, je, in, za, se, vaše, vaša, novo, nova, podatki, vrsta, rok, sedanje, bo, so, bil, bila, bilo, ima, ostane, ostaja, še, le, samo, tudi, ter, ali, pa, na, po, pri, iz, s, z, v, o, ki, da, tem, tej, tisto, vaš, vašega, vam, vas, njegovo, navedeno, zgoraj, osnovni, splošni, sklenjeno za, predmetno, dve, tri, pet, katerega, kdaj, katere, sme, lahko, mora, izdaja se, se izda, dalje',
+    months: 'mesec, meseca, mesece, mesecev',
+    years: 'leto, leti, leta, let',
   },
 };

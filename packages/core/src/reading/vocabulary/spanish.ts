@@ -29,7 +29,7 @@ export const spanish: Language = {
     cover: 'cobertura, coberturas, garantía',
     licence:
       'licencia, llicència, título, titulación, carnet, carné, tarjeta de piloto, licencia federativa',
-    rating: 'habilitación, habilitaciones, habilitado, anotación, anotaciones',
+    rating: 'habilitación, habilitaciones, habilitado, anotación, anotaciones, atribuciones',
     tandem: 'biplaza, pasajero, pasajeros',
     otherRating: 'monoplaza, remolque, monitor',
     member: 'federado, afiliación, socio, club, afiliado',
@@ -44,7 +44,7 @@ export const spanish: Language = {
     certificate: 'certificado, informe',
     card: 'tarjeta',
     unrelated:
-      'anterior, previo, último, pago, prima, recibo, audiograma, caducado, caducada, cancelación, preaviso, antiguo, antigua, previa, sustituye, examinador, médico examinador, del médico, facultativo, autorización, acreditación, colegiación, sello, mediador, corredor, tarjeta de crédito, tarjeta bancaria, tarjeta de pago, domiciliación, cargo, pagar, cuota, tasa, factura, oferta, presupuesto, descuento, promoción, tarifa, precio, condiciones generales, formulario, recurso, vacuna, gafas, electrocardiograma, lingüística, Dr, Dra, doctor, doctora, centro, escuela, clínica, vista, visión, oftalmológica, audiometría, analítica, pagada, pagado, abonada, cobro, plazo de pago, cupón, bono, código, fidelidad, suscripción, alquiler, acuerdo marco, convenio, reaseguro, siniestro, siniestros, reclamación, antecedentes, notario, firma electrónica, contraseña, campaña, homologación, conservación, conservarán',
+      'anterior, previo, último, pago, prima, recibo, audiograma, caducado, caducada, cancelación, preaviso, antiguo, antigua, previa, sustituye, examinador, médico examinador, del médico, facultativo, autorización, acreditación, colegiación, sello, mediador, corredor, tarjeta de crédito, tarjeta bancaria, tarjeta de pago, domiciliación, cargo, pagar, cuota, tasa, factura, oferta, presupuesto, descuento, promoción, tarifa, precio, condiciones generales, formulario, recurso, vacuna, gafas, electrocardiograma, lingüística, Dr, Dra, doctor, doctora, centro, escuela, clínica, vista, visión, oftalmológica, audiometría, analítica, pagada, pagado, abonada, cobro, plazo de pago, cupón, bono, código, fidelidad, suscripción, alquiler, acuerdo marco, convenio, reaseguro, siniestro, siniestros, reclamación, antecedentes, notario, firma electrónica, contraseña, campaña, homologación, conservación, conservarán, impresos, tratamiento, exención',
     otherPaper: 'vale regalo, billete, abono de temporada',
     flying: 'piloto, vuelo libre, vuelo',
     number: 'número, núm, n',
@@ -52,7 +52,9 @@ export const spanish: Language = {
     field:
       'nombre, apellidos, titular, domicilio, dirección, nacionalidad, limitaciones, observaciones, lugar, nivel, tomador, resultado, deportista, interesado, solicitante, paciente, categoría, modalidad, especialidad, actividad, firma',
     plain:
-      'fecha, este, esta, es, son, será, tiene, su, los, para, con, actual, nuevo, nueva, datos, particulares, el, la, las, lo, un, una, y, o, en, por, que, se, está, están, estará, serán, tendrá, tienen, mantiene, mantendrá, conserva, permanece, permanecerá, sigue, seguirá, siendo, queda, ha, sido, presente, dicho, dicha, mismo, misma, sus, tu, le, nuestro, aún, solo, tanto, plena, automáticamente, mes, año, dd, aaaa, detalles, información, generales, tipo, documento, contratada, contratadas, dos, tres, cinco, años, meses',
+      'fecha, este, esta, es, son, será, tiene, su, los, para, con, actual, nuevo, nueva, datos, particulares, el, la, las, lo, un, una, y, o, en, por, que, se, está, están, estará, serán, tendrá, tienen, mantiene, mantendrá, conserva, permanece, permanecerá, sigue, seguirá, siendo, queda, ha, sido, presente, dicho, dicha, mismo, misma, sus, tu, le, nuestro, aún, solo, tanto, plena, automáticamente, dd, aaaa, detalles, información, generales, tipo, documento, contratada, contratadas, dos, tres, cinco, puede, pueden, podrá, podrán, debe, autorizado, ejercer, ejercerse, plazo',
     endOfMonth: 'fin de, final de, finales de',
+    months: 'mes, meses, mesos',
+    years: 'año, años, anys',
   },
 };

@@ -28,5 +28,7 @@ export const turkish: Language = {
     otherNumber: 'kimlik',
     field: 'adı, soyadı, imza',
     plain: 'tarihi, tarih, süresi',
+    months: 'ay',
+    years: 'yıl',
   },
 };
