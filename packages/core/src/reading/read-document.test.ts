@@ -20,6 +20,9 @@ describe('a licence', () => {
     ['on both sides', 'Dieser Schein ist bis 14.03.2029 gültig.'],
     ['broken off', 'Nach Flug vom 14.03.2026 verlängert bis\n14.03.2029'],
     ['above the place and date of signing', 'Gültig bis    14.03.2029\nInnsbruck, am 14.03.2026'],
+    ['to the right', '14.03.2026    Issued\n14.03.2029    Expires'],
+    ['in a bracket', '14.03.2029 (expiry of this licence)'],
+    ['followed by another', 'Licence valid until 14.03.2029, club fee until 01.05.2030'],
     ['one word', 'Validité : 14/03/2029'],
   ])('finds a label that is %s', (_, body) => {
     expect(read(licence(body))).toMatchObject({ type: 'licence', ...sureOf('2029-03-14') });
@@ -200,6 +203,8 @@ describe('whose date it is', () => {
     'Examiner\nValid until    01.05.2030',
     'Fishing licence valid until    01.05.2030',
     'Locker rental\nValid until    01.05.2030',
+    'State ID\nValid until    01.05.2030',
+    'The holder has shown to us a passport of his own.\nValid until    01.05.2030',
     'This special offer for all of our members is valid until 01.05.2030.',
   ])("passes over another thing's: %j", (block) => {
     expect(read(licence('Valid until    14.03.2029', '', block))).toMatchObject(

@@ -38,6 +38,9 @@ describe('printed dates', () => {
     ['14 MRZ 2028', '2028-03-14'],
     ['417/13.06.2028', '2028-06-13'],
     ['4170/13/06/2028', '2028-06-13'],
+    ['20280727', '2028-07-27'],
+    ['JUL-27-2028', '2028-07-27'],
+    ['2028-07', '2028-07-31'],
     ['02/2028', '2028-02-29'],
     ['09/27', '2027-09-30'],
     ['February 2027', '2027-02-28'],
@@ -66,10 +69,13 @@ describe('printed dates', () => {
     expect(meanings(text)).toEqual([[date]]);
   });
 
-  it.each(['25.03.2927', '2510312027', '25.63.2027'])('marks %s as repaired', (text) => {
-    expect(meanings(text)).toEqual([['2027-03-25']]);
-    expect(findPrintedDates(text, TODAY)).toMatchObject([{ repaired: true }]);
-  });
+  it.each(['25.03.2927', '2510312027', '25.63.2027', '2503/2027', '2 5.03.2027'])(
+    'marks %s as repaired',
+    (text) => {
+      expect(meanings(text)).toEqual([['2027-03-25']]);
+      expect(findPrintedDates(text, TODAY)).toMatchObject([{ repaired: true }]);
+    },
+  );
 
   it.each([
     '31.02.2028',

@@ -71,7 +71,7 @@ function scoreOf(one: Identified, all: readonly Identified[], sheet: Sheet): num
     onlyEndOnPage: [1, isBoundToEnd && !sheet.isBlurry && !own.some(isRival)],
     wholeYearsFromStart: [1, isBoundToEnd && followsStart(one)],
     endsPeriod: [1, isBoundToEnd && one.endsPeriod],
-    unclearSubject: [-1, owner === 'unclear'],
+    unclearSubject: [mustEnd(sheet) ? -1 : -2, owner === 'unclear'],
     unclearBlock: [-3, blockOwner === 'unclear' && owner !== 'own'],
 
     contestedLabel: [-4, one.contested],

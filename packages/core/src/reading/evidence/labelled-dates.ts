@@ -7,7 +7,7 @@ import { leftOf, nextBelow, nextRight } from '../labels/neighbours';
 import { countLetters } from '../text/letters';
 import { excerpt, type Passage } from '../text/passages';
 import { means, termsMeaning } from '../text/terms';
-import { isEnd, labelled, labelLineOf, type Labelled } from './role';
+import { isEnd, labelled, type Labelled } from './role';
 import type { Sheet } from './sheet';
 
 /** A printed date with the day that it means and the words that label it. */
@@ -24,6 +24,8 @@ const LETTERS_BEFORE_LINK = 10;
 const MIDNIGHT = String.raw`(?<![\d:.,])(?:[0oO]{1,2}[:.h] ?[0oO][01oO](?![\d.]\d)|00? ?(?:h\b|Uhr|ur[ei]|hor|heure|sati|uur|hod)|(?<=ore )00?\b|12[:.]0[01] ?[aA]\.?[mM]|0001 ?h)`;
 const MIDNIGHT_AFTER = RegExp(String.raw`^[\s.,(]*(?:\p{L}{1,5}[., ]{0,2}){0,2}${MIDNIGHT}`, 'u');
 
+const says = ({ labels }: Labelled, word: 'from' | 'until') => means(labels[0]?.terms, word);
+
 /** The text between a date and the next of its passage. */
 function linkAfter({ passage, end }: LabelledDate) {
   return excerpt(passage, end, passage.dates.find(({ start }) => start >= end)?.start);
@@ -39,22 +41,23 @@ function withTrailingClasses(dates: LabelledDate[]): LabelledDate[] {
 /** Whether a date is followed by the dash or the "to" of "from … to …". */
 function leadsOn(date: LabelledDate): boolean {
   const { text, terms, start } = linkAfter(date);
-  const until = date.role === 'end' ? undefined : termsMeaning(terms, 'until')[0];
+  const isLastDay = date.role === 'end' || (date.role === 'likelyEnd' && says(date, 'until'));
+  const until = isLastDay ? undefined : termsMeaning(terms, 'until')[0];
   const isNear = until && countLetters(text.slice(0, until.start - start)) <= LETTERS_BEFORE_LINK;
   return isNear ?? /^[ .]*[-~][ .]*$/.test(text);
 }
 
-function isPeriod(first: LabelledDate, second: LabelledDate, { passages }: Sheet): boolean {
+function isPeriod(first: LabelledDate, second: LabelledDate, sheet: Sheet): boolean {
   if (first.role === 'birth' || first.date >= second.date) return false;
   const link = linkAfter(first);
   const isNext = first.passage === second.passage && link.end === second.start;
   if (isNext && leadsOn(first)) return true;
   // Recognition often loses the dash. Two dates side by side under one label are a period too.
-  const isPair =
-    first.role === 'likelyEnd' || first.contested || means(first.labels[0]?.terms, 'from');
+  const isPair = first.role === 'likelyEnd' || (isNext && (first.contested || says(first, 'from')));
   const isBeside =
-    labelLineOf(first) === labelLineOf(second) &&
-    leftOf(second.passage.box, passages)[0] === first.passage;
+    sheet.kind === 'insurance' &&
+    second.labels.every(({ side, terms }) => side === 'row' || terms.length === 0) &&
+    leftOf(second.passage.box, sheet.passages)[0] === first.passage;
   return isPair && countLetters(link.text) < 3 && (isNext || isBeside);
 }
 

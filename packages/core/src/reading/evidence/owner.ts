@@ -6,7 +6,7 @@ import { excerpt, hasUnknownWords, termsOf, type Excerpt, type Passage } from '.
 import { means, sensesOf, termsMeaning, type Term } from '../text/terms';
 import { SUBJECTS, type Meaning } from '../vocabulary';
 import { isEnd, roleIn, type Labelled } from './role';
-import type { Sheet } from './sheet';
+import { mustEnd, type Sheet } from './sheet';
 
 /** Whom some words speak of. `unclear` is a subject that may or may not be this document. */
 type Owner = 'own' | 'other' | 'unclear' | 'nobody';
@@ -25,11 +25,12 @@ const FIELDS_BACK = 5;
 
 export function ownerIn(terms: readonly Term[], { kind, title }: Sheet): Owner {
   const inTitle = termsMeaning(title?.terms ?? [], ...VAGUE, ...(OWN[kind] ? [] : SUBJECTS));
-  const own = [...(OWN[kind] ?? [kind, 'card' as const]), ...inTitle.map(({ meaning }) => meaning)];
-  const foreign = terms.filter((term) => !means(sensesOf(term, terms), ...own, 'birth'));
+  const usual: Meaning[] = OWN[kind] ?? [kind, 'card'];
+  const own = [...usual, ...inTitle.map(({ meaning }) => meaning)];
+  const neutral: Meaning = kind === 'medical' ? 'exam' : 'birth';
+  const foreign = terms.filter((term) => !means(sensesOf(term, terms), ...own, neutral));
   if (termsMeaning(foreign, ...SUBJECTS).some((t) => t.isFirm || !t.misreadLetters)) return 'other';
-  if (means(foreign, ...SUBJECTS, ...VAGUE.filter((one) => one !== 'exam' || kind !== 'medical')))
-    return 'unclear';
+  if (means(foreign, ...SUBJECTS, ...VAGUE)) return 'unclear';
   return means(terms, ...own, 'certificate') ? 'own' : 'nobody';
 }
 
@@ -84,18 +85,14 @@ function isUnderstood({ lines }: Label, sheet: Sheet): boolean {
 /** The words to a value's left may name its row in a table, or be only another field's value. */
 function ownLabels({ passage, labels }: Labelled, { passages }: Sheet): Label[] {
   const below = nextBelow(passage.box, passages, 2);
-  const isInTable =
-    labels[0]?.side !== 'column' || !labels[0].adjacent || (below && isBareValue(below));
+  const isFar = labels[0]?.adjacent === false;
+  const isInTable = labels[0]?.side !== 'column' || isFar || (below && isBareValue(below));
   const isValue = ({ passage: left }: Excerpt) =>
     looksLikeName(left) ||
     means(nextAbove(left.box, passages, CLOSE)?.terms, 'field', 'rating', 'number', 'issue');
-  return labels.filter(
-    ({ side, lines }, index) =>
-      index === 0 ||
-      (side === 'column'
-        ? !labels[0]?.adjacent
-        : side === 'inline' || isInTable || !lines.some(isValue)),
-  );
+  const isOwn = ({ side, lines }: Label) =>
+    side === 'column' ? isFar : side === 'inline' || isInTable || !lines.some(isValue);
+  return labels.filter((label, index) => index === 0 || isOwn(label));
 }
 
 function ownerOfBlock(heading: Excerpt[], before: Passage[], sheet: Sheet): Owner {
@@ -106,14 +103,13 @@ function ownerOfBlock(heading: Excerpt[], before: Passage[], sheet: Sheet): Owne
     heading.every((line) => hasUnknownWords(line)) &&
     !means(termsOf(heading), 'flying', 'tandem', 'rating', 'class');
   // A field without an end date of its own, such as "Passport no.", may be carried on by the next.
-  const fields = before.slice(0, FIELDS_BACK).filter(({ isProse }) => !isProse);
-  const closes = (field: Passage) =>
-    isEnd(roleIn([excerpt(field)])) || means(field.terms, 'field', 'birth', 'exam', 'next');
-  const field = fields.find(
-    (one) => closes(one) || means(one.terms, ...SUBJECTS, 'certificate', 'from'),
-  );
-  const carriesOn =
-    field && !closes(field) && ['other', 'unclear'].includes(ownerIn(field.terms, sheet));
+  const verdicts = before.slice(0, FIELDS_BACK).map((field) => {
+    if (isEnd(roleIn([excerpt(field)])) || means(field.terms, 'exam', 'next')) return 'closed';
+    if (means(field.terms, ...SUBJECTS, 'certificate', 'from')) return ownerIn(field.terms, sheet);
+    return means(field.terms, 'field', 'birth') ? 'closed' : 'nobody';
+  });
+  const verdict = verdicts.find((one) => one !== 'nobody');
+  const carriesOn = verdict === 'other' || verdict === 'unclear';
   return owner !== 'other' && (isOdd || carriesOn) ? 'unclear' : owner;
 }
 
@@ -135,7 +131,11 @@ export function ownershipOf(value: Labelled, sheet: Sheet) {
   return {
     owner: ownerIn(trailing.terms, sheet) === 'other' ? 'other' : before,
     isUnderstood: isClear,
-    blockOwner: ownerOfBlock(heading, passage.isProse ? [] : block.before, sheet),
+    blockOwner: ownerOfBlock(
+      heading,
+      block.before.filter((line) => !mustEnd(sheet) || !(line.isProse || passage.isProse)),
+      sheet,
+    ),
     heading,
   };
 }

@@ -22,8 +22,6 @@ const TRAILING_WORDS = /^ ?\([^)]*|^ *(?:\p{Ll}{1,3} )?\p{Ll}+/u;
 
 export const isEnd = (role: Role | undefined) => role === 'end' || role === 'likelyEnd';
 
-export const labelLineOf = ({ labels }: Labelled) => labels[0]?.lines[0]?.passage;
-
 /** "From" and "until" are short words, which in a sentence count only next to the date. */
 function directionIn({ passage, terms, end }: Excerpt) {
   const fillers = termsMeaning(terms, 'filler', 'endOfMonth');

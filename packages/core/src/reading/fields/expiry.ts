@@ -1,7 +1,7 @@
 import { addMonths, daysBetween, type IsoDate } from '../../dates';
 import { isWanted, PARTS, WHOLE_DOCUMENT, type Candidate } from '../evidence/candidates';
 import { isFullyRead, isNearGlare, isPartlyHidden } from '../evidence/legibility';
-import { isEnd, labelLineOf } from '../evidence/role';
+import { isEnd } from '../evidence/role';
 import type { Sheet } from '../evidence/sheet';
 import { lacksAnEnd, lacksWantedPart } from '../evidence/unread';
 import { computedOffers, guesses, mayBegin, offersOf, statesNoExpiry, type Offer } from './offers';
@@ -24,6 +24,7 @@ const AROUND_START_DAYS = 50;
 const LONGEST_TERM_MONTHS: Partial<Record<Sheet['kind'], number>> = { medical: 63, insurance: 40 };
 const LONGEST_TERM_OF_ANY = 183;
 
+const labelLineOf = ({ labels }: Candidate) => labels[0]?.lines[0]?.passage;
 const rankOf = ({ part }: Candidate) => PARTS.indexOf(part);
 
 const isTooLate = ({ date }: Candidate, { today, kind }: Sheet) =>

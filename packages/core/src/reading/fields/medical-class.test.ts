@@ -89,6 +89,11 @@ Class 1               29.12.2027
 Class 2               27.07.2028`,
     ],
     ['rows with hints and dots', 'Class 2   (dd/mm/yyyy)   27/07/2028\nLAPL   ......   29/12/2028'],
+    [
+      'a row that says only "valid"',
+      '            Class 2       LAPL\nValidity    27.07.2028    29.12.2028',
+    ],
+    ['one line with "until" twice', 'Class 2 until 27.07.2028, LAPL until 29.12.2028'],
     ['one line', 'Class 1: 29.12.2027 Class 2: 27.07.2028 LAPL: 29.12.2028'],
     ['brackets', 'Expires 27.07.2028 (Class 2), 29.12.2028 (LAPL)'],
     [

@@ -12,8 +12,9 @@ const HEADING_GAP = 2;
 
 /** A line on its own that is neither a field's label nor its value. */
 function isHeading(line: Passage, strip: readonly Passage[], passages: readonly Passage[]) {
-  const { text, box, terms } = line;
-  const isField = (one?: Passage) => means(one?.terms, 'field') && !means(one?.terms, ...SUBJECTS);
+  const { text, box } = line;
+  const isField = (one?: Passage) =>
+    means(one?.terms, 'field', 'number') && !means(one?.terms, ...SUBJECTS);
   // The holder's name comes before the expiry. After it, "Locker Rental" only looks like a name.
   const earlier = passages.filter((one) => one.box.y < box.y && sharedWidth(one.box, box) > 0);
   const above = page.nextAbove(box, passages, page.STACKED);
@@ -23,7 +24,6 @@ function isHeading(line: Passage, strip: readonly Passage[], passages: readonly 
     line.isProse ||
     (page.looksLikeName(line) && !means(termsOf(earlier), 'expiry', 'validity')) ||
     countDigits(text) > 2 ||
-    means(terms, 'number') ||
     /[:,] ?\S|\p{L}{4}\.$/u.test(text) ||
     around.some((one) => one && (page.looksLikeName(one) || page.isBareValue(one))) ||
     [line, above].some(isField) ||

@@ -24,6 +24,12 @@ it.each([
   expect(meanings(text)).toEqual(expected);
 });
 
+it('forgives more in soft print, but not in a word that would rule a date out', () => {
+  expect(meanings('Vaid untl')).not.toContain('expiry');
+  expect(findTerms('Vaid untl', 'soft')).toMatchObject([{ meaning: 'expiry' }]);
+  expect(findTerms('prema', 'soft').map(({ meaning }) => meaning)).not.toContain('equipment');
+});
+
 it.each(['Hangstart', 'Tomaz Cebulsek', 'Windenergie', '02/09/2011'])(
   'finds no short phrase inside %s',
   (text) => {

@@ -37,7 +37,8 @@ export const croatian: Language = {
     firstAid: 'prva pomoć, prve pomoći',
     radio: 'radiotelefonija, radijska',
     passport: 'putovnica, putovnice, pasoš',
-    identityCard: 'osobna iskaznica, osobne iskaznice, lična karta, lične karte, osobna, identitet',
+    identityCard:
+      'osobna iskaznica, osobne iskaznice, lična karta, lične karte, osobna, identitet, identifikacija, identifikacijska, studentska',
     equipment:
       'pričuvni padobran, rezervni padobran, rezervnog padobrana, pakiranje, plovidbenost, pričuvnog padobrana, padobran, padobrana, prepakiranje, tehnički pregled, krila, krilo, oprema, opreme, opremu, sjedalo',
     otherPermit:
@@ -45,7 +46,7 @@ export const croatian: Language = {
     certificate:
       'certifikat, certifikata, svjedodžba, svjedodžbe, potvrda, potvrde, uvjerenje, uverenja',
     unrelated:
-      'prethodnog, prethodne, posljednji, plaćanja, platiti, uplate, premija, dospijeće, uplatiti, obrok, otkaz, prethodna, prethodni, prijašnja, ranije, zadnji, liječnik, liječnika, lekara, ispitivač, ispitivača, ovlast, odobrenje, rješenje, akreditacija, ordinacije, pečat, zastupnik, posrednik, kreditna, kreditne, platna kartica, bankovna, članarina, pristojba, rata, ponuda, ponude, popust, cijena, cjenik, uvjeti, obrazac, žalba, prigovor, cijepljenje, ovlašteni liječnik, ovlaštenje liječnika, dr. med, liječnice, doktor, doktora, ustanove, vida, sluha, nalaz, laboratorij, plaćeno, plaćena, plaćanje, uplatu, premije, račun, akcija, pogodnost, bodovi, pretplata, najam, okvirni ugovor, prijava štete, bilježnik, škole, lozinka, promotivni, kupon, raskid, čuvaju, čuvanje, recept',
+      'prethodnog, prethodne, posljednji, plaćanja, platiti, uplate, premija, dospijeće, uplatiti, obrok, otkaz, prethodna, prethodni, prijašnja, ranije, zadnji, liječnik, liječnika, lekara, ispitivač, ispitivača, ovlast, odobrenje, rješenje, akreditacija, ordinacije, pečat, zastupnik, posrednik, kreditna, kreditne, platna kartica, bankovna, članarina, pristojba, rata, ponuda, ponude, popust, cijena, cjenik, uvjeti, obrazac, žalba, prigovor, cijepljenje, ovlašteni liječnik, ovlaštenje liječnika, dr. med, liječnice, doktor, doktora, ustanove, vida, sluha, nalaz, laboratorij, plaćeno, plaćena, plaćanje, uplatu, premije, račun, akcija, pogodnost, bodovi, pretplata, najam, okvirni ugovor, prijava štete, bilježnik, škole, lozinka, promotivni, kupon, raskid, čuvaju, čuvanje, recept, predočio, predočena, priložena, prilozi, nekažnjavanju',
     otherPaper: 'poklon bon, ulaznica',
     flying: 'parajedrilice, paraglajdera, letenje, letove',
     number: 'broj, br, oznaka',

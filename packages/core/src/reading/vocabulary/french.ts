@@ -38,7 +38,7 @@ export const french: Language = {
       'premiers secours, secourisme, secouriste, PSC, PSC1, AFPS, SST, sauveteur, samaritains',
     radio: 'radiotéléphonie, radiotéléphoniste',
     passport: 'passeport',
-    identityCard: "identité, carte d'identité, CNI",
+    identityCard: "identité, carte d'identité, CNI, carte d'étudiant, pièce d'identité",
     equipment:
       'parachute de secours, pliage, repliage, révision, sellette, voile, aile, matériel, rapport de contrôle, secours, parachute, casque, mousquetons, calage',
     otherPermit:
@@ -46,7 +46,7 @@ export const french: Language = {
     certificate: 'certificat, attestation',
     card: 'carte',
     unrelated:
-      "précédent, dernier, dernière, paiement, cotisation, prime, à régler, exigible, audiogramme, ancien, résiliation, résilier, préavis, prélevé, précédente, ancienne, antérieur, remplace, médecin, docteur, examinateur, praticien, agrément, agréé, cabinet, cachet, courtier, intermédiaire, carte bancaire, carte de crédit, carte de paiement, CB, prélèvement, mandat, règlement, payer, facture, offre, devis, remise, réduction, tarif, prix, conditions générales, formulaire, recours, rétractation, vaccination, ordonnance, lunettes, ophtalmologique, linguistique, bon de, parrainage, Dr, ordre des médecins, centre, école, évaluateur, formateur, vue, vision, audition, auditif, bilan sanguin, analyse, électrocardiogramme, payée, réglée, acquittée, appel de, quittance, promotion, promotionnel, code, fidélité, abonnement, location, accord-cadre, contrat cadre, convention, réassurance, déclaration de sinistre, sinistre, réclamation, casier judiciaire, notaire, mot de passe, signature électronique, offert, avantage, bon d'achat, précédents, IBAN, conservées, conservation, modèle, traitement, dérogation",
+      "précédent, dernier, dernière, paiement, cotisation, prime, à régler, exigible, audiogramme, ancien, résiliation, résilier, préavis, prélevé, précédente, ancienne, antérieur, remplace, médecin, docteur, examinateur, praticien, agrément, agréé, cabinet, cachet, courtier, intermédiaire, carte bancaire, carte de crédit, carte de paiement, CB, prélèvement, mandat, règlement, payer, facture, offre, devis, remise, réduction, tarif, prix, conditions générales, formulaire, recours, rétractation, vaccination, ordonnance, lunettes, ophtalmologique, linguistique, bon de, parrainage, Dr, ordre des médecins, centre, école, évaluateur, formateur, vue, vision, audition, auditif, bilan sanguin, analyse, électrocardiogramme, payée, réglée, acquittée, appel de, quittance, promotion, promotionnel, code, fidélité, abonnement, location, accord-cadre, contrat cadre, convention, réassurance, déclaration de sinistre, sinistre, réclamation, casier judiciaire, notaire, mot de passe, signature électronique, offert, avantage, bon d'achat, précédents, IBAN, conservées, conservation, modèle, traitement, dérogation, a présenté, présentée, pièces jointes, justificatif, justificatifs",
     otherPaper: 'bon cadeau, forfait, télécabine',
     flying: 'parapente, vol libre, pilote, vol, vols',
     number: 'numéro, n',

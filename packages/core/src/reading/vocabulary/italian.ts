@@ -37,7 +37,8 @@ export const italian: Language = {
     firstAid: 'primo soccorso, pronto soccorso, BLSD',
     radio: 'radiotelefonia, radiotelefonista',
     passport: 'passaporto',
-    identityCard: "identità, carta d'identità, documento di riconoscimento",
+    identityCard:
+      "identità, carta d'identità, documento di riconoscimento, C.I., documento del titolare, identificazione",
     equipment:
       'paracadute di soccorso, paracadute di emergenza, ripiegamento, revisione, imbrago, vela, attrezzatura, paracadute, emergenza, selletta, casco, ala',
     otherPermit:
@@ -45,7 +46,7 @@ export const italian: Language = {
     certificate: 'certificato, attestazione, idoneità',
     card: 'carta',
     unrelated:
-      'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma, scaduto, scaduta, disdetta, vecchio, sostituisce, esaminatore, medico esaminatore, medico certificatore, del medico, dottore, autorizzazione, accreditamento, iscrizione, albo, ambulatorio, timbro, agente, intermediario, carta di credito, carta di pagamento, bancomat, addebito, versare, pagare, quota, fattura, offerta, preventivo, sconto, promozione, tariffa, prezzo, condizioni, modulo, ricorso, recesso, vaccinazione, occhiali, oculistica, elettrocardiogramma, dott, dott.ssa, specialista, struttura, centro, scuola, vista, udito, visus, audiometria, analisi, cardiologico, pagata, pagato, versamento, quietanza, frazionamento, codice sconto, buono, fedeltà, noleggio, accordo quadro, convenzione, riassicurazione, sinistro, sinistri, denuncia, reclamo, casellario, notaio, firma digitale, mora, precedenti, conservati, conservazione, esenzione, terapia',
+      'precedente, ultimo, ultima, pagamento, premio, rata, audiogramma, scaduto, scaduta, disdetta, vecchio, sostituisce, esaminatore, medico esaminatore, medico certificatore, del medico, dottore, autorizzazione, accreditamento, iscrizione, albo, ambulatorio, timbro, agente, intermediario, carta di credito, carta di pagamento, bancomat, addebito, versare, pagare, quota, fattura, offerta, preventivo, sconto, promozione, tariffa, prezzo, condizioni, modulo, ricorso, recesso, vaccinazione, occhiali, oculistica, elettrocardiogramma, dott, dott.ssa, specialista, struttura, centro, scuola, vista, udito, visus, audiometria, analisi, cardiologico, pagata, pagato, versamento, quietanza, frazionamento, codice sconto, buono, fedeltà, noleggio, accordo quadro, convenzione, riassicurazione, sinistro, sinistri, denuncia, reclamo, casellario, notaio, firma digitale, mora, precedenti, conservati, conservazione, esenzione, terapia, esibito, esibita, presentato, allegati, proposta',
     otherPaper: 'buono regalo, biglietto, abbonamento, funivia, scontrino',
     flying: 'parapendio, volo libero, volo da diporto, VDS, pilota, volo',
     number: 'numero, n',

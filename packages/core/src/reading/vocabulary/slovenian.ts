@@ -40,7 +40,7 @@ export const slovenian: Language = {
     radio: 'radijska, radijske, radijsko, radiotelefonija, radiotelefonista',
     passport: 'potni list, potnega lista',
     identityCard:
-      'osebna izkaznica, osebne izkaznice, osebni dokument, osebnega dokumenta, osebna, istovetnost',
+      'osebna izkaznica, osebne izkaznice, osebni dokument, osebnega dokumenta, osebna, istovetnost, identifikacija, študentska',
     equipment:
       'rezervno padalo, rezervnega padala, reševalno padalo, reševalnega padala, rezerva, rezerve, prepakiranje, zlaganje, tehnični pregled, plovnost, oprema, opreme, padala pregled, pregled padala, pregled krila, krila, krilo, sedež, čelada',
     otherPermit:
@@ -48,7 +48,7 @@ export const slovenian: Language = {
     certificate: 'spričevalo, spričevala, potrdilo, potrdila, listina, ocena, dokazilo',
     card: 'kartica, kartice',
     unrelated:
-      'prejšnjega, predhodnega, zadnji, zadnjega, plačilo, plačila, premija, zapade, avdiogram, prejšnje, obrok, zapadlost, odpoved, prejšnji, prejšnja, predhodno, staro, stara, nadomešča, zdravnik, zdravnika, zdravnice, izpraševalec, izpraševalca, ocenjevalec, ocenjevalca, imenovanje, akreditacija, koncesija, ambulante, žig, zastopnik, zastopnika, posrednik, plačilna kartica, plačilne kartice, kreditna, kreditne, bančna, bančne, trajnik, obremenitev, plačati, poravnajte, članarina, taksa, ponudba, ponudbe, popust, akcija, cenik, cena, pogoji, obrazec, obrazca, pritožba, pritožbo, cepljenje, očala, soglasje, ugodnost, pooblaščeni zdravnik, pooblastilo zdravnika, licenca zdravnika, dr. med, zdravnica, izvajalec, izvajalca, vida, sluha, okulist, krvi, laboratorij, izvid, plačano, plačana, plačljivo, položnica, točke, zvestobe, naročnina, garancija, najem, krovna pogodba, okvirna pogodba, prijava škode, ugovor, šole, digitalno potrdilo, elektronski podpis, geslo, promocija, koda, hranimo, hramba, recept, asistenca, varnostno',
+      'prejšnjega, predhodnega, zadnji, zadnjega, plačilo, plačila, premija, zapade, avdiogram, prejšnje, obrok, zapadlost, odpoved, prejšnji, prejšnja, predhodno, staro, stara, nadomešča, zdravnik, zdravnika, zdravnice, izpraševalec, izpraševalca, ocenjevalec, ocenjevalca, imenovanje, akreditacija, koncesija, ambulante, žig, zastopnik, zastopnika, posrednik, plačilna kartica, plačilne kartice, kreditna, kreditne, bančna, bančne, trajnik, obremenitev, plačati, poravnajte, članarina, taksa, ponudba, ponudbe, popust, akcija, cenik, cena, pogoji, obrazec, obrazca, pritožba, pritožbo, cepljenje, očala, soglasje, ugodnost, pooblaščeni zdravnik, pooblastilo zdravnika, licenca zdravnika, dr. med, zdravnica, izvajalec, izvajalca, vida, sluha, okulist, krvi, laboratorij, izvid, plačano, plačana, plačljivo, položnica, točke, zvestobe, naročnina, garancija, najem, krovna pogodba, okvirna pogodba, prijava škode, ugovor, šole, digitalno potrdilo, elektronski podpis, geslo, promocija, koda, hranimo, hramba, recept, asistenca, varnostno, predložil, predloženo, predložena, priloge, nekaznovanosti',
     otherPaper: 'darilni bon, vstopnica, vozovnica, sezonska karta, žičnica, kupon, bon',
     flying: 'pilota, jadralnega padala, jadralno padalstvo, letenje, jadralnim padalom, padalca',
     number: 'številka, št',

@@ -36,7 +36,7 @@ export const spanish: Language = {
     firstAid: 'primeros auxilios, socorrismo, RCP, soporte vital',
     radio: 'radiotelefonía, radiofonista, radiotelefonista',
     passport: 'pasaporte',
-    identityCard: 'DNI, NIE, identidad',
+    identityCard: 'DNI, NIE, identidad, identificación',
     equipment:
       'paracaídas de emergencia, paracaídas, plegado, replegado, revisión del equipo, informe de revisión, arnés, equipo, emergencia, silla, vela, casco, ala',
     otherPermit:
@@ -44,7 +44,7 @@ export const spanish: Language = {
     certificate: 'certificado, informe',
     card: 'tarjeta',
     unrelated:
-      'anterior, previo, último, pago, prima, recibo, audiograma, caducado, caducada, cancelación, preaviso, antiguo, antigua, previa, sustituye, examinador, médico examinador, del médico, facultativo, autorización, acreditación, colegiación, sello, mediador, corredor, tarjeta de crédito, tarjeta bancaria, tarjeta de pago, domiciliación, cargo, pagar, cuota, tasa, factura, oferta, presupuesto, descuento, promoción, tarifa, precio, condiciones generales, formulario, recurso, vacuna, gafas, electrocardiograma, lingüística, Dr, Dra, doctor, doctora, centro, escuela, clínica, vista, visión, oftalmológica, audiometría, analítica, pagada, pagado, abonada, cobro, plazo de pago, cupón, bono, código, fidelidad, suscripción, alquiler, acuerdo marco, convenio, reaseguro, siniestro, siniestros, reclamación, antecedentes, notario, firma electrónica, contraseña, campaña, homologación, conservación, conservarán, impresos, tratamiento, exención',
+      'anterior, previo, último, pago, prima, recibo, audiograma, caducado, caducada, cancelación, preaviso, antiguo, antigua, previa, sustituye, examinador, médico examinador, del médico, facultativo, autorización, acreditación, colegiación, sello, mediador, corredor, tarjeta de crédito, tarjeta bancaria, tarjeta de pago, domiciliación, cargo, pagar, cuota, tasa, factura, oferta, presupuesto, descuento, promoción, tarifa, precio, condiciones generales, formulario, recurso, vacuna, gafas, electrocardiograma, lingüística, Dr, Dra, doctor, doctora, centro, escuela, clínica, vista, visión, oftalmológica, audiometría, analítica, pagada, pagado, abonada, cobro, plazo de pago, cupón, bono, código, fidelidad, suscripción, alquiler, acuerdo marco, convenio, reaseguro, siniestro, siniestros, reclamación, antecedentes, notario, firma electrónica, contraseña, campaña, homologación, conservación, conservarán, impresos, tratamiento, exención, presentado, presentada, aportado, aportada, adjuntos',
     otherPaper: 'vale regalo, billete, abono de temporada',
     flying: 'piloto, vuelo libre, vuelo',
     number: 'número, núm, n',
