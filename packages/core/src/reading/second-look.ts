@@ -20,15 +20,18 @@ export function deservesSecondLook(
   return photoProblems(page).includes('blurry') || (!sure && !noExpiry && hasSoftPrint(page));
 }
 
-/** Whether `other` clearly read a rival: one labelled as the expiry, or one that `reading` lacks. */
-function isContradicted(reading: PageReading, other: PageReading): boolean {
-  return clearChoices(other).some(
-    (rival) =>
-      rival.date !== reading.expiresOn &&
-      (rival.date === other.expiresOn ||
-        !reading.legibleDates.includes(rival.date) ||
-        rival.label === WHOLE_DOCUMENT),
-  );
+/** Whether `other` clearly read a rival that it prefers, likes as well, or that `reading` lacks. */
+function isContradicted({ expiresOn, legibleDates }: PageReading, other: PageReading): boolean {
+  const isLabelled = (date: string | null) =>
+    other.choices.some((choice) => choice.date === date && choice.label === WHOLE_DOCUMENT);
+  return clearChoices(other)
+    .filter(({ date }) => date !== expiresOn)
+    .some(
+      ({ date }) =>
+        date === other.expiresOn ||
+        (isLabelled(date) && isLabelled(expiresOn)) ||
+        !legibleDates.includes(date),
+    );
 }
 
 /** The choices of both, without the other's doubtful readings of what `best` read clearly. */

@@ -10,7 +10,12 @@ import { likelyStreaks } from './streaks';
 
 /** A blurred photo holds no more detail than this, and the time grows with the pixels. */
 const LONGEST_SIDE = 1600;
-const OUT_OF_FOCUS: [Blur, ...Blur[]] = [{ spread: 1.55 }, { spread: 1.2 }, { spread: 1.9 }];
+const OUT_OF_FOCUS: [Blur, ...Blur[]] = [
+  { spread: 1.55 },
+  { spread: 1.2 },
+  { spread: 1.9 },
+  { spread: 0.7 },
+];
 /** What a blur's score is worth when it is not the likeliest of its kind. */
 const LESS_LIKELY = 0.95;
 const SAMPLES = 4;

@@ -7,6 +7,8 @@ export const NO_LETTER = LETTERS.length;
 const SHORTEST_WORD = 3;
 /** A known word may be this many times less likely than what was read, per letter past the second. */
 const DOUBT_PER_LETTER = 8;
+/** In a smudge every word is unlikely, and the least unlikely must not be taken for read. */
+const LEAST_PER_LETTER = 0.2;
 const BEAM = 30;
 const LEAST_SHARE = 0.7;
 
@@ -84,8 +86,9 @@ function weighWords(root: WordTree, steps: Steps) {
       .sort((a, b) => b.spelling.promise - a.spelling.promise)
       .slice(0, BEAM);
     for (const { branch, spelling } of length < SHORTEST_WORD ? [] : beam) {
-      const weight = chanceOf(spelling) * DOUBT_PER_LETTER ** (length - 2);
-      if (branch.word) words.push({ text: branch.word, weight });
+      const chance = chanceOf(spelling);
+      if (!branch.word || chance < LEAST_PER_LETTER ** length) continue;
+      words.push({ text: branch.word, weight: chance * DOUBT_PER_LETTER ** (length - 2) });
     }
   }
   return words;

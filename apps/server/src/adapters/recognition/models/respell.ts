@@ -2,7 +2,6 @@ import type { DecodedCharacter } from './decode-steps';
 import { knownWordFinder, lettersOf, NO_LETTER } from './known-words';
 import type { Grid } from './runtime';
 
-const CLEAR = 0.9;
 const LEAST_CHANCE = 0.4;
 /**
  * Letters, with what is taken for one inside a word, or the gap in a date that has lost its month.
@@ -43,12 +42,11 @@ export function speller(alphabet: readonly string[], phrases: readonly string[])
     // Last first, so that putting one in leaves the others in their places.
     for (const { 0: word, index: start } of [...line.matchAll(WORD)].reverse()) {
       const old = read.slice(start, start + word.length);
-      if (old.every(({ text, confidence }) => /\p{L}/u.test(text) && confidence > CLEAR)) continue;
       // The space after a figure may stand where the word's first letters were lost.
       const before = start - (/\P{L} $/u.test(line.slice(0, start)) ? 2 : 1);
       const [from, to] = [read[before]?.position ?? 0, read[start + word.length]?.position ?? 1];
       const known = findKnownWord(word, steps.slice(Math.ceil(from * stepCount), to * stepCount));
-      if (!known || known.chance < LEAST_CHANCE) continue;
+      if (!known || known.chance < LEAST_CHANCE || known.text === word.toLowerCase()) continue;
 
       const spelt = word === ' ' ? ` ${known.text} ` : inCaseOf(word, known.text);
       const places = old.length > 1 ? old.map(({ position }) => position) : [from, to];
