@@ -86,7 +86,13 @@ export function expectedOutcome(write: QueuedWrite, known: Known, pilotId: strin
     }
     case 'signOut':
       return {};
-    default: {
+    case 'addSite':
+    case 'editSite':
+    case 'addContact':
+    case 'editContact':
+    case 'addEquipment':
+    case 'editEquipment':
+    case 'markReviewAsked': {
       const topic = topicOf(write);
       const { ownedByOperator, ...fields } = { ownedByOperator: undefined, ...write.fields };
       const owner = ownedByOperator !== undefined && { ownerId: ownedByOperator ? null : pilotId };

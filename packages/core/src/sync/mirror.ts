@@ -80,7 +80,7 @@ export function withOutcome(mirror: Mirror, outcome: Outcome): Mirror {
   const lists = TOPICS.map((topic) => [topic, merged(mirror[topic], outcome[topic], deletedIds)]);
   return {
     ...mirror,
-    ...Object.fromEntries(lists),
+    ...(Object.fromEntries(lists) as Pick<Mirror, Topic>),
     consent,
     deletedIds: [...mirror.deletedIds, ...deletedIds],
   };
