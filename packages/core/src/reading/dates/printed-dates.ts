@@ -126,6 +126,7 @@ function interpret(parts: Partial<Record<string, string>>, year: number): Interp
 
 /** Finds the dates in a text, in reading order. */
 export function findPrintedDates(text: string, today: IsoDate): PrintedDate[] {
+  if (!/\d/.test(text)) return [];
   const asRead = withDigitsRestored(text);
   const digits = withDigitsRepaired(asRead);
   const dates: PrintedDate[] = [];

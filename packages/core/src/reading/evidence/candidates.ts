@@ -36,7 +36,9 @@ function partOf(labels: LabelledDate['labels'], { kind }: Sheet): Part {
 function identify(date: LabelledDate, sheet: Sheet) {
   const ownership = ownershipOf(date, sheet);
   const { owner, blockOwner, heading, isUnderstood } = ownership;
-  const part = partOf([...date.labels, labelOf('column', isUnderstood ? heading : [])], sheet);
+  // A row whose date is hidden looks like a heading, and must not lend its class to the next.
+  const namesPart = isUnderstood && !sheet.hasGlare && !roleIn(heading);
+  const part = partOf([...date.labels, labelOf('column', namesPart ? heading : [])], sheet);
   // A row needs only to say what it is the expiry of: a class, or anything under "Expiry date".
   const isHeaded = owner === 'own' && isEnd(roleIn(heading));
   const isClassCell = sheet.kind === 'medical' && classOf(date.labels) !== undefined;

@@ -29,7 +29,8 @@ export function ownerIn(terms: readonly Term[], { kind, title }: Sheet): Owner {
   const own = [...usual, ...inTitle.map(({ meaning }) => meaning)];
   const neutral: Meaning = kind === 'medical' ? 'exam' : 'birth';
   const foreign = terms.filter((term) => !means(sensesOf(term, terms), ...own, neutral));
-  if (termsMeaning(foreign, ...SUBJECTS).some((t) => t.isFirm || !t.misreadLetters)) return 'other';
+  const isTelling = ({ phrase, misreadLetters }: Term) => phrase.length > 6 || misreadLetters === 0;
+  if (termsMeaning(foreign, ...SUBJECTS).some(isTelling)) return 'other';
   if (means(foreign, ...SUBJECTS, ...VAGUE)) return 'unclear';
   return means(terms, ...own, 'certificate') ? 'own' : 'nobody';
 }

@@ -49,8 +49,9 @@ function isExplained(other: Candidate, best: Candidate, start: IsoDate | undefin
   const hasSlipped = best.part === 'Class 2' && date > best.date !== (part === 'LAPL');
   if (part !== WHOLE_DOCUMENT && rankOf(other) > rankOf(best)) return !hasSlipped;
   const isEarlierRenewal = isPast && labelLineOf(other) === labelLineOf(best);
+  const isFirstDay = isPast && role === 'likelyEnd' && isWanted(best.part);
   const isOutscored = score < SURE_SCORE && score <= best.score - CLEAR_LEAD;
-  return isEarlierRenewal || (isOutscored && !other.isFragment);
+  return isEarlierRenewal || isFirstDay || (isOutscored && !other.isFragment);
 }
 
 /** The expiry is sure if it is this document's, the rest is explained, and all of it was read. */

@@ -119,6 +119,12 @@ Class 2               27.07.2028`,
     expect(datesOf(reading)).toContain('2028-12-29');
   });
 
+  it('does not lend the class of a row under glare to the row below', () => {
+    const page =
+      'MEDICAL CERTIFICATE\n\nClass 2 expiry    ░░░░░░░░░░\nExpiry date       29/12/2028';
+    expect(read(page).sure).toBe(false);
+  });
+
   it('takes LAPL when it is the only class', () => {
     const page = 'MEDICAL CERTIFICATE\nClass 1    N/A\nClass 2    N/A\nLAPL       29/12/2028';
     expect(read(page)).toMatchObject(sureOf('2028-12-29'));

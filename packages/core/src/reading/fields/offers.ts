@@ -26,14 +26,15 @@ export function offersOf(source: Candidate, label: string = source.part): Offer[
 
 /** Every date that may be the expiry though no label says so, the latest first. */
 export function guesses(candidates: readonly Candidate[], sheet: Sheet): Offer[] {
-  const dates = candidates.filter(({ isFragment }) => !isFragment);
+  const dates = candidates.filter(({ isFragment, day, role }) => !isFragment && (day ?? role));
   dates.sort((a, b) => Number(a.isForeign) - Number(b.isForeign) || b.date.localeCompare(a.date));
   const needsAnEnd = mustEnd(sheet) && dates.every((one) => one.isForeign || !isEnd(one.role));
   function mayBeTheEnd({ role, date, isForeign }: Candidate, index: number) {
     if (isForeign) return needsAnEnd && (isEnd(role) || (!role && date > sheet.today));
     if (role === 'start' || role === 'birth') return !mayBegin(date, sheet);
     // The latest date may be the end of a paper that has run out.
-    const mayHaveRunOut = index === 0 && (mustEnd(sheet) || sheet.isBlurry);
+    const mayHaveRunOut =
+      index === 0 && (mustEnd(sheet) || (sheet.isBlurry && !statesNoExpiry(sheet)));
     return date > addMonths(sheet.today, mayHaveRunOut ? -24 : 0);
   }
   const likeliest = dates.filter(mayBeTheEnd).slice(0, MOST_GUESSES);

@@ -10,19 +10,24 @@ import * as page from './neighbours';
 const BLOCK_GAP = 1.15;
 const HEADING_GAP = 2;
 
+/** A bare "Class" asks for one, and is no medical's. */
+function isField({ terms = [], text = '' }: Partial<Passage> = {}): boolean {
+  if (means(terms, 'class')) return !/[\dI]/.test(text);
+  return means(terms, 'field', 'number') && !means(terms, ...SUBJECTS);
+}
+
 /** A line on its own that is neither a field's label nor its value. */
 function isHeading(line: Passage, strip: readonly Passage[], passages: readonly Passage[]) {
   const { text, box } = line;
-  const isField = (one?: Passage) =>
-    means(one?.terms, 'field', 'number') && !means(one?.terms, ...SUBJECTS);
   // The holder's name comes before the expiry. After it, "Locker Rental" only looks like a name.
   const earlier = passages.filter((one) => one.box.y < box.y && sharedWidth(one.box, box) > 0);
+  const isValue = isField(page.nextAbove(box, passages, page.CLOSE));
   const above = page.nextAbove(box, passages, page.STACKED);
   const around = [above, page.nextBelow(box, passages, page.CLOSE), page.nextRight(box, passages)];
   return !(
     !page.isWording(line) ||
     line.isProse ||
-    (page.looksLikeName(line) && !means(termsOf(earlier), 'expiry', 'validity')) ||
+    (page.looksLikeName(line) && (isValue || !means(termsOf(earlier), 'expiry', 'validity'))) ||
     countDigits(text) > 2 ||
     /[:,] ?\S|\p{L}{4}\.$/u.test(text) ||
     around.some((one) => one && (page.looksLikeName(one) || page.isBareValue(one))) ||

@@ -22,6 +22,7 @@ export const covers = ({ start, end }: Span, at: number) => start <= at && at < 
 
 /** The text with a mark in place of each character of the spans. */
 export const masked = (text: string, spans: readonly Span[], mark: string) =>
-  text.replace(/./g, (character, at: number) =>
-    spans.some((span) => covers(span, at)) ? mark : character,
+  spans.reduce(
+    (rest, { start, end }) => rest.slice(0, start).padEnd(end, mark) + rest.slice(end),
+    text,
   );

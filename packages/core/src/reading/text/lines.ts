@@ -44,16 +44,15 @@ export function writingOf(glyphs: Glyph[]): Writing {
 }
 
 function levelled(line: RecognisedLine, level: (point: Point) => Point): Writing {
-  const y = mean(line.characters.map((character) => level(character).y));
-  return writingOf(
-    line.characters.map((character, at, { length }) => ({
-      ...character,
-      text: character.text.replace(/\p{Pd}/u, '-'),
-      level: { x: level(character).x, y },
-      height: line.height,
-      covered: (at === 0 && line.coveredStart) || (at === length - 1 && line.coveredEnd),
-    })),
-  );
+  const { characters, height, coveredStart, coveredEnd } = line;
+  const places = characters.map(level);
+  const middle = mean(places.map(({ y }) => y));
+  const glyphs = characters.map(({ text, confidence, x, y }, at) => {
+    const covered = (at === 0 && coveredStart) || (at === places.length - 1 && coveredEnd);
+    const place = { x: places[at]?.x ?? 0, y: middle };
+    return { text: text.replace(/\p{Pd}/u, '-'), confidence, x, y, level: place, height, covered };
+  });
+  return writingOf(glyphs);
 }
 
 /** Dotted rules, stamps and signatures also come back as text, and would hide a label. */

@@ -79,21 +79,24 @@ export function findTerms(text: string, print: Print = 'crisp'): Term[] {
   const index = (indexes[print] ??= indexPieces(print));
   const parts = text.split('').map(bareLetters);
   const letters = parts.join('');
-  const placeOf = parts.flatMap((part, place) => Array.from(part, () => place));
+  const placeOf: number[] = [];
+  parts.forEach(({ length }, place) => {
+    for (let at = 0; at < length; at++) placeOf.push(place);
+  });
   const isEdge = `${text} `.split('').map((next, at) => !IN_WORD.test(text.charAt(at - 1) + next));
   const matches = new Map<string, Omit<Term, keyof Sense> & { senses: Sense[]; score: number }>();
 
   function compare({ phrase, senses, tolerance }: Piece, from: number, to: number) {
-    const start = placeOf[from] ?? NaN;
-    const end = (placeOf[to - 1] ?? NaN) + 1;
+    const start = placeOf[from] ?? 0;
+    const end = (placeOf[to - 1] ?? 0) + 1;
     const { length } = phrase;
     const allowed = Math.min(tolerance, mostFaults(length, isEdge[start], isEdge[end]));
-    if (!(start < end) || Math.abs(to - from - length) > allowed) return;
+    if (Math.abs(to - from - length) > allowed) return;
     const faults = distance(phrase, letters.slice(from, to));
+    if (faults > allowed) return;
     const printed = text.slice(start, end);
     // Digits stand in for the odd letter, but "el 02/0" is not "előző", nor "N. 1" the word "ni".
-    if (faults > allowed || countDigits(printed) > (length + 2) / 4) return;
-    if (length <= 2 && printed.includes(' ')) return;
+    if (countDigits(printed) > (length + 2) / 4 || (length <= 2 && printed.includes(' '))) return;
     const score = length - PHRASE_PENALTY - MISREAD_PENALTY * faults;
     const isExactWord = faults === 0 && length > SHORT_WORD && !!isEdge[start] && !!isEdge[end];
     const isFirm = length >= LONG_WORD ? faults < length / 5 : isExactWord;
@@ -101,18 +104,23 @@ export function findTerms(text: string, print: Print = 'crisp'): Term[] {
     matches.set(`${phrase} ${start} ${end}`, match);
   }
 
+  function compareAround(piece: Piece, from: number) {
+    const to = from + piece.phrase.length;
+    const slack = letters.startsWith(piece.phrase, from) ? 0 : Math.min(piece.tolerance, 2);
+    const shift = piece.offset > 0 ? slack : 0;
+    for (let start = from - shift; start <= from + shift; start++)
+      for (let end = to - slack; end <= to + slack; end++)
+        if (start >= 0 && end <= letters.length) compare(piece, start, end);
+  }
+
   for (let at = 0; at < letters.length; at++)
-    for (const size of [1, 2, 3])
-      for (const piece of index.get(letters.slice(at, at + size)) ?? []) {
-        if (!letters.startsWith(piece.text, at)) continue;
-        const [from, slack] = [at - piece.offset, Math.min(piece.tolerance, 2)];
-        for (let early = -slack; early <= slack; early++)
-          for (let late = -slack; late <= slack; late++)
-            if (piece.offset || !early)
-              compare(piece, from + early, from + piece.phrase.length + late);
-      }
+    for (let size = 1; size <= 3; size++)
+      for (const piece of index.get(letters.slice(at, at + size)) ?? [])
+        if (letters.startsWith(piece.text, at)) compareAround(piece, at - piece.offset);
   const best = bestCover([...matches.values()]);
-  return best.flatMap(({ senses, ...match }) => senses.map((sense) => ({ ...match, ...sense })));
+  return best.flatMap(({ phrase, senses, start, end, misreadLetters, isFirm }) =>
+    senses.map((sense) => ({ phrase, start, end, misreadLetters, isFirm, ...sense })),
+  );
 }
 
 export const termsMeaning = (terms: readonly Term[], ...meanings: readonly Meaning[]) =>

@@ -22,7 +22,7 @@ export const german: Language = {
     exam: 'Untersuchung, untersucht, Prüfung, Checkflug, Überprüfungsflug, Kurs, Lehrgang, Kontrolle, Überprüfung, Fortbildung, Untersuchungsdatum, Befund, Begutachtung, Prüfungsflug, Schulung',
     next: 'nächste, nächstes, nächster, nächsten, fällig, Nachuntersuchung, Auffrischung, Wiedervorlage, Termin, spätestens',
     medical:
-      'Tauglichkeit, Tauglichkeitszeugnis, ärztlich, ärztliches, fliegerärztlich, medizinisch, flugmedizinisch, tauglich, Attest, Flugtauglichkeit, Fliegertauglichkeit, Eignung, Gesundheit, Gesundheitszeugnis, Arztzeugnis, Medical, sportärztlich',
+      'Tauglichkeit, Tauglichkeitszeugnis, ärztlich, ärztliches, fliegerärztlich, medizinisch, flugmedizinisch, tauglich, Attest, Flugtauglichkeit, Fliegertauglichkeit, Gesundheit, Gesundheitszeugnis, Arztzeugnis, Medical, sportärztlich',
     class: 'Klasse, Kl',
     singlePilot: 'gewerblich, ein Pilot',
     insurance:
