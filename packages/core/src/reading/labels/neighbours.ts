@@ -36,7 +36,7 @@ export function isBareValue(passage: Passage): boolean {
   return isBlank(passage) || (dates[0] ? letters < 3 : isNumber);
 }
 
-export const isParagraph = ({ box, lineHeight }: Passage) => box.height > 1.5 * lineHeight;
+const isParagraph = ({ box, lineHeight }: Passage) => box.height > 1.5 * lineHeight;
 
 export const isWording = (passage: Passage) =>
   passage.dates.length === 0 && !isBareValue(passage) && !isParagraph(passage);
