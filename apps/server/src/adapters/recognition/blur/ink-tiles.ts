@@ -2,7 +2,7 @@ import { clamp, type Box } from '@tandem/core/reading';
 import { editPrint, resizePrint, toPrint, type Print } from '../print';
 
 /** Only the squares of a photo that hold print are restored. They overlap, to hide their edges. */
-export const TILE = 66;
+const TILE = 66;
 export const OVERLAP = 12;
 export const SIDE = TILE + 2 * OVERLAP;
 /** The paper is judged on a copy this many times smaller, which has little grain left. */
