@@ -44,7 +44,12 @@ function graphBuilder() {
       const at = (y + down) * columns + x + across;
       if (Math.abs(x) <= across && Math.abs(y) <= down) shares[at] = (shares[at] ?? 0) + share;
     }
-    const weights = constant(Array(BATCH).fill(shares).flat(), [BATCH, 1, rows, columns]);
+    const weights = constant(Array.from({ length: BATCH }, () => shares).flat(), [
+      BATCH,
+      1,
+      rows,
+      columns,
+    ]);
     const attributes = [
       { name: 'group', type: AttributeType.INT, i: BigInt(BATCH) },
       { name: 'pads', type: AttributeType.INTS, ints: [down, across, down, across].map(BigInt) },
