@@ -74,7 +74,8 @@ function withDigitsRestored(text: string): string {
       /(?<!\p{L})(?!(?<=\d[./] ?)[lI]+[./])[oOlI]{1,2}(?=\d|[./]\d)|(?<=\d|\d[./](?![lI]+[./]))[oOlI]{1,2}(?!\p{L})/gu,
       (run) => run.replace(/o/gi, '0').replace(/[lI]/g, '1'),
     )
-    .replace(/(?<!\p{L})[lI](?=er(?!\p{L}))|(?<=[1-3])i(?= )/gu, '1');
+    .replace(/(?<!\p{L})[lI](?=er(?!\p{L}))|(?<=[1-3])i(?= )/gu, '1')
+    .replace(/(?<=[1-3])[oO](?=th)/g, '0');
 }
 
 /** In blur a slash reads as a 1, and a 0 as a 6, 8 or 9. Repairs those that no date can have. */

@@ -18,7 +18,7 @@ export const spanish: Language = {
     issue:
       'expedición, expedida, expedido, emisión, emitido, emitida, obtención, expide, impreso, otorgada, obtenida, superado, plegado el, concedida, concedido, concesión, otorgado, obtenido, firmado, suscrito, contratación, realizado, realizada, alta, renovada el, revisado el',
     birth: 'nacimiento, nacido, nacida, naixement',
-    exam: 'reconocimiento, examen, curso, control, prueba, reconocido, reconocida, examinado, evaluación, exploración, consulta',
+    exam: 'revisión, reconocimiento, examen, curso, control, prueba, reconocido, reconocida, examinado, evaluación, exploración, consulta',
     next: 'próximo, próxima, siguiente, antes del, reciclaje, cita',
     medical: 'médico, médica, apto, aptitud, aeromédico, psicofísica, psicofísico, apta, salud',
     class: 'clase',
