@@ -1,5 +1,5 @@
 import type { PrintedDate } from '../dates/printed-dates';
-import { bottomOf, grown, intersects, rightOf } from '../geometry';
+import { bottomOf, boxAround, centreOf, grown, intersects, rightOf } from '../geometry';
 import { mean, median } from '../numbers';
 
 import { boxInPhoto, glyphsOf, termsOf } from '../text/passages';
@@ -35,6 +35,15 @@ export function isNearGlare(date: LabelledDate, { page }: Sheet, lines = 0): boo
   const { lineHeight } = date.passage;
   const reach = grown(boxInPhoto(date), 0.8 * lineHeight, lines * lineHeight);
   return page.glare.some((patch) => intersects(patch, reach));
+}
+
+/** Whether glare lies between a date and its label, which may then be a hidden date's. */
+export function isBeyondGlare(date: LabelledDate, { page }: Sheet): boolean {
+  const [label] = date.labels;
+  const line = label?.side === 'inline' ? undefined : label?.lines[0];
+  if (!line) return false;
+  const way = boxAround([line, date].map((words) => centreOf(boxInPhoto(words))));
+  return page.glare.some((patch) => intersects(patch, grown(way, 1, 1)));
 }
 
 /** Whether glare, the frame or a thumb touches the date where it may go on. */

@@ -1,6 +1,6 @@
 import { addMonths, daysBetween, type IsoDate } from '../../dates';
 import { isWanted, PARTS, WHOLE_DOCUMENT, type Candidate } from '../evidence/candidates';
-import { isFullyRead, isNearGlare, isPartlyHidden } from '../evidence/legibility';
+import { isBeyondGlare, isFullyRead, isNearGlare, isPartlyHidden } from '../evidence/legibility';
 import { isEnd } from '../evidence/role';
 import type { Sheet } from '../evidence/sheet';
 import { lacksAnEnd, lacksWantedPart } from '../evidence/unread';
@@ -85,7 +85,8 @@ export function findExpiry(candidates: Candidate[], sheet: Sheet): Expiry {
   // Another class or a past renewal may be standing in for a date that cannot be seen.
   const isRenewal = best.date < sheet.today && best.labels[0]?.side === 'column';
   const standsIn = !isBest && (best.part !== WHOLE_DOCUMENT || isRenewal);
-  const isHidden = isPartlyHidden(best, sheet) || (isBest && best.isFragment);
+  const isHidden =
+    isPartlyHidden(best, sheet) || (isBest ? best.isFragment : isBeyondGlare(best, sheet));
   if (isHidden || ((standsIn || !isOwn) && isNearGlare(best, sheet, 3))) return NOTHING;
 
   const isRestExplained =

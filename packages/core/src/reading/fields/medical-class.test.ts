@@ -30,6 +30,23 @@ describe('a medical', () => {
     ]);
   });
 
+  const table = (first, second, classTwo) => `
+    MEDICAL CERTIFICATE
+    Class       Result     Valid until
+    ${first}     Fit        ${classTwo}
+    ${second}     Fit        29/12/2029`;
+
+  it("takes a row's class from its first cell, beyond the others", () => {
+    expect(read(table('Class 2', 'LAPL   ', '27/07/2028'))).toMatchObject(sureOf('2028-07-27'));
+  });
+
+  it.each([
+    ['Class 2', 'LAPL   '],
+    ['Kategr.', 'Leggero'],
+  ])('gives no later row for one that glare hides: %s', (first, second) => {
+    expect(read(table(first, second, '░░░░░░░░░░'))).toMatchObject(NO_DATE);
+  });
+
   it('keeps its rows apart when perspective fans them out', () => {
     expect(read(medical(), { fan: 0.3 })).toMatchObject(sureOf('2028-07-27'));
   });

@@ -1,7 +1,15 @@
 import { riseBetween, sharedWidth, type Box } from '../geometry';
 import { countLetters } from '../text/letters';
-import { boxOnPage, excerpt, termsOf, type Excerpt, type Passage } from '../text/passages';
+import {
+  boxOnPage,
+  excerpt,
+  hasUnknownWords,
+  termsOf,
+  type Excerpt,
+  type Passage,
+} from '../text/passages';
 import { means, type Term } from '../text/terms';
+import { SUBJECTS } from '../vocabulary';
 import {
   CLOSE,
   gapBetween,
@@ -113,6 +121,20 @@ function labelBelow(box: Box, passages: readonly Passage[]): Label | undefined {
   return isCloser ? labelOf('column', [excerpt(below)]) : undefined;
 }
 
+/** A table's row may name its subject several cells before the value, under the same headings. */
+function subjectOfRow(box: Box, heading: Box, passages: readonly Passage[]): Label | undefined {
+  const [, ...further] = leftOf(box, passages).filter((cell) => !isBareValue(cell));
+  const headings = leftOf(heading, passages);
+  const subject = further.findLast(
+    (cell) =>
+      isWording(cell) &&
+      !hasUnknownWords(excerpt(cell)) &&
+      means(cell.terms, ...SUBJECTS, 'tandem') &&
+      headings.some((top) => isAligned(top.box, cell.box) && sharedWidth(top.box, cell.box) > 0),
+  );
+  return subject && labelOf('row', [excerpt(subject)], false);
+}
+
 /** What may label a value, the likeliest first, by where things stand and not by reading order. */
 export function findLabels(value: Excerpt, passages: readonly Passage[], notBefore = 0): Label[] {
   const inline = labelBefore(value, notBefore);
@@ -130,7 +152,8 @@ export function findLabels(value: Excerpt, passages: readonly Passage[], notBefo
   // A label beyond other values heads the row only if those values stand under headings as well.
   const firstCell = row?.adjacent === false && left && nextRight(left, others);
   if (firstCell && column?.terms[0] && !labelAbove(firstCell.box, others)) sides = [column];
-  const labels = [inline, ...sides].filter((label) => label !== undefined);
+  const subject = top && sides.includes(column) ? subjectOfRow(box, top, others) : undefined;
+  const labels = [inline, ...sides, subject].filter((label) => label !== undefined);
   // Nobody has a row or a column of birthdays.
   return labels.filter(({ adjacent, terms }) => adjacent || !means(terms, 'birth'));
 }

@@ -47,7 +47,7 @@ export const german: Language = {
     identityCard:
       'Personalausweis, Identitätskarte, Identitätsnachweis, Lichtbildausweis, Ausweisdokument, Identität, Studentenausweis, Schülerausweis, Dienstausweis, amtlicher Ausweis, ausgewiesen durch, Legitimation',
     equipment:
-      'Rettungsgerät, Rettungsschirm, Retter, Notschirm, Packnachweis, Packung, Packtermin, Nachprüfung, Nachprüfprotokoll, Prüfbericht, Stückprüfung, lufttüchtig, Gurtzeug, Fluggerät, Gerät, Rettung, Reserve, Packintervall, Packen, Neupacken, Gerätecheck, Schirmcheck, Jahresnachprüfung, Zweijahrescheck, Musterprüfung, Karabiner, Helm, Schirm, Betriebstüchtigkeit',
+      'Nachprüfschein, Rettungsgerät, Rettungsschirm, Retter, Notschirm, Packnachweis, Packung, Packtermin, Nachprüfung, Nachprüfprotokoll, Prüfbericht, Stückprüfung, lufttüchtig, Gurtzeug, Fluggerät, Gerät, Rettung, Reserve, Packintervall, Packen, Neupacken, Gerätecheck, Schirmcheck, Jahresnachprüfung, Zweijahrescheck, Musterprüfung, Karabiner, Helm, Schirm, Betriebstüchtigkeit',
     otherPermit:
       'Führerschein, Führerausweis, Fahrerlaubnis, Aufenthaltstitel, Aufenthalt, Bewilligung, Genehmigung, Gewerbe, Reiseversicherung, Krankenversicherung, Rechtsschutz, Aufenthaltsbewilligung, Ausländerausweis, Niederlassung, Visum, Geländezulassung, Startplatz, Startberechtigung, Starterlaubnis, Außenlandeerlaubnis, Fahrgenehmigung, Gewerbeschein, Fischerei, Jagdschein, Parkschein, Parkausweis, Drohne',
     certificate:
