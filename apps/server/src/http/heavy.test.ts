@@ -19,8 +19,10 @@ async function stalledUpload({ jwt }) {
     },
   }).on('error', () => undefined);
   onTestFinished(() => void upload.destroy());
+  // A refusal can arrive in the same packet as the go-ahead, so it is listened for first.
+  const answer = once(upload, 'response');
   await once(upload, 'continue');
-  return upload;
+  return { upload, answer };
 }
 
 async function withoutTable(table, work) {
@@ -40,11 +42,7 @@ async function withoutTable(table, work) {
 
 test("stalled uploads fill only their own account's queue, and free it by hanging up", async () => {
   const [ana, bor] = [await server.signIn(), await server.signIn()];
-  const uploads = await Promise.all(
-    Array.from({ length: 33 }, () =>
-      stalledUpload(ana).then((upload) => ({ upload, answer: once(upload, 'response') })),
-    ),
-  );
+  const uploads = await Promise.all(Array.from({ length: 33 }, () => stalledUpload(ana)));
   const [refusal] = await Promise.race(uploads.map(({ answer }) => answer));
   expect(refusal.statusCode).toBe(429);
 
